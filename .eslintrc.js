@@ -1,0 +1,72 @@
+/** What each layer of src/ may import, beside itself. */
+const layers = {
+  domain: [],
+  theme: ['domain', 'assets'],
+  i18n: ['domain'],
+  services: ['domain', 'i18n', 'assets'],
+  store: ['services', 'domain'],
+  components: ['domain', 'theme', 'i18n', 'assets'],
+  screens: ['store', 'services', 'components', 'domain', 'theme', 'i18n'],
+  navigation: ['screens', 'store', 'components', 'domain', 'theme', 'i18n'],
+};
+
+const zones = [
+  ...Object.entries(layers).map(([layer, allowed]) => ({
+    target: `./src/${layer}`,
+    from: './src',
+    except: [layer, ...allowed].map(name => `./${name}`),
+  })),
+  {target: './server', from: './src', except: ['./domain']},
+  {target: './src', from: ['./server', './preview', './scripts', './cli']},
+];
+
+module.exports = {
+  root: true,
+  extends: ['@react-native', 'plugin:import/typescript'],
+  plugins: ['import', 'i18next'],
+  ignorePatterns: ['dist', 'data', 'test-results', 'playwright-report'],
+  settings: {'import/ignore': ['node_modules']},
+  rules: {
+    'import/no-restricted-paths': ['error', {zones}],
+    'import/no-cycle': ['error', {ignoreExternal: true}],
+    'no-void': ['warn', {allowAsStatement: true}],
+  },
+  overrides: [
+    {
+      files: ['src/domain/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {patterns: ['react', 'react-*', '@react-*', '@reduxjs/*', 'node:*']},
+        ],
+      },
+    },
+    {
+      files: ['src/**/*.tsx'],
+      rules: {
+        'i18next/no-literal-string': [
+          'error',
+          {
+            mode: 'jsx-only',
+            'jsx-attributes': {
+              include: ['title', 'label', 'placeholder', 'aria-label'],
+            },
+            words: {
+              exclude: ['[^\\p{L}]+'].map(s => new RegExp(`^${s}$`, 'u')),
+            },
+          },
+        ],
+      },
+    },
+    {
+      files: ['server/**', 'cli/**', 'scripts/**', 'bench/**', '__tests__/**'],
+      env: {node: true},
+    },
+    {files: ['**/*.web.*', 'preview/**', 'e2e/**'], env: {browser: true}},
+    {
+      // Playwright's fixtures take a callback named `use`, which is no React hook.
+      files: ['e2e/**'],
+      rules: {'react-hooks/rules-of-hooks': 'off'},
+    },
+  ],
+};

@@ -1,0 +1,49 @@
+const publishedAsModules = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@rneui',
+  '@dr.pogodin',
+  '@reduxjs',
+  '@noble',
+  'react-redux',
+  'immer',
+  'uuid',
+];
+const transformIgnorePatterns = [
+  `node_modules/(?!(${publishedAsModules.join('|')})/)`,
+];
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ['/__tests__/native/'],
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [
+              ['@babel/preset-env', {targets: {node: 'current'}}],
+              '@babel/preset-typescript',
+            ],
+          },
+        ],
+      },
+      transformIgnorePatterns,
+    },
+    {
+      // The native adapters and components, against React Native's own mocks.
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/__tests__/native/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transformIgnorePatterns,
+    },
+  ],
+};

@@ -1,0 +1,6 @@
+import {v4} from 'uuid';
+import * as z from 'zod';
+
+export const idSchema = z.guid();
+
+export const newId = (): string => v4();

@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import {idSchema} from '../id';
+
+export const MAX_RECEIPT_BYTES = 20 * 1024 * 1024;
+
+/**
+ * A receipt is stored inside the slip that it is linked to, or else among the
+ * books' `unlinkedReceipts`, so it cannot belong to two slips.
+ */
+export const receiptSchema = z.object({
+  id: idSchema,
+  /** Relative to the app's file folder, which moves when iOS updates the app. */
+  localPath: z.string(),
+  remoteKey: z.string().nullable(),
+  source: z.enum(['camera', 'scan']),
+  mime: z.string(),
+  bytes: z.int(),
+  /** Lower-case hex. */
+  sha256: z.string(),
+  /** Zero for a PDF. */
+  widthPx: z.int(),
+  heightPx: z.int(),
+  capturedAt: z.iso.datetime(),
+});
+export type Receipt = z.infer<typeof receiptSchema>;

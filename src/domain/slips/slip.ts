@@ -1,0 +1,121 @@
+import * as z from 'zod';
+import {daySchema, type Day} from '../calendar';
+import type {Role} from '../chart/account';
+import {guidedAnswersSchema} from '../guided/template';
+import {idSchema} from '../id';
+import type {Receipt} from '../receipts/receipt';
+import {taxCategorySchema} from '../tax';
+import {compareText} from '../text';
+
+export const MAX_LINES = 7;
+export const MAX_RECEIPTS = 50;
+
+export const SLIP_TYPES = [
+  'receipt',
+  'payment',
+  'sales',
+  'purchase',
+  'transfer',
+] as const;
+export type SlipType = (typeof SLIP_TYPES)[number];
+
+export const SLIP_STATUSES = ['saved', 'sent', 'accepted', 'returned'] as const;
+export type SlipStatus = (typeof SLIP_STATUSES)[number];
+
+export const SIDES = ['debit', 'credit'] as const;
+export type Side = (typeof SIDES)[number];
+export const opposite = (side: Side): Side =>
+  side === 'debit' ? 'credit' : 'debit';
+
+export const ACCOUNT_FIELD = {
+  debit: 'debitAccountId',
+  credit: 'creditAccountId',
+} as const;
+export const SUB_FIELD = {debit: 'debitSubId', credit: 'creditSubId'} as const;
+
+/** The side that a type settles, and the role that its account must have. */
+export const FIXED_SIDE: Record<SlipType, {side: Side; role: Role} | null> = {
+  receipt: {side: 'debit', role: 'cash'},
+  payment: {side: 'credit', role: 'cash'},
+  sales: {side: 'credit', role: 'sales'},
+  purchase: {side: 'debit', role: 'purchase'},
+  transfer: null,
+};
+
+export function freeSides(type: SlipType): readonly Side[] {
+  const fixed = FIXED_SIDE[type];
+  return fixed ? [opposite(fixed.side)] : SIDES;
+}
+
+/** The shape alone; `slipProblems` holds the rules. */
+export const slipLineSchema = z.object({
+  id: idSchema,
+  lineNo: z.int().min(1).max(MAX_LINES),
+  debitAccountId: idSchema,
+  debitSubId: idSchema.nullable(),
+  creditAccountId: idSchema,
+  creditSubId: idSchema.nullable(),
+  amount: z.int(),
+  taxCategory: taxCategorySchema,
+  description: z.string().max(1000),
+  guided: guidedAnswersSchema.optional(),
+});
+export type SlipLine = z.infer<typeof slipLineSchema>;
+
+/** What the firm receives of a slip. */
+export const slipContentSchema = z.object({
+  id: idSchema,
+  type: z.enum(SLIP_TYPES),
+  number: z.int().min(1),
+  date: daySchema,
+  copiedFromId: idSchema.optional(),
+  updatedAt: z.iso.datetime(),
+  lines: z.array(slipLineSchema).max(MAX_LINES),
+});
+export type SlipContent = z.infer<typeof slipContentSchema>;
+
+/** A slip in the books. Unfinished work is a `Draft`. */
+export interface Slip extends SlipContent {
+  status: SlipStatus;
+  receipts?: Receipt[];
+  /** The batch that holds or carried it; removed when that batch fails, is cancelled or is returned. */
+  batchId?: string;
+  returnNote?: string;
+}
+
+/** Enough to find a slip without reading every month. */
+export interface SlipRef {
+  id: string;
+  date: Day;
+}
+export const refOf = ({id, date}: SlipRef): SlipRef => ({id, date});
+
+export const isUnsent = ({status}: Slip): boolean =>
+  status === 'saved' || status === 'returned';
+
+export type Lock = 'sent' | 'accepted' | 'queued';
+
+/** Why a slip cannot be changed or deleted, or null when it can. */
+export function lockOf(slip: Slip): Lock | null {
+  if (slip.status === 'sent' || slip.status === 'accepted') {
+    return slip.status;
+  }
+  return slip.batchId ? 'queued' : null;
+}
+
+export const totalOf = (slip: Pick<SlipContent, 'lines'>): number =>
+  slip.lines.reduce((total, line) => total + line.amount, 0);
+
+const TYPE_ORDER: Record<SlipType, number> = {
+  receipt: 0,
+  sales: 1,
+  transfer: 2,
+  purchase: 3,
+  payment: 4,
+};
+
+/** The books' order: date, number, then money in before money out. */
+export const compareSlips = (a: SlipContent, b: SlipContent): number =>
+  compareText(a.date, b.date) ||
+  a.number - b.number ||
+  TYPE_ORDER[a.type] - TYPE_ORDER[b.type];
