@@ -21,7 +21,7 @@ const indexes = memo(
 );
 
 export const byId = <Item extends {id: string}>(items: readonly Item[]) =>
-  indexes(items) as ReadonlyMap<string, Item>;
+  indexes(items) as Map<string, Item>;
 
 /** Replaces the item with the same id, or adds it at the end. */
 export function upsert<Item extends {id: string}>(

@@ -1,0 +1,106 @@
+import {monthOf, within, type Month, type Period} from './calendar';
+import type {Documents} from './documents';
+import {byId, memo} from './memo';
+import {compareSlips, type Slip, type SlipRef} from './slips/slip';
+import type {MonthSummary} from './summary';
+
+/** Each month's slips in the books' order. */
+export type Months = Record<Month, readonly Slip[]>;
+
+/** Never changed in place: a change replaces the parts that it touches. */
+export interface Books extends Documents {
+  /** Every month that has ever had a slip. */
+  summaries: Record<Month, MonthSummary>;
+  /** Those of them that are in memory. */
+  months: Months;
+}
+
+/** The documents and months that one transaction replaces. */
+export interface Change extends Partial<Documents> {
+  months?: Months;
+}
+
+/** Stops a result or a write that would take months still on disk for empty. */
+export class MonthsNotLoaded extends Error {
+  constructor(readonly months: readonly Month[]) {
+    super(`Months not loaded: ${months.join(', ')}`);
+  }
+}
+
+export type SlipsByMonth = Pick<Books, 'summaries' | 'months'>;
+
+export const NO_SLIPS: readonly Slip[] = [];
+
+const sortedKeys = memo((record: object) => Object.keys(record).sort());
+
+/** Oldest first. */
+export const storedMonths = (books: SlipsByMonth): readonly Month[] =>
+  sortedKeys(books.summaries);
+export const loadedMonths = (books: Pick<Books, 'months'>): readonly Month[] =>
+  sortedKeys(books.months);
+
+export const storedMonthsIn = (books: SlipsByMonth, period: Period): Month[] =>
+  storedMonths(books).filter(
+    month => month >= monthOf(period.from) && month <= monthOf(period.to),
+  );
+
+export const unloaded = (books: SlipsByMonth, months: readonly Month[]): Month[] =>
+  months.filter(month => books.summaries[month] && !books.months[month]);
+
+export function requireMonths(books: SlipsByMonth, months: readonly Month[]): void {
+  const missing = unloaded(books, months);
+  if (missing.length) {
+    throw new MonthsNotLoaded(missing);
+  }
+}
+
+export function slipsOf(books: SlipsByMonth, month: Month): readonly Slip[] {
+  requireMonths(books, [month]);
+  return books.months[month] ?? NO_SLIPS;
+}
+
+/** In the books' order. */
+export function slipsIn(books: SlipsByMonth, period: Period): Slip[] {
+  const months = storedMonthsIn(books, period);
+  requireMonths(books, months);
+  return months.flatMap(month =>
+    books.months[month].filter(slip => within(slip.date, period)),
+  );
+}
+
+/** Looks in the month of `date`, then in the loaded months in case it has moved. */
+export function findSlip(books: SlipsByMonth, {id, date}: SlipRef): Slip | undefined {
+  let found = byId(slipsOf(books, monthOf(date))).get(id);
+  for (const month of loadedMonths(books)) {
+    found ??= byId(books.months[month]).get(id);
+  }
+  return found;
+}
+
+/**
+ * The months that result from taking slips out and putting slips in. A slip
+ * that is put replaces the one with its id in the same month.
+ */
+export function withSlips(
+  books: SlipsByMonth,
+  {remove = [], put = []}: {remove?: readonly SlipRef[]; put?: readonly Slip[]},
+): Months {
+  const touched = [...remove, ...put];
+  const ids = new Set(touched.map(slip => slip.id));
+  const names = [...new Set(touched.map(slip => monthOf(slip.date)))];
+  requireMonths(books, names);
+  const months: Record<Month, Slip[]> = {};
+  for (const month of names) {
+    months[month] = slipsOf(books, month).filter(slip => !ids.has(slip.id));
+  }
+  for (const slip of put) {
+    months[monthOf(slip.date)].push(slip);
+  }
+  for (const month of names) {
+    months[month].sort(compareSlips);
+  }
+  return months;
+}
+
+export const unsentCount = (books: Pick<Books, 'summaries'>): number =>
+  Object.values(books.summaries).reduce((n, month) => n + month.unsent, 0);

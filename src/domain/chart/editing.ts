@@ -1,0 +1,140 @@
+import {newId} from '../id';
+import {upsert} from '../memo';
+import {Refusal} from '../problem';
+import {fold} from '../search/match';
+import {NAME_LIMIT, compareText, lengthOf, tidy} from '../text';
+import {narrow} from '../typing/width';
+import {
+  accountsWithRole,
+  findAccount,
+  type Account,
+  type Category,
+  type Chart,
+  type Role,
+  type SubAccount,
+} from './account';
+
+export const MAX_ACCOUNTS = 2_000;
+export const MAX_SUB_ACCOUNTS = 20_000;
+const CODE_LIMIT = 20;
+
+/** Without one of each, a type of slip could not be written. */
+const NEEDED_ROLES: readonly Role[] = ['cash', 'sales', 'purchase'];
+
+export const ROLES_BY_CATEGORY: Record<Category, readonly Role[]> = {
+  asset: ['other', 'bank', 'cash', 'pettyCash'],
+  liability: ['other'],
+  equity: ['other'],
+  revenue: ['other', 'sales'],
+  expense: ['other', 'purchase'],
+};
+
+const FIRST_CODE: Record<Category, number> = {
+  asset: 181,
+  liability: 351,
+  equity: 441,
+  revenue: 521,
+  expense: 751,
+};
+const FIRST_BANK_CODE = 122;
+
+export function checkedName(typed: string): string {
+  if (!tidy(typed)) {
+    throw new Refusal('chart.nameMissing');
+  }
+  if (lengthOf(typed) > NAME_LIMIT) {
+    throw new Refusal('chart.nameTooLong', {limit: NAME_LIMIT});
+  }
+  return tidy(typed);
+}
+
+function freeCode(accounts: readonly Account[], first: number): string {
+  const taken = new Set(accounts.map(account => account.code));
+  let code = first;
+  while (taken.has(String(code))) {
+    code++;
+  }
+  return String(code);
+}
+
+/** An account to fill in, with the next free code for its kind. */
+export const newAccount = (
+  accounts: readonly Account[],
+  category: Category,
+  role: Role = 'other',
+): Account => ({
+  id: newId(),
+  code: freeCode(accounts, role === 'bank' ? FIRST_BANK_CODE : FIRST_CODE[category]),
+  name: '',
+  reading: '',
+  englishName: '',
+  category,
+  role,
+  defaultTax:
+    category === 'revenue' || category === 'expense' ? 'taxable10' : 'outOfScope',
+  hidden: false,
+});
+
+/** Adds or changes an account, and returns the accounts in code order. */
+export function putAccount(chart: Chart, typed: Account): Account[] {
+  const before = findAccount(chart, typed.id);
+  const name = checkedName(typed.name);
+  const account: Account = {
+    ...typed,
+    // Slips and totals already rest on what kind of account this is.
+    category: before?.category ?? typed.category,
+    role: before?.role ?? typed.role,
+    code: narrow(typed.code),
+    name,
+    reading: tidy(typed.reading) && checkedName(typed.reading),
+    englishName: before && before.name !== name ? '' : typed.englishName,
+  };
+  if (!account.code || account.code.length > CODE_LIMIT) {
+    throw new Refusal('chart.codeLength', {limit: CODE_LIMIT});
+  }
+  const others = chart.accounts.filter(other => other.id !== account.id);
+  const sameCode = others.find(other => fold(other.code) === fold(account.code));
+  if (sameCode && before?.code !== account.code) {
+    throw new Refusal('chart.codeTaken', {name: sameCode.name});
+  }
+  const sameName = others.find(other => fold(other.name) === fold(name));
+  if (sameName && before?.name !== name) {
+    throw new Refusal(sameName.hidden ? 'chart.nameHidden' : 'chart.nameTaken', {name});
+  }
+  if (others.length >= MAX_ACCOUNTS) {
+    throw new Refusal('chart.tooManyAccounts', {limit: MAX_ACCOUNTS});
+  }
+  const accounts = upsert(chart.accounts, account);
+  if (
+    NEEDED_ROLES.includes(account.role) &&
+    accountsWithRole({...chart, accounts}, account.role).length === 0
+  ) {
+    throw new Refusal('chart.lastOfRole');
+  }
+  return accounts.sort((a, b) => compareText(a.code, b.code));
+}
+
+export const newSubAccount = (accountId: string, name: string): SubAccount => ({
+  id: newId(),
+  accountId,
+  name,
+  hidden: false,
+});
+
+export function putSubAccount(chart: Chart, typed: SubAccount): SubAccount[] {
+  const sub = {...typed, name: checkedName(typed.name)};
+  const twin = chart.subAccounts.find(
+    other =>
+      other.accountId === sub.accountId &&
+      other.id !== sub.id &&
+      fold(other.name) === fold(sub.name),
+  );
+  if (twin) {
+    throw new Refusal(twin.hidden ? 'chart.nameHidden' : 'chart.nameTaken', {name: sub.name});
+  }
+  const subAccounts = upsert(chart.subAccounts, sub);
+  if (subAccounts.length > MAX_SUB_ACCOUNTS) {
+    throw new Refusal('chart.tooManySubAccounts', {limit: MAX_SUB_ACCOUNTS});
+  }
+  return subAccounts;
+}

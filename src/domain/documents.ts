@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import {businessSchema, openingBalanceSchema} from './business';
+import {accountSchema, subAccountSchema} from './chart/account';
+import {phraseSchema} from './phrases';
+import {receiptSchema} from './receipts/receipt';
+import {draftSchema} from './slips/draft';
+
+/** The parts of the books that are stored whole, each as one value. */
+export const documentsSchema = z.object({
+  business: businessSchema,
+  accounts: z.array(accountSchema),
+  subAccounts: z.array(subAccountSchema),
+  openingBalances: z.array(openingBalanceSchema),
+  phrases: z.array(phraseSchema),
+  /** The last number used, by "fiscal year/type". */
+  counters: z.record(z.string(), z.int()),
+  drafts: z.array(draftSchema),
+  unlinkedReceipts: z.array(receiptSchema),
+});
+export type Documents = z.infer<typeof documentsSchema>;
+
+export const DOCUMENT_NAMES = documentsSchema.keyof().options;
+
+/** What a new business starts with, beside itself and its chart. */
+export const emptyDocuments = (): Omit<Documents, 'business' | 'accounts'> => ({
+  subAccounts: [],
+  openingBalances: [],
+  phrases: [],
+  counters: {},
+  drafts: [],
+  unlinkedReceipts: [],
+});

@@ -1,0 +1,58 @@
+import {wordPattern} from './pattern';
+
+const LONGEST_QUERY = 120;
+
+/** One width and one case. For searching and comparing, never for storing. */
+export const fold = (text: string): string =>
+  text.normalize('NFKC').toLowerCase();
+
+/** What an item is searched by. Build it once and keep it. */
+export const searchKey = (...fields: string[]): string =>
+  `\n${fold(fields.join('\n'))}\n`;
+
+export interface Matcher {
+  /** Every word of the query is somewhere in the key. */
+  matches(key: string): boolean;
+  /** For a key that matches: 0 a whole field, 1 the start of one or of a word, 2 elsewhere. */
+  closeness(key: string): 0 | 1 | 2;
+}
+
+/**
+ * Finds kanji, either kana at either width, romaji in either spelling, a
+ * half-typed syllable, and English. Null for a query with nothing in it.
+ */
+export function matcher(query: string): Matcher | null {
+  const words = fold(query.slice(0, LONGEST_QUERY)).split(/\s+/).filter(Boolean);
+  if (words.length === 0) {
+    return null;
+  }
+  const patterns = words.map(wordPattern);
+  const each = patterns.map(pattern => new RegExp(pattern));
+  const start = new RegExp(`[\\n ]${patterns[0]}`);
+  const whole = new RegExp(`\\n${patterns.join(' ')}\\n`);
+  return {
+    matches:
+      each.length === 1
+        ? key => each[0].test(key)
+        : key => each.every(word => word.test(key)),
+    closeness: key => (!start.test(key) ? 2 : whole.test(key) ? 0 : 1),
+  };
+}
+
+/** The items that match, closest first and otherwise in their given order. */
+export function search<Item extends {key: string}>(
+  items: readonly Item[],
+  query: string,
+): readonly Item[] {
+  const found = matcher(query);
+  if (!found) {
+    return items;
+  }
+  const ranks: Item[][] = [[], [], []];
+  for (const item of items) {
+    if (found.matches(item.key)) {
+      ranks[found.closeness(item.key)].push(item);
+    }
+  }
+  return ranks[0].concat(ranks[1], ranks[2]);
+}

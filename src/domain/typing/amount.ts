@@ -1,0 +1,115 @@
+import {MAX_AMOUNT} from '../money';
+import {Refusal, problem, problemOf, type Parsed} from '../problem';
+import {amountProblem} from '../slips/rules';
+import {DASHES, narrow} from './width';
+
+const LONGEST = 200;
+const NUMBER = /^(?:\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d+))?$/;
+const UNITS = [
+  ['万', 10000n],
+  ['千', 1000n],
+] as const;
+
+/** Numerator and denominator: 1000 × 1.08 must be 1080, not nearly 1080. */
+type Fraction = readonly [bigint, bigint];
+
+const plus = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [
+  a * d + c * b,
+  b * d,
+];
+const times = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [a * c, b * d];
+
+function readNumber(text: string, decimalAllowed: boolean): Fraction {
+  const match = NUMBER.exec(text);
+  if (!match) {
+    throw new Refusal(
+      /^[\d,]*,[\d,.]*$/.test(text)
+        ? 'typing.amountCommas'
+        : 'typing.amountUnreadable',
+    );
+  }
+  const decimals = match[1]?.length ?? 0;
+  if (decimals && !decimalAllowed) {
+    throw new Refusal('typing.amountDecimal');
+  }
+  const digits = text.replace(/[,.]/g, '');
+  return [BigInt(digits), BigInt(`1${'0'.repeat(decimals)}`)];
+}
+
+/** A number that may be written with 万 and 千: 1万2千, 3千万, 1.2万. */
+function readTerm(text: string, decimalAllowed: boolean, unit = 0): Fraction {
+  if (unit === UNITS.length) {
+    return readNumber(text, decimalAllowed);
+  }
+  const [sign, size] = UNITS[unit];
+  const [high, low, ...more] = text.split(sign).map(part => part.trim());
+  if (low === undefined) {
+    return readTerm(high, decimalAllowed, unit + 1);
+  }
+  const value = times(readTerm(high, true, unit + 1), [size, 1n]);
+  const rest: Fraction = low ? readTerm(low, false, unit + 1) : [0n, 1n];
+  // People say "1万5" for 15,000, but it reads as 10,005.
+  const unclear = /^\d$/.test(low) || (low && high.includes('.'));
+  if (more.length || unclear || rest[0] >= size * rest[1]) {
+    throw new Refusal('typing.amountUnits');
+  }
+  return plus(value, rest);
+}
+
+function calculate(text: string): number {
+  const parts = text.split(/([-+*/])/);
+  let total: Fraction = [0n, 1n];
+  let product: Fraction = [0n, 1n];
+  for (let at = 0; at < parts.length; at += 2) {
+    const operator = parts[at - 1] ?? '+';
+    const term = parts[at].trim().replace(/^[¥\\] ?| ?円$/g, '');
+    if (!term) {
+      throw new Refusal('typing.amountUnfinished');
+    }
+    const [top, bottom] = readTerm(term, parts.length > 1);
+    if (operator === '+' || operator === '-') {
+      total = plus(total, product);
+      product = [operator === '-' ? -top : top, bottom];
+    } else if (operator === '/' && top === 0n) {
+      throw new Refusal('typing.amountDivideByZero');
+    } else {
+      product = times(product, operator === '*' ? [top, bottom] : [bottom, top]);
+    }
+  }
+  const [top, bottom] = plus(total, product);
+  if (top % bottom !== 0n) {
+    throw new Refusal('slip.amountNotWhole');
+  }
+  return Number(top / bottom);
+}
+
+/** Any whole number of yen, zero and below included. Empty is zero. */
+export function parseBalance(typed: string): Parsed<number> {
+  const text = narrow(typed)
+    .replace(DASHES, '-')
+    .replace(/^([¥\\￥]?) ?[-▲△]/, '-$1')
+    .replace(/￥/g, '¥')
+    .replace(/[、､]/g, ',')
+    .replace(/[。｡]/g, '.')
+    .replace(/[×xX✕]/g, '*')
+    .replace(/÷/g, '/')
+    .replace(/([\d万千円]) ?\.?-$/, '$1');
+  if (text.length > LONGEST) {
+    return {problem: problem('typing.amountUnreadable')};
+  }
+  try {
+    const value = text ? calculate(text.replace(/^-(?=[^.]+$)/, '0-')) : 0;
+    return Math.abs(value) > MAX_AMOUNT
+      ? {problem: problem('slip.amountTooLarge')}
+      : {value};
+  } catch (error) {
+    return {problem: problemOf(error)};
+  }
+}
+
+/** The amount of a slip line, however it was typed. Nothing is rounded or dropped. */
+export function parseAmount(typed: string): Parsed<number> {
+  const parsed = parseBalance(typed);
+  const refused = parsed.problem ?? amountProblem(parsed.value);
+  return refused ? {problem: refused} : parsed;
+}

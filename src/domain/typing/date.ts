@@ -1,0 +1,71 @@
+import {
+  daysBetween,
+  monthNumberOf,
+  toDay,
+  yearOf,
+  type Day,
+} from '../calendar';
+import {problem, type Parsed} from '../problem';
+import {DASHES, narrow} from './width';
+
+const REIWA_STARTS = '2019-05-01';
+const YEAR_BEFORE_REIWA = 2018;
+
+const FULL = /^(?:(\d{4})|(?:r|令和|㋿)(\d{1,2}|元))[/年](\d\d?)[/月](\d\d?)日?$/;
+const EIGHT_DIGITS = /^(\d{4})()(\d\d)(\d\d)$/;
+const MONTH_AND_DAY = /^(\d\d?)[/月](\d\d?)日?$/;
+const FOUR_DIGITS = /^(\d\d)(\d\d)$/;
+const DAY_ALONE = /^(\d\d?)日?$/;
+
+/** The year is the one that brings the day closest; the past wins a tie. */
+function nearest(month: number, day: number, today: Day): Day | null {
+  const distance = (other: Day) => Math.abs(daysBetween(today, other));
+  const years = month === 2 && day === 29 ? [-2, -1, 0, 1, 2] : [-1, 0, 1];
+  return (
+    years
+      .flatMap(offset => toDay(yearOf(today) + offset, month, day) ?? [])
+      .sort((a, b) => distance(a) - distance(b))[0] ?? null
+  );
+}
+
+/** Undefined when the text is no date's spelling, null when there is no such day. */
+function read(text: string, today: Day): Day | null | undefined {
+  const full = FULL.exec(text) ?? EIGHT_DIGITS.exec(text);
+  if (full) {
+    const [, year, reiwa, month, day] = full;
+    if (!reiwa) {
+      return toDay(+year, +month, +day);
+    }
+    const eraYear = reiwa === '元' ? 1 : +reiwa;
+    const found = toDay(YEAR_BEFORE_REIWA + eraYear, +month, +day);
+    return found && found >= REIWA_STARTS ? found : null;
+  }
+  const short = MONTH_AND_DAY.exec(text) ?? FOUR_DIGITS.exec(text);
+  if (short) {
+    return nearest(+short[1], +short[2], today);
+  }
+  const alone = DAY_ALONE.exec(text);
+  return alone
+    ? toDay(yearOf(today), monthNumberOf(today), +alone[1])
+    : undefined;
+}
+
+/** A date however it was typed. An impossible one is refused, never rolled over. */
+export function parseDate(typed: string, today: Day): Parsed<Day> {
+  const text = narrow(typed)
+    .toLowerCase()
+    .replace(/ ?\([日月火水木金土]\)$/, '')
+    .replace(DASHES, '/')
+    .replace(/[-.。・]/g, '/')
+    .replace(/ ?([^\d ]) ?/g, '$1');
+  const day = read(text, today);
+  if (day === undefined) {
+    return {
+      problem: problem(text ? 'typing.dateUnreadable' : 'typing.dateMissing'),
+    };
+  }
+  return day ? {value: day} : {problem: problem('typing.dateImpossible')};
+}
+
+/** A day as it is shown for editing. */
+export const typedDay = (day: Day): string => day.replace(/-/g, '/');
