@@ -1,0 +1,91 @@
+import * as z from 'zod';
+import {daySchema} from '../calendar';
+import {accountSchema, subAccountSchema} from '../chart/account';
+import {idSchema} from '../id';
+import {receiptSchema} from '../receipts/receipt';
+import {MAX_RECEIPTS, slipContentSchema} from '../slips/slip';
+import {MAX_ACCOUNTS, MAX_BATCH_SLIPS, MAX_SUB_ACCOUNTS} from './limits';
+import {mediaKeySchema} from './media';
+import {pageQuerySchema} from './paging';
+
+/** The statuses that the server knows; the others exist on the device alone. */
+export const SERVER_STATUSES = ['submitted', 'accepted', 'returned'] as const;
+export type ServerStatus = (typeof SERVER_STATUSES)[number];
+
+export const sentReceiptSchema = receiptSchema
+  .omit({localPath: true, remoteKey: true})
+  .extend({key: mediaKeySchema});
+export type SentReceipt = z.infer<typeof sentReceiptSchema>;
+
+/** Guided answers travel on the lines. */
+export const sentSlipSchema = slipContentSchema.extend({
+  receipts: z.array(sentReceiptSchema).max(MAX_RECEIPTS),
+});
+export type SentSlip = z.infer<typeof sentSlipSchema>;
+
+const batchHeadSchema = z.object({
+  /** Chosen by the device, which makes a repeated POST harmless. */
+  id: idSchema,
+  businessId: idSchema,
+  businessName: z.string().min(1).max(240),
+  periodFrom: daySchema,
+  periodTo: daySchema,
+});
+
+/** A frozen copy of the slips. It is also a `Chart`, in the client's own names. */
+export const batchContentSchema = z.object({
+  slips: z.array(sentSlipSchema).min(1).max(MAX_BATCH_SLIPS),
+  accounts: z.array(accountSchema).max(MAX_ACCOUNTS),
+  subAccounts: z.array(subAccountSchema).max(MAX_SUB_ACCOUNTS),
+});
+export type BatchContent = z.infer<typeof batchContentSchema>;
+
+export const submissionSchema = batchHeadSchema.extend(
+  batchContentSchema.shape,
+);
+export type Submission = z.infer<typeof submissionSchema>;
+
+export const batchSummarySchema = batchHeadSchema.extend({
+  status: z.enum(SERVER_STATUSES),
+  /** Why it was returned. */
+  note: z.string().nullable(),
+  submittedAt: z.iso.datetime(),
+  decidedAt: z.iso.datetime().nullable(),
+  slipCount: z.int(),
+  imageCount: z.int(),
+  /** Yen, over all lines. */
+  total: z.int(),
+});
+export type BatchSummary = z.infer<typeof batchSummarySchema>;
+
+export const batchDetailSchema = batchSummarySchema.extend(
+  batchContentSchema.shape,
+);
+export type BatchDetail = z.infer<typeof batchDetailSchema>;
+
+export const slipMarkSchema = slipContentSchema.pick({
+  id: true,
+  type: true,
+  number: true,
+  date: true,
+});
+export type SlipMark = z.infer<typeof slipMarkSchema>;
+
+/** Enough for restored books to learn which slips and numbers have gone out. */
+export const sentBatchSchema = batchSummarySchema.extend({
+  slips: z.array(slipMarkSchema),
+});
+export type SentBatch = z.infer<typeof sentBatchSchema>;
+
+export const inboxQuerySchema = pageQuerySchema.extend({
+  businessId: idSchema.optional(),
+  status: z.enum(SERVER_STATUSES).optional(),
+});
+export type InboxQuery = Partial<z.infer<typeof inboxQuerySchema>>;
+
+export const returnSchema = z.object({note: z.string()});
+
+/** The batch, when it arrived before the cancellation did. */
+export const cancellationSchema = z.object({
+  batch: batchSummarySchema.nullable(),
+});

@@ -1,0 +1,132 @@
+import type {Business} from '../business';
+import {within, type Period} from '../calendar';
+import type {Chart} from '../chart/account';
+import {sum} from '../money';
+import {problem, type Problem} from '../problem';
+import {slipProblems} from '../slips/rules';
+import {totalOf, type Slip} from '../slips/slip';
+import {lengthOf} from '../text';
+import type {SentSlip, SlipMark, Submission} from './batch';
+import {isDefaultAccount} from './firm';
+import {NOTE_LIMIT} from './limits';
+import {mediaKey} from './media';
+
+export function toSentSlip(businessId: string, slip: Slip): SentSlip {
+  const {id, type, number, date, copiedFromId, updatedAt, lines} = slip;
+  return {
+    id,
+    type,
+    number,
+    date,
+    ...(copiedFromId && {copiedFromId}),
+    updatedAt,
+    lines,
+    receipts: (slip.receipts ?? []).map(receipt => ({
+      id: receipt.id,
+      source: receipt.source,
+      mime: receipt.mime,
+      bytes: receipt.bytes,
+      sha256: receipt.sha256,
+      widthPx: receipt.widthPx,
+      heightPx: receipt.heightPx,
+      capturedAt: receipt.capturedAt,
+      key: mediaKey(businessId, receipt.sha256),
+    })),
+  };
+}
+
+/** With the accounts that the slips use, and all that the business added. */
+export function toSubmission(batch: {
+  id: string;
+  business: Pick<Business, 'id' | 'name'>;
+  period: Period;
+  chart: Chart;
+  slips: readonly Slip[];
+}): Submission {
+  const {id, business, period, chart, slips} = batch;
+  const used = new Set(
+    slips.flatMap(slip =>
+      slip.lines.flatMap(line => [
+        line.debitAccountId,
+        line.debitSubId,
+        line.creditAccountId,
+        line.creditSubId,
+      ]),
+    ),
+  );
+  return {
+    id,
+    businessId: business.id,
+    businessName: business.name,
+    periodFrom: period.from,
+    periodTo: period.to,
+    slips: slips.map(slip => toSentSlip(business.id, slip)),
+    accounts: chart.accounts.filter(
+      account => used.has(account.id) || !isDefaultAccount(account.id),
+    ),
+    subAccounts: chart.subAccounts.filter(sub => used.has(sub.id)),
+  };
+}
+
+export const markOf = ({id, type, number, date}: SlipMark): SlipMark => ({
+  id,
+  type,
+  number,
+  date,
+});
+
+/** The values by which a refusal names the slip at fault. */
+export const aboutSlip = ({id, type, number, date}: SlipMark) => ({
+  slipId: id,
+  slipType: type,
+  slipNumber: number,
+  slipDate: date,
+});
+
+export const imageKeysOf = (slips: readonly SentSlip[]): string[] => [
+  ...new Set(slips.flatMap(slip => slip.receipts.map(({key}) => key))),
+];
+
+export const countsOf = (slips: readonly SentSlip[]) => ({
+  slipCount: slips.length,
+  imageCount: sum(slips.map(slip => slip.receipts.length)),
+  total: sum(slips.map(totalOf)),
+});
+
+/** The first thing wrong with a batch in itself, by the device's own rules. */
+export function submissionProblem(batch: Submission): Problem | undefined {
+  const period = {from: batch.periodFrom, to: batch.periodTo};
+  const seen = new Set<string>();
+  for (const slip of batch.slips) {
+    const found =
+      (seen.has(slip.id) && problem('api.slipRepeated')) ||
+      (!within(slip.date, period) && problem('api.slipOutsidePeriod')) ||
+      (slip.receipts.some(
+        ({key, sha256}) => key !== mediaKey(batch.businessId, sha256),
+      ) &&
+        problem('api.mediaMissing')) ||
+      slipProblems(batch, slip)[0];
+    if (found) {
+      return problem(found.code, {...found.values, ...aboutSlip(slip)});
+    }
+    seen.add(slip.id);
+  }
+  return undefined;
+}
+
+/** A return note may have several lines. */
+export const cleanNote = (typed: string): string =>
+  typed
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\P{Cc}\n]/gu, ' ')
+    .trim();
+
+export function noteProblem(typed: string): Problem | undefined {
+  const length = lengthOf(typed);
+  if (length === 0) {
+    return problem('api.noteMissing');
+  }
+  return length > NOTE_LIMIT || typed.length > NOTE_LIMIT * 4
+    ? problem('api.noteTooLong', {limit: NOTE_LIMIT})
+    : undefined;
+}

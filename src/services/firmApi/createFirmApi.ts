@@ -1,0 +1,125 @@
+import * as z from 'zod';
+import {profileSchema, sessionSchema} from '../../domain/api/auth';
+import {
+  batchDetailSchema,
+  batchSummarySchema,
+  cancellationSchema,
+  sentBatchSchema,
+} from '../../domain/api/batch';
+import {
+  clientAccountSchema,
+  clientSchema,
+  firmSchema,
+  newPasswordSchema,
+  ownFirmSchema,
+} from '../../domain/api/firm';
+import {MAX_KEYS_ASKED} from '../../domain/api/limits';
+import {
+  mediaKey,
+  mediaKeysSchema,
+  storedMediaSchema,
+} from '../../domain/api/media';
+import {pageSchema} from '../../domain/api/paging';
+import {templateSchema} from '../../domain/guided/template';
+import {problem} from '../../domain/problem';
+import {FirmApiError, type FirmApi, type FirmApiOptions} from './firmApi';
+import {bearer, createTransport, type Call} from './transport';
+
+const nothing = z.literal('').transform(() => undefined);
+const summaries = pageSchema(batchSummarySchema);
+const part = encodeURIComponent;
+
+export function createFirmApi(options: FirmApiOptions): FirmApi {
+  const send = createTransport(options);
+
+  /** A Wi-Fi portal answers 200 to anything, so only a reply of the right shape counts. */
+  async function call<Reply>(schema: z.ZodType<Reply>, config: Call) {
+    const {data, status} = await send(config);
+    const reply = schema.safeParse(data);
+    if (!reply.success) {
+      throw new FirmApiError(problem('api.notOurServer', {status}), status);
+    }
+    return reply.data;
+  }
+  const get = <Reply>(schema: z.ZodType<Reply>, url: string, params?: object) =>
+    call(schema, {url, params});
+  const post = <Reply>(schema: z.ZodType<Reply>, url: string, data = {}) =>
+    call(schema, {method: 'post', url, data});
+  const signIn = (url: string, data: object) =>
+    call(sessionSchema, {method: 'post', url, data, anonymous: true});
+
+  return {
+    login: login => signIn('/auth/login', login),
+    register: registration => signIn('/auth/register', registration),
+    logout: () => post(nothing, '/auth/logout'),
+    profile: () => get(profileSchema, '/auth/profile'),
+    changePassword: change => post(nothing, '/auth/password', change),
+    templates: accountId =>
+      get(z.array(templateSchema), '/firm/templates', {accountId}),
+    batch: id => get(batchDetailSchema, `/batches/${part(id)}`),
+    async media(key, signal) {
+      const {data, headers} = await send({
+        url: `/media/${part(key)}`,
+        responseType: 'arraybuffer',
+        onProgress: () => {},
+        signal,
+      });
+      return {bytes: new Uint8Array(data), mime: `${headers['content-type']}`};
+    },
+    mediaSource: async key => ({
+      uri: `${options.address}/media/${part(key)}`,
+      headers: bearer(await options.token()),
+    }),
+
+    link: link => post(firmSchema, '/firm/link', link),
+    async missingMedia(keys) {
+      const missing: string[] = [];
+      for (let at = 0; at < keys.length; at += MAX_KEYS_ASKED) {
+        const reply = await post(mediaKeysSchema, '/media/missing', {
+          keys: keys.slice(at, at + MAX_KEYS_ASKED),
+        });
+        missing.push(...reply.keys);
+      }
+      return missing;
+    },
+    uploadMedia: ({businessId, sha256, mime, body, onProgress, signal}) =>
+      call(storedMediaSchema, {
+        method: 'put',
+        url: `/media/${part(mediaKey(businessId, sha256))}`,
+        headers: {'Content-Type': mime},
+        data: body,
+        // Left to itself, axios would send a `{uri}` as JSON text, not the file.
+        transformRequest: data => data,
+        onProgress: onProgress ?? (() => {}),
+        signal,
+      }),
+    submitBatch: batch => post(batchSummarySchema, '/batches', batch),
+    cancelBatch: async id =>
+      (await post(cancellationSchema, `/batches/${part(id)}/cancel`)).batch,
+    batches: query => get(summaries, '/batches', query),
+    sentBatches: query =>
+      get(pageSchema(sentBatchSchema), '/batches/sent', query),
+
+    firm: () => get(ownFirmSchema, '/firm'),
+    changeInviteCode: () => post(ownFirmSchema, '/firm/invite-code'),
+    clients: query => get(pageSchema(clientSchema), '/clients', query),
+    clientAccounts: query =>
+      get(pageSchema(clientAccountSchema), '/clients/accounts', query),
+    resetClientPassword: async id =>
+      (await post(newPasswordSchema, `/clients/${part(id)}/password`)).password,
+    unlinkClient: id =>
+      call(nothing, {method: 'delete', url: `/clients/${part(id)}`}),
+    publishTemplate: data =>
+      call(templateSchema, {method: 'put', url: '/templates', data}),
+    withdrawTemplate: (id, version) =>
+      call(nothing, {
+        method: 'delete',
+        url: `/templates/${part(id)}`,
+        params: {version},
+      }),
+    inbox: query => get(summaries, '/batches/inbox', query),
+    acceptBatch: id => post(batchSummarySchema, `/batches/${part(id)}/accept`),
+    returnBatch: (id, note) =>
+      post(batchSummarySchema, `/batches/${part(id)}/return`, {note}),
+  };
+}
