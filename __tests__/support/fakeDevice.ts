@@ -23,7 +23,9 @@ export function fakeDevice() {
     /** For each coming capture, the photo's bytes or 'denied' or 'unavailable'; none left means cancel. */
     captures: [],
     /** What `images.toJpeg` writes; null means that decoding fails. */
-    jpeg: null,
+    jpeg: Buffer.from('ffd8ffe000104a464946', 'hex'),
+    /** What `images.measure` answers. */
+    imageSize: {width: 600, height: 800},
     /** How saving and sharing end. */
     outcome: 'done',
     /** {name, mime, bytes} */
@@ -151,6 +153,7 @@ export function fakeDevice() {
       },
     }),
     images: part('images', {
+      measure: path => stored(path) && fake.imageSize,
       toJpeg(from, to) {
         stored(from);
         if (!fake.jpeg) {

@@ -1,3 +1,5 @@
+import type {Size} from '../../domain/receipts/imageSize';
+
 /** Scratch files go under this folder; nothing in it is part of the books. */
 export const TEMP_FOLDER = 'tmp';
 
@@ -20,7 +22,7 @@ export interface Files {
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** Makes the file if needed. The cost does not grow with the file. */
   append(path: string, bytes: Uint8Array): Promise<void>;
-  /** Moves one file, replacing any at `to`. */
+  /** Moves one file. Any file at `to` is removed first, as a step of its own. */
   move(from: string, to: string): Promise<void>;
   /** Removes a file, or a folder with all that it holds. Nothing there is no error. */
   remove(path: string): Promise<void>;
@@ -79,9 +81,12 @@ export interface Camera {
   capture(): Promise<Capture>;
 }
 
+/** Both calls reject for an image that this device cannot decode. */
 export interface Images {
-  /** Writes an upright JPEG of the image at `from`. Rejects when it cannot be decoded. */
-  toJpeg(from: string, to: string): Promise<void>;
+  /** In pixels, once turned upright. */
+  measure(path: string): Promise<Size>;
+  /** Writes a JPEG that shows upright, scaled down to `maxPixels` when it has more. */
+  toJpeg(from: string, to: string, maxPixels: number): Promise<void>;
 }
 
 export interface PrintJob {

@@ -1,0 +1,15 @@
+import * as fs from '@dr.pogodin/react-native-fs';
+import {toByteArray} from 'base64-js';
+import {Platform} from 'react-native';
+import type {Fonts} from './types';
+
+const FILES = {regular: 'NotoSansJP-Regular.ttf', bold: 'NotoSansJP-Bold.ttf'};
+
+export const fonts: Fonts = {
+  read: async weight =>
+    toByteArray(
+      Platform.OS === 'ios'
+        ? await fs.readFile(`${fs.MainBundlePath}/${FILES[weight]}`, 'base64')
+        : await fs.readFileAssets(`fonts/${FILES[weight]}`, 'base64'),
+    ),
+};
