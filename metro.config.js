@@ -1,11 +1,11 @@
+const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const generated = ['dist', 'data', 'test-results'].map(folder => {
+  const prefix = path.join(__dirname, folder, path.sep);
+  return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
+});
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {blockList: generated},
+});

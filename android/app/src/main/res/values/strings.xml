@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BookkeepingVoucher</string>
+    <string name="app_name">Bookkeeping Voucher</string>
 </resources>

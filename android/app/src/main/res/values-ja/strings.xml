@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">会計伝票</string>
+</resources>
