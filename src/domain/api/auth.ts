@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {idSchema} from '../id';
-import {problem, type Problem} from '../problem';
+import {problem, Refusal, type Problem} from '../problem';
 import {tidy} from '../text';
 import {inviteCodeSchema} from './inviteCode';
 import {MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH} from './limits';
@@ -67,3 +67,17 @@ export const sessionSchema = z.object({
   profile: profileSchema,
 });
 export type Session = z.infer<typeof sessionSchema>;
+
+export function linkedFirmOf({firmId}: Profile): string {
+  if (!firmId) {
+    throw new Refusal('api.notLinked');
+  }
+  return firmId;
+}
+
+/** A login sends only the books that its first link bound to it. */
+export function checkOwnBooks(profile: Profile, businessId: string): void {
+  if (profile.businessId !== businessId) {
+    throw new Refusal(profile.businessId ? 'api.otherBooks' : 'api.notLinked');
+  }
+}

@@ -4,6 +4,7 @@ import {accountSchema, subAccountSchema} from '../chart/account';
 import {idSchema} from '../id';
 import {receiptSchema} from '../receipts/receipt';
 import {MAX_RECEIPTS, slipContentSchema} from '../slips/slip';
+import {businessNameSchema} from './firm';
 import {MAX_ACCOUNTS, MAX_BATCH_SLIPS, MAX_SUB_ACCOUNTS} from './limits';
 import {mediaKeySchema} from './media';
 import {pageQuerySchema} from './paging';
@@ -27,7 +28,7 @@ const batchHeadSchema = z.object({
   /** Chosen by the device, which makes a repeated POST harmless. */
   id: idSchema,
   businessId: idSchema,
-  businessName: z.string().min(1).max(240),
+  businessName: businessNameSchema,
   periodFrom: daySchema,
   periodTo: daySchema,
 });

@@ -114,6 +114,19 @@ export function submissionProblem(batch: Submission): Problem | undefined {
   return undefined;
 }
 
+export function missingImageProblem(
+  slips: readonly SentSlip[],
+  missingKeys: readonly string[],
+): Problem | undefined {
+  const missing = new Set(missingKeys);
+  const slip = slips.find(each => each.receipts.some(r => missing.has(r.key)));
+  return slip && problem('api.mediaMissing', aboutSlip(slip));
+}
+
+/** Both have been through `sentSlipSchema`, which puts the fields in one order. */
+export const sameSlips = (a: readonly SentSlip[], b: readonly SentSlip[]) =>
+  JSON.stringify(a) === JSON.stringify(b);
+
 /** A return note may have several lines. */
 export const cleanNote = (typed: string): string =>
   typed

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {Refusal, type Problem} from '../problem';
 
 /** The server's own refusals, with their HTTP status. A domain rule's is 422. */
 export const API_STATUS = {
@@ -48,3 +49,10 @@ export const errorSchema = z.object({
   message: z.string(),
 });
 export type ErrorBody = z.infer<typeof errorSchema>;
+
+/** Throws the problem, if there is one. */
+export function refuse(found: Problem | undefined): void {
+  if (found) {
+    throw new Refusal(found.code, found.values);
+  }
+}

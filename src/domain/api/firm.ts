@@ -4,6 +4,7 @@ import {accountSchema, type Account} from '../chart/account';
 import {everyDefaultAccount} from '../chart/defaultChart';
 import {templateContentSchema} from '../guided/template';
 import {idSchema} from '../id';
+import {tidy} from '../text';
 import {inviteCodeSchema} from './inviteCode';
 import {MAX_ACCOUNTS} from './limits';
 
@@ -21,12 +22,11 @@ export type Firm = z.infer<typeof firmSchema>;
 export const ownFirmSchema = firmSchema.extend({inviteCode: z.string()});
 export type OwnFirm = z.infer<typeof ownFirmSchema>;
 
-const linkedBusinessSchema = businessSchema.pick({
-  id: true,
-  name: true,
-  entityType: true,
-  fiscalStartMonth: true,
-});
+export const businessNameSchema = z.string().overwrite(tidy).min(1).max(240);
+
+const linkedBusinessSchema = businessSchema
+  .pick({id: true, entityType: true, fiscalStartMonth: true})
+  .extend({name: businessNameSchema});
 
 export const linkSchema = z.object({
   inviteCode: inviteCodeSchema,

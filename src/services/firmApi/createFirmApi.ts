@@ -29,6 +29,12 @@ const nothing = z.literal('').transform(() => undefined);
 const summaries = pageSchema(batchSummarySchema);
 const part = encodeURIComponent;
 
+/** axios takes an ArrayBuffer everywhere, but not a view of one. */
+const sendable = (body: unknown) =>
+  ArrayBuffer.isView(body)
+    ? body.buffer.slice(body.byteOffset, body.byteOffset + body.byteLength)
+    : body;
+
 export function createFirmApi(options: FirmApiOptions): FirmApi {
   const send = createTransport(options);
 
@@ -87,7 +93,7 @@ export function createFirmApi(options: FirmApiOptions): FirmApi {
         method: 'put',
         url: `/media/${part(mediaKey(businessId, sha256))}`,
         headers: {'Content-Type': mime},
-        data: body,
+        data: sendable(body),
         // Left to itself, axios would send a `{uri}` as JSON text, not the file.
         transformRequest: data => data,
         onProgress: onProgress ?? (() => {}),

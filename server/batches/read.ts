@@ -1,0 +1,95 @@
+import {linkedFirmOf, type Profile} from '../../src/domain/api/auth';
+import type {
+  BatchContent,
+  BatchDetail,
+  BatchSummary,
+  InboxQuery,
+  SentBatch,
+} from '../../src/domain/api/batch';
+import {MAX_BATCH_SLIPS} from '../../src/domain/api/limits';
+import type {Page} from '../../src/domain/api/paging';
+import {Refusal} from '../../src/domain/problem';
+import type {Context} from '../context';
+import {toPage, type Paging} from '../db/queries';
+import type {Db} from '../db/tables';
+
+/** Every read starts here: a business's own batches, or those that a firm received. */
+function batchesOf(db: Db, caller: Profile) {
+  const batches = db.selectFrom('batches').selectAll();
+  return caller.role === 'bookkeeper'
+    ? batches.where('businessId', '=', caller.businessId ?? '')
+    : batches.where('firmId', '=', linkedFirmOf(caller));
+}
+
+export const findBatch = (db: Db, caller: Profile, id: string) =>
+  batchesOf(db, caller)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('api.notFound'));
+
+export async function contentOf(db: Db, seq: number): Promise<BatchContent> {
+  const {content} = await db
+    .selectFrom('batchContents')
+    .select('content')
+    .where('batchSeq', '=', seq)
+    .executeTakeFirstOrThrow();
+  return JSON.parse(content);
+}
+
+export async function readBatch(
+  {db}: Context,
+  caller: Profile,
+  id: string,
+): Promise<BatchDetail> {
+  const batch = await findBatch(db, caller, id);
+  return {...batch, ...(await contentOf(db, batch.seq))};
+}
+
+export async function newestBatches(
+  {db}: Context,
+  caller: Profile,
+  {cursor, limit}: Paging,
+): Promise<Page<BatchSummary>> {
+  const rows = await batchesOf(db, caller)
+    .$if(!!cursor, query => query.where('seq', '<', Number(cursor)))
+    .orderBy('seq', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit);
+}
+
+export async function oldestBatches(
+  {db}: Context,
+  caller: Profile,
+  {cursor = '0', limit, businessId, status}: InboxQuery & Paging,
+) {
+  const rows = await batchesOf(db, caller)
+    .where(eb => eb.and({businessId, status}))
+    .where('seq', '>', +cursor)
+    .orderBy('seq')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit);
+}
+
+/** A page ends early rather than list more slips than one batch may hold. */
+export async function sentBatches(
+  context: Context,
+  caller: Profile,
+  paging: Paging,
+): Promise<Page<SentBatch>> {
+  const page = await oldestBatches(context, caller, paging);
+  let slips = 0;
+  const fitting = page.items.filter(
+    batch => (slips += batch.slipCount) <= MAX_BATCH_SLIPS,
+  );
+  const items: SentBatch[] = [];
+  for (const batch of fitting) {
+    const {marks} = await context.db
+      .selectFrom('batchContents')
+      .select('marks')
+      .where('batchSeq', '=', batch.seq)
+      .executeTakeFirstOrThrow();
+    items.push({...batch, slips: JSON.parse(marks)});
+  }
+  return {items, next: toPage(page.items, fitting.length).next ?? page.next};
+}

@@ -1,0 +1,143 @@
+import {checkOwnBooks, type Profile} from '../../src/domain/api/auth';
+import type {
+  BatchSummary,
+  SentSlip,
+  Submission,
+} from '../../src/domain/api/batch';
+import {
+  aboutSlip,
+  countsOf,
+  imageKeysOf,
+  markOf,
+  missingImageProblem,
+  sameSlips,
+  submissionProblem,
+} from '../../src/domain/api/batchRules';
+import {refuse} from '../../src/domain/api/errors';
+import {Refusal} from '../../src/domain/problem';
+import {timestamp, type Context} from '../context';
+import {inChunks} from '../db/queries';
+import type {Db} from '../db/tables';
+import {chargeStorage, lockBusiness} from '../firms/businesses';
+import {noteAccounts} from '../firms/clientAccounts';
+import {missingMedia} from '../media/media';
+import {contentOf} from './read';
+
+const ownBatch = (tx: Db, businessId: string, id: string) =>
+  tx
+    .selectFrom('batches')
+    .selectAll()
+    .where(eb => eb.and({id, businessId}))
+    .executeTakeFirst();
+
+async function holdSlips(tx: Db, businessSeq: number, slips: SentSlip[]) {
+  for (const chunk of inChunks(slips)) {
+    const added = await tx
+      .insertInto('heldSlips')
+      .values(chunk.map(slip => ({businessSeq, slipId: slip.id})))
+      .onConflict(conflict => conflict.doNothing())
+      .returning('slipId')
+      .execute();
+    const ids = new Set(added.map(row => row.slipId));
+    const held = chunk.find(slip => !ids.has(slip.id));
+    if (held) {
+      throw new Refusal('api.slipAlreadySent', aboutSlip(held));
+    }
+  }
+}
+
+/** Stores the batch whole or not at all. */
+export async function submitBatch(
+  context: Context,
+  caller: Profile,
+  submission: Submission,
+): Promise<BatchSummary> {
+  const {slips, accounts, subAccounts, ...head} = submission;
+  const {id, businessId} = head;
+  checkOwnBooks(caller, businessId);
+  const keys = imageKeysOf(slips);
+  const found =
+    submissionProblem(submission) ??
+    missingImageProblem(slips, await missingMedia(context, businessId, keys));
+  const content = JSON.stringify({slips, accounts, subAccounts});
+
+  return context.db.transaction().execute(async tx => {
+    const business = await lockBusiness(tx, businessId);
+    // A repeat is answered before anything can refuse it: the device takes a
+    // refusal to mean that the firm does not have the batch.
+    const stored = await ownBatch(tx, businessId, id);
+    if (stored) {
+      if (!sameSlips((await contentOf(tx, stored.seq)).slips, slips)) {
+        throw new Refusal('api.batchChanged');
+      }
+      return stored;
+    }
+    const cancelled = await tx
+      .selectFrom('cancelledBatches')
+      .select('id')
+      .where(eb => eb.and({id, businessId}))
+      .executeTakeFirst();
+    if (cancelled || !business.firmId) {
+      throw new Refusal(cancelled ? 'api.batchCancelled' : 'api.notLinked');
+    }
+    refuse(found);
+
+    await holdSlips(tx, business.seq, slips);
+    await chargeStorage(context, tx, business, Buffer.byteLength(content));
+    const batch = await tx
+      .insertInto('batches')
+      .values({
+        ...head,
+        ...countsOf(slips),
+        firmId: business.firmId,
+        status: 'submitted',
+        submittedAt: timestamp(context),
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new Refusal('api.batchChanged'));
+    const batchSeq = batch.seq;
+    await tx
+      .insertInto('batchContents')
+      .values({batchSeq, marks: JSON.stringify(slips.map(markOf)), content})
+      .execute();
+    for (const chunk of inChunks(keys)) {
+      await tx
+        .insertInto('batchMedia')
+        .values(chunk.map(key => ({key, batchSeq})))
+        .execute();
+    }
+    await noteAccounts(tx, businessId, accounts);
+    if (business.name !== head.businessName) {
+      await tx
+        .updateTable('businesses')
+        .set({name: head.businessName})
+        .where('id', '=', businessId)
+        .execute();
+    }
+    return batch;
+  });
+}
+
+/** Either the batch is here, or it never will be, even if its POST is still on the way. */
+export async function cancelBatch(
+  {db}: Context,
+  {businessId}: Profile,
+  id: string,
+): Promise<BatchSummary | null> {
+  if (!businessId) {
+    throw new Refusal('api.notLinked');
+  }
+  return db.transaction().execute(async tx => {
+    await lockBusiness(tx, businessId);
+    const stored = await ownBatch(tx, businessId, id);
+    if (!stored) {
+      await tx
+        .insertInto('cancelledBatches')
+        .values({businessId, id})
+        .onConflict(conflict => conflict.doNothing())
+        .execute();
+    }
+    return stored ?? null;
+  });
+}

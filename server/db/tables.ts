@@ -1,0 +1,68 @@
+import type {Generated, Kysely} from 'kysely';
+import type {UserRole} from '../../src/domain/api/auth';
+import type {ServerStatus} from '../../src/domain/api/batch';
+import type {EntityType} from '../../src/domain/business';
+
+/** `seq` is the order of arrival, and the cursor of paged lists. */
+interface Ordered {
+  seq: Generated<number>;
+}
+
+/** Columns named `content` or `marks` hold JSON text; days and instants are ISO text. */
+export interface Tables {
+  firms: {id: string; name: string; inviteCode: string};
+  users: {
+    id: string;
+    email: string;
+    passwordHash: string;
+    role: UserRole;
+    /** Staff only: a bookkeeper's firm is their business's. */
+    firmId: string | null;
+  };
+  sessions: {tokenHash: string; userId: string; expiresAt: number};
+  attempts: {subject: string; origin: string; count: number; endsAt: number};
+  businesses: Ordered & {
+    id: string;
+    userId: string;
+    firmId: string | null;
+    name: string;
+    entityType: EntityType;
+    fiscalStartMonth: number;
+    linkedAt: string;
+    storedBytes: Generated<number>;
+  };
+  clientAccounts: Ordered & {businessId: string; id: string; content: string};
+  templates: Ordered & {
+    firmId: string;
+    id: string;
+    accountId: string;
+    version: number;
+    withdrawnAt: string | null;
+    content: string;
+  };
+  media: {key: string; businessId: string; mime: string; bytes: number};
+  batches: Ordered & {
+    id: string;
+    businessId: string;
+    businessName: string;
+    firmId: string;
+    periodFrom: string;
+    periodTo: string;
+    status: ServerStatus;
+    note: string | null;
+    submittedAt: string;
+    decidedAt: string | null;
+    decidedBy: string | null;
+    slipCount: number;
+    imageCount: number;
+    total: number;
+  };
+  batchContents: {batchSeq: number; marks: string; content: string};
+  batchMedia: {key: string; batchSeq: number};
+  /** The slips in a submitted or accepted batch. Its key is what makes a slip arrive once. */
+  heldSlips: {businessSeq: number; slipId: string};
+  cancelledBatches: {businessId: string; id: string};
+}
+
+export type Db = Kysely<Tables>;
+export type Engine = 'sqlite' | 'postgres';

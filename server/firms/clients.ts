@@ -1,0 +1,70 @@
+import type {Client} from '../../src/domain/api/firm';
+import type {Page} from '../../src/domain/api/paging';
+import {Refusal} from '../../src/domain/problem';
+import {randomPassword} from '../auth/secrets';
+import {setPassword} from '../auth/users';
+import type {Context} from '../context';
+import {toPage, type Paging} from '../db/queries';
+
+const clientsOf = ({db}: Context, firmId: string) =>
+  db
+    .selectFrom('businesses')
+    .innerJoin('users', 'users.id', 'userId')
+    .where('businesses.firmId', '=', firmId);
+
+export async function listClients(
+  context: Context,
+  firmId: string,
+  {cursor = '0', limit}: Paging,
+): Promise<Page<Client>> {
+  const rows = await clientsOf(context, firmId)
+    .selectAll('businesses')
+    .select(eb => {
+      const batches = eb
+        .selectFrom('batches')
+        .whereRef('batches.businessId', '=', 'businesses.id')
+        .where('batches.firmId', '=', firmId);
+      return [
+        'email',
+        batches
+          .select(eb.fn.countAll<number>().as('count'))
+          .where('status', '=', 'submitted')
+          .$asScalar()
+          .$notNull()
+          .as('waiting'),
+        batches
+          .select('submittedAt')
+          .orderBy('batches.seq', 'desc')
+          .limit(1)
+          .as('lastSubmittedAt'),
+      ];
+    })
+    .where('seq', '>', +cursor)
+    .orderBy('seq')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit);
+}
+
+export async function resetClientPassword(
+  context: Context,
+  firmId: string,
+  businessId: string,
+): Promise<string> {
+  const user = await clientsOf(context, firmId)
+    .select(['users.id', 'email'])
+    .where('businesses.id', '=', businessId)
+    .executeTakeFirstOrThrow(() => new Refusal('api.notFound'));
+  const password = randomPassword();
+  await setPassword(context, user, password);
+  return password;
+}
+
+export async function unlinkClient({db}: Context, firmId: string, id: string) {
+  await db
+    .updateTable('businesses')
+    .set({firmId: null})
+    .where(eb => eb.and({id, firmId}))
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal('api.notFound'));
+}

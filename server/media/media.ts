@@ -1,0 +1,124 @@
+import {createHash} from 'node:crypto';
+import {
+  checkOwnBooks,
+  linkedFirmOf,
+  type Profile,
+} from '../../src/domain/api/auth';
+import {refuse} from '../../src/domain/api/errors';
+import {splitMediaKey, type StoredMedia} from '../../src/domain/api/media';
+import {
+  HEAD_BYTES,
+  sizeProblem,
+  uploadProblem,
+} from '../../src/domain/api/mediaRules';
+import {Refusal} from '../../src/domain/problem';
+import type {Context} from '../context';
+import {inChunks} from '../db/queries';
+import {chargeStorage, lockBusiness} from '../firms/businesses';
+
+/** The keys that are not wholly there, in the database and on the disk. */
+export async function missingMedia(
+  {db, media}: Context,
+  businessId: string,
+  keys: readonly string[],
+): Promise<string[]> {
+  const missing = new Set(keys);
+  for (const chunk of inChunks(keys)) {
+    const rows = await db
+      .selectFrom('media')
+      .select(['key', 'bytes'])
+      .where('key', 'in', chunk)
+      .where('businessId', '=', businessId)
+      .execute();
+    const sizes = await Promise.all(rows.map(row => media.sizeOf(row.key)));
+    rows
+      .filter((row, at) => row.bytes === sizes[at])
+      .forEach(row => missing.delete(row.key));
+  }
+  return [...missing];
+}
+
+export async function storeMedia(
+  context: Context,
+  caller: Profile,
+  upload: {key: string; mime: string; body: AsyncIterable<Buffer>},
+): Promise<StoredMedia> {
+  const {db, media, storageBytes} = context;
+  const {key, mime, body} = upload;
+  const {businessId} = splitMediaKey(key);
+  checkOwnBooks(caller, businessId);
+  linkedFirmOf(caller);
+  const {room} = await db
+    .selectFrom('businesses')
+    .leftJoin('media', join => join.on('key', '=', key))
+    .select(['storedBytes', 'bytes'])
+    .where('id', '=', businessId)
+    .executeTakeFirstOrThrow()
+    .then(row => ({
+      room: row.bytes ? Infinity : storageBytes - row.storedBytes,
+    }));
+
+  let bytes = 0;
+  async function* checked() {
+    const hash = createHash('sha256');
+    let head = Buffer.alloc(0);
+    for await (const chunk of body) {
+      if (bytes < HEAD_BYTES) {
+        head = Buffer.concat([head, chunk]);
+      }
+      bytes += chunk.length;
+      refuse(sizeProblem(bytes));
+      if (bytes > room) {
+        throw new Refusal('api.storageFull', {limit: storageBytes});
+      }
+      hash.update(chunk);
+      yield chunk;
+    }
+    refuse(uploadProblem({key, mime}, {head, sha256: hash.digest('hex')}));
+  }
+  // The file goes first: a row never names a file that is not there.
+  await media.write(key, checked());
+
+  await db.transaction().execute(async tx => {
+    const business = await lockBusiness(tx, businessId);
+    const added = await tx
+      .insertInto('media')
+      .values({key, businessId, mime, bytes})
+      .onConflict(conflict => conflict.doNothing())
+      .returning('key')
+      .executeTakeFirst();
+    if (added) {
+      await chargeStorage(context, tx, business, bytes);
+    }
+  });
+  return {key, mime, bytes};
+}
+
+/** For its own business, and for a firm that received it in a batch. */
+export async function readMedia(
+  {db, media}: Context,
+  caller: Profile,
+  key: string,
+) {
+  const row = await db
+    .selectFrom('media')
+    .select(['mime', 'bytes'])
+    .where('key', '=', key)
+    .where(eb =>
+      caller.role === 'bookkeeper'
+        ? eb('businessId', '=', caller.businessId ?? '')
+        : eb.exists(
+            eb
+              .selectFrom('batchMedia')
+              .innerJoin('batches', 'seq', 'batchSeq')
+              .select('seq')
+              .where('batchMedia.key', '=', key)
+              .where('firmId', '=', linkedFirmOf(caller)),
+          ),
+    )
+    .executeTakeFirst();
+  if (!row || (await media.sizeOf(key)) !== row.bytes) {
+    throw new Refusal('api.notFound');
+  }
+  return {...row, stream: await media.read(key)};
+}

@@ -1,0 +1,61 @@
+import {
+  templateContentSchema,
+  templateProblems,
+  type Template,
+} from '../guided/template';
+import {Refusal} from '../problem';
+import {refuse} from './errors';
+import type {Publication} from './firm';
+import {MAX_TEMPLATES} from './limits';
+
+export interface StoredTemplate {
+  template: Template;
+  withdrawn: boolean;
+}
+
+/** Parsing puts the fields in one order. */
+const textOf = (template: unknown): string =>
+  JSON.stringify(templateContentSchema.parse(template));
+
+/** The template to store for a publication, given what the firm has now. */
+export function published(
+  {baseVersion, ...template}: Publication,
+  firm: {
+    id: string;
+    stored?: StoredTemplate;
+    templateCount: number;
+    knowsAccount: boolean;
+  },
+): Template {
+  refuse(templateProblems(template)[0]);
+  const {stored} = firm;
+  const version = stored?.template.version ?? 0;
+  const repeated =
+    version === baseVersion + 1 &&
+    textOf(stored?.template) === textOf(template);
+  if (stored?.withdrawn || (version !== baseVersion && !repeated)) {
+    throw new Refusal('api.templateConflict', {version});
+  }
+  if (!firm.knowsAccount) {
+    throw new Refusal('api.accountUnknown');
+  }
+  if (!stored && firm.templateCount >= MAX_TEMPLATES) {
+    throw new Refusal('api.tooManyTemplates', {limit: MAX_TEMPLATES});
+  }
+  return {...template, firmId: firm.id, version: baseVersion + 1};
+}
+
+/** Withdrawing the same version twice is harmless. */
+export function checkWithdrawal(
+  stored: StoredTemplate | undefined,
+  version: number,
+): asserts stored {
+  if (!stored) {
+    throw new Refusal('api.notFound');
+  }
+  if (stored.template.version !== version) {
+    throw new Refusal('api.templateConflict', {
+      version: stored.template.version,
+    });
+  }
+}
