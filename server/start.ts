@@ -28,13 +28,21 @@ async function sweep({db, media, now}: Context): Promise<void> {
   await media.sweep(now() - HOUR_MS);
 }
 
-/** Lets requests in progress finish. Left alone, their kept-alive connections would hold the door. */
-async function drain(app: FastifyInstance): Promise<void> {
-  const idle = setInterval(() => app.server.closeIdleConnections(), 20);
-  const late = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
-  await app.close().finally(() => {
-    clearInterval(idle);
-    clearTimeout(late);
+/** Closing waits for the requests in progress, but not for connections that merely stay open. */
+function drainOnClose(app: FastifyInstance): void {
+  let inProgress = 0;
+  app.server.on('request', (_request, response) => {
+    inProgress++;
+    response.once('close', () => inProgress--);
+  });
+  app.addHook('preClose', async () => {
+    const deadline = Date.now() + GRACE_MS;
+    const watch = setInterval(() => {
+      if (inProgress === 0 || Date.now() > deadline) {
+        app.server.closeAllConnections();
+      }
+    }, 10).unref();
+    app.server.once('close', () => clearInterval(watch));
   });
 }
 
@@ -46,6 +54,7 @@ export async function startServer(
   let app: FastifyInstance;
   try {
     app = createApp(context, options);
+    drainOnClose(app);
     await sweep(context);
     await app.listen({port, host});
   } catch (error) {
@@ -64,7 +73,7 @@ export async function startServer(
     context,
     close() {
       clearInterval(sweeper);
-      return (closed ??= drain(app).finally(() => context.db.destroy()));
+      return (closed ??= app.close().finally(() => context.db.destroy()));
     },
   };
 }

@@ -36,6 +36,14 @@ const ROUTES = [
   mediaRoutes,
 ];
 
+export function addRoutes(app: FastifyInstance, context: Context): void {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  for (const routes of ROUTES) {
+    app.register(async scope => routes(scope.withTypeProvider(), context));
+  }
+}
+
 export function createApp(
   context: Context,
   {log, trustProxy}: HttpOptions = {},
@@ -49,8 +57,6 @@ export function createApp(
     routerOptions: {maxParamLength: 200},
     frameworkErrors: sendError,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.addHook('onRequest', async (_request, reply) => {
     reply.headers(HEADERS);
@@ -58,8 +64,6 @@ export function createApp(
   // Any origin is safe: a page gains nothing without a token, and there are no cookies.
   app.register(cors, {methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 7200});
   app.after(() => guardRoutes(app, context));
-  for (const routes of ROUTES) {
-    app.register(async scope => routes(scope.withTypeProvider(), context));
-  }
+  addRoutes(app, context);
   return app;
 }

@@ -53,11 +53,9 @@ export function guardRoutes(app: FastifyInstance, context: Context): void {
     if (access === 'anyone') {
       return;
     }
-    const header = request.headers.authorization ?? '';
-    request.caller = await callerOf(
-      context,
-      header.replace(/^(Bearer +|.*)/i, ''),
-    );
+    const [, token = ''] =
+      /^Bearer +(.*)/i.exec(request.headers.authorization ?? '') ?? [];
+    request.caller = await callerOf(context, token);
     if (access !== 'signedIn' && access !== request.caller.role) {
       throw new Refusal('api.wrongRole');
     }

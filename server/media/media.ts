@@ -6,12 +6,9 @@ import {
 } from '../../src/domain/api/auth';
 import {refuse} from '../../src/domain/api/errors';
 import {splitMediaKey, type StoredMedia} from '../../src/domain/api/media';
-import {
-  HEAD_BYTES,
-  sizeProblem,
-  uploadProblem,
-} from '../../src/domain/api/mediaRules';
+import {sizeProblem, uploadProblem} from '../../src/domain/api/mediaRules';
 import {Refusal} from '../../src/domain/problem';
+import {HEAD_BYTES} from '../../src/domain/receipts/fileKind';
 import type {Context} from '../context';
 import {inChunks} from '../db/queries';
 import {chargeStorage, lockBusiness} from '../firms/businesses';
@@ -48,15 +45,13 @@ export async function storeMedia(
   const {businessId} = splitMediaKey(key);
   checkOwnBooks(caller, businessId);
   linkedFirmOf(caller);
-  const {room} = await db
+  const before = await db
     .selectFrom('businesses')
     .leftJoin('media', join => join.on('key', '=', key))
-    .select(['storedBytes', 'bytes'])
+    .select(['storedBytes', 'key'])
     .where('id', '=', businessId)
-    .executeTakeFirstOrThrow()
-    .then(row => ({
-      room: row.bytes ? Infinity : storageBytes - row.storedBytes,
-    }));
+    .executeTakeFirstOrThrow();
+  const room = before.key ? Infinity : storageBytes - before.storedBytes;
 
   let bytes = 0;
   async function* checked() {

@@ -1,20 +1,14 @@
 import {problem, type Problem} from '../problem';
+import {kindOf, type FileKind} from '../receipts/fileKind';
 import {MAX_RECEIPT_BYTES} from '../receipts/receipt';
 import {splitMediaKey} from './media';
 
-/** How much of a file's start tells its type. */
-export const HEAD_BYTES = 1024;
-
-function mimeOf(head: Uint8Array): string | undefined {
-  const text = String.fromCharCode(...head.subarray(0, HEAD_BYTES));
-  if (text.startsWith('\xFF\xD8\xFF')) {
-    return 'image/jpeg';
-  }
-  if (text.startsWith('\x89PNG\r\n\x1A\n')) {
-    return 'image/png';
-  }
-  return text.includes('%PDF-') ? 'application/pdf' : undefined;
-}
+/** The app converts every other picture to one of these. None can run as a page. */
+export const MEDIA_TYPES: Record<string, FileKind> = {
+  'image/jpeg': 'jpeg',
+  'image/png': 'png',
+  'application/pdf': 'pdf',
+};
 
 export const sizeProblem = (bytes: number): Problem | undefined =>
   bytes > MAX_RECEIPT_BYTES
@@ -29,7 +23,7 @@ export function uploadProblem(
   if (arrived.sha256 !== splitMediaKey(stated.key).sha256) {
     return problem('api.mediaDamaged');
   }
-  return mimeOf(arrived.head) === stated.mime
+  return kindOf(arrived.head) === MEDIA_TYPES[stated.mime]
     ? undefined
     : problem('api.mediaType');
 }

@@ -19,6 +19,7 @@ import {
   mediaKeysSchema,
   storedMediaSchema,
 } from '../../domain/api/media';
+import {MEDIA_TYPES} from '../../domain/api/mediaRules';
 import {pageSchema} from '../../domain/api/paging';
 import {templateSchema} from '../../domain/guided/template';
 import {problem} from '../../domain/problem';
@@ -28,6 +29,9 @@ import {bearer, createTransport, type Call} from './transport';
 const nothing = z.literal('').transform(() => undefined);
 const summaries = pageSchema(batchSummarySchema);
 const part = encodeURIComponent;
+
+const notOurServer = (status: number) =>
+  new FirmApiError(problem('api.notOurServer', {status}), status);
 
 /** axios takes an ArrayBuffer everywhere, but not a view of one. */
 const sendable = (body: unknown) =>
@@ -43,7 +47,7 @@ export function createFirmApi(options: FirmApiOptions): FirmApi {
     const {data, status} = await send(config);
     const reply = schema.safeParse(data);
     if (!reply.success) {
-      throw new FirmApiError(problem('api.notOurServer', {status}), status);
+      throw notOurServer(status);
     }
     return reply.data;
   }
@@ -64,13 +68,17 @@ export function createFirmApi(options: FirmApiOptions): FirmApi {
       get(z.array(templateSchema), '/firm/templates', {accountId}),
     batch: id => get(batchDetailSchema, `/batches/${part(id)}`),
     async media(key, signal) {
-      const {data, headers} = await send({
+      const {data, headers, status} = await send({
         url: `/media/${part(key)}`,
         responseType: 'arraybuffer',
         onProgress: () => {},
         signal,
       });
-      return {bytes: new Uint8Array(data), mime: `${headers['content-type']}`};
+      const mime = `${headers['content-type']}`;
+      if (!MEDIA_TYPES[mime]) {
+        throw notOurServer(status);
+      }
+      return {bytes: new Uint8Array(data), mime};
     },
     mediaSource: async key => ({
       uri: `${options.address}/media/${part(key)}`,
