@@ -1,45 +1,33 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import type {ReactElement} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {ErrorBoundary} from './src/components/ErrorBoundary';
+import {ToastProvider} from './src/components/Toast';
+import {Preferred} from './src/navigation/Preferred';
+import {Root} from './src/navigation/Root';
+import {realServices} from './src/services/realServices';
+import type {Services} from './src/services/services';
+import {createStore, type AppStore} from './src/store/createStore';
 
-import {NewAppScreen} from '@react-native/new-app-screen';
-import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+// Android can mount the app again in a running process; one store owns the books.
+let store: AppStore | undefined;
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
+export default function App({services}: {services?: Services}): ReactElement {
+  store ??= createStore(services ?? realServices());
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <Provider store={store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <Preferred>
+            <ErrorBoundary>
+              <ToastProvider>
+                <Root />
+              </ToastProvider>
+            </ErrorBoundary>
+          </Preferred>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
   );
 }
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

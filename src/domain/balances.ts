@@ -15,7 +15,11 @@ export const movementOf = (
   (line.creditAccountId === accountId ? line.amount : 0);
 
 /** At the close of a day. Needs that day's month, unless the day ends it. */
-export function balanceAfter(books: Books, accountId: string, day: Day): number {
+export function balanceAfter(
+  books: Books,
+  accountId: string,
+  day: Day,
+): number {
   const current = monthOf(day);
   const whole = day === monthEnd(current);
   let balance = 0;
@@ -38,8 +42,11 @@ export function balanceAfter(books: Books, accountId: string, day: Day): number 
   return balance;
 }
 
-export const broughtForward = (books: Books, accountId: string, from: Day): number =>
-  balanceAfter(books, accountId, addDays(from, -1));
+export const broughtForward = (
+  books: Books,
+  accountId: string,
+  from: Day,
+): number => balanceAfter(books, accountId, addDays(from, -1));
 
 export const isCashRole = (role: Role | undefined): boolean =>
   role === 'cash' || role === 'pettyCash';

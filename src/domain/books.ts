@@ -44,10 +44,16 @@ export const storedMonthsIn = (books: SlipsByMonth, period: Period): Month[] =>
     month => month >= monthOf(period.from) && month <= monthOf(period.to),
   );
 
-export const unloaded = (books: SlipsByMonth, months: readonly Month[]): Month[] =>
+export const unloaded = (
+  books: SlipsByMonth,
+  months: readonly Month[],
+): Month[] =>
   months.filter(month => books.summaries[month] && !books.months[month]);
 
-export function requireMonths(books: SlipsByMonth, months: readonly Month[]): void {
+export function requireMonths(
+  books: SlipsByMonth,
+  months: readonly Month[],
+): void {
   const missing = unloaded(books, months);
   if (missing.length) {
     throw new MonthsNotLoaded(missing);
@@ -69,7 +75,10 @@ export function slipsIn(books: SlipsByMonth, period: Period): Slip[] {
 }
 
 /** Looks in the month of `date`, then in the loaded months in case it has moved. */
-export function findSlip(books: SlipsByMonth, {id, date}: SlipRef): Slip | undefined {
+export function findSlip(
+  books: SlipsByMonth,
+  {id, date}: SlipRef,
+): Slip | undefined {
   let found = byId(slipsOf(books, monthOf(date))).get(id);
   for (const month of loadedMonths(books)) {
     found ??= byId(books.months[month]).get(id);

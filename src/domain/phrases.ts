@@ -42,5 +42,8 @@ export function addPhrases(
   if (phrases.length + texts.size > MAX_PHRASES) {
     throw new Refusal('chart.tooManyPhrases', {limit: MAX_PHRASES});
   }
-  return [...phrases, ...Array.from(texts, text => ({id: newId(), accountId, text}))];
+  return [
+    ...phrases,
+    ...Array.from(texts, text => ({id: newId(), accountId, text})),
+  ];
 }

@@ -20,6 +20,13 @@ export class Refusal extends Error implements Problem {
   }
 }
 
+/** Throws the problem, if there is one. */
+export function refuse(found: Problem | undefined): void {
+  if (found) {
+    throw new Refusal(found.code, found.values);
+  }
+}
+
 export type Parsed<T> =
   {value: T; problem?: undefined} | {value?: undefined; problem: Problem};
 

@@ -24,13 +24,15 @@ export function startBooks(
   now: string,
 ): Documents {
   let accounts = defaultChart(answers.entityType);
-  const withRole = (role: Role) => accounts.filter(each => each.role === role)[0];
+  const withRole = (role: Role) =>
+    accounts.filter(each => each.role === role)[0];
   const balances = new Map([
     [withRole('cash').id, answers.cash],
     [withRole('pettyCash').id, answers.pettyCash],
   ]);
   answers.banks.forEach(({name, balance}, index) => {
-    const bank = index === 0 ? withRole('bank') : newAccount(accounts, 'asset', 'bank');
+    const bank =
+      index === 0 ? withRole('bank') : newAccount(accounts, 'asset', 'bank');
     if (tidy(name) || (index > 0 && balance !== 0)) {
       accounts = putAccount({accounts, subAccounts: []}, {...bank, name});
     }

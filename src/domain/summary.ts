@@ -26,3 +26,17 @@ export const summarise = memo((slips: readonly Slip[]): MonthSummary => {
   }
   return {slips: slips.length, unsent, debits, credits};
 });
+
+const isTotals = (totals: object | undefined): boolean =>
+  !!totals && Object.values(totals).every(Number.isInteger);
+
+export function isSummary(value: unknown): value is MonthSummary {
+  const summary = value as MonthSummary | null;
+  return (
+    !!summary &&
+    Number.isInteger(summary.slips) &&
+    Number.isInteger(summary.unsent) &&
+    isTotals(summary.debits) &&
+    isTotals(summary.credits)
+  );
+}

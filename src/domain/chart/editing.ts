@@ -1,6 +1,6 @@
 import {newId} from '../id';
 import {upsert} from '../memo';
-import {Refusal} from '../problem';
+import {Refusal, problem, refuse, type Problem} from '../problem';
 import {fold} from '../search/match';
 import {NAME_LIMIT, compareText, lengthOf, tidy} from '../text';
 import {narrow} from '../typing/width';
@@ -38,13 +38,15 @@ const FIRST_CODE: Record<Category, number> = {
 };
 const FIRST_BANK_CODE = 122;
 
-export function checkedName(typed: string): string {
-  if (!tidy(typed)) {
-    throw new Refusal('chart.nameMissing');
-  }
+export function nameProblem(typed: string): Problem | undefined {
   if (lengthOf(typed) > NAME_LIMIT) {
-    throw new Refusal('chart.nameTooLong', {limit: NAME_LIMIT});
+    return problem('chart.nameTooLong', {limit: NAME_LIMIT});
   }
+  return tidy(typed) ? undefined : problem('chart.nameMissing');
+}
+
+export function checkedName(typed: string): string {
+  refuse(nameProblem(typed));
   return tidy(typed);
 }
 
@@ -57,6 +59,9 @@ function freeCode(accounts: readonly Account[], first: number): string {
   return String(code);
 }
 
+export const usualTax = (category: Category): Account['defaultTax'] =>
+  category === 'revenue' || category === 'expense' ? 'taxable10' : 'outOfScope';
+
 /** An account to fill in, with the next free code for its kind. */
 export const newAccount = (
   accounts: readonly Account[],
@@ -64,14 +69,16 @@ export const newAccount = (
   role: Role = 'other',
 ): Account => ({
   id: newId(),
-  code: freeCode(accounts, role === 'bank' ? FIRST_BANK_CODE : FIRST_CODE[category]),
+  code: freeCode(
+    accounts,
+    role === 'bank' ? FIRST_BANK_CODE : FIRST_CODE[category],
+  ),
   name: '',
   reading: '',
   englishName: '',
   category,
   role,
-  defaultTax:
-    category === 'revenue' || category === 'expense' ? 'taxable10' : 'outOfScope',
+  defaultTax: usualTax(category),
   hidden: false,
 });
 
@@ -93,13 +100,18 @@ export function putAccount(chart: Chart, typed: Account): Account[] {
     throw new Refusal('chart.codeLength', {limit: CODE_LIMIT});
   }
   const others = chart.accounts.filter(other => other.id !== account.id);
-  const sameCode = others.find(other => fold(other.code) === fold(account.code));
+  const sameCode = others.find(
+    other => fold(other.code) === fold(account.code),
+  );
   if (sameCode && before?.code !== account.code) {
     throw new Refusal('chart.codeTaken', {name: sameCode.name});
   }
   const sameName = others.find(other => fold(other.name) === fold(name));
   if (sameName && before?.name !== name) {
-    throw new Refusal(sameName.hidden ? 'chart.nameHidden' : 'chart.nameTaken', {name});
+    throw new Refusal(
+      sameName.hidden ? 'chart.nameHidden' : 'chart.nameTaken',
+      {name},
+    );
   }
   if (others.length >= MAX_ACCOUNTS) {
     throw new Refusal('chart.tooManyAccounts', {limit: MAX_ACCOUNTS});
@@ -130,7 +142,9 @@ export function putSubAccount(chart: Chart, typed: SubAccount): SubAccount[] {
       fold(other.name) === fold(sub.name),
   );
   if (twin) {
-    throw new Refusal(twin.hidden ? 'chart.nameHidden' : 'chart.nameTaken', {name: sub.name});
+    throw new Refusal(twin.hidden ? 'chart.nameHidden' : 'chart.nameTaken', {
+      name: sub.name,
+    });
   }
   const subAccounts = upsert(chart.subAccounts, sub);
   if (subAccounts.length > MAX_SUB_ACCOUNTS) {

@@ -22,7 +22,9 @@ export interface Matcher {
  * half-typed syllable, and English. Null for a query with nothing in it.
  */
 export function matcher(query: string): Matcher | null {
-  const words = fold(query.slice(0, LONGEST_QUERY)).split(/\s+/).filter(Boolean);
+  const words = fold(query.slice(0, LONGEST_QUERY))
+    .split(/\s+/)
+    .filter(Boolean);
   if (words.length === 0) {
     return null;
   }

@@ -5,18 +5,27 @@ const ALIKE = [
   ...'ずづ じぢ おを けゖ 高髙 崎﨑 吉𠮷 沢澤 浜濱 辺邊邉 斎齋斉齊'.split(' '),
   '~〜',
 ];
-const MACRONS: Record<string, string> = {ā: 'a', ī: 'i', ū: 'u', ē: 'e', ō: 'o'};
+const MACRONS: Record<string, string> = {
+  ā: 'a',
+  ī: 'i',
+  ū: 'u',
+  ē: 'e',
+  ō: 'o',
+};
 const LONG_VOWEL: Record<string, string> = {o: '[うおウオー]?', u: '[うウー]?'};
 const SYLLABLE_ENDS = ['a', 'i', 'u', 'e', 'o'];
 
-const isHiragana = (character: string) => character >= 'ぁ' && character <= 'ゖ';
+const isHiragana = (character: string) =>
+  character >= 'ぁ' && character <= 'ゖ';
 const escaped = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 const either = (patterns: readonly string[]) =>
   `(?:${[...new Set(patterns)].join('|')})`;
 
 function characterPattern(typed: string): string {
   const character = /[ァ-ヴ]/.test(typed) ? toHiragana(typed) : typed;
-  const alike = [...(ALIKE.find(group => group.includes(character)) ?? [character])];
+  const alike = [
+    ...(ALIKE.find(group => group.includes(character)) ?? [character]),
+  ];
   if (isHiragana(character)) {
     return `[${alike.join('')}${toKatakana(alike.join(''))}]`;
   }
@@ -33,7 +42,9 @@ function bySound(character: string): string {
     return pattern;
   }
   const romaji = toRomaji(character);
-  const own = SYLLABLE_ENDS.includes(romaji) ? either([pattern, 'ー']) : pattern;
+  const own = SYLLABLE_ENDS.includes(romaji)
+    ? either([pattern, 'ー'])
+    : pattern;
   return own + (LONG_VOWEL[romaji.slice(-1)] ?? 'ー?');
 }
 

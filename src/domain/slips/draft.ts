@@ -144,7 +144,7 @@ export const toDraftLine = (line: SlipLine): DraftLine => ({
 export function draftOf(chart: Chart, slip: Slip): Draft {
   const preset = usualSides(chart, slip.type);
   const fixed = FIXED_SIDE[slip.type];
-  if (fixed) {
+  if (fixed && slip.lines.length) {
     for (const field of [ACCOUNT_FIELD[fixed.side], SUB_FIELD[fixed.side]]) {
       preset[field] = slip.lines[0][field];
     }

@@ -24,8 +24,9 @@ export function taxCategoryOf(
 ): TaxCategory {
   return (
     line.taxCategory ??
-    SIDES.map(side => findAccount(chart, line[ACCOUNT_FIELD[side]])?.defaultTax)
-      .find(category => category && category !== 'outOfScope') ??
+    SIDES.map(
+      side => findAccount(chart, line[ACCOUNT_FIELD[side]])?.defaultTax,
+    ).find(category => category && category !== 'outOfScope') ??
     'outOfScope'
   );
 }
@@ -60,7 +61,7 @@ export function dateProblem(
   if (draft.typedDate !== undefined) {
     return (
       parseDate(draft.typedDate, today).problem ??
-      problem("typing.dateUnreadable")
+      problem('typing.dateUnreadable')
     );
   }
   const window = entryWindow(today, books.business.fiscalStartMonth);

@@ -1,7 +1,7 @@
 import {findSlip, withSlips, type Books, type Change} from '../books';
 import type {Day} from '../calendar';
 import {byId, upsert, without} from '../memo';
-import {Refusal} from '../problem';
+import {Refusal, refuse} from '../problem';
 import type {Receipt} from '../receipts/receipt';
 import {tidy} from '../text';
 import {parseAmount} from '../typing/amount';
@@ -28,7 +28,11 @@ function refuseIfLocked(slip: Slip | undefined): void {
 }
 
 /** Takes the wanted receipts for a slip, and leaves the rest of its own unlinked. */
-function moveReceipts(books: Books, own: readonly Receipt[], wanted: readonly string[]) {
+function moveReceipts(
+  books: Books,
+  own: readonly Receipt[],
+  wanted: readonly string[],
+) {
   if (own.length === 0 && wanted.length === 0) {
     return {receipts: undefined, unlinkedReceipts: books.unlinkedReceipts};
   }
@@ -51,10 +55,7 @@ export function post(
   const saved = savedSlipOf(books, draft);
   refuseIfLocked(saved);
   const checked = {...draft, savedDate: saved?.date};
-  const [first] = draftProblems(books, checked, saved, clock.today);
-  if (first) {
-    throw new Refusal(first.code, first.values);
-  }
+  refuse(draftProblems(books, checked, saved, clock.today)[0]);
   const lines = filledLines(draft).map(
     (line, index) =>
       ({
@@ -117,7 +118,8 @@ export function remove(books: Books, {slip, draft}: Deleted): Change {
     ...(draft && discardDraft(books, draft.id)),
     ...(slip && {
       months: withSlips(books, {remove: [slip]}),
-      unlinkedReceipts: moveReceipts(books, slip.receipts ?? [], []).unlinkedReceipts,
+      unlinkedReceipts: moveReceipts(books, slip.receipts ?? [], [])
+        .unlinkedReceipts,
     }),
   };
 }

@@ -60,20 +60,24 @@ function calculate(text: string): number {
   const parts = text.split(/([-+*/])/);
   let total: Fraction = [0n, 1n];
   let product: Fraction = [0n, 1n];
-  for (let at = 0; at < parts.length; at += 2) {
+  const first = text.startsWith('-') ? 2 : 0;
+  for (let at = first; at < parts.length; at += 2) {
     const operator = parts[at - 1] ?? '+';
     const term = parts[at].trim().replace(/^[¥\\] ?| ?円$/g, '');
     if (!term) {
       throw new Refusal('typing.amountUnfinished');
     }
-    const [top, bottom] = readTerm(term, parts.length > 1);
+    const [top, bottom] = readTerm(term, parts.length > first + 1);
     if (operator === '+' || operator === '-') {
       total = plus(total, product);
       product = [operator === '-' ? -top : top, bottom];
     } else if (operator === '/' && top === 0n) {
       throw new Refusal('typing.amountDivideByZero');
     } else {
-      product = times(product, operator === '*' ? [top, bottom] : [bottom, top]);
+      product = times(
+        product,
+        operator === '*' ? [top, bottom] : [bottom, top],
+      );
     }
   }
   const [top, bottom] = plus(total, product);
@@ -98,7 +102,7 @@ export function parseBalance(typed: string): Parsed<number> {
     return {problem: problem('typing.amountUnreadable')};
   }
   try {
-    const value = text ? calculate(text.replace(/^-(?=[^.]+$)/, '0-')) : 0;
+    const value = text ? calculate(text) : 0;
     return Math.abs(value) > MAX_AMOUNT
       ? {problem: problem('slip.amountTooLarge')}
       : {value};

@@ -1,17 +1,12 @@
-import {
-  daysBetween,
-  monthNumberOf,
-  toDay,
-  yearOf,
-  type Day,
-} from '../calendar';
+import {daysBetween, monthNumberOf, toDay, yearOf, type Day} from '../calendar';
 import {problem, type Parsed} from '../problem';
 import {DASHES, narrow} from './width';
 
 const REIWA_STARTS = '2019-05-01';
 const YEAR_BEFORE_REIWA = 2018;
 
-const FULL = /^(?:(\d{4})|(?:r|令和|㋿)(\d{1,2}|元))[/年](\d\d?)[/月](\d\d?)日?$/;
+const FULL =
+  /^(?:(\d{4})|(?:r|令和|㋿)(\d{1,2}|元))[/年](\d\d?)[/月](\d\d?)日?$/;
 const EIGHT_DIGITS = /^(\d{4})()(\d\d)(\d\d)$/;
 const MONTH_AND_DAY = /^(\d\d?)[/月](\d\d?)日?$/;
 const FOUR_DIGITS = /^(\d\d)(\d\d)$/;

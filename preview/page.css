@@ -1,0 +1,25 @@
+@font-face {
+  font-family: NotoSansJP-Regular;
+  src: url('../src/assets/fonts/NotoSansJP-Regular.ttf');
+  font-weight: 100 900;
+}
+@font-face {
+  font-family: NotoSansJP-Bold;
+  src: url('../src/assets/fonts/NotoSansJP-Bold.ttf');
+  font-weight: 100 900;
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+}

@@ -1,0 +1,1 @@
+export {amount, date, search, tax} from './typing';

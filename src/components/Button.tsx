@@ -1,0 +1,106 @@
+import {Button as ElementsButton} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {useTheme} from '../theme/styles';
+import {TOUCH, type Tone} from '../theme/theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props {
+  title: string;
+  onPress(): void;
+  kind?: 'solid' | 'outline' | 'clear';
+  danger?: boolean;
+  icon?: IconName;
+  disabled?: boolean;
+  busy?: boolean;
+  /** Shares the width of its row. */
+  grow?: boolean;
+}
+
+export function Button({
+  title,
+  onPress,
+  kind = 'solid',
+  danger,
+  icon,
+  disabled,
+  busy,
+  grow,
+}: Props): ReactElement {
+  const {colors, bands} = useTheme();
+  const ink = danger ? 'danger' : 'accent';
+  const tone = disabled ? 'muted' : kind === 'solid' ? 'onPrimary' : ink;
+  return (
+    <ElementsButton
+      type={kind}
+      color={danger ? bands.receipt : colors.primary}
+      radius={8}
+      aria-label={title}
+      onPress={() => onPress()}
+      disabled={disabled}
+      loading={busy}
+      loadingProps={{color: colors[tone], 'aria-hidden': true}}
+      containerStyle={grow ? styles.grow : styles.shrink}
+      buttonStyle={[
+        styles.button,
+        kind === 'outline' && styles.outline,
+        {borderColor: colors[ink]},
+      ]}
+      disabledStyle={[
+        {borderColor: colors.border},
+        kind === 'solid' && {backgroundColor: colors.border},
+      ]}>
+      {icon && <Icon name={icon} size={20} tone={tone} />}
+      <Text bold tone={tone} align="center" style={styles.shrink}>
+        {title}
+      </Text>
+    </ElementsButton>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  tone?: Tone;
+  color?: string;
+  disabled?: boolean;
+}
+
+export const IconButton = ({
+  icon,
+  label,
+  onPress,
+  tone,
+  color,
+  disabled,
+}: IconButtonProps): ReactElement => (
+  <Touchable
+    aria-label={label}
+    onPress={() => onPress()}
+    disabled={disabled}
+    style={styles.icon}>
+    <Icon name={icon} size={24} tone={tone} color={color} />
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH,
+    minWidth: 72,
+    paddingVertical: 4,
+    paddingHorizontal: 14,
+    gap: 6,
+  },
+  outline: {borderWidth: 1},
+  grow: {flex: 1},
+  shrink: {flexShrink: 1},
+  icon: {
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,156 @@
+import {memo, type ReactElement, type ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {themedStyles} from '../theme/styles';
+import {TOUCH} from '../theme/theme';
+import {Icon, type IconName} from './Icon';
+import {Column, Row} from './layout';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  /** Given only for one of a set of choices. */
+  selected?: boolean;
+  icon?: IconName;
+  /** Smaller, after the label. */
+  detail?: string;
+  disabled?: boolean;
+}
+
+export const Chip = memo(function Pill({
+  label,
+  onPress,
+  selected,
+  icon,
+  detail,
+  disabled,
+}: Props) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.target}>
+      <View style={[styles.pill, selected && styles.selected]}>
+        {icon && (
+          <Icon
+            name={icon}
+            size={18}
+            tone={selected ? 'onPrimary' : 'accent'}
+          />
+        )}
+        <Text
+          numberOfLines={1}
+          tone={selected ? 'onPrimary' : 'text'}
+          style={styles.label}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text
+            numberOfLines={1}
+            size="small"
+            tone={selected ? 'onPrimary' : 'muted'}
+            style={styles.label}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+});
+
+/** Chips that wrap, or with `scroll` stay on one line. */
+export function Chips({
+  scroll,
+  children,
+}: {
+  scroll?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  return scroll ? (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.line}
+      contentContainerStyle={styles.chips}>
+      {children}
+    </ScrollView>
+  ) : (
+    <Row wrap gap={0} style={styles.chips}>
+      {children}
+    </Row>
+  );
+}
+
+interface ChoiceProps<Value> {
+  label: string;
+  options: readonly {value: Value; label: string}[];
+  value: Value;
+  onChange(value: Value): void;
+  /** Names the group for screen readers alone. */
+  hideLabel?: boolean;
+  scroll?: boolean;
+  disabled?: boolean;
+}
+
+/** One choice among a few. */
+export function ChoiceChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  hideLabel,
+  scroll,
+  disabled,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <Column gap={2} role="radiogroup" aria-label={label}>
+      {!hideLabel && (
+        <Text size="small" tone="muted" bold>
+          {label}
+        </Text>
+      )}
+      <Chips scroll={scroll}>
+        {options.map(option => (
+          <Chip
+            key={String(option.value)}
+            label={option.label}
+            selected={option.value === value}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Chips>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  target: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    maxWidth: 340,
+    justifyContent: 'center',
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: 14,
+    borderRadius: 18,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+  },
+  selected: {backgroundColor: colors.primary, borderColor: colors.primary},
+  label: {flexShrink: 1},
+  line: {flexGrow: 0, flexShrink: 0},
+  chips: {columnGap: 8},
+}));

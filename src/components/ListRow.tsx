@@ -1,0 +1,79 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {themedStyles} from '../theme/styles';
+import {Icon, type IconName} from './Icon';
+import {Column} from './layout';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  danger?: boolean;
+  onPress?(): void;
+  /** Beside the pressable part, so it may be a control of its own. */
+  after?: ReactNode;
+  /** Shows that the row leads to another screen. */
+  chevron?: boolean;
+}
+
+/** A title, a grey detail line, and a rule below. */
+export function ListRow({
+  title,
+  detail,
+  icon,
+  danger,
+  onPress,
+  after,
+  chevron,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone={danger ? 'danger' : 'accent'} />}
+      <Column gap={0} grow>
+        <Text tone={danger ? 'danger' : 'text'} bold>
+          {title}
+        </Text>
+        {detail ? (
+          <Text size="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      {chevron && <Icon name="chevron-right" tone="muted" />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.main}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {after ? <View style={styles.after}>{after}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+  },
+  after: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: 8},
+}));

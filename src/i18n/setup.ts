@@ -1,0 +1,48 @@
+export const en = {
+  title: 'Set up your business',
+  intro:
+    'This takes a minute. Everything stays on this device until you send it.',
+  name: 'Business name',
+  entityType: 'Type of business',
+  corporation: 'Corporation',
+  sole: 'Sole proprietor',
+  fiscalStart: 'Fiscal year starts in',
+  openingBalances: 'Opening balances',
+  openingHint:
+    'What you held before your first slip. You can correct these in Settings.',
+  cash: 'Cash',
+  pettyCash: 'Petty cash',
+  bankName: 'Bank account {{number}}',
+  bankExample: 'Bank and branch',
+  balance: 'Balance',
+  bankBalance: 'Balance of bank account {{number}}',
+  addBank: 'Add a bank account',
+  removeBank: 'Remove bank account {{number}}',
+  start: 'Start',
+  staff: 'Accounting firm staff: sign in',
+  language: 'Language',
+};
+
+export const ja: typeof en = {
+  title: '事業者の初期設定',
+  intro:
+    '1分ほどで終わります。データは、送信するまでこの端末の中だけに保存されます。',
+  name: '事業者名',
+  entityType: '事業形態',
+  corporation: '法人',
+  sole: '個人事業主',
+  fiscalStart: '期首の月',
+  openingBalances: '開始残高',
+  openingHint: '最初の伝票より前の残高です。あとから設定で直せます。',
+  cash: '現金',
+  pettyCash: '小口現金',
+  bankName: '預金口座{{number}}',
+  bankExample: '銀行名・支店名',
+  balance: '残高',
+  bankBalance: '預金口座{{number}}の残高',
+  addBank: '預金口座を追加',
+  removeBank: '預金口座{{number}}を削除',
+  start: 'はじめる',
+  staff: '会計事務所の方はこちらからサインイン',
+  language: '言語',
+};

@@ -1,0 +1,56 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  createStaticNavigation,
+} from '@react-navigation/native';
+import {useEffect, useMemo, type ReactElement} from 'react';
+import {Pending} from '../components/EmptyState';
+import {Screen} from '../components/Screen';
+import {useWords} from '../i18n/useWords';
+import {RecoveryScreen} from '../screens/setup/RecoveryScreen';
+import {startBackgroundWork} from '../store/background';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {openBooks} from '../store/opening';
+import {useTheme} from '../theme/styles';
+import {RootStack} from './routes';
+
+const Navigation = createStaticNavigation(RootStack);
+
+export function Root(): ReactElement {
+  const {t} = useWords();
+  const dispatch = useAppDispatch();
+  const {dark, colors} = useTheme();
+  const open = useAppSelector(state => state.status.open);
+  const problem = useAppSelector(state => state.status.openProblem);
+  useEffect(() => {
+    void dispatch(openBooks());
+  }, [dispatch]);
+  useEffect(
+    () => (open ? dispatch(startBackgroundWork()) : undefined),
+    [dispatch, open],
+  );
+  const theme = useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    const {background, card, text, border, accent} = colors;
+    return {
+      ...base,
+      colors: {...base.colors, background, card, text, border, primary: accent},
+    };
+  }, [dark, colors]);
+
+  if (open) {
+    return (
+      <Navigation
+        theme={theme}
+        documentTitle={{formatter: () => t('common.appName')}}
+      />
+    );
+  }
+  return problem ? (
+    <RecoveryScreen problem={problem} />
+  ) : (
+    <Screen within="bare">
+      <Pending />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type {StaticParamList} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {ConsoleScreen} from '../screens/console/ConsoleScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {SetupScreen} from '../screens/setup/SetupScreen';
+import {EntryScreen} from '../screens/slips/entry/EntryScreen';
+import {useAppSelector} from '../store/hooks';
+import {selectIsStaff} from '../store/role';
+import {HomeTabs} from './HomeTabs';
+import {pushedOptions} from './options';
+
+const bare = {headerShown: false};
+
+/** A staff login never shows the device's own books. */
+const useIsStaff = () => useAppSelector(selectIsStaff);
+const useHasBooks = () =>
+  useAppSelector(state => !selectIsStaff(state) && !!state.books);
+const useIsNew = () =>
+  useAppSelector(state => !selectIsStaff(state) && !state.books);
+const useIsNotStaff = () => !useIsStaff();
+
+export const RootStack = createNativeStackNavigator({
+  screenOptions: pushedOptions,
+  groups: {
+    Bookkeeper: {
+      if: useHasBooks,
+      screens: {
+        Home: {screen: HomeTabs, options: bare},
+
+        Entry: EntryScreen,
+
+        Settings: SettingsScreen,
+      },
+    },
+    New: {
+      if: useIsNew,
+      screens: {Setup: {screen: SetupScreen, options: bare}},
+    },
+    Staff: {
+      if: useIsStaff,
+      screens: {
+        Console: {screen: ConsoleScreen, options: bare},
+      },
+    },
+    Visitor: {
+      if: useIsNotStaff,
+      screens: {SignIn: SignInScreen},
+    },
+  },
+});
+
+/** Types `useNavigation` everywhere, without screens importing this folder. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}

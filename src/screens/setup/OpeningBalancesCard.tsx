@@ -1,0 +1,89 @@
+import type {ReactElement} from 'react';
+import {useFieldArray, type Control} from 'react-hook-form';
+import {Button, IconButton} from '../../components/Button';
+import {FormField} from '../../components/FormField';
+import {Card, Row} from '../../components/layout';
+import {Heading, Text} from '../../components/Text';
+import {nameProblem} from '../../domain/chart/editing';
+import {tidy} from '../../domain/text';
+import {parseBalance} from '../../domain/typing/amount';
+import {useWords} from '../../i18n/useWords';
+import type {SetupForm} from './setupForm';
+
+const BALANCE = {
+  grow: true,
+  placeholder: '0',
+  keyboardType: 'numbers-and-punctuation',
+  check: (text: string) => parseBalance(text).problem,
+} as const;
+
+export function OpeningBalancesCard({
+  control,
+}: {
+  control: Control<SetupForm>;
+}): ReactElement {
+  const {t} = useWords();
+  const {fields, append, remove} = useFieldArray({control, name: 'banks'});
+  // The first bank has the chart's own name to fall back on, and an empty row is ignored.
+  const checkName = (index: number) => (name: string, form: SetupForm) =>
+    tidy(name) || (index > 0 && parseBalance(form.banks[index].balance).value)
+      ? nameProblem(name)
+      : undefined;
+  return (
+    <Card>
+      <Heading>{t('setup.openingBalances')}</Heading>
+      <Text tone="muted">{t('setup.openingHint')}</Text>
+      <Row align="flex-start" gap={12}>
+        <FormField
+          control={control}
+          name="cash"
+          label={t('setup.cash')}
+          {...BALANCE}
+        />
+        <FormField
+          control={control}
+          name="pettyCash"
+          label={t('setup.pettyCash')}
+          {...BALANCE}
+        />
+      </Row>
+      {fields.map((bank, index) => (
+        <Row key={bank.id} align="flex-start" gap={12}>
+          <FormField
+            grow
+            control={control}
+            name={`banks.${index}.name`}
+            label={t('setup.bankName', {number: index + 1})}
+            placeholder={t('setup.bankExample')}
+            check={checkName(index)}
+          />
+          <FormField
+            control={control}
+            name={`banks.${index}.balance`}
+            label={t('setup.balance')}
+            aria-label={t('setup.bankBalance', {number: index + 1})}
+            after={
+              index > 0 && (
+                <IconButton
+                  icon="close"
+                  tone="muted"
+                  label={t('setup.removeBank', {number: index + 1})}
+                  onPress={() => remove(index)}
+                />
+              )
+            }
+            {...BALANCE}
+          />
+        </Row>
+      ))}
+      <Row>
+        <Button
+          kind="clear"
+          icon="plus"
+          title={t('setup.addBank')}
+          onPress={() => append({name: '', balance: ''})}
+        />
+      </Row>
+    </Card>
+  );
+}

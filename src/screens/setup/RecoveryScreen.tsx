@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
+import {Card, Row} from '../../components/layout';
+import {Screen} from '../../components/Screen';
+import {Heading, Text} from '../../components/Text';
+import type {Problem} from '../../domain/problem';
+import {useWords} from '../../i18n/useWords';
+import {useAppDispatch} from '../../store/hooks';
+import {openBooks} from '../../store/opening';
+import {RestoreButton} from '../backup/RestoreButton';
+
+/** These books are sound, so a backup would only replace them with older ones. */
+const NOT_FOR_RESTORE = ['storage.openElsewhere', 'storage.newer'];
+
+export function RecoveryScreen({problem}: {problem: Problem}): ReactElement {
+  const {t, explain} = useWords();
+  const dispatch = useAppDispatch();
+  return (
+    <Screen within="bare" scroll>
+      <Card role="alert">
+        <Row>
+          <Icon name="database-alert-outline" size={32} tone="warning" />
+          <Heading grow>{t('storage.recoveryTitle')}</Heading>
+        </Row>
+        <Text>{explain(problem)}</Text>
+        <Text tone="muted">{t('storage.untouched')}</Text>
+        <Button
+          title={t('common.retry')}
+          onPress={() => dispatch(openBooks())}
+        />
+        {!NOT_FOR_RESTORE.includes(problem.code) && <RestoreButton />}
+      </Card>
+    </Screen>
+  );
+}

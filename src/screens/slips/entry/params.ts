@@ -1,0 +1,16 @@
+import type {Draft} from '../../../domain/slips/draft';
+import type {SlipRef} from '../../../domain/slips/slip';
+
+export type EntryParams = (
+  | {
+      /** A new slip, a copy or a proposal. Nothing is stored until it is touched. */
+      start: Draft;
+    }
+  | {
+      /** A saved slip or a stored draft. */
+      open: SlipRef;
+    }
+) & {
+  /** Drafts to review after this one: Save opens the next. */
+  next?: SlipRef[];
+};

@@ -1,0 +1,82 @@
+import * as z from 'zod';
+import type {Books, Months} from '../../domain/books';
+import {
+  monthOf,
+  monthSchema,
+  type Day,
+  type Month,
+} from '../../domain/calendar';
+import {
+  DOCUMENT_NAMES,
+  documentsSchema,
+  type Documents,
+} from '../../domain/documents';
+import {entryWindow} from '../../domain/fiscalYear';
+import {isSlipOf} from '../../domain/slips/storedSlip';
+import {isSummary} from '../../domain/summary';
+import type {KeyValueStore} from './keyValueStore';
+import {MONTH_LIST, checked, keyIn, slipsName, summaryName} from './layout';
+import {corrupt, readValues} from './values';
+
+const read = (store: KeyValueStore, set: string, names: readonly string[]) =>
+  readValues(
+    store,
+    names.map(name => keyIn(set, name)),
+  );
+
+export async function readMonths(
+  store: KeyValueStore,
+  set: string,
+  summaries: Books['summaries'],
+  names: readonly Month[],
+): Promise<Months> {
+  const months: Months = {};
+  // One at a time, so that only one month's text is in memory beside the slips.
+  for (const month of names) {
+    const [slips] = await read(store, set, [slipsName(month)]);
+    if (
+      !Array.isArray(slips) ||
+      slips.length !== summaries[month].slips ||
+      !slips.every(slip => isSlipOf(month, slip))
+    ) {
+      throw corrupt(slipsName(month));
+    }
+    months[month] = slips;
+  }
+  return months;
+}
+
+/** Every document and summary, and the slips from the previous fiscal year on. */
+export async function readBooks(
+  store: KeyValueStore,
+  set: string,
+  today: Day,
+): Promise<Books> {
+  const [list, ...values] = await read(store, set, [
+    MONTH_LIST,
+    ...DOCUMENT_NAMES,
+  ]);
+  const documents = Object.fromEntries(
+    DOCUMENT_NAMES.map((name, at) => [
+      name,
+      checked<unknown>(documentsSchema.shape[name], values[at], name),
+    ]),
+  ) as Documents;
+  const stored = checked(z.array(monthSchema), list, MONTH_LIST);
+  const summaries: Books['summaries'] = {};
+  (await read(store, set, stored.map(summaryName))).forEach((summary, at) => {
+    if (!isSummary(summary)) {
+      throw corrupt(summaryName(stored[at]));
+    }
+    summaries[stored[at]] = summary;
+  });
+  const first = monthOf(
+    entryWindow(today, documents.business.fiscalStartMonth).from,
+  );
+  const recent = stored.filter(month => month >= first);
+  return {
+    ...documents,
+    summaries,
+    months: await readMonths(store, set, summaries, recent),
+  };
+}

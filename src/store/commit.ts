@@ -1,0 +1,66 @@
+import {
+  MonthsNotLoaded,
+  unloaded,
+  type Books,
+  type Change,
+} from '../domain/books';
+import type {Month} from '../domain/calendar';
+import {Refusal} from '../domain/problem';
+import {changeStored, monthsLoaded} from './booksSlice';
+import {selectBooks, type Thunk} from './state';
+
+const readMonths =
+  (months: readonly Month[]): Thunk =>
+  async (dispatch, getState, {storage}) => {
+    const books = selectBooks(getState());
+    const missing = unloaded(books, months);
+    if (missing.length) {
+      dispatch(monthsLoaded(await storage.readMonths(books, missing)));
+    }
+  };
+
+/** Brings older months into memory, one a turn, so that a Save never waits long. */
+export const loadMonths =
+  (months: readonly Month[]): Thunk =>
+  async (dispatch, getState, {inTurn}) => {
+    for (const month of unloaded(selectBooks(getState()), months)) {
+      await inTurn(() => dispatch(readMonths([month])));
+    }
+  };
+
+const withoutUnchanged = (books: Books, change: Change): Change =>
+  Object.fromEntries(
+    Object.entries(change).filter(
+      ([name, value]) =>
+        value !== undefined && value !== books[name as keyof Change],
+    ),
+  );
+
+/**
+ * The one way to change the books. `recipe` sees the latest books, and may be
+ * run again after a month that it needs has been loaded. The change is written
+ * in one transaction and shown only afterwards. Resolves to the books after it.
+ */
+export const commit =
+  (recipe: (books: Books) => Change): Thunk<Promise<Books>> =>
+  (dispatch, getState, {inTurn, storage}) =>
+    inTurn(async function attempt(): Promise<Books> {
+      if (!getState().status.open) {
+        throw new Refusal('storage.notOpen');
+      }
+      const books = selectBooks(getState());
+      try {
+        const change = withoutUnchanged(books, recipe(books));
+        if (Object.keys(change).length) {
+          await storage.write(books, change);
+          dispatch(changeStored(change));
+        }
+        return selectBooks(getState());
+      } catch (error) {
+        if (!(error instanceof MonthsNotLoaded)) {
+          throw error;
+        }
+        await dispatch(readMonths(error.months));
+        return attempt();
+      }
+    });

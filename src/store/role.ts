@@ -1,0 +1,3 @@
+import type {State} from './state';
+
+export const selectIsStaff = (_state: State): boolean => false;

@@ -1,0 +1,54 @@
+import {
+  combineReducers,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import * as z from 'zod';
+import type {Books} from '../domain/books';
+import {Refusal} from '../domain/problem';
+import type {Services} from '../services/services';
+import type {BookStorage} from '../services/storage/bookStorage';
+import {booksReducer} from './booksSlice';
+import {preferencesSchema, preferencesSlice} from './preferencesSlice';
+import {statusSlice} from './statusSlice';
+
+export const rootReducer = combineReducers({
+  status: statusSlice.reducer,
+  books: booksReducer,
+  preferences: preferencesSlice.reducer,
+});
+
+/** The small slices that redux-persist keeps, checked on their way back in. */
+export const settingsSchema = z
+  .object({
+    preferences: preferencesSchema,
+  })
+  .partial();
+export type Settings = z.infer<typeof settingsSchema>;
+
+export type State = ReturnType<typeof rootReducer>;
+
+/** What thunks are given. */
+export interface Context extends Services {
+  storage: BookStorage;
+  /** Runs jobs one after another, so that each sees the books that the last one left. */
+  inTurn<T>(job: () => Promise<T>): Promise<T>;
+  /** Hands redux-persist what was read, and lets it write from then on. */
+  resumeSettings(settings: Settings | undefined): Promise<void>;
+}
+
+export type Thunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  State,
+  Context,
+  UnknownAction
+>;
+export type Dispatch = ThunkDispatch<State, Context, UnknownAction>;
+
+export function selectBooks(state: State): Books {
+  if (!state.books) {
+    throw new Refusal('storage.notOpen');
+  }
+  return state.books;
+}
