@@ -3,6 +3,7 @@ import {version} from '../package.json';
 import {messageOf} from '../server/http/errors';
 import {detailOf, Refusal} from '../src/domain/problem';
 import {adminCommand} from './admin';
+import {previewCommand} from './preview';
 import {serveCommand} from './serve';
 
 function explain(error: unknown): string {
@@ -23,6 +24,7 @@ new Command('bookkeeping-voucher')
   .version(version)
   .addCommand(serveCommand())
   .addCommand(adminCommand())
+  .addCommand(previewCommand())
   .parseAsync()
   .catch(error => {
     console.error(`error: ${explain(error)}`);

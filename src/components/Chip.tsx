@@ -3,7 +3,7 @@ import {ScrollView, View} from 'react-native';
 import {themedStyles} from '../theme/styles';
 import {TOUCH} from '../theme/theme';
 import {Icon, type IconName} from './Icon';
-import {Column, Row} from './layout';
+import {Column} from './layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -81,9 +81,7 @@ export function Chips({
       {children}
     </ScrollView>
   ) : (
-    <Row wrap gap={0} style={styles.chips}>
-      {children}
-    </Row>
+    <View style={[styles.chips, styles.wrap]}>{children}</View>
   );
 }
 
@@ -153,4 +151,5 @@ const useStyles = themedStyles(({colors}) => ({
   label: {flexShrink: 1},
   line: {flexGrow: 0, flexShrink: 0},
   chips: {columnGap: 8},
+  wrap: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
 }));

@@ -48,7 +48,7 @@ export const en = {
 };
 
 export const ja: typeof en = {
-  appName: 'かんたん伝票',
+  appName: '会計伝票',
   save: '保存',
   cancel: 'キャンセル',
   close: '閉じる',
