@@ -1,1 +1,2 @@
+export {compose} from './compose';
 export {amount, date, search, tax} from './typing';
