@@ -1,6 +1,7 @@
 export * as api from './api';
 export * as chart from './chart';
 export * as common from './common';
+export * as list from './list';
 export * as newSlip from './newSlip';
 export * as setup from './setup';
 export * as slip from './slip';

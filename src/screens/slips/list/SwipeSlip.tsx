@@ -1,0 +1,145 @@
+import {memo, useRef, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {SwipeRow} from 'react-native-swipe-list-view';
+import {IconButton} from '../../../components/Button';
+import type {MenuItem} from '../../../components/Dialog';
+import {Icon} from '../../../components/Icon';
+import {Row} from '../../../components/layout';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {useWords} from '../../../i18n/useWords';
+import {themedStyles} from '../../../theme/styles';
+import {nameOf, type Listed} from './listed';
+import {SlipRow, useRowHeight} from './SlipRow';
+
+const ACTION_WIDTH = 76;
+
+/** Shared by every row, and stable, so that a row redraws only when its slip does. */
+export interface RowHandlers {
+  press(item: Listed): void;
+  showMenu(item: Listed): void;
+  swipeActions(item: Listed): MenuItem[];
+  /** Closes the row that was open before. */
+  swipeBegan(close: () => void): void;
+  setScrollEnabled(enabled: boolean): void;
+}
+
+interface Props {
+  item: Listed;
+  handlers: RowHandlers;
+  edited?: boolean;
+  highlighted?: boolean;
+  /** Given only while slips are being selected. */
+  selected?: boolean;
+}
+
+function Swipeable({
+  item,
+  handlers,
+  edited,
+  highlighted,
+  selected,
+}: Props): ReactElement {
+  const words = useWords();
+  const styles = useStyles();
+  const height = useRowHeight()(item);
+  const row = useRef<SwipeRow<Listed>>(null);
+  // Drawn only during a swipe: hidden buttons would slow scrolling and reach screen readers.
+  const [actions, setActions] = useState<MenuItem[] | null>(null);
+  const selecting = selected !== undefined;
+  const width = (actions?.length ?? 0) * ACTION_WIDTH;
+  const close = () => row.current?.closeRow();
+  return (
+    <SwipeRow
+      ref={row}
+      disableRightSwipe
+      disableLeftSwipe={selecting}
+      disableHiddenLayoutCalculation
+      closeOnRowPress={false}
+      directionalDistanceChangeThreshold={10}
+      swipeToOpenPercent={25}
+      rightOpenValue={-width}
+      stopRightSwipe={-width}
+      setScrollEnabled={handlers.setScrollEnabled}
+      swipeGestureBegan={() => {
+        if (!actions && !selecting) {
+          handlers.swipeBegan(close);
+          setActions(handlers.swipeActions(item));
+        }
+      }}
+      onRowDidClose={() => row.current?.isOpen || setActions(null)}>
+      <Row gap={0} grow align="stretch" justify="flex-end">
+        {actions?.map(action => (
+          <Touchable
+            key={action.label}
+            aria-label={action.label}
+            style={[styles.action, action.danger && styles.danger]}
+            onPress={() => {
+              close();
+              action.onPress();
+            }}>
+            <Icon name={action.icon} tone="onPrimary" />
+            <Text size="small" tone="onPrimary" numberOfLines={1}>
+              {action.label}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+      <View
+        testID="slip-row"
+        style={[styles.row, (highlighted || selected) && styles.lit, {height}]}>
+        <Touchable
+          role={selecting ? 'checkbox' : 'button'}
+          aria-checked={selected}
+          onPress={() => (actions ? close() : handlers.press(item))}
+          style={[styles.main, selecting && styles.wholeRow]}>
+          {selecting && (
+            <Icon
+              name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            />
+          )}
+          <SlipRow item={item} edited={edited} />
+        </Touchable>
+        {!selecting && (
+          <IconButton
+            icon="dots-vertical"
+            tone="muted"
+            label={words.t('list.actionsFor', {slip: nameOf(words, item)})}
+            onPress={() => handlers.showMenu(item)}
+          />
+        )}
+      </View>
+    </SwipeRow>
+  );
+}
+
+export const SwipeSlip = memo(Swipeable);
+
+const useStyles = themedStyles(({colors, bands}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  lit: {backgroundColor: colors.accentTint},
+  main: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: 12,
+  },
+  wholeRow: {paddingRight: 12},
+  action: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderLeftWidth: 1,
+    borderColor: colors.card,
+    backgroundColor: colors.primary,
+  },
+  danger: {backgroundColor: bands.receipt},
+}));
