@@ -5,6 +5,7 @@ const publishedAsModules = [
   '@rneui',
   '@dr.pogodin',
   '@reduxjs',
+  '@exodus',
   '@noble',
   'react-redux',
   'immer',

@@ -2,46 +2,72 @@ import {createHash} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {Refusal} from '../../src/domain/problem';
+import type {
+  Device,
+  Outcome,
+  OutgoingFile,
+  PickedFile,
+  PrintJob,
+} from '../../src/services/device/types';
 
 const FONTS = join(__dirname, '../../src/assets/fonts');
+
+interface Pick {
+  name: string;
+  bytes: Uint8Array;
+  size?: number | null;
+}
+
+interface HandedOver {
+  name: string;
+  mime: string;
+  bytes: Buffer;
+}
+
+/** The same calls, answering at once. */
+type Immediate<Part> = {
+  [Name in keyof Part]: Part[Name] extends (
+    ...args: infer Args
+  ) => Promise<infer Result>
+    ? (...args: Args) => Result | Promise<Result>
+    : never;
+};
 
 /**
  * A `Device` in memory. `device.fake` sets what the user and the hardware do
  * next, and holds what the app handed over.
  */
 export function fakeDevice() {
-  const listeners = new Set();
+  const listeners = new Set<(connected: boolean) => void>();
   const fake = {
-    /** Path to Buffer. */
-    disk: new Map(),
+    disk: new Map<string, Buffer>(),
     /** A write past this many bytes in all is refused with `device.full`. */
     capacity: Infinity,
     /** Called as ('files.write', path, …) before every call; throw from it to fail that call. */
-    before: (_call, ..._args) => {},
+    before: (_call: string, ..._args: unknown[]): unknown => undefined,
     /** One list of {name, bytes, size?} for each coming pick; none left means cancel. */
-    picks: [],
+    picks: [] as Pick[][],
     /** For each coming capture, the photo's bytes or 'denied' or 'unavailable'; none left means cancel. */
-    captures: [],
+    captures: [] as (Uint8Array | 'cancelled' | 'denied' | 'unavailable')[],
     /** What `images.toJpeg` writes; null means that decoding fails. */
-    jpeg: Buffer.from('ffd8ffe000104a464946', 'hex'),
+    jpeg: Buffer.from('ffd8ffe000104a464946', 'hex') as Buffer | null,
     /** What `images.measure` answers. */
     imageSize: {width: 600, height: 800},
     /** How saving and sharing end. */
-    outcome: 'done',
-    /** {name, mime, bytes} */
-    saved: [],
-    shared: [],
-    sharedTexts: [],
-    printed: [],
+    outcome: 'done' as Outcome,
+    saved: [] as HandedOver[],
+    shared: [] as HandedOver[],
+    sharedTexts: [] as string[],
+    printed: [] as PrintJob[],
     settingsOpened: 0,
-    token: null,
+    token: null as string | null,
     connected: true,
-    setConnected(connected) {
+    setConnected(connected: boolean) {
       fake.connected = connected;
       listeners.forEach(listener => listener(connected));
     },
     /** Fails the next call of that name, such as 'files.move'. */
-    failNext(name, error = new Error(`${name} failed`)) {
+    failNext(name: string, error = new Error(`${name} failed`)) {
       const {before} = fake;
       fake.before = (call, ...args) => {
         before(call, ...args);
@@ -54,14 +80,15 @@ export function fakeDevice() {
   };
   const {disk} = fake;
 
-  function stored(path) {
-    if (!disk.has(path)) {
+  function stored(path: string): Buffer {
+    const bytes = disk.get(path);
+    if (!bytes) {
       throw new Refusal('device.missing', {path});
     }
-    return disk.get(path);
+    return bytes;
   }
 
-  function store(path, bytes) {
+  function store(path: string, bytes: Uint8Array) {
     if (fake.capacity < Infinity) {
       const others = [...disk].filter(([other]) => other !== path);
       const used = others.reduce((sum, [, file]) => sum + file.length, 0);
@@ -72,19 +99,19 @@ export function fakeDevice() {
     disk.set(path, Buffer.from(bytes));
   }
 
-  const under = folder =>
+  const under = (folder: string) =>
     [...disk.keys()].filter(path => path.startsWith(`${folder}/`));
 
-  const picked = ({name, bytes, size = bytes.length}) => ({
+  const picked = ({name, bytes, size = bytes.length}: Pick): PickedFile => ({
     name,
     size,
-    copyTo: guarded('picked.copyTo', path => store(path, bytes)),
+    copyTo: guarded('picked.copyTo', (path: string) => store(path, bytes)),
   });
   const nextPick = () => (fake.picks.shift() ?? []).map(picked);
 
   const handOver =
-    list =>
-    ({path, name, mime}) => {
+    (list: 'saved' | 'shared') =>
+    ({path, name, mime}: OutgoingFile) => {
       const bytes = stored(path);
       if (fake.outcome === 'done') {
         fake[list].push({name, mime, bytes});
@@ -93,21 +120,23 @@ export function fakeDevice() {
     };
 
   const guarded =
-    (name, call) =>
-    async (...args) => {
+    <Args extends unknown[], Result>(
+      name: string,
+      call: (...args: Args) => Result,
+    ) =>
+    async (...args: Args) => {
       await fake.before(name, ...args);
       return call(...args);
     };
-  const part = (name, calls) =>
+  const part = <Part>(name: string, calls: Immediate<NoInfer<Part>>) =>
     Object.fromEntries(
       Object.entries(calls).map(([key, call]) => [
         key,
-        guarded(`${name}.${key}`, call),
+        guarded(`${name}.${key}`, call as () => unknown),
       ]),
-    );
+    ) as Part;
 
-  return {
-    fake,
+  const device: Device = {
     files: part('files', {
       size: path => disk.get(path)?.length ?? null,
       read: (path, offset, length) =>
@@ -125,7 +154,7 @@ export function fakeDevice() {
         under(folder)
           .map(path => ({
             name: path.slice(folder.length + 1),
-            size: disk.get(path).length,
+            size: stored(path).length,
           }))
           .filter(({name}) => !name.includes('/')),
       sha256: path => createHash('sha256').update(stored(path)).digest('hex'),
@@ -184,7 +213,9 @@ export function fakeDevice() {
       },
     }),
     network: {
-      ...part('network', {isConnected: () => fake.connected}),
+      ...part<Omit<Device['network'], 'subscribe'>>('network', {
+        isConnected: () => fake.connected,
+      }),
       subscribe(listener) {
         listeners.add(listener);
         return () => listeners.delete(listener);
@@ -192,11 +223,12 @@ export function fakeDevice() {
     },
     settings: {
       canOpen: true,
-      ...part('settings', {
+      ...part<Omit<Device['settings'], 'canOpen'>>('settings', {
         open() {
           fake.settingsOpened++;
         },
       }),
     },
   };
+  return {...device, fake};
 }

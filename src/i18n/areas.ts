@@ -1,9 +1,12 @@
 export * as api from './api';
 export * as chart from './chart';
 export * as common from './common';
+export * as device from './device';
 export * as list from './list';
 export * as newSlip from './newSlip';
+export * as receipts from './receipts';
 export * as setup from './setup';
 export * as slip from './slip';
 export * as storage from './storage';
 export * as typing from './typing';
+export * as viewer from './viewer';

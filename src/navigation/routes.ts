@@ -2,6 +2,7 @@ import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {ConsoleScreen} from '../screens/console/ConsoleScreen';
+import {ReceiptScreen} from '../screens/receipts/ReceiptScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {SetupScreen} from '../screens/setup/SetupScreen';
 import {EntryScreen} from '../screens/slips/entry/EntryScreen';
@@ -29,6 +30,8 @@ export const RootStack = createNativeStackNavigator({
         Home: {screen: HomeTabs, options: bare},
 
         Entry: EntryScreen,
+
+        Receipt: ReceiptScreen,
 
         Settings: SettingsScreen,
       },

@@ -1,4 +1,5 @@
 import {Refusal} from '../problem';
+import {cut} from '../text';
 import type {FileKind} from './fileKind';
 import type {Size} from './imageSize';
 import {MAX_RECEIPT_BYTES} from './receipt';
@@ -18,6 +19,8 @@ export type StoredKind = keyof typeof STORED_FORMS;
 
 export const isPdf = ({mime}: {mime: string}): boolean =>
   mime === STORED_FORMS.pdf.mime;
+
+export const shownName = (fileName: string): string => cut(fileName, 100).kept;
 
 export function checkBytes(bytes: number): void {
   if (bytes === 0) {

@@ -13,6 +13,8 @@ export const receiptSchema = z.object({
   localPath: z.string(),
   remoteKey: z.string().nullable(),
   source: z.enum(['camera', 'scan']),
+  /** The name that an imported file had. */
+  name: z.string().optional(),
   mime: z.string(),
   bytes: z.int(),
   /** Lower-case hex. */

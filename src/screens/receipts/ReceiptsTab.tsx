@@ -1,4 +1,85 @@
-import type {ReactElement} from 'react';
-import {Fill} from '../../components/layout';
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useMemo, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Column} from '../../components/layout';
+import {Screen} from '../../components/Screen';
+import {useToast} from '../../components/Toast';
+import {useAttempt} from '../../components/useAttempt';
+import {formatMonth} from '../../domain/calendar';
+import {earlierMonths, shelvesOf} from '../../domain/receipts/gallery';
+import type {Receipt} from '../../domain/receipts/receipt';
+import {useWords} from '../../i18n/useWords';
+import {loadMonths} from '../../store/commit';
+import {useAppDispatch} from '../../store/hooks';
+import {AddReceipts} from './AddReceipts';
+import {ReceiptGrid} from './ReceiptGrid';
+import {useBooksWhileFocused} from './useBooksWhileFocused';
 
-export const ReceiptsTab = (): ReactElement => <Fill />;
+export function ReceiptsTab(): ReactElement {
+  const {t, language} = useWords();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const books = useBooksWhileFocused();
+  const {run, busy, error} = useAttempt();
+
+  const sections = useMemo(
+    () =>
+      shelvesOf(books).map(({month, items}) => ({
+        items,
+        title: month
+          ? t('receipts.monthHeading', {
+              month: formatMonth(month, language),
+              number: items.length,
+            })
+          : t('receipts.unlinkedHeading', {number: items.length}),
+      })),
+    [books, t, language],
+  );
+  const open = useCallback(
+    ({id}: Receipt) => navigation.navigate('Receipt', {id}),
+    [navigation],
+  );
+
+  const earlier = earlierMonths(books);
+  const more =
+    earlier.length > 0 ? (
+      <Column pad={12}>
+        {error && <Banner tone="danger" text={error} />}
+        <Button
+          kind="clear"
+          title={t('receipts.earlier')}
+          busy={busy}
+          onPress={() => run(() => dispatch(loadMonths(earlier)))}
+        />
+      </Column>
+    ) : null;
+
+  return (
+    <Screen within="tab">
+      <Column grow gap={4} style={styles.page}>
+        <AddReceipts
+          onAdded={({length}) =>
+            toast({text: t('receipts.added', {number: length})})
+          }
+        />
+        {sections.length > 0 ? (
+          <ReceiptGrid sections={sections} footer={more} onPress={open} />
+        ) : (
+          <EmptyState
+            icon="receipt-text-outline"
+            text={t(more ? 'receipts.noneRecent' : 'receipts.empty')}>
+            {more}
+          </EmptyState>
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {paddingHorizontal: 12, paddingTop: 12},
+});

@@ -1,4 +1,4 @@
-import {getI18n} from 'react-i18next';
+import {i18n} from '../../i18n';
 import {toPicked} from './documents.web';
 import {encodeJpeg} from './images.web';
 import type {Camera} from './types';
@@ -25,21 +25,21 @@ function element<Tag extends keyof HTMLElementTagNameMap>(
 
 /** Stands in for the system's camera screen. Null when it is closed without a photo. */
 function viewfinder(stream: MediaStream): Promise<ImageBitmap | null> {
-  const {t} = getI18n();
+  const {t} = i18n;
   const video = element('video', STYLE.video);
   const cancel = element(
     'button',
     `${STYLE.button}background:#000;color:#fff`,
-    t('receipts.closeCamera'),
+    t('common.cancel'),
   );
   const shutter = element(
     'button',
     `${STYLE.button}background:#fff;color:#000`,
-    t('receipts.shutter'),
+    t('device.shutter'),
   );
   const bar = element('div', STYLE.bar, cancel, shutter);
   const dialog = element('dialog', STYLE.dialog, video, bar);
-  dialog.ariaLabel = t('receipts.camera');
+  dialog.ariaLabel = t('device.camera');
   shutter.disabled = true;
   Object.assign(video, {
     srcObject: stream,

@@ -1,5 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import {fromByteArray, toByteArray} from 'base64-js';
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {Refusal} from '../../domain/problem';
 import {absolute, erase, moveIn, toUri, writeTo} from './disk';
 import type {Files} from './types';
@@ -23,15 +23,15 @@ export const files: Files = {
     // Past the end Android throws, and a length of 0 means "all" on iOS.
     const count = Math.min(length, (await fs.stat(file)).size - offset);
     return count > 0
-      ? toByteArray(await fs.read(file, count, offset, 'base64'))
+      ? fromBase64(await fs.read(file, count, offset, 'base64'))
       : new Uint8Array();
   },
 
   write: (path, bytes) =>
-    writeTo(path, file => fs.writeFile(file, fromByteArray(bytes), 'base64')),
+    writeTo(path, file => fs.writeFile(file, toBase64(bytes), 'base64')),
 
   append: (path, bytes) =>
-    writeTo(path, file => fs.appendFile(file, fromByteArray(bytes), 'base64')),
+    writeTo(path, file => fs.appendFile(file, toBase64(bytes), 'base64')),
 
   async move(from, to) {
     const source = await existing(from);

@@ -1,5 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import {toByteArray} from 'base64-js';
+import {fromBase64} from '@exodus/bytes/base64.js';
 import {Platform} from 'react-native';
 import type {Fonts} from './types';
 
@@ -7,7 +7,7 @@ const FILES = {regular: 'NotoSansJP-Regular.ttf', bold: 'NotoSansJP-Bold.ttf'};
 
 export const fonts: Fonts = {
   read: async weight =>
-    toByteArray(
+    fromBase64(
       Platform.OS === 'ios'
         ? await fs.readFile(`${fs.MainBundlePath}/${FILES[weight]}`, 'base64')
         : await fs.readFileAssets(`fonts/${FILES[weight]}`, 'base64'),

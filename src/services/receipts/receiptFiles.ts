@@ -12,6 +12,7 @@ import {
   checkKind,
   fitsAsItIs,
   MAX_STORED_PIXELS,
+  shownName,
   STORED_FORMS,
   type StoredKind,
 } from '../../domain/receipts/importRules';
@@ -91,6 +92,7 @@ export async function takeIn(
       id,
       localPath: `receipts/${id}.${extension}`,
       remoteKey: null,
+      name: origin.source === 'scan' ? shownName(picked.name) : undefined,
       mime,
       bytes: await checkedSize(device, staged),
       sha256: await files.sha256(staged),

@@ -1,0 +1,108 @@
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {isPdf} from '../../domain/receipts/importRules';
+import {useWords} from '../../i18n/useWords';
+import {themedStyles} from '../../theme/styles';
+import {TOUCH} from '../../theme/theme';
+import {IconButton} from '../Button';
+import {EmptyState} from '../EmptyState';
+import {Fill, Row} from '../layout';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import {ImageView} from './ImageView';
+import {PdfView} from './PdfView';
+import {MAX_ZOOM, type Zoomer} from './types';
+
+const STEP = 1.5;
+
+interface Props {
+  uri: string;
+  mime: string;
+  label: string;
+  /** Icon buttons, after the zoom buttons. */
+  actions?: ReactNode;
+}
+
+/** An image or a PDF that fills its parent, with zoom buttons below it. */
+export const ReceiptView = (props: Props): ReactElement => (
+  <Viewer key={props.uri} {...props} />
+);
+
+function Viewer({uri, mime, label, actions}: Props) {
+  const {t} = useWords();
+  const styles = useStyles();
+  const zoomer = useRef<Zoomer>(null);
+  const [zoom, onZoom] = useState(1);
+  const [page, setPage] = useState(1);
+  const [pages, setPages] = useState(1);
+  const [failed, setFailed] = useState(false);
+  const shared = {
+    uri,
+    label,
+    ref: zoomer,
+    onZoom,
+    onError: () => setFailed(true),
+  };
+  const onPage = (number: number, total: number) => {
+    setPage(number);
+    setPages(total);
+  };
+  const percent = Math.round(zoom * 100);
+  return (
+    <Fill>
+      <View style={styles.backdrop}>
+        {failed ? (
+          <EmptyState icon="file-alert-outline" text={t('viewer.cannotShow')} />
+        ) : isPdf({mime}) ? (
+          <PdfView {...shared} onPage={onPage} />
+        ) : (
+          <ImageView {...shared} />
+        )}
+      </View>
+      <Row gap={0} justify="center" style={styles.bar}>
+        <IconButton
+          icon="magnify-minus-outline"
+          label={t('viewer.zoomOut')}
+          disabled={failed || percent <= 100}
+          onPress={() => zoomer.current?.zoomTo(zoom / STEP)}
+        />
+        <Touchable
+          aria-label={t('viewer.fit', {percent})}
+          style={styles.percent}
+          onPress={() => zoomer.current?.zoomTo(1)}>
+          <Text size="small" tone="accent" align="center">
+            {percent}%
+          </Text>
+        </Touchable>
+        <IconButton
+          icon="magnify-plus-outline"
+          label={t('viewer.zoomIn')}
+          disabled={failed || zoom >= MAX_ZOOM}
+          onPress={() => zoomer.current?.zoomTo(zoom * STEP)}
+        />
+        {pages > 1 && (
+          <Text
+            size="small"
+            tone="muted"
+            role="status"
+            aria-label={t('viewer.page', {page, pages})}
+            style={styles.page}>
+            {page}/{pages}
+          </Text>
+        )}
+        {actions ? (
+          <Row grow gap={0} justify="flex-end">
+            {actions}
+          </Row>
+        ) : null}
+      </Row>
+    </Fill>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  backdrop: {flex: 1, overflow: 'hidden', backgroundColor: colors.border},
+  bar: {backgroundColor: colors.card},
+  percent: {minWidth: TOUCH, height: TOUCH, justifyContent: 'center'},
+  page: {paddingHorizontal: 6},
+}));
