@@ -1,4 +1,5 @@
 import type {AddressInfo} from 'node:net';
+import {clearInterval, setInterval} from 'node:timers';
 import type {FastifyInstance} from 'fastify';
 import {openContext, type Context, type DataOptions} from './context';
 import {createApp, type HttpOptions} from './http/app';
@@ -41,7 +42,7 @@ function drainOnClose(app: FastifyInstance): void {
       if (inProgress === 0 || Date.now() > deadline) {
         app.server.closeAllConnections();
       }
-    }, 10).unref();
+    }, 10);
     app.server.once('close', () => clearInterval(watch));
   });
 }
@@ -64,7 +65,7 @@ export async function startServer(
   const sweeper = setInterval(
     () => sweep(context).catch(error => app.log.error(error.message)),
     HOUR_MS,
-  ).unref();
+  );
 
   const bound = app.server.address() as AddressInfo;
   let closed: Promise<void> | undefined;

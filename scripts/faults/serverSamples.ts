@@ -1,4 +1,4 @@
-import {createHash, randomBytes, randomUUID} from 'node:crypto';
+import {createHash, randomBytes} from 'node:crypto';
 import type {Submission} from '../../src/domain/api/batch';
 import {toSubmission} from '../../src/domain/api/batchRules';
 import type {Chart} from '../../src/domain/chart/account';
@@ -6,6 +6,7 @@ import {
   defaultAccountId,
   defaultChart,
 } from '../../src/domain/chart/defaultChart';
+import {newId} from '../../src/domain/id';
 import type {Receipt} from '../../src/domain/receipts/receipt';
 import type {Slip, SlipLine} from '../../src/domain/slips/slip';
 
@@ -22,7 +23,7 @@ export function sampleFile(businessId: string, bytes = 2000) {
   const facts = {sha256: sha256Of(body), mime: 'image/jpeg'};
   const receipt: Receipt = {
     ...facts,
-    id: randomUUID(),
+    id: newId(),
     localPath: 'receipts/sample.jpg',
     remoteKey: null,
     source: 'camera',
@@ -35,7 +36,7 @@ export function sampleFile(businessId: string, bytes = 2000) {
 }
 
 export const sampleLine = (changes?: Partial<SlipLine>): SlipLine => ({
-  id: randomUUID(),
+  id: newId(),
   lineNo: 1,
   debitAccountId: defaultAccountId('725'),
   debitSubId: null,
@@ -48,7 +49,7 @@ export const sampleLine = (changes?: Partial<SlipLine>): SlipLine => ({
 });
 
 export const sampleSlip = (changes?: Partial<Slip>): Slip => ({
-  id: randomUUID(),
+  id: newId(),
   type: 'payment',
   number: 1,
   date: '2026-05-12',
@@ -73,7 +74,7 @@ export const sampleBatch = (
   chart = CHART,
 ): Submission =>
   toSubmission({
-    id: randomUUID(),
+    id: newId(),
     business,
     period: {from: '2026-05-01', to: '2026-05-31'},
     chart,

@@ -10,6 +10,7 @@ import {firmRoutes} from '../routes/firm';
 import {healthRoutes} from '../routes/health';
 import {mediaRoutes} from '../routes/media';
 import {sendError} from './errors';
+import {parseJsonWithinLimits} from './json';
 import {guardRoutes} from './route';
 import {validatorCompiler} from './validation';
 
@@ -57,6 +58,7 @@ export function createApp(
     routerOptions: {maxParamLength: 200},
     frameworkErrors: sendError,
   });
+  parseJsonWithinLimits(app);
   app.setErrorHandler(sendError);
   app.addHook('onRequest', async (_request, reply) => {
     reply.headers(HEADERS);

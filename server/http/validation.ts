@@ -1,19 +1,20 @@
 import type {FastifySchemaCompiler} from 'fastify';
-import type * as z from 'zod';
+import * as z from 'zod';
 import {Refusal} from '../../src/domain/problem';
 
 // Without this, zod lists every fault of a junk body, which takes seconds and gigabytes.
 const FIRST_FAULT = {abortEarly: true} as z.core.ParseContext<z.core.$ZodIssue>;
 
 /** Refuses with the path of the first fault: `body.slips.3.date: Invalid ISO date`. */
-export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
-  ({schema, httpPart}) =>
-  data => {
+export const validatorCompiler: FastifySchemaCompiler<z.ZodType> = route => {
+  const schema = z.compile(route.schema);
+  return data => {
     const result = schema.safeParse(data, FIRST_FAULT);
     if (result.success) {
       return {value: result.data};
     }
     const [{path, message}] = result.error.issues;
-    const detail = `${[httpPart, ...path].join('.')}: ${message}`;
+    const detail = `${[route.httpPart, ...path].join('.')}: ${message}`;
     return {error: new Refusal('api.malformed', {detail})};
   };
+};

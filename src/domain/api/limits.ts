@@ -6,6 +6,8 @@ export const TIMEOUT_MS = 15_000;
 /** A busy year is 10,000 slips in some 7 MiB. */
 export const MAX_BATCH_SLIPS = 20_000;
 export const MAX_BATCH_BYTES = 32 * MIB;
+/** Objects and lists in one body. A slip with one line has four. */
+export const MAX_BODY_NODES = 1_000_000;
 /** Every other JSON body. */
 export const MAX_BODY_BYTES = 2 * MIB;
 /** Receipt files and batches together, for one business. */

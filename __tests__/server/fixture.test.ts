@@ -1,0 +1,61 @@
+import {randomUUID} from 'node:crypto';
+import {cpSync, mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {signIn, startTestServer} from '../support/testServer';
+import {outcome} from './support/backends';
+import {sha256Of} from './support/samples';
+
+// Each folder is a data folder as a release wrote it. Add folders; never edit one.
+const FIXTURES = join(__dirname, 'fixtures');
+
+describe.each(readdirSync(FIXTURES))('the data of %s', version => {
+  const read = name => readFileSync(join(FIXTURES, version, name), 'utf8');
+  const expected = JSON.parse(read('expected.json'));
+  let dataDir, server, staff, client;
+
+  beforeAll(async () => {
+    dataDir = mkdtempSync(join(tmpdir(), 'voucher-fixture-'));
+    cpSync(join(FIXTURES, version, 'media'), join(dataDir, 'media'), {
+      recursive: true,
+    });
+    new Sqlite(join(dataDir, 'server.db'))
+      .exec(`pragma foreign_keys = off; ${read('server.sql')}`)
+      .close();
+    server = await startTestServer({dataDir});
+    staff = (await signIn(server.api, api => api.login(expected.staff))).api;
+    client = (await signIn(server.api, api => api.login(expected.client))).api;
+  });
+  afterAll(async () => {
+    await server.close();
+    rmSync(dataDir, {recursive: true});
+  });
+
+  test('reads as it did', async () => {
+    expect({
+      firm: await staff.firm(),
+      clients: (await staff.clients()).items,
+      clientAccounts: (await staff.clientAccounts()).items,
+      templates: await client.templates(),
+      batches: await Promise.all(
+        (await staff.inbox()).items.map(({id}) => staff.batch(id)),
+      ),
+    }).toMatchObject(expected.read);
+    const [{key, sha256}] = expected.read.batches[0].slips[0].receipts;
+    expect(sha256Of((await staff.media(key)).bytes)).toBe(sha256);
+  });
+
+  test('still knows which slips and batches it has', async () => {
+    const [accepted, returned, submitted] = expected.read.batches;
+    const send = (batch, id = randomUUID()) =>
+      outcome(client.submitBatch({...batch, id}));
+    expect(await send(accepted, accepted.id)).toBe('ok');
+    expect(await send(accepted)).toBe('409 api.slipAlreadySent');
+    expect(await send(submitted)).toBe('409 api.slipAlreadySent');
+    expect(await send(returned, expected.cancelledId)).toBe(
+      '409 api.batchCancelled',
+    );
+    expect(await send(returned)).toBe('ok');
+  });
+});
