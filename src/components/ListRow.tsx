@@ -9,6 +9,8 @@ import {Touchable} from './Touchable';
 interface Props {
   title: string;
   detail?: string;
+  /** At the end of the row: an amount or a count. */
+  value?: string;
   icon?: IconName;
   danger?: boolean;
   onPress?(): void;
@@ -22,6 +24,7 @@ interface Props {
 export function ListRow({
   title,
   detail,
+  value,
   icon,
   danger,
   onPress,
@@ -42,6 +45,7 @@ export function ListRow({
           </Text>
         ) : null}
       </Column>
+      {value ? <Text tone="muted">{value}</Text> : null}
       {chevron && <Icon name="chevron-right" tone="muted" />}
     </>
   );

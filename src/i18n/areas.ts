@@ -5,6 +5,7 @@ export * as device from './device';
 export * as list from './list';
 export * as newSlip from './newSlip';
 export * as receipts from './receipts';
+export * as settings from './settings';
 export * as setup from './setup';
 export * as slip from './slip';
 export * as storage from './storage';

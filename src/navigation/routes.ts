@@ -3,7 +3,11 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {ConsoleScreen} from '../screens/console/ConsoleScreen';
 import {ReceiptScreen} from '../screens/receipts/ReceiptScreen';
+import {AccountsScreen} from '../screens/settings/AccountsScreen';
+import {OpeningBalancesScreen} from '../screens/settings/OpeningBalancesScreen';
+import {PhrasesScreen} from '../screens/settings/PhrasesScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {SubAccountsScreen} from '../screens/settings/SubAccountsScreen';
 import {SetupScreen} from '../screens/setup/SetupScreen';
 import {EntryScreen} from '../screens/slips/entry/EntryScreen';
 import {useAppSelector} from '../store/hooks';
@@ -34,6 +38,10 @@ export const RootStack = createNativeStackNavigator({
         Receipt: ReceiptScreen,
 
         Settings: SettingsScreen,
+        OpeningBalances: OpeningBalancesScreen,
+        Accounts: AccountsScreen,
+        SubAccounts: SubAccountsScreen,
+        Phrases: PhrasesScreen,
       },
     },
     New: {

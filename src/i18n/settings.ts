@@ -1,0 +1,118 @@
+export const en = {
+  business: 'Business',
+  businessDetail: '{{type}} · fiscal year starts in {{month}}',
+  fiscalStartHint: 'This can be changed until the first slip is saved.',
+  openingBalance: 'Opening balance',
+  openingHint:
+    'What you held before your first slip. A change here moves every balance in the books.',
+  pickLists: 'Pick-lists',
+  accounts: 'Accounts',
+  account: 'Account',
+  searchAccounts: 'Search accounts',
+  chooseAccount: 'Choose an account',
+  anyAccount: 'Any account',
+  hidden: 'Hidden',
+  hide: 'Hide {{name}}',
+  show: 'Show {{name}}',
+  noMatch: 'Nothing matches. Try fewer letters.',
+  subAccounts: 'Sub-accounts',
+  searchSubAccounts: 'Search sub-accounts',
+  noSubAccounts:
+    'Sub-accounts split an account by customer, supplier or shop. Tap Add to make one.',
+  newSubAccount: 'New sub-account',
+  editSubAccount: 'Rename sub-account',
+  phrases: 'Phrases',
+  phrase: 'Phrase',
+  searchPhrases: 'Search phrases',
+  noPhrases:
+    'Phrases are descriptions that you use often. Tap Add to type or paste some.',
+  newPhrases: 'Add phrases',
+  editPhrase: 'Edit phrase',
+  phraseList: 'Phrases, one a line',
+  phraseListHint:
+    'Type them, or paste a list or a spreadsheet column. Up to {{limit}} characters each.',
+  phrasesAdded: 'Phrases added: {{added}}',
+  phrasesPartlyAdded: 'Phrases added: {{added}}. Already there: {{known}}',
+  deletePhrase: 'Delete {{text}}',
+  phraseDeleted: 'Phrase deleted',
+  display: 'Display',
+  appearance: 'Dark mode',
+  mode: {device: 'Follow the device', light: 'Light', dark: 'Dark'},
+  about: 'About',
+  version: 'Version {{version}}',
+  font: 'Typeface: Noto Sans JP',
+  fontCredit: '© 2014–2021 Adobe. SIL Open Font License 1.1',
+  discardTitle: 'Discard what you typed?',
+  discardMessage: 'It has not been saved.',
+  discard: 'Discard',
+  problem: {
+    fiscalStartFixed:
+      'The fiscal start is fixed now that slip numbers have been used.',
+    accountMissing: 'Choose the account that it belongs to',
+    lineTooLong:
+      'Line {{line}} (“{{text}}…”) has {{length}} characters; the limit is {{limit}}',
+    lineHasColumns:
+      'Line {{line}} (“{{text}}”) has several columns. Paste the column of phrases alone',
+    lineGarbled:
+      'Line {{line}} (“{{text}}”) has garbled characters. Open the list in the program that made it and copy it again',
+  },
+};
+
+export const ja: typeof en = {
+  business: '事業者',
+  businessDetail: '{{type}} · 期首 {{month}}',
+  fiscalStartHint: '最初の伝票を保存するまでは変更できます。',
+  openingBalance: '開始残高',
+  openingHint:
+    '最初の伝票より前の残高です。変更すると、帳簿の残高がすべて変わります。',
+  pickLists: '入力の候補',
+  accounts: '勘定科目',
+  account: '勘定科目',
+  searchAccounts: '勘定科目を検索',
+  chooseAccount: '勘定科目を選ぶ',
+  anyAccount: '全科目共通',
+  hidden: '非表示',
+  hide: '「{{name}}」を非表示にする',
+  show: '「{{name}}」を表示する',
+  noMatch: '見つかりません。短い言葉でお試しください。',
+  subAccounts: '補助科目',
+  searchSubAccounts: '補助科目を検索',
+  noSubAccounts:
+    '補助科目を使うと、勘定科目を得意先・仕入先・店舗ごとに分けられます。「追加」から登録します。',
+  newSubAccount: '補助科目を追加',
+  editSubAccount: '補助科目の名前を変更',
+  phrases: '定型文',
+  phrase: '定型文',
+  searchPhrases: '定型文を検索',
+  noPhrases:
+    'よく使う摘要を定型文にしておけます。「追加」から入力するか、一覧を貼り付けます。',
+  newPhrases: '定型文を追加',
+  editPhrase: '定型文を編集',
+  phraseList: '定型文（1行に1件）',
+  phraseListHint:
+    '一覧や表計算ソフトの1列を貼り付けることもできます。1件{{limit}}文字までです。',
+  phrasesAdded: '定型文を{{added}}件追加しました',
+  phrasesPartlyAdded: '定型文を{{added}}件追加しました（登録済み{{known}}件）',
+  deletePhrase: '「{{text}}」を削除',
+  phraseDeleted: '定型文を削除しました',
+  display: '表示',
+  appearance: 'ダークモード',
+  mode: {device: '端末に合わせる', light: 'ライト', dark: 'ダーク'},
+  about: 'このアプリについて',
+  version: 'バージョン {{version}}',
+  font: '書体: Noto Sans JP',
+  fontCredit: '© 2014–2021 Adobe. SIL Open Font License 1.1',
+  discardTitle: '入力した内容を破棄しますか？',
+  discardMessage: 'まだ保存されていません。',
+  discard: '破棄',
+  problem: {
+    fiscalStartFixed: '伝票番号を使い始めたため、期首の月は変更できません。',
+    accountMissing: '勘定科目を選んでください',
+    lineTooLong:
+      '{{line}}行目（「{{text}}…」）は{{length}}文字あります。{{limit}}文字までです',
+    lineHasColumns:
+      '{{line}}行目（「{{text}}」）に複数の列があります。定型文の列だけを貼り付けてください',
+    lineGarbled:
+      '{{line}}行目（「{{text}}」）が文字化けしています。元のソフトで開いて、コピーし直してください',
+  },
+};

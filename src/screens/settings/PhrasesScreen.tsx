@@ -1,0 +1,101 @@
+import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
+import {Button, IconButton} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {ListRow} from '../../components/ListRow';
+import {Screen, useHeader} from '../../components/Screen';
+import {useToast} from '../../components/Toast';
+import {useReported} from '../../components/useAttempt';
+import {postingName} from '../../domain/chart/account';
+import type {Phrase} from '../../domain/phrases';
+import {finderBy} from '../../domain/settings/listing';
+import {useWords} from '../../i18n/useWords';
+import {useAppDispatch, useBooksPart, useChart} from '../../store/hooks';
+import {deletePhrase} from '../../store/settings';
+import {EditPhraseDialog, NewPhrasesDialog} from './PhraseDialogs';
+import {SearchList} from './SearchList';
+
+const finder = finderBy((phrase: Phrase) => phrase.text);
+
+const PhraseRow = memo(function Row({
+  phrase,
+  account,
+  onEdit,
+}: {
+  phrase: Phrase;
+  account: string;
+  onEdit(phrase: Phrase): void;
+}) {
+  const {t} = useWords();
+  const dispatch = useAppDispatch();
+  const reported = useReported();
+  const toast = useToast();
+  const remove = async () => {
+    const undo = await dispatch(deletePhrase(phrase));
+    toast({
+      text: t('settings.phraseDeleted'),
+      action: {label: t('common.undo'), onPress: () => reported(undo)},
+    });
+  };
+  return (
+    <ListRow
+      title={phrase.text}
+      detail={account || t('settings.anyAccount')}
+      onPress={() => onEdit(phrase)}
+      after={
+        <IconButton
+          icon="delete-outline"
+          tone="muted"
+          label={t('settings.deletePhrase', {text: phrase.text})}
+          onPress={() => reported(remove)}
+        />
+      }
+    />
+  );
+});
+
+export function PhrasesScreen(): ReactElement {
+  const {t, language} = useWords();
+  const chart = useChart();
+  const phrases = useBooksPart('phrases');
+  const [editing, setEditing] = useState<Phrase | 'new' | null>(null);
+  const close = () => setEditing(null);
+  useHeader(t('settings.phrases'));
+  const find = useMemo(() => finder(phrases, chart.accounts), [phrases, chart]);
+  const row = useCallback(
+    ({item}: {item: Phrase}) => (
+      <PhraseRow
+        phrase={item}
+        account={postingName(chart, item.accountId, null, language)}
+        onEdit={setEditing}
+      />
+    ),
+    [chart, language],
+  );
+  return (
+    <Screen>
+      <SearchList
+        label={t('settings.searchPhrases')}
+        find={find}
+        row={row}
+        empty={
+          <EmptyState
+            icon="comment-text-outline"
+            text={t('settings.noPhrases')}
+          />
+        }
+        action={
+          <Button
+            icon="plus"
+            title={t('common.add')}
+            onPress={() => setEditing('new')}
+          />
+        }
+      />
+      {editing === 'new' ? (
+        <NewPhrasesDialog onClose={close} />
+      ) : (
+        editing && <EditPhraseDialog phrase={editing} onClose={close} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type {OpeningBalance} from '../domain/business';
+import {without} from '../domain/memo';
+import {addPhrases, type Phrase} from '../domain/phrases';
+import {
+  changeBusiness,
+  type BusinessDetails,
+} from '../domain/settings/business';
+import {putOpeningBalance} from '../domain/settings/openingBalances';
+import {
+  putPhrase,
+  readPhraseList,
+  reinstatePhrase,
+} from '../domain/settings/phraseList';
+import {commit} from './commit';
+import type {Thunk} from './state';
+
+export const saveBusiness = (details: BusinessDetails) =>
+  commit(books => ({business: changeBusiness(books, details)}));
+
+export const saveOpeningBalance = (
+  place: Omit<OpeningBalance, 'amount'>,
+  typed: string,
+) =>
+  commit(books => ({
+    openingBalances: putOpeningBalance(books.openingBalances, place, typed),
+  }));
+
+/** Resolves to how many lines became phrases, and how many were there already. */
+export const savePhraseList =
+  (
+    accountId: string | null,
+    pasted: string,
+  ): Thunk<Promise<{added: number; known: number}>> =>
+  async dispatch => {
+    const lines = readPhraseList(pasted);
+    let added = 0;
+    await dispatch(
+      commit(books => {
+        const phrases = addPhrases(books.phrases, accountId, lines);
+        added = phrases.length - books.phrases.length;
+        return added ? {phrases} : {};
+      }),
+    );
+    return {added, known: lines.length - added};
+  };
+
+export const savePhrase = (phrase: Phrase) =>
+  commit(books => ({phrases: putPhrase(books.phrases, phrase)}));
+
+/** Resolves to the way to undo it. */
+export const deletePhrase =
+  (phrase: Phrase): Thunk<Promise<() => Promise<unknown>>> =>
+  async dispatch => {
+    let at = 0;
+    await dispatch(
+      commit(({phrases}) => {
+        at = phrases.findIndex(other => other.id === phrase.id);
+        return {phrases: without(phrases, phrase.id)};
+      }),
+    );
+    return () =>
+      dispatch(
+        commit(({phrases}) => ({
+          phrases: reinstatePhrase(phrases, phrase, Math.max(at, 0)),
+        })),
+      );
+  };
