@@ -34,6 +34,9 @@ export async function startApp({
     claimBooks: async () => true,
     now: () => new Date(`${today}T12:00:00`),
     deviceLanguage: () => 'en',
+    createFirmApi: () => {
+      throw new Error('Give startApp a createFirmApi, real or fake');
+    },
     ...given,
   };
   if (seed) {

@@ -3,11 +3,13 @@ import {businessSchema, openingBalanceSchema} from './business';
 import {accountSchema, subAccountSchema} from './chart/account';
 import {phraseSchema} from './phrases';
 import {receiptSchema} from './receipts/receipt';
+import {firmLinkSchema, NO_LINK} from './sending/link';
 import {draftSchema} from './slips/draft';
 
 /** The parts of the books that are stored whole, each as one value. */
 export const documentsSchema = z.object({
   business: businessSchema,
+  firmLink: firmLinkSchema,
   accounts: z.array(accountSchema),
   subAccounts: z.array(subAccountSchema),
   openingBalances: z.array(openingBalanceSchema),
@@ -23,6 +25,7 @@ export const DOCUMENT_NAMES = documentsSchema.keyof().options;
 
 /** What a new business starts with, beside itself and its chart. */
 export const emptyDocuments = (): Omit<Documents, 'business' | 'accounts'> => ({
+  firmLink: NO_LINK,
   subAccounts: [],
   openingBalances: [],
   phrases: [],

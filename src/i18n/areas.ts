@@ -1,8 +1,10 @@
 export * as api from './api';
+export * as auth from './auth';
 export * as chart from './chart';
 export * as common from './common';
 export * as device from './device';
 export * as list from './list';
+export * as firm from './firm';
 export * as newSlip from './newSlip';
 export * as receipts from './receipts';
 export * as settings from './settings';

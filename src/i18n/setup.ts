@@ -43,6 +43,6 @@ export const ja: typeof en = {
   addBank: '預金口座を追加',
   removeBank: '預金口座{{number}}を削除',
   start: 'はじめる',
-  staff: '会計事務所の方はこちらからサインイン',
+  staff: '会計事務所の方はこちらからログイン',
   language: '言語',
 };

@@ -7,6 +7,7 @@ import {useEffect, useMemo, type ReactElement} from 'react';
 import {Pending} from '../components/EmptyState';
 import {Screen} from '../components/Screen';
 import {useWords} from '../i18n/useWords';
+import {useSignInPrompt} from '../screens/auth/useSignInPrompt';
 import {RecoveryScreen} from '../screens/setup/RecoveryScreen';
 import {startBackgroundWork} from '../store/background';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
@@ -29,6 +30,7 @@ export function Root(): ReactElement {
     () => (open ? dispatch(startBackgroundWork()) : undefined),
     [dispatch, open],
   );
+  const navigation = useSignInPrompt();
   const theme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
     const {background, card, text, border, accent} = colors;
@@ -41,6 +43,7 @@ export function Root(): ReactElement {
   if (open) {
     return (
       <Navigation
+        ref={navigation}
         theme={theme}
         documentTitle={{formatter: () => t('common.appName')}}
       />

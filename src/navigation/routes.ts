@@ -52,6 +52,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsStaff,
       screens: {
         Console: {screen: ConsoleScreen, options: bare},
+        SignIn: SignInScreen,
       },
     },
     Visitor: {

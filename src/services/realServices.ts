@@ -2,6 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {device} from './device';
 import {claimBooks} from './device/exclusiveUse';
 import {deviceLanguage} from './device/locale';
+import {createFirmApi} from './firmApi/createFirmApi';
 import type {Services} from './services';
 
 export const realServices = (storageName = 'books'): Services => ({
@@ -11,4 +12,5 @@ export const realServices = (storageName = 'books'): Services => ({
   now: () => new Date(),
   deviceLanguage,
   device,
+  createFirmApi,
 });

@@ -1,3 +1,4 @@
+import {followFirm} from './firmSync';
 import {refreshToday} from './opening';
 import type {Thunk} from './state';
 
@@ -10,7 +11,7 @@ const followClock = (): Thunk<Stop> => dispatch => {
 };
 
 /** Each starts once storage is open, with or without books, and again after a restore. */
-const JOBS: (() => Thunk<Stop>)[] = [followClock];
+const JOBS: (() => Thunk<Stop>)[] = [followClock, followFirm];
 
 export const startBackgroundWork = (): Thunk<Stop> => dispatch => {
   const stops = JOBS.map(job => dispatch(job()));

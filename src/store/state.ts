@@ -10,11 +10,15 @@ import {Refusal} from '../domain/problem';
 import type {Services} from '../services/services';
 import type {BookStorage} from '../services/storage/bookStorage';
 import {booksReducer} from './booksSlice';
+import {firmSlice} from './firmSlice';
 import {preferencesSchema, preferencesSlice} from './preferencesSlice';
+import {sessionSlice, storedSessionSchema} from './sessionSlice';
 import {statusSlice} from './statusSlice';
 
 export const rootReducer = combineReducers({
   status: statusSlice.reducer,
+  session: sessionSlice.reducer,
+  firm: firmSlice.reducer,
   books: booksReducer,
   preferences: preferencesSlice.reducer,
 });
@@ -22,6 +26,7 @@ export const rootReducer = combineReducers({
 /** The small slices that redux-persist keeps, checked on their way back in. */
 export const settingsSchema = z
   .object({
+    session: storedSessionSchema,
     preferences: preferencesSchema,
   })
   .partial();

@@ -1,0 +1,47 @@
+import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
+import type {Problem} from '../domain/problem';
+import {booksOpened} from './booksSlice';
+import {sessionExpired, signedIn, signedOut} from './sessionSlice';
+
+/** How dealings with the firm's server stand. None of it is stored. */
+export interface FirmState {
+  /** Rises when the books or the login change, which voids work begun before. */
+  era: number;
+  /** A 401 has not been answered with the sign-in form yet. */
+  asksSignIn: boolean;
+  syncing: boolean;
+  /** Why the last round stopped short. */
+  problem: Problem | null;
+  /** Why the last invite code was refused. */
+  linkProblem: Problem | null;
+  /** Receipt files on their way, for a batch that goes out or comes back. */
+  transfer: {batchId: string; done: number; total: number} | null;
+}
+
+const initialState: FirmState = {
+  era: 0,
+  asksSignIn: false,
+  syncing: false,
+  problem: null,
+  linkProblem: null,
+  transfer: null,
+};
+
+export const firmSlice = createSlice({
+  name: 'firm',
+  initialState,
+  reducers: {
+    firmChanged(firm, {payload}: PayloadAction<Partial<FirmState>>) {
+      Object.assign(firm, payload);
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(sessionExpired, firm => ({...firm, asksSignIn: true}))
+      .addMatcher(isAnyOf(booksOpened, signedIn, signedOut), ({era}) => ({
+        ...initialState,
+        era: era + 1,
+      })),
+});
+
+export const {firmChanged} = firmSlice.actions;
