@@ -1,2 +1,3 @@
 export {compose} from './compose';
 export {amount, date, search, tax} from './typing';
+export {books} from './books';

@@ -1,7 +1,16 @@
 import {slipsOf, storedMonths, type Books} from './books';
-import {addDays, monthEnd, monthOf, type Day} from './calendar';
-import {findAccount, type Role} from './chart/account';
-import type {SlipLine} from './slips/slip';
+import {
+  addDays,
+  dayNumberOf,
+  daysIn,
+  monthEnd,
+  monthOf,
+  type Day,
+  type Month,
+} from './calendar';
+import type {Chart, Role} from './chart/account';
+import {byId} from './memo';
+import type {Slip, SlipLine} from './slips/slip';
 
 /** What a line adds to an account: its debit less its credit. */
 export const movementOf = (
@@ -60,12 +69,13 @@ export interface DayTotals {
 }
 
 /** Money moved between cash and petty cash is neither in nor out. */
-export function totalsOn(books: Books, day: Day): DayTotals {
+function totalsOf(chart: Chart, slips: readonly Slip[]): DayTotals {
+  const accounts = byId(chart.accounts);
   const totals = {cashIn: 0, cashOut: 0, sales: 0, purchases: 0};
-  for (const slip of slipsOf(books, monthOf(day))) {
-    for (const line of slip.date === day ? slip.lines : []) {
-      const debit = findAccount(books, line.debitAccountId)?.role;
-      const credit = findAccount(books, line.creditAccountId)?.role;
+  for (const slip of slips) {
+    for (const line of slip.lines) {
+      const debit = accounts.get(line.debitAccountId)?.role;
+      const credit = accounts.get(line.creditAccountId)?.role;
       if (isCashRole(debit) !== isCashRole(credit)) {
         totals[isCashRole(debit) ? 'cashIn' : 'cashOut'] += line.amount;
       }
@@ -74,4 +84,19 @@ export function totalsOn(books: Books, day: Day): DayTotals {
     }
   }
   return totals;
+}
+
+export const totalsOn = (books: Books, day: Day): DayTotals =>
+  totalsOf(
+    books,
+    slipsOf(books, monthOf(day)).filter(slip => slip.date === day),
+  );
+
+/** One for each day of the month, from the 1st. */
+export function totalsByDay(books: Books, month: Month): DayTotals[] {
+  const days = Array.from({length: daysIn(month)}, (): Slip[] => []);
+  for (const slip of slipsOf(books, month)) {
+    days[dayNumberOf(slip.date) - 1].push(slip);
+  }
+  return days.map(slips => totalsOf(books, slips));
 }

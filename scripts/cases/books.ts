@@ -1,0 +1,60 @@
+import {startApp} from '../../__tests__/support/testApp';
+import type {Books} from '../../src/domain/books';
+import {monthOf, type Period} from '../../src/domain/calendar';
+import {
+  daily,
+  expenseComposition,
+  monthlySales,
+} from '../../src/domain/reports/graphFigures';
+import {ledger} from '../../src/domain/reports/ledger';
+import {revenueAndExpense} from '../../src/domain/reports/revenueAndExpense';
+import {readBooks} from '../../src/store/reports';
+import {seedOf} from './caseBooks';
+import type {Kind} from './kind';
+
+type Given = Period & {accountId: string; month: string};
+type Figures = Record<string, unknown>;
+
+const REPORTS = new Map<string, (books: Books, given: Given) => Figures>(
+  Object.entries({
+    ledger(stored: Books, given: Given) {
+      const book = ledger(stored, given.accountId, given);
+      return {...book, balances: book.entries.map(entry => entry.balance)};
+    },
+    revenueAndExpense: (stored: Books, given: Given) => ({
+      ...revenueAndExpense(stored, given),
+    }),
+    monthlySales: (stored: Books, {from}: Given) => ({
+      sales: monthlySales(stored, monthOf(from)).map(each => each.sales),
+    }),
+    daily: (stored: Books, {month}: Given) => daily(stored, month),
+    expenseComposition(stored: Books, given: Given) {
+      const {top, other} = expenseComposition(stored, given);
+      return {
+        top: top.map(({account, amount}) => ({accountId: account.id, amount})),
+        other,
+      };
+    },
+  }),
+);
+
+export const books: Kind<{
+  today: string;
+  books: unknown;
+  expect: (Given & Figures & {report: string})[];
+}> = async (file, check) => {
+  const app = await startApp({seed: seedOf(file.books), today: file.today});
+  for (const {report, accountId, from, to, month, ...wanted} of file.expect) {
+    const figuresOf = REPORTS.get(report);
+    if (!figuresOf) {
+      throw new Error(`unknown report "${report}"`);
+    }
+    const figures = await app.dispatch(
+      readBooks(stored => figuresOf(stored, {accountId, from, to, month})),
+    );
+    const name = [report, accountId, from, to, month].filter(Boolean).join(' ');
+    for (const [field, value] of Object.entries(wanted)) {
+      check(`${name}: ${field}`, figures[field], value);
+    }
+  }
+};
