@@ -1,7 +1,10 @@
 export const en = {
   recoveryTitle: 'The books could not be opened',
   untouched: 'Nothing has been changed or erased.',
+  resetSettings: 'Reset the settings and open the books',
   problem: {
+    settingsCorrupt:
+      'The books are sound, but this device’s settings (language, dark mode, sign-in) are damaged',
     readFailed: 'The device’s storage could not be read ({{detail}})',
     writeFailed:
       'Not saved: the device’s storage refused the write. Free some space and try again ({{detail}})',
@@ -19,7 +22,10 @@ export const en = {
 export const ja: typeof en = {
   recoveryTitle: '帳簿を開けませんでした',
   untouched: 'データは変更も消去もしていません。',
+  resetSettings: '設定を初期化して帳簿を開く',
   problem: {
+    settingsCorrupt:
+      '帳簿は無事ですが、この端末の設定（言語・ダークモード・ログイン）が壊れています',
     readFailed: '端末の保存領域を読み込めませんでした（{{detail}}）',
     writeFailed:
       '保存できませんでした。端末の空き容量を確かめて、もう一度お試しください（{{detail}}）',

@@ -7,7 +7,7 @@ import {
 import type {Month} from '../domain/calendar';
 import {Refusal} from '../domain/problem';
 import {changeStored, monthsLoaded} from './booksSlice';
-import {selectBooks, type Thunk} from './state';
+import {selectBooks, type State, type Thunk} from './state';
 
 const readMonths =
   (months: readonly Month[]): Thunk =>
@@ -28,6 +28,8 @@ export const loadMonths =
     }
   };
 
+const businessId = (state: State) => state.books?.business.id;
+
 const withoutUnchanged = (books: Books, change: Change): Change =>
   Object.fromEntries(
     Object.entries(change).filter(
@@ -43,9 +45,11 @@ const withoutUnchanged = (books: Books, change: Change): Change =>
  */
 export const commit =
   (recipe: (books: Books) => Change): Thunk<Promise<Books>> =>
-  (dispatch, getState, {inTurn, storage}) =>
-    inTurn(async function attempt(): Promise<Books> {
-      if (!getState().status.open) {
+  (dispatch, getState, {inTurn, storage}) => {
+    // A restore may put another business in place while this waits for its turn.
+    const meantFor = businessId(getState());
+    return inTurn(async function attempt(): Promise<Books> {
+      if (!getState().status.open || businessId(getState()) !== meantFor) {
         throw new Refusal('storage.notOpen');
       }
       const books = selectBooks(getState());
@@ -64,3 +68,4 @@ export const commit =
         return attempt();
       }
     });
+  };

@@ -58,18 +58,37 @@ export const openBooks =
     }
   };
 
+/** For books that are sound while the device's own settings are not. */
+export const resetSettings =
+  (): Thunk =>
+  async (dispatch, _getState, {storage}) => {
+    await storage.clearSettings();
+    await dispatch(openBooks());
+  };
+
 /**
  * Puts other books in place of whatever is stored, all at once or not at all.
  * `fill` adds their months and returns their documents. It must not `commit`:
- * no other change runs until it ends.
+ * no other change runs until it ends. `settle` runs once the new books are
+ * stored, before they open.
  */
 export const replaceBooks =
-  (fill: (next: Pick<NewBooks, 'addMonths'>) => Promise<Documents>): Thunk =>
+  (
+    fill: (next: Pick<NewBooks, 'addMonths'>) => Promise<Documents>,
+    settle?: () => Promise<void>,
+  ): Thunk =>
   (dispatch, _getState, {inTurn, storage}) =>
     inTurn(async () => {
       await dispatch(claim());
       const next = await storage.startNewBooks();
-      await next.finish(await fill(next));
+      try {
+        await next.finish(await fill(next));
+      } catch (error) {
+        await next.abandon();
+        throw error;
+      }
+      // The new books stand whatever happens here.
+      await settle?.().catch(() => {});
       // The books in memory are no longer the stored ones, so nothing may build on them.
       dispatch(statusChanged({open: false}));
       await dispatch(openBooks());

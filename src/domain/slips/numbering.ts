@@ -3,7 +3,7 @@ import type {Day} from '../calendar';
 import {fiscalYearOf} from '../fiscalYear';
 import type {Slip, SlipContent, SlipType} from './slip';
 
-type Numbering = Pick<Books, 'business' | 'counters'>;
+export type Numbering = Pick<Books, 'business' | 'counters'>;
 
 const counterKey = (books: Numbering, type: SlipType, date: Day): string =>
   `${fiscalYearOf(date, books.business.fiscalStartMonth)}/${type}`;

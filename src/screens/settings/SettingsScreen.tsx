@@ -8,6 +8,7 @@ import {monthName} from '../../domain/calendar';
 import {grouped} from '../../domain/money';
 import {useWords} from '../../i18n/useWords';
 import {useBooksPart, useChart} from '../../store/hooks';
+import {SessionCard} from '../auth/SessionCard';
 import {BusinessDialog} from './BusinessDialog';
 import {DisplayCard} from './DisplayCard';
 
@@ -62,6 +63,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigate('Phrases')}
         />
       </RowsCard>
+      <SessionCard />
       <DisplayCard />
       <RowsCard title={t('settings.about')}>
         <ListRow

@@ -4,18 +4,24 @@ import {Icon} from '../../components/Icon';
 import {Card, Row} from '../../components/layout';
 import {Screen} from '../../components/Screen';
 import {Heading, Text} from '../../components/Text';
+import {useReported} from '../../components/useAttempt';
 import type {Problem} from '../../domain/problem';
 import {useWords} from '../../i18n/useWords';
 import {useAppDispatch} from '../../store/hooks';
-import {openBooks} from '../../store/opening';
+import {openBooks, resetSettings} from '../../store/opening';
 import {RestoreButton} from '../backup/RestoreButton';
 
 /** These books are sound, so a backup would only replace them with older ones. */
-const NOT_FOR_RESTORE = ['storage.openElsewhere', 'storage.newer'];
+const NOT_FOR_RESTORE = [
+  'storage.openElsewhere',
+  'storage.newer',
+  'storage.settingsCorrupt',
+];
 
 export function RecoveryScreen({problem}: {problem: Problem}): ReactElement {
   const {t, explain} = useWords();
   const dispatch = useAppDispatch();
+  const reported = useReported();
   return (
     <Screen within="bare" scroll>
       <Card role="alert">
@@ -29,6 +35,13 @@ export function RecoveryScreen({problem}: {problem: Problem}): ReactElement {
           title={t('common.retry')}
           onPress={() => dispatch(openBooks())}
         />
+        {problem.code === 'storage.settingsCorrupt' && (
+          <Button
+            kind="outline"
+            title={t('storage.resetSettings')}
+            onPress={() => reported(() => dispatch(resetSettings()))}
+          />
+        )}
         {!NOT_FOR_RESTORE.includes(problem.code) && <RestoreButton />}
       </Card>
     </Screen>

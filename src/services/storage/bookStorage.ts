@@ -6,9 +6,10 @@ import {
   type Months,
 } from '../../domain/books';
 import type {Day, Month} from '../../domain/calendar';
-import type {Documents} from '../../domain/documents';
+import {documentsSchema, type Documents} from '../../domain/documents';
 import {newId} from '../../domain/id';
 import {Refusal} from '../../domain/problem';
+import type {Numbering} from '../../domain/slips/numbering';
 import {checkChange} from './changeCheck';
 import type {KeyValueStore} from './keyValueStore';
 import {
@@ -22,20 +23,21 @@ import {
   rootSchema,
   setOfKey,
 } from './layout';
-import {readBooks, readMonths} from './reading';
+import {readBooks, readDocuments, readMonths, readSettings} from './reading';
 import {corrupt, listKeys, readValues, removeKeys, writeValues} from './values';
 
 /** Books being written beside the present ones, which stand until `finish`. */
 export interface NewBooks {
   addMonths(months: Months): Promise<void>;
   finish(documents: Documents): Promise<void>;
+  /** Gives back the space that unfinished books took. Never rejects. */
+  abandon(): Promise<void>;
 }
 
 /** The stored books. It writes over nothing that it has not first read whole. */
 export class BookStorage {
   /** Undefined until a read has succeeded; null when there are no books yet. */
   private set: string | null | undefined;
-  private settingsAreSound = false;
 
   constructor(private readonly store: KeyValueStore) {}
 
@@ -44,10 +46,9 @@ export class BookStorage {
     settingsSchema: z.ZodType<Settings>,
   ): Promise<{books: Books | null; settings: Settings | undefined}> {
     const set = await this.readRoot();
-    const [stored] = await readValues(this.store, [SETTINGS_KEY]);
-    const settings = checked(settingsSchema.optional(), stored, SETTINGS_KEY);
-    this.settingsAreSound = true;
     const books = set === null ? null : await readBooks(this.store, set, today);
+    // Last, so that damaged settings are blamed only when the books are sound.
+    const settings = await readSettings(this.store, settingsSchema);
     if (this.set && this.set !== set) {
       // A slow read, overtaken by a restore.
       return this.open(today, settingsSchema);
@@ -58,6 +59,18 @@ export class BookStorage {
 
   readMonths(books: Books, months: readonly Month[]): Promise<Months> {
     return readMonths(this.store, this.openSet(), books.summaries, months);
+  }
+
+  /** What can be read of the numbers used so far, even when the books do not open. */
+  async salvageNumbering(): Promise<Numbering | undefined> {
+    try {
+      const set = await this.readRoot();
+      return set === null
+        ? undefined
+        : await readDocuments(this.store, set, ['business', 'counters']);
+    } catch {
+      return undefined;
+    }
   }
 
   /** One transaction. */
@@ -84,9 +97,15 @@ export class BookStorage {
     await writeValues(this.store, {[SETTINGS_KEY]: settings});
   }
 
+  /** The way out when the settings alone cannot be read. */
+  clearSettings(): Promise<void> {
+    return writeValues(this.store, {[SETTINGS_KEY]: {}});
+  }
+
   /** For Setup and for a restore, which may also replace books that cannot be read. */
   async startNewBooks(): Promise<NewBooks> {
-    const set = newId().slice(0, 8);
+    // The end of an id is random in every UUID version; its start may be the time.
+    const set = newId().slice(-12);
     const list: Month[] = [];
     const root = (name: string | null) => ({
       [ROOT_KEY]: {format: FORMAT, set: name},
@@ -94,7 +113,7 @@ export class BookStorage {
     if (this.set !== undefined) {
       // With a root in place, half-written books cannot pass for books that lost theirs.
       await writeValues(this.store, root(this.set));
-      await this.removeOtherSets();
+      await this.removeSets(other => other !== this.set);
     }
     return {
       addMonths: async months => {
@@ -103,16 +122,16 @@ export class BookStorage {
         list.push(...Object.keys(months));
       },
       finish: async documents => {
-        checkChange(null, documents);
+        documentsSchema.parse(documents);
         await writeValues(this.store, {
           ...inSet(set, {...documents, [MONTH_LIST]: list.sort()}),
           ...root(set),
-          ...(!this.settingsAreSound && {[SETTINGS_KEY]: {}}),
         });
         this.set = set;
         // The new books are whole; what is left here goes at the next restore.
-        await this.removeOtherSets().catch(() => {});
+        await this.removeSets(other => other !== set).catch(() => {});
       },
+      abandon: () => this.removeUnlessRoot(set).catch(() => {}),
     };
   }
 
@@ -132,11 +151,22 @@ export class BookStorage {
     return checked(rootSchema, stored, ROOT_KEY).set;
   }
 
-  private async removeOtherSets(): Promise<void> {
+  /** A write that reports failure may still have landed, so the root is asked, as it stands. */
+  private async removeUnlessRoot(set: string): Promise<void> {
+    const root = await this.store.getMany([ROOT_KEY]);
+    if (!root[ROOT_KEY]?.includes(set)) {
+      await this.removeSets(other => other === set);
+    }
+  }
+
+  private async removeSets(unwanted: (set: string) => boolean): Promise<void> {
     const keys = await listKeys(this.store);
     await removeKeys(
       this.store,
-      keys.filter(key => ![undefined, this.set].includes(setOfKey(key))),
+      keys.filter(key => {
+        const set = setOfKey(key);
+        return set !== undefined && unwanted(set);
+      }),
     );
   }
 

@@ -1,4 +1,5 @@
 import {requireMonths, type Books, type Change} from '../../domain/books';
+import {monthSchema} from '../../domain/calendar';
 import {DOCUMENT_NAMES, documentsSchema} from '../../domain/documents';
 import {isSlipOf} from '../../domain/slips/storedSlip';
 
@@ -14,11 +15,12 @@ function news(value: unknown, before: unknown): unknown {
 /** Throws rather than write what the next start-up would call corrupt. */
 export function checkChange(books: Books | null, change: Change): void {
   for (const name of DOCUMENT_NAMES) {
-    if (change[name]) {
+    if (change[name] !== undefined) {
       documentsSchema.shape[name].parse(news(change[name], books?.[name]));
     }
   }
   for (const [month, slips] of Object.entries(change.months ?? {})) {
+    monthSchema.parse(month);
     if (books) {
       requireMonths(books, [month]);
     }

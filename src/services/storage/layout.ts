@@ -10,8 +10,8 @@ export const FORMAT = 1;
 /** Names the set of keys that is the books, so that a restore switches sets in one write. */
 export const ROOT_KEY = 'books';
 export const rootSchema = z.object({
-  format: z.int(),
-  set: z.string().nullable(),
+  format: z.int().min(1),
+  set: z.string().min(1).nullable(),
 });
 
 /** The slices that redux-persist keeps. They belong to the device, not to the books. */
@@ -41,13 +41,14 @@ export const monthValues = (months: Months): Record<string, unknown> =>
     ]),
   );
 
+/** A value that is gone is damage too, whatever default its schema has. */
 export function checked<T>(
   schema: z.ZodType<T>,
   value: unknown,
   name: string,
 ): T {
   const result = schema.safeParse(value);
-  if (!result.success) {
+  if (value === undefined || !result.success) {
     throw corrupt(name);
   }
   return result.data;

@@ -12,10 +12,18 @@ import {
   type Documents,
 } from '../../domain/documents';
 import {entryWindow} from '../../domain/fiscalYear';
+import {Refusal, problemOf} from '../../domain/problem';
 import {isSlipOf} from '../../domain/slips/storedSlip';
 import {isSummary} from '../../domain/summary';
 import type {KeyValueStore} from './keyValueStore';
-import {MONTH_LIST, checked, keyIn, slipsName, summaryName} from './layout';
+import {
+  MONTH_LIST,
+  SETTINGS_KEY,
+  checked,
+  keyIn,
+  slipsName,
+  summaryName,
+} from './layout';
 import {corrupt, readValues} from './values';
 
 const read = (store: KeyValueStore, set: string, names: readonly string[]) =>
@@ -46,22 +54,46 @@ export async function readMonths(
   return months;
 }
 
+export async function readDocuments<Name extends keyof Documents>(
+  store: KeyValueStore,
+  set: string,
+  names: readonly Name[],
+): Promise<Pick<Documents, Name>> {
+  const values = await read(store, set, names);
+  return Object.fromEntries(
+    names.map((name, at) => [
+      name,
+      checked<unknown>(documentsSchema.shape[name], values[at], name),
+    ]),
+  ) as Pick<Documents, Name>;
+}
+
+export async function readSettings<Settings>(
+  store: KeyValueStore,
+  schema: z.ZodType<Settings>,
+): Promise<Settings | undefined> {
+  try {
+    const [stored] = await readValues(store, [SETTINGS_KEY]);
+    return stored === undefined
+      ? stored
+      : checked(schema, stored, SETTINGS_KEY);
+  } catch (error) {
+    throw problemOf(error).code === 'storage.corrupt'
+      ? new Refusal('storage.settingsCorrupt')
+      : error;
+  }
+}
+
 /** Every document and summary, and the slips from the previous fiscal year on. */
 export async function readBooks(
   store: KeyValueStore,
   set: string,
   today: Day,
 ): Promise<Books> {
-  const [list, ...values] = await read(store, set, [
-    MONTH_LIST,
-    ...DOCUMENT_NAMES,
+  const [documents, [list]] = await Promise.all([
+    readDocuments(store, set, DOCUMENT_NAMES),
+    read(store, set, [MONTH_LIST]),
   ]);
-  const documents = Object.fromEntries(
-    DOCUMENT_NAMES.map((name, at) => [
-      name,
-      checked<unknown>(documentsSchema.shape[name], values[at], name),
-    ]),
-  ) as Documents;
   const stored = checked(z.array(monthSchema), list, MONTH_LIST);
   const summaries: Books['summaries'] = {};
   (await read(store, set, stored.map(summaryName))).forEach((summary, at) => {
