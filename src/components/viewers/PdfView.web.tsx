@@ -16,6 +16,7 @@ const engine = import('./pdfEngine.web');
 const SCROLLER: CSSProperties = {
   flex: '1 1 0',
   minHeight: 0,
+  padding: '8px 8px 0',
   overflow: 'scroll',
   overflowAnchor: 'none',
   touchAction: 'pan-x pan-y',

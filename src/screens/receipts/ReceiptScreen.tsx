@@ -36,7 +36,8 @@ export function ReceiptScreen({
   // Whatever changes the receipt also leaves this screen.
   const filed = useMemo(() => findFiled(getBooks(), id), [getBooks, id]);
   const [asking, setAsking] = useState<'type' | 'delete' | null>(null);
-  useHeader(filed ? captionOf(filed, words) : t('receipts.receipt'));
+  const name = filed?.receipt.name ?? t('receipts.receipt');
+  useHeader(filed ? `${captionOf(filed, words)} · ${name}` : name);
   if (!filed) {
     return <Pending problem={problem('receipts.gone')} />;
   }

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {Badge} from '../../components/Badge';
+import {Fill} from '../../components/layout';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {stateOf, type Filed} from '../../domain/receipts/gallery';
@@ -38,10 +39,13 @@ export const ReceiptTile = memo(function Tile({
       aria-label={[stateName, caption, receipt.name].filter(Boolean).join(', ')}
       onPress={() => onPress(receipt)}
       style={[styles.tile, {width}]}>
-      <Thumbnail receipt={receipt} named />
-      <View style={styles.badge}>
-        <Badge label={stateName} tone={TONES[state]} />
-      </View>
+      <Fill>
+        {' '}
+        <Thumbnail receipt={receipt} named />
+        <View style={styles.badge}>
+          <Badge label={stateName} tone={TONES[state]} />
+        </View>
+      </Fill>
       <Text size="small" numberOfLines={1} style={styles.caption}>
         {caption}
       </Text>
@@ -57,6 +61,6 @@ const useStyles = themedStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  badge: {position: 'absolute', top: 6, left: 6},
+  badge: {position: 'absolute', bottom: 6, left: 6},
   caption: {paddingHorizontal: 8, paddingVertical: 6},
 }));

@@ -14,16 +14,16 @@ import type {Receipt} from '../../domain/receipts/receipt';
 import {useWords} from '../../i18n/useWords';
 import {loadMonths} from '../../store/commit';
 import {useAppDispatch} from '../../store/hooks';
+import {useShownBooks} from '../slips/list/useShownBooks';
 import {AddReceipts} from './AddReceipts';
 import {ReceiptGrid} from './ReceiptGrid';
-import {useBooksWhileFocused} from './useBooksWhileFocused';
 
 export function ReceiptsTab(): ReactElement {
   const {t, language} = useWords();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const books = useBooksWhileFocused();
+  const books = useShownBooks();
   const {run, busy, error} = useAttempt();
 
   const sections = useMemo(

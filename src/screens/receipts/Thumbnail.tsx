@@ -20,7 +20,13 @@ export function Thumbnail({
   const pdf = isPdf(receipt);
   return (
     <View aria-hidden style={styles.frame}>
-      {uri ? <Image source={{uri}} style={StyleSheet.absoluteFill} /> : null}
+      {uri ? (
+        <Image
+          source={{uri}}
+          resizeMode="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
       {uri === null && (
         <Icon
           name={pdf ? 'file-pdf-box' : 'image-off-outline'}

@@ -62,6 +62,12 @@ function viewfinder(stream: MediaStream): Promise<ImageBitmap | null> {
   });
 }
 
+const isBlocked = () =>
+  navigator.permissions.query({name: 'camera'}).then(
+    ({state}) => state === 'denied',
+    () => false,
+  );
+
 export const camera: Camera = {
   async capture() {
     let stream;
@@ -70,7 +76,9 @@ export const camera: Camera = {
         video: {facingMode: 'environment', width: {ideal: 3000}},
       });
     } catch (error) {
-      const denied = error instanceof Error && error.name === 'NotAllowedError';
+      // Without a camera the error is "not found", whatever the permission.
+      const denied =
+        (error as Error).name === 'NotAllowedError' || (await isBlocked());
       return {status: denied ? 'denied' : 'unavailable'};
     }
     const frame = await viewfinder(stream);

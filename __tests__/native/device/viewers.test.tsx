@@ -1,0 +1,34 @@
+import {act, render, screen} from '@testing-library/react-native';
+import {createRef} from 'react';
+import {HtmlView} from '../../../src/components/viewers/HtmlView';
+import {PdfView} from '../../../src/components/viewers/PdfView';
+
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
+
+const propsOf = type => screen.UNSAFE_getByType(type).props;
+
+test('a book runs no scripts and leads nowhere', () => {
+  render(<HtmlView html="<p>帳簿</p>" title="現金出納帳" />);
+  const {javaScriptEnabled, onShouldStartLoadWithRequest: allows} =
+    propsOf('WebView');
+  expect(javaScriptEnabled).toBe(false);
+  expect(allows({url: 'about:blank'})).toBe(true);
+  expect(allows({url: 'https://example.com/'})).toBe(false);
+});
+
+test('fitting a PDF reaches the native view after every pinch', () => {
+  const zoomer = createRef();
+  const onZoom = jest.fn();
+  render(
+    <PdfView uri="file:///a.pdf" label="PDF" ref={zoomer} onZoom={onZoom} />,
+  );
+  for (let pinches = 0; pinches < 3; pinches++) {
+    const {scale, onScaleChanged} = propsOf('Pdf');
+    onScaleChanged(3);
+    act(() => zoomer.current.zoomTo(1));
+    expect(propsOf('Pdf').scale).not.toBe(scale);
+    expect(propsOf('Pdf').scale).toBeCloseTo(1);
+    expect(onZoom).toHaveBeenLastCalledWith(1);
+  }
+});

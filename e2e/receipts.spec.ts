@@ -1,0 +1,171 @@
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import type {Locator, Page} from '@playwright/test';
+import {line, seedWith, slip} from '../__tests__/support/seeds';
+import {newId} from '../src/domain/id';
+import {button, expect, expectAccessible, tab, test, text} from './support/app';
+import {launchOptions} from './support/chromium';
+import {drag, importScans, pdf, photo, pinchOpen} from './support/receipts';
+
+const {args, executablePath} = launchOptions();
+test.use({
+  launchOptions: {
+    executablePath,
+    args: [...args, '--use-fake-device-for-media-stream'],
+  },
+});
+
+const tiles = (page: Page, state = 'Unlinked') =>
+  button(page, new RegExp(`^${state}, `));
+const picture = (page: Page) =>
+  page.getByRole('img', {name: 'Receipt', exact: true});
+const widthOf = async (target: Locator) => (await target.boundingBox())!.width;
+
+const isUpright = (image: Locator) =>
+  image.evaluate(async (element: HTMLImageElement) => {
+    await element.decode();
+    const pen = new OffscreenCanvas(20, 20).getContext('2d')!;
+    pen.drawImage(element, 0, 0, 20, 20);
+    const [red, green] = pen.getImageData(10, 0, 1, 1).data;
+    return element.naturalHeight > element.naturalWidth && red > 2 * green;
+  });
+
+test('acceptance 6: a denied camera is explained, and Import scan still adds a PDF', async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    seed: seedWith(),
+    permissions: [],
+    hasTouch: true,
+  });
+  await tab(page, 'Receipts').click();
+  await button(page, 'Capture').click();
+  await expect(
+    text(page, /access to it is turned off\. Allow it in/),
+  ).toBeVisible();
+
+  await importScans(page, [await pdf('請求書.pdf', 3)]);
+  await expect(tiles(page)).toHaveAccessibleName(
+    'Unlinked, 6 Jan 2027, 請求書.pdf',
+  );
+  await expectAccessible(page);
+
+  await page.reload();
+  await tab(page, 'Receipts').click();
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
+  await tiles(page).click();
+  const pages = page.getByRole('document', {name: 'Receipt'});
+  const first = pages.locator('canvas').first();
+  await expect(text(page, '1/3')).toBeVisible();
+  const fitted = await widthOf(first);
+  await pinchOpen(pages);
+  await expect.poll(() => widthOf(first)).toBeGreaterThan(fitted * 3);
+  await pages.press('End');
+  await expect(text(page, '3/3')).toBeVisible();
+  await expect(pages.locator('[data-page="3"] canvas')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a photo is stored only once it is confirmed, and can be deleted', async ({
+  openApp,
+}) => {
+  const page = await openApp({seed: seedWith(), permissions: ['camera']});
+  await tab(page, 'Receipts').click();
+  await button(page, 'Capture').click();
+  await button(page, 'Take photo').click();
+  await button(page, 'Retake').click();
+  await button(page, 'Take photo').click();
+  await expect(picture(page)).toBeVisible();
+  await expect(tiles(page)).toHaveCount(0);
+  await button(page, 'Use photo').click();
+  await expect(tiles(page)).toHaveCount(1);
+
+  await tiles(page).click();
+  await button(page, 'Delete').click();
+  await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
+  await expect(text(page, /^No receipts yet/)).toBeVisible();
+});
+
+test('bad files are refused by name and cause, and phone photos go in upright', async ({
+  openApp,
+}) => {
+  const page = await openApp({seed: seedWith()});
+  await tab(page, 'Receipts').click();
+  const sideways = await photo(page, 'sideways.jpg', {sideways: true});
+  await importScans(page, [
+    {name: 'empty.png', buffer: Buffer.alloc(0)},
+    sideways,
+    {name: 'huge.jpg', buffer: Buffer.concat([sideways.buffer], 21 * 2 ** 20)},
+    {name: '<b>notes.pdf', buffer: Buffer.from('not a PDF')},
+    {name: 'cut.jpg', buffer: sideways.buffer.subarray(0, 100)},
+    {
+      name: 'IMG_1.HEIC',
+      buffer: readFileSync(path.join(__dirname, 'files/red-top.heic')),
+    },
+  ]);
+  await expect(page.getByRole('dialog')).toContainText(
+    /empty\.pngThe file is empty.*huge\.jpgThe file is 21 MB; the limit is 20 MB.*<b>notes\.pdfThe file is neither.*cut\.jpgThe file is damaged.*Receipts added: 2/,
+  );
+  await button(page, 'Done').click();
+  await expect(tiles(page)).toHaveCount(2);
+  for (const tile of await tiles(page).all()) {
+    expect(await isUpright(tile.locator('img'))).toBe(true);
+  }
+  await tiles(page).last().click();
+  expect(await isUpright(picture(page))).toBe(true);
+});
+
+test('2,000 receipts draw only what is near, and older months load when asked for', async ({
+  openApp,
+}) => {
+  const receipt = () => ({
+    id: newId(),
+    localPath: 'receipts/lost.pdf',
+    remoteKey: null,
+    source: 'scan' as const,
+    mime: 'application/pdf',
+    bytes: 1,
+    sha256: '0'.repeat(64),
+    widthPx: 0,
+    heightPx: 0,
+    capturedAt: '2027-01-05T00:00:00.000Z',
+  });
+  const old = slip('payment', '2021-05-10', [line(728, 111, 500)], {
+    receipts: [receipt()],
+  });
+  const unlinkedReceipts = Array.from({length: 2000}, receipt);
+  const page = await openApp({seed: seedWith([old], {}, {unlinkedReceipts})});
+  await tab(page, 'Receipts').click();
+  await tiles(page).first().hover();
+  expect(await tiles(page).count()).toBeLessThan(150);
+
+  const scrollTo = (target: Locator) =>
+    expect(async () => {
+      await page.mouse.wheel(0, 100_000);
+      await expect(target).toBeInViewport({timeout: 500});
+    }).toPass();
+  await scrollTo(button(page, 'Show earlier receipts'));
+  await button(page, 'Show earlier receipts').click();
+  await scrollTo(tiles(page, 'Linked'));
+  await tiles(page, 'Linked').click();
+  await expect(text(page, /file is not on the device/)).toBeVisible();
+  await expect(button(page, 'Delete')).toHaveCount(0);
+});
+
+test('the viewer pinches and pans', async ({openApp}) => {
+  const page = await openApp({seed: seedWith(), hasTouch: true});
+  await tab(page, 'Receipts').click();
+  await importScans(page, [await photo(page, 'a.jpg')]);
+  await tiles(page).click();
+  const fitted = await widthOf(picture(page));
+  await pinchOpen(picture(page));
+  await expect.poll(() => widthOf(picture(page))).toBeGreaterThan(fitted * 2);
+  const before = (await picture(page).boundingBox())!;
+  await drag(picture(page), [[0, 0]], [[0, 120]]);
+  await expect
+    .poll(async () => (await picture(page).boundingBox())!.y)
+    .toBeGreaterThan(before.y + 60);
+  await button(page, /fit to frame/).click();
+  await expect.poll(() => widthOf(picture(page))).toBeCloseTo(fitted);
+});
