@@ -3,6 +3,7 @@ import {businessSchema, openingBalanceSchema} from './business';
 import {accountSchema, subAccountSchema} from './chart/account';
 import {phraseSchema} from './phrases';
 import {receiptSchema} from './receipts/receipt';
+import {historySchema, NO_HISTORY, recoverySchema} from './sending/batch';
 import {firmLinkSchema, NO_LINK} from './sending/link';
 import {draftSchema} from './slips/draft';
 
@@ -10,6 +11,8 @@ import {draftSchema} from './slips/draft';
 export const documentsSchema = z.object({
   business: businessSchema,
   firmLink: firmLinkSchema,
+  history: historySchema,
+  recovery: recoverySchema.nullable(),
   accounts: z.array(accountSchema),
   subAccounts: z.array(subAccountSchema),
   openingBalances: z.array(openingBalanceSchema),
@@ -26,6 +29,8 @@ export const DOCUMENT_NAMES = documentsSchema.keyof().options;
 /** What a new business starts with, beside itself and its chart. */
 export const emptyDocuments = (): Omit<Documents, 'business' | 'accounts'> => ({
   firmLink: NO_LINK,
+  history: NO_HISTORY,
+  recovery: null,
   subAccounts: [],
   openingBalances: [],
   phrases: [],

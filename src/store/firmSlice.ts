@@ -10,6 +10,8 @@ export interface FirmState {
   /** A 401 has not been answered with the sign-in form yet. */
   asksSignIn: boolean;
   syncing: boolean;
+  /** Batches that these books lack are being brought in, so nothing may be queued. */
+  catchingUp: boolean;
   /** Why the last round stopped short. */
   problem: Problem | null;
   /** Why the last invite code was refused. */
@@ -22,6 +24,7 @@ const initialState: FirmState = {
   era: 0,
   asksSignIn: false,
   syncing: false,
+  catchingUp: false,
   problem: null,
   linkProblem: null,
   transfer: null,

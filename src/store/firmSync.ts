@@ -2,12 +2,18 @@ import {memo} from '../domain/memo';
 import {problemOf} from '../domain/problem';
 import {firmChanged} from './firmSlice';
 import {checkLink} from './sending/checkLink';
+import {readAnswers} from './sending/readAnswers';
 import {startRound, type Round} from './sending/round';
+import {sendQueued} from './sending/sendQueued';
 import {dropStrayToken} from './session';
 import type {Context, State, Thunk} from './state';
 
 /** A round's steps, in order. One that throws ends the round, which is tried again later. */
-const STEPS: ((round: Round) => Thunk<Promise<unknown>>)[] = [checkLink];
+const STEPS: ((round: Round) => Thunk<Promise<unknown>>)[] = [
+  checkLink,
+  readAnswers,
+  sendQueued,
+];
 
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 300_000;
@@ -59,7 +65,9 @@ const runRound = (): Thunk => async (dispatch, getState, context) => {
     }
   }
   if (getState().firm.era === era) {
-    dispatch(firmChanged({syncing: false, transfer: null, problem}));
+    dispatch(
+      firmChanged({syncing: false, catchingUp: false, transfer: null, problem}),
+    );
   }
 };
 

@@ -1,5 +1,5 @@
 import {toLink} from '../../domain/api/firm';
-import {problemOf, Refusal} from '../../domain/problem';
+import {Refusal} from '../../domain/problem';
 import {
   isForOtherBooks,
   linkAsReported,
@@ -9,7 +9,7 @@ import {
 import {firmChanged} from '../firmSlice';
 import {profileRead} from '../sessionSlice';
 import {selectBooks, type Thunk} from '../state';
-import {isRefused, type Round} from './round';
+import {refusalIn, type Round} from './round';
 
 /** Learns whether the firm still has this client, and presents a code that waits. */
 export const checkLink =
@@ -39,12 +39,10 @@ export const checkLink =
         }),
       );
     } catch (error) {
-      if (!isRefused(error)) {
-        throw error;
-      }
+      const linkProblem = refusalIn(error);
       await commit(books =>
         books.firmLink.pendingCode === code ? unlinked(books) : {},
       );
-      dispatch(firmChanged({linkProblem: problemOf(error)}));
+      dispatch(firmChanged({linkProblem}));
     }
   };

@@ -1,5 +1,5 @@
 import type {Books, Change} from '../../domain/books';
-import {Refusal} from '../../domain/problem';
+import {problemOf, Refusal, type Problem} from '../../domain/problem';
 import {FirmApiError, type FirmApi} from '../../services/firmApi/firmApi';
 import {commit} from '../commit';
 import {firmApi} from '../session';
@@ -10,24 +10,41 @@ export interface Round {
   api: FirmApi;
   /** `commit`, but refused once a restore or a sign-in has overtaken the round. */
   commit(recipe: (books: Books) => Change): Promise<Books>;
+  /** Reads as a recipe does: after every earlier change, with the months that it needs. */
+  read<Result>(reading: (books: Books) => Result): Promise<Result>;
+  books(): Promise<Books>;
 }
 
 export const startRound = (): Thunk<Round> => (dispatch, getState) => {
   const {era} = getState().firm;
+  const guarded: Round['commit'] = recipe =>
+    dispatch(
+      commit(books => {
+        if (getState().firm.era !== era) {
+          throw new Refusal('api.cancelled');
+        }
+        return recipe(books);
+      }),
+    );
   return {
     api: dispatch(firmApi()),
-    commit: recipe =>
-      dispatch(
-        commit(books => {
-          if (getState().firm.era !== era) {
-            throw new Refusal('api.cancelled');
-          }
-          return recipe(books);
-        }),
-      ),
+    commit: guarded,
+    async read<Result>(reading: (books: Books) => Result) {
+      let result: Result | undefined;
+      await guarded(books => {
+        result = reading(books);
+        return {};
+      });
+      return result as Result;
+    },
+    books: () => guarded(() => ({})),
   };
 };
 
-/** The server said no, and asking again will not help. */
-export const isRefused = (error: unknown): error is FirmApiError =>
-  error instanceof FirmApiError && error.kind === 'refused';
+/** The reason, when the server said no and asking again will not help. Throws any other error on. */
+export function refusalIn(error: unknown): Problem {
+  if (error instanceof FirmApiError && error.kind === 'refused') {
+    return problemOf(error);
+  }
+  throw error;
+}

@@ -1,0 +1,70 @@
+import * as z from 'zod';
+import {
+  batchSummarySchema,
+  SERVER_STATUSES,
+  slipMarkSchema,
+  type BatchSummary,
+} from '../api/batch';
+import {errorSchema} from '../api/errors';
+import type {Period} from '../calendar';
+
+/**
+ * A batch as the device remembers it. Its content is the slips that carry its
+ * id, which cannot change while they do.
+ */
+export const batchSchema = batchSummarySchema
+  .pick({
+    id: true,
+    periodFrom: true,
+    periodTo: true,
+    note: true,
+    slipCount: true,
+    imageCount: true,
+    total: true,
+  })
+  .extend({
+    status: z.enum(['queued', 'failed', ...SERVER_STATUSES]),
+    /** When it was queued; from its arrival on, when the server says it arrived. */
+    at: z.iso.datetime(),
+    /** Stored before the first POST: from then on only the server knows whether it arrived. */
+    tried: z.boolean().optional(),
+    /** Why it failed. */
+    problem: errorSchema.omit({message: true}).optional(),
+  });
+export type Batch = z.infer<typeof batchSchema>;
+
+export const historySchema = z.object({
+  /** Oldest first. */
+  batches: z.array(batchSchema),
+  /** Batches that arrived up to this time are known to these books, even when no longer listed. */
+  knownUpTo: z.iso.datetime().nullable(),
+});
+export type History = z.infer<typeof historySchema>;
+
+export const NO_HISTORY: History = {batches: [], knownUpTo: null};
+
+/** What catching up did to the books, kept until the user has read it. */
+export const recoverySchema = z.object({
+  batches: z.int(),
+  /** Slips that these books did not have. */
+  added: z.int(),
+  /** Unsent slips, under their new numbers. */
+  renumbered: z.array(slipMarkSchema.extend({oldNumber: z.int()})),
+  /** Sent slips that the user had changed here; the changes are now unsaved ones. */
+  setAside: z.array(slipMarkSchema),
+});
+export type Recovery = z.infer<typeof recoverySchema>;
+
+export const NO_RECOVERY: Recovery = {
+  batches: 0,
+  added: 0,
+  renumbered: [],
+  setAside: [],
+};
+
+export const periodOf = (
+  batch: Pick<Batch, 'periodFrom' | 'periodTo'>,
+): Period => ({from: batch.periodFrom, to: batch.periodTo});
+
+export const fromSummary = (summary: BatchSummary): Batch =>
+  batchSchema.parse({...summary, at: summary.submittedAt});

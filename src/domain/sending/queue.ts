@@ -1,0 +1,152 @@
+import type {BatchSummary, ServerStatus, Submission} from '../api/batch';
+import {countsOf, toSentSlip, toSubmission} from '../api/batchRules';
+import {mediaKey} from '../api/media';
+import {slipsIn, withSlips, type Books, type Change} from '../books';
+import type {Period} from '../calendar';
+import {newId} from '../id';
+import {without} from '../memo';
+import {Refusal, type Problem} from '../problem';
+import type {Slip} from '../slips/slip';
+import {fromSummary, periodOf, type Batch} from './batch';
+import {findBatch, isOpen, withBatch} from './history';
+import {sendableIn} from './unsent';
+
+/** Far below the server's limit: a POST has 15 s, and this much needs 2 Mbit/s. */
+export const PART_BYTES = 3 * 1024 * 1024;
+
+function inParts(books: Books, slips: readonly Slip[]): Slip[][] {
+  const encoder = new TextEncoder();
+  const parts: Slip[][] = [];
+  let room = 0;
+  for (const slip of slips) {
+    const sent = JSON.stringify(toSentSlip(books.business.id, slip));
+    const bytes = encoder.encode(sent).length;
+    if (bytes > room) {
+      parts.push([]);
+      room = PART_BYTES;
+    }
+    room -= bytes;
+    parts[parts.length - 1].push(slip);
+  }
+  return parts;
+}
+
+/** Holds the period's unsent slips in a new batch, or in several when they are many. */
+export function enqueue(books: Books, period: Period, now: string): Change {
+  if (books.business.linkStatus !== 'linked') {
+    throw new Refusal('api.notLinked');
+  }
+  const parts = inParts(books, sendableIn(books, period));
+  if (parts.length === 0) {
+    throw new Refusal('firm.nothingToSend');
+  }
+  const batches = parts.map((slips, at): Batch => ({
+    id: newId(),
+    periodFrom: at === 0 ? period.from : slips[0].date,
+    periodTo:
+      at === parts.length - 1 ? period.to : slips[slips.length - 1].date,
+    ...countsOf(slips.map(slip => toSentSlip(books.business.id, slip))),
+    status: 'queued',
+    note: null,
+    at: now,
+  }));
+  const put = parts.flatMap((slips, at) =>
+    slips.map(slip => ({...slip, batchId: batches[at].id})),
+  );
+  return {
+    history: {
+      ...books.history,
+      batches: [...books.history.batches, ...batches],
+    },
+    months: withSlips(books, {put}),
+  };
+}
+
+/** A held slip cannot be moved, so it is still inside its batch's period. */
+export const heldBy = (books: Books, batch: Batch): Slip[] =>
+  slipsIn(books, periodOf(batch)).filter(slip => slip.batchId === batch.id);
+
+export const submissionOf = (books: Books, batch: Batch): Submission =>
+  toSubmission({
+    id: batch.id,
+    business: books.business,
+    period: periodOf(batch),
+    chart: books,
+    slips: heldBy(books, batch),
+  });
+
+export function queuedBatch(books: Books, id: string): Batch | undefined {
+  const batch = findBatch(books.history, id);
+  return batch?.status === 'queued' ? batch : undefined;
+}
+
+export function markTried(books: Books, id: string): Change {
+  const batch = queuedBatch(books, id);
+  return batch && !batch.tried
+    ? {history: withBatch(books.history, {...batch, tried: true})}
+    : {};
+}
+
+const SLIP_STATUS: Record<ServerStatus, Slip['status']> = {
+  submitted: 'sent',
+  accepted: 'accepted',
+  returned: 'returned',
+};
+
+/** A slip of a batch that the firm has. */
+export const asAnswered = (slip: Slip, batch: BatchSummary): Slip => ({
+  ...slip,
+  status: SLIP_STATUS[batch.status],
+  batchId: batch.status === 'returned' ? undefined : batch.id,
+  returnNote: batch.note ?? undefined,
+  receipts: slip.receipts?.map(receipt => ({
+    ...receipt,
+    remoteKey: mediaKey(batch.businessId, receipt.sha256),
+  })),
+});
+
+/** Each outcome applies once, and only to the slips that this batch still holds. */
+export function applyAnswer(books: Books, summary: BatchSummary): Change {
+  const batch = findBatch(books.history, summary.id);
+  if (!batch || !isOpen(batch) || batch.status === summary.status) {
+    return {};
+  }
+  const put = heldBy(books, batch).map(slip => asAnswered(slip, summary));
+  return {
+    history: withBatch(books.history, fromSummary(summary)),
+    months: withSlips(books, {put}),
+  };
+}
+
+const released = (books: Books, batch: Batch) =>
+  withSlips(books, {
+    put: heldBy(books, batch).map(slip => ({
+      ...slip,
+      status: slip.status === 'sent' ? 'saved' : slip.status,
+      batchId: undefined,
+    })),
+  });
+
+/** For a batch that the firm does not have: its slips are unsent and editable again. */
+export function fail(books: Books, id: string, problem: Problem): Change {
+  const batch = findBatch(books.history, id);
+  if (!batch || !isOpen(batch)) {
+    return {};
+  }
+  return {
+    history: withBatch(books.history, {...batch, status: 'failed', problem}),
+    months: released(books, batch),
+  };
+}
+
+/** The same by the user's wish, which leaves no trace in the history. */
+export function cancel(books: Books, id: string): Change {
+  const batch = findBatch(books.history, id);
+  if (batch?.status !== 'queued' && batch?.status !== 'failed') {
+    return {};
+  }
+  return {
+    history: {...books.history, batches: without(books.history.batches, id)},
+    months: released(books, batch),
+  };
+}
