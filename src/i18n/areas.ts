@@ -5,6 +5,7 @@ export * as common from './common';
 export * as device from './device';
 export * as list from './list';
 export * as firm from './firm';
+export * as inbox from './inbox';
 export * as newSlip from './newSlip';
 export * as receipts from './receipts';
 export * as settings from './settings';

@@ -2,6 +2,8 @@ import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {ConsoleScreen} from '../screens/console/ConsoleScreen';
+import {BatchScreen} from '../screens/console/inbox/BatchScreen';
+import {SendScreen} from '../screens/firm/SendScreen';
 import {ReceiptScreen} from '../screens/receipts/ReceiptScreen';
 import {AccountsScreen} from '../screens/settings/AccountsScreen';
 import {OpeningBalancesScreen} from '../screens/settings/OpeningBalancesScreen';
@@ -36,6 +38,7 @@ export const RootStack = createNativeStackNavigator({
         Entry: EntryScreen,
 
         Receipt: ReceiptScreen,
+        Send: SendScreen,
 
         Settings: SettingsScreen,
         OpeningBalances: OpeningBalancesScreen,
@@ -53,6 +56,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Console: {screen: ConsoleScreen, options: bare},
         SignIn: SignInScreen,
+        Batch: BatchScreen,
       },
     },
     Visitor: {

@@ -9,11 +9,12 @@ export interface FirmState {
   era: number;
   /** A 401 has not been answered with the sign-in form yet. */
   asksSignIn: boolean;
-  syncing: boolean;
   /** Batches that these books lack are being brought in, so nothing may be queued. */
   catchingUp: boolean;
   /** Why the last round stopped short. */
   problem: Problem | null;
+  /** That was for want of an answer, so it may mend itself. */
+  waiting: boolean;
   /** Why the last invite code was refused. */
   linkProblem: Problem | null;
   /** Receipt files on their way, for a batch that goes out or comes back. */
@@ -23,9 +24,9 @@ export interface FirmState {
 const initialState: FirmState = {
   era: 0,
   asksSignIn: false,
-  syncing: false,
   catchingUp: false,
   problem: null,
+  waiting: false,
   linkProblem: null,
   transfer: null,
 };

@@ -1,9 +1,9 @@
 import {memo} from '../domain/memo';
 import {problemOf} from '../domain/problem';
-import {firmChanged} from './firmSlice';
+import {firmChanged, type FirmState} from './firmSlice';
 import {checkLink} from './sending/checkLink';
 import {readAnswers} from './sending/readAnswers';
-import {startRound, type Round} from './sending/round';
+import {isUnreachable, startRound, type Round} from './sending/round';
 import {sendQueued} from './sending/sendQueued';
 import {dropStrayToken} from './session';
 import type {Context, State, Thunk} from './state';
@@ -47,8 +47,10 @@ const runRound = (): Thunk => async (dispatch, getState, context) => {
     return;
   }
   const {era} = getState().firm;
-  let problem = null;
-  dispatch(firmChanged({syncing: true}));
+  let outcome: Pick<FirmState, 'problem' | 'waiting'> = {
+    problem: null,
+    waiting: false,
+  };
   try {
     const round = dispatch(startRound());
     for (const step of STEPS) {
@@ -56,7 +58,7 @@ const runRound = (): Thunk => async (dispatch, getState, context) => {
     }
     runner.failures = 0;
   } catch (error) {
-    problem = problemOf(error);
+    outcome = {problem: problemOf(error), waiting: isUnreachable(error)};
     if (runner.following) {
       runner.timer = setTimeout(
         () => dispatch(syncWithFirm()),
@@ -65,9 +67,7 @@ const runRound = (): Thunk => async (dispatch, getState, context) => {
     }
   }
   if (getState().firm.era === era) {
-    dispatch(
-      firmChanged({syncing: false, catchingUp: false, transfer: null, problem}),
-    );
+    dispatch(firmChanged({...outcome, catchingUp: false, transfer: null}));
   }
 };
 

@@ -6,7 +6,12 @@ import {problem, type Problem} from '../problem';
 import {slipProblems} from '../slips/rules';
 import {totalOf, type Slip} from '../slips/slip';
 import {lengthOf} from '../text';
-import type {SentSlip, SlipMark, Submission} from './batch';
+import {
+  slipMarkSchema,
+  type SentSlip,
+  type SlipMark,
+  type Submission,
+} from './batch';
 import {isDefaultAccount} from './firm';
 import {NOTE_LIMIT} from './limits';
 import {mediaKey} from './media';
@@ -83,13 +88,22 @@ export const aboutSlip = ({id, type, number, date}: SlipMark) => ({
   slipDate: date,
 });
 
+/** The reverse of `aboutSlip`. */
+export const slipAtFault = ({values = {}}: Problem): SlipMark | undefined =>
+  slipMarkSchema.safeParse({
+    id: values.slipId,
+    type: values.slipType,
+    number: values.slipNumber,
+    date: values.slipDate,
+  }).data;
+
 export const imageKeysOf = (slips: readonly SentSlip[]): string[] => [
   ...new Set(slips.flatMap(slip => slip.receipts.map(({key}) => key))),
 ];
 
-export const countsOf = (slips: readonly SentSlip[]) => ({
+export const countsOf = (slips: readonly (Slip | SentSlip)[]) => ({
   slipCount: slips.length,
-  imageCount: sum(slips.map(slip => slip.receipts.length)),
+  imageCount: sum(slips.map(slip => slip.receipts?.length ?? 0)),
   total: sum(slips.map(totalOf)),
 });
 

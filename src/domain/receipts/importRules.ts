@@ -17,6 +17,10 @@ export const STORED_FORMS = {
 };
 export type StoredKind = keyof typeof STORED_FORMS;
 
+export const storedFormOf = (mime: string) =>
+  Object.values(STORED_FORMS).find(form => form.mime === mime) ??
+  STORED_FORMS.jpeg;
+
 export const isPdf = ({mime}: {mime: string}): boolean =>
   mime === STORED_FORMS.pdf.mime;
 

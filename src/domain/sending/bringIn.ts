@@ -4,7 +4,7 @@ import {markOf} from '../api/batchRules';
 import {requireMonths, withSlips, type Books, type Change} from '../books';
 import {monthOf} from '../calendar';
 import {byId} from '../memo';
-import {STORED_FORMS} from '../receipts/importRules';
+import {storedFormOf} from '../receipts/importRules';
 import type {Receipt} from '../receipts/receipt';
 import {draftOf} from '../slips/draft';
 import {countersAfter} from '../slips/numbering';
@@ -35,9 +35,7 @@ const isLaterWork = (own: Slip, sent: SentSlip): boolean =>
  */
 function recovered(batchId: string, {key, ...sent}: SentReceipt): Receipt {
   const id = v5(batchId + sent.id, NIL);
-  const {mime, extension} =
-    Object.values(STORED_FORMS).find(form => form.mime === sent.mime) ??
-    STORED_FORMS.jpeg;
+  const {mime, extension} = storedFormOf(sent.mime);
   const localPath = `receipts/${id}.${extension}`;
   return {...sent, id, mime, localPath, remoteKey: key};
 }

@@ -45,7 +45,7 @@ export function enqueue(books: Books, period: Period, now: string): Change {
     periodFrom: at === 0 ? period.from : slips[0].date,
     periodTo:
       at === parts.length - 1 ? period.to : slips[slips.length - 1].date,
-    ...countsOf(slips.map(slip => toSentSlip(books.business.id, slip))),
+    ...countsOf(slips),
     status: 'queued',
     note: null,
     at: now,

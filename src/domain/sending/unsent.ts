@@ -1,4 +1,4 @@
-import {requireMonths, storedMonths, type Books} from '../books';
+import {requireMonths, storedMonths, unsentCount, type Books} from '../books';
 import {
   monthOf,
   monthPeriod,
@@ -8,11 +8,17 @@ import {
   type Period,
 } from '../calendar';
 import {byId} from '../memo';
+import {sum} from '../money';
 import {isUnsent, type Slip} from '../slips/slip';
+import {batchesThatAre} from './history';
 
 /** Oldest first. */
 export const unsentMonths = (books: Books): Month[] =>
   storedMonths(books).filter(month => books.summaries[month].unsent > 0);
+
+export const sendableCount = (books: Books): number =>
+  unsentCount(books) -
+  sum(batchesThatAre(books.history, 'queued').map(batch => batch.slipCount));
 
 /** Whole months, from the first with an unsent slip to the last. */
 export function unsentPeriod(books: Books, today: Day): Period {

@@ -1,20 +1,79 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
+import {FlatList} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {Button, IconButton} from '../../components/Button';
+import {Column, Row} from '../../components/layout';
 import {Screen} from '../../components/Screen';
+import {Heading, Text} from '../../components/Text';
+import {useAttempt} from '../../components/useAttempt';
+import type {Batch} from '../../domain/sending/batch';
+import {useWords} from '../../i18n/useWords';
 import {syncWithFirm} from '../../store/firmSync';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useBooksPart} from '../../store/hooks';
+import {BatchCard} from './BatchCard';
 import {LinkCard} from './LinkCard';
+import {listPage} from './listPage';
+import {SyncBanner} from './SyncBanner';
+import {useHistory} from './useHistory';
+
+const renderBatch = ({item}: {item: Batch}) => <BatchCard batch={item} />;
 
 export function FirmTab(): ReactElement {
+  const {t} = useWords();
   const dispatch = useAppDispatch();
+  const linked = useBooksPart('business').linkStatus === 'linked';
+  const {batches, hasEarlier, showEarlier, busy, error} = useHistory();
+  const pull = useAttempt();
+  const refresh = () => pull.run(() => dispatch(syncWithFirm()));
   useFocusEffect(
     useCallback(() => {
       void dispatch(syncWithFirm());
     }, [dispatch]),
   );
   return (
-    <Screen within="tab" scroll>
-      <LinkCard />
+    <Screen within="tab">
+      <FlatList
+        data={batches}
+        renderItem={renderBatch}
+        refreshing={pull.busy}
+        onRefresh={refresh}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={listPage}
+        ListHeaderComponent={
+          <Column gap={12}>
+            <LinkCard />
+            <SyncBanner />
+            {(linked || batches.length > 0) && (
+              <Row>
+                <Heading grow>{t('firm.history')}</Heading>
+                <IconButton
+                  icon="refresh"
+                  label={t('firm.refresh')}
+                  disabled={pull.busy}
+                  onPress={refresh}
+                />
+              </Row>
+            )}
+          </Column>
+        }
+        ListEmptyComponent={
+          linked ? <Text tone="muted">{t('firm.noHistory')}</Text> : undefined
+        }
+        ListFooterComponent={
+          hasEarlier ? (
+            <Column>
+              {error && <Banner tone="danger" text={error} />}
+              <Button
+                kind="clear"
+                title={t('firm.earlier')}
+                busy={busy}
+                onPress={showEarlier}
+              />
+            </Column>
+          ) : undefined
+        }
+      />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {useWords} from '../../i18n/useWords';
 import {useAppSelector, useBooksPart} from '../../store/hooks';
 import {selectProfile} from '../../store/role';
 import {InviteCodeForm} from './InviteCodeForm';
+import {SendRow} from './SendRow';
 
 const TONES = {none: 'muted', pending: 'warning', linked: 'success'} as const;
 
@@ -43,6 +44,7 @@ export function LinkCard(): ReactElement {
           {t('firm.pendingCode', {code: formatInviteCode(pendingCode)})}
         </Text>
       )}
+      {linked && <SendRow />}
       {signedIn && !linked && <InviteCodeForm />}
       {!signedIn && linked && (
         <Banner

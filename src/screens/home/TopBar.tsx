@@ -8,6 +8,7 @@ import {Heading} from '../../components/Text';
 import {useWords} from '../../i18n/useWords';
 import {useAppSelector, useBooksPart} from '../../store/hooks';
 import {themedStyles} from '../../theme/styles';
+import {RecoveryBanner} from '../firm/RecoveryBanner';
 
 export function TopBar(): ReactElement {
   const {t, explain} = useWords();
@@ -30,6 +31,7 @@ export function TopBar(): ReactElement {
       {settingsProblem && (
         <Banner tone="danger" text={explain(settingsProblem)} />
       )}
+      <RecoveryBanner />
     </SafeAreaView>
   );
 }

@@ -4,7 +4,7 @@ import {cancel, enqueue, queuedBatch} from '../../domain/sending/queue';
 import {commit} from '../commit';
 import {syncWithFirm} from '../firmSync';
 import type {Thunk} from '../state';
-import {startRound} from './round';
+import {isUnreachable, startRound} from './round';
 import {settle} from './settle';
 
 /** Resolves once the batch is queued on disk; it goes when it can. */
@@ -35,9 +35,7 @@ export const cancelBatch =
     const {arrived} = await settle(dispatch(startRound()), id, books =>
       cancel(books, id),
     ).catch(error => {
-      throw error?.kind === 'unreachable'
-        ? new Refusal('firm.mayHaveArrived')
-        : error;
+      throw isUnreachable(error) ? new Refusal('firm.mayHaveArrived') : error;
     });
     if (arrived) {
       throw new Refusal('firm.arrived');

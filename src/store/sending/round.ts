@@ -48,3 +48,6 @@ export function refusalIn(error: unknown): Problem {
   }
   throw error;
 }
+
+export const isUnreachable = (error: unknown): boolean =>
+  error instanceof FirmApiError && error.kind === 'unreachable';

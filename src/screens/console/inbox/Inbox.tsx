@@ -1,4 +1,109 @@
-import type {ReactElement} from 'react';
-import {Fill} from '../../../components/layout';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState, type ReactElement} from 'react';
+import {FlatList} from 'react-native';
+import {Banner} from '../../../components/Banner';
+import {Button, IconButton} from '../../../components/Button';
+import {ChoiceChips} from '../../../components/Chip';
+import {EmptyState, Pending} from '../../../components/EmptyState';
+import {Column, Fill, Row} from '../../../components/layout';
+import {useAttempt} from '../../../components/useAttempt';
+import {
+  SERVER_STATUSES,
+  type BatchSummary,
+  type ServerStatus,
+} from '../../../domain/api/batch';
+import {useWords} from '../../../i18n/useWords';
+import {useGetFirmApi, useRemote} from '../../../store/sessionHooks';
+import {listPage} from '../../firm/listPage';
+import {ClientFilter, type ChosenClient} from './ClientFilter';
+import {InboxRow} from './InboxRow';
 
-export const Inbox = (): ReactElement => <Fill />;
+const renderBatch = ({item}: {item: BatchSummary}) => <InboxRow batch={item} />;
+
+/** The firm's batches, oldest first. `businessId` fixes it to one client. */
+export function Inbox({businessId}: {businessId?: string}): ReactElement {
+  const {t, explain} = useWords();
+  const getApi = useGetFirmApi();
+  const [status, setStatus] = useState<ServerStatus>('submitted');
+  const [client, setClient] = useState<ChosenClient | null>(null);
+  const shownId = businessId ?? client?.id;
+  const remote = useRemote(
+    useCallback(
+      api => api.inbox({status, businessId: shownId}),
+      [status, shownId],
+    ),
+  );
+  const {data: page, retry} = remote;
+  useFocusEffect(retry);
+  const more = useAttempt();
+  const showMore = () =>
+    more.run(async () => {
+      const cursor = page?.next ?? undefined;
+      const next = await getApi().inbox({status, businessId: shownId, cursor});
+      remote.setData({...next, items: [...(page?.items ?? []), ...next.items]});
+    });
+  return (
+    <Fill>
+      <FlatList
+        data={page?.items}
+        renderItem={renderBatch}
+        refreshing={false}
+        onRefresh={retry}
+        contentContainerStyle={listPage}
+        ListHeaderComponent={
+          <Column gap={4}>
+            <Row wrap gap={0} justify="space-between">
+              <ChoiceChips
+                hideLabel
+                label={t('inbox.statusLabel')}
+                options={SERVER_STATUSES.map(value => ({
+                  value,
+                  label: t(`inbox.status.${value}`),
+                }))}
+                value={status}
+                onChange={setStatus}
+              />
+              <Row>
+                {!businessId && (
+                  <ClientFilter client={client} onChange={setClient} />
+                )}
+                <IconButton
+                  icon="refresh"
+                  label={t('firm.refresh')}
+                  disabled={remote.loading}
+                  onPress={retry}
+                />
+              </Row>
+            </Row>
+            {page && remote.problem && (
+              <Banner tone="danger" text={explain(remote.problem)} />
+            )}
+          </Column>
+        }
+        ListEmptyComponent={
+          page ? (
+            <EmptyState
+              icon="inbox-outline"
+              text={t(`inbox.empty.${status}`)}
+            />
+          ) : (
+            <Pending {...remote} />
+          )
+        }
+        ListFooterComponent={
+          page?.next ? (
+            <Column>
+              {more.error && <Banner tone="danger" text={more.error} />}
+              <Button
+                kind="clear"
+                title={t('inbox.more')}
+                busy={more.busy}
+                onPress={showMore}
+              />
+            </Column>
+          ) : undefined
+        }
+      />
+    </Fill>
+  );
+}

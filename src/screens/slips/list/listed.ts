@@ -24,7 +24,10 @@ export const nameOf = ({t}: Words, item: Listed): string =>
   }`;
 
 /** The first description, and how many more lines there are. */
-export function headlineOf({t}: Words, {lines}: Listed): string {
+export function headlineOf(
+  {t}: Words,
+  {lines}: {lines: readonly {description: string}[]},
+): string {
   const text =
     lines.find(line => line.description)?.description ??
     t('list.noDescription');

@@ -1,0 +1,109 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useEffect, useState, type ReactElement} from 'react';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {Confirm} from '../../../components/Dialog';
+import {Column, Row} from '../../../components/layout';
+import {useToast} from '../../../components/Toast';
+import {useAttempt} from '../../../components/useAttempt';
+import type {BatchSummary} from '../../../domain/api/batch';
+import {problemOf} from '../../../domain/problem';
+import {useWords} from '../../../i18n/useWords';
+import {useGetFirmApi} from '../../../store/sessionHooks';
+import {ReturnDialog} from './ReturnDialog';
+
+interface Props {
+  id: string;
+  /** A colleague was first, so the batch must be read again. */
+  onOvertaken(): void;
+}
+
+/** Accept and Return for a batch that waits; either one leads back to the inbox. */
+export function Decision({id, onOvertaken}: Props): ReactElement {
+  const {t, explain} = useWords();
+  const navigation = useNavigation();
+  const getApi = useGetFirmApi();
+  const toast = useToast();
+  const {run, busy, error} = useAttempt();
+  const [dialog, setDialog] = useState<'accept' | 'return' | null>(null);
+  const [note, setNote] = useState('');
+  const [decided, setDecided] = useState(false);
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(!!note.trim() && !decided, ({data}) =>
+    setLeaving(data.action),
+  );
+  useEffect(() => {
+    if (decided) {
+      navigation.goBack();
+    }
+  }, [decided, navigation]);
+
+  async function decide(answer: Promise<BatchSummary>) {
+    try {
+      const accepted = (await answer).status === 'accepted';
+      toast({text: t(`inbox.decided.${accepted ? 'accepted' : 'returned'}`)});
+      setDialog(null);
+      setDecided(true);
+    } catch (failure) {
+      if (problemOf(failure).code !== 'api.alreadyDecided') {
+        throw failure;
+      }
+      toast({text: explain(failure), failed: true});
+      onOvertaken();
+    }
+  }
+
+  return (
+    <Column gap={4} grow>
+      {error && <Banner tone="danger" text={error} />}
+      <Row justify="flex-end">
+        <Button
+          kind="outline"
+          danger
+          icon="undo-variant"
+          title={t('inbox.return')}
+          onPress={() => setDialog('return')}
+        />
+        <Button
+          icon="check"
+          title={t('inbox.accept')}
+          busy={busy}
+          onPress={() => setDialog('accept')}
+        />
+      </Row>
+      {dialog === 'accept' && (
+        <Confirm
+          title={t('inbox.acceptTitle')}
+          message={t('inbox.acceptMessage')}
+          action={t('inbox.accept')}
+          onConfirm={() => run(() => decide(getApi().acceptBatch(id)))}
+          onClose={() => setDialog(null)}
+        />
+      )}
+      {dialog === 'return' && (
+        <ReturnDialog
+          note={note}
+          onReturn={typed => decide(getApi().returnBatch(id, typed))}
+          onClose={typed => {
+            setNote(typed);
+            setDialog(null);
+          }}
+        />
+      )}
+      {leaving && (
+        <Confirm
+          danger
+          title={t('inbox.discardNote')}
+          message={t('inbox.discardMessage')}
+          action={t('inbox.discard')}
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(null)}
+        />
+      )}
+    </Column>
+  );
+}

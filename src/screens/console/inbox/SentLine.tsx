@@ -1,0 +1,100 @@
+import type {ReactElement} from 'react';
+import {Column, Row} from '../../../components/layout';
+import {Text} from '../../../components/Text';
+import {
+  findAccount,
+  postingName,
+  type Chart,
+} from '../../../domain/chart/account';
+import {isOutdated} from '../../../domain/guided/compose';
+import {yen} from '../../../domain/money';
+import {
+  ACCOUNT_FIELD,
+  SIDES,
+  SUB_FIELD,
+  type SlipLine,
+} from '../../../domain/slips/slip';
+import {useWords} from '../../../i18n/useWords';
+import {themedStyles} from '../../../theme/styles';
+
+function Answers({line}: {line: SlipLine}): ReactElement | null {
+  const {t, language} = useWords();
+  const styles = useStyles();
+  if (!line.guided) {
+    return null;
+  }
+  const {template, answers} = line.guided;
+  const english = language === 'en';
+  return (
+    <Column gap={4} style={styles.answers}>
+      <Text size="small" tone="accent" bold>
+        {t('inbox.guided', {
+          name: (english && template.englishName) || template.name,
+          version: template.version,
+        })}
+      </Text>
+      {template.questions.map(({prompt, englishPrompt}, at) => (
+        <Column key={at} gap={0}>
+          <Text size="small" tone="muted">
+            {(english && englishPrompt) || prompt}
+          </Text>
+          <Text selectable>{answers[at]}</Text>
+        </Column>
+      ))}
+      {isOutdated(line) && (
+        <Text size="small" tone="warning">
+          {t('inbox.outdated')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** One line, under the client's own account names and codes. */
+export function SentLine({
+  line,
+  chart,
+}: {
+  line: SlipLine;
+  chart: Chart;
+}): ReactElement {
+  const {t, language} = useWords();
+  const styles = useStyles();
+  return (
+    <Column gap={4} style={styles.line}>
+      <Row align="flex-start">
+        <Text grow selectable tone={line.description ? 'text' : 'muted'}>
+          {line.description || t('list.noDescription')}
+        </Text>
+        <Column gap={0}>
+          <Text bold align="right">
+            {yen(line.amount)}
+          </Text>
+          <Text size="small" tone="muted" align="right">
+            {t(`slip.tax.${line.taxCategory}`)}
+          </Text>
+        </Column>
+      </Row>
+      <Row align="flex-start">
+        {SIDES.map(side => {
+          const accountId = line[ACCOUNT_FIELD[side]];
+          const subId = line[SUB_FIELD[side]];
+          return (
+            <Column key={side} gap={0} grow>
+              <Text size="small" tone="muted">
+                {`${t(`slip.side.${side}`)}  ${findAccount(chart, accountId)?.code}`}
+              </Text>
+              <Text bold>{postingName(chart, accountId, subId, language)}</Text>
+            </Column>
+          );
+        })}
+      </Row>
+      <Answers line={line} />
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  line: {padding: 12, borderBottomWidth: 1, borderColor: colors.border},
+  answers: {padding: 10, borderRadius: 8, backgroundColor: colors.accentTint},
+}));

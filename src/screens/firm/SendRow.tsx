@@ -1,0 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {Row} from '../../components/layout';
+import {Text} from '../../components/Text';
+import {grouped} from '../../domain/money';
+import {sendableCount} from '../../domain/sending/unsent';
+import {useWords} from '../../i18n/useWords';
+import {useShownBooks} from '../slips/list/useShownBooks';
+
+export function SendRow(): ReactElement {
+  const {t} = useWords();
+  const navigation = useNavigation();
+  const n = sendableCount(useShownBooks());
+  return (
+    <Row>
+      <Text grow tone={n ? 'text' : 'muted'}>
+        {n ? t('firm.unsent', {n: grouped(n)}) : t('firm.allSent')}
+      </Text>
+      <Button
+        icon="send"
+        title={t('firm.send')}
+        onPress={() => navigation.navigate('Send')}
+      />
+    </Row>
+  );
+}

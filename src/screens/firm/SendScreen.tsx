@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Pending} from '../../components/EmptyState';
+import {Column, Row} from '../../components/layout';
+import {PeriodPicker} from '../../components/PeriodPicker';
+import {Screen, useHeader} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useAttempt} from '../../components/useAttempt';
+import {countsOf} from '../../domain/api/batchRules';
+import {leftOut, sendableIn, unsentPeriod} from '../../domain/sending/unsent';
+import {useWords} from '../../i18n/useWords';
+import {useAppDispatch, useMonthsLoaded, useToday} from '../../store/hooks';
+import {sendPeriod} from '../../store/sending/queue';
+import {useShownBooks} from '../slips/list/useShownBooks';
+import {countsText} from './batchWords';
+import {SendList} from './SendList';
+
+export function SendScreen(): ReactElement {
+  const words = useWords();
+  const {t} = words;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const books = useShownBooks();
+  const [period, setPeriod] = useState(() => unsentPeriod(books, today));
+  const loading = useMonthsLoaded(period);
+  const {run, busy, error} = useAttempt();
+  useHeader(t('firm.sendTitle'));
+  const slips = useMemo(
+    () => (loading.ready ? sendableIn(books, period) : []),
+    [books, period, loading.ready],
+  );
+  const {drafts, changes} = leftOut(books, period, slips);
+  const send = () =>
+    run(async () => {
+      await dispatch(sendPeriod(period));
+      navigation.goBack();
+    });
+  return (
+    <Screen
+      footer={
+        <Column grow>
+          {error && <Banner tone="danger" text={error} />}
+          <Row wrap justify="space-between">
+            <Column gap={0} style={styles.summary}>
+              <Text bold>{countsText(words, countsOf(slips))}</Text>
+              <Text size="small" tone="muted">
+                {t('firm.readOnlyAfter')}
+              </Text>
+            </Column>
+            <Button
+              icon="send"
+              title={t('firm.sendTo', {
+                firm: books.firmLink.firmName ?? t('common.tabs.firm'),
+              })}
+              disabled={slips.length === 0}
+              busy={busy}
+              onPress={send}
+            />
+          </Row>
+        </Column>
+      }>
+      <Column pad={8}>
+        <Row justify="center">
+          <PeriodPicker
+            period={period}
+            today={today}
+            fiscalStartMonth={books.business.fiscalStartMonth}
+            onChange={setPeriod}
+          />
+        </Row>
+        {drafts > 0 && (
+          <Banner tone="warning" text={t('firm.draftsLeftOut', {n: drafts})} />
+        )}
+        {changes > 0 && (
+          <Banner
+            tone="warning"
+            text={t('firm.changesLeftOut', {n: changes})}
+          />
+        )}
+      </Column>
+      {loading.ready ? <SendList slips={slips} /> : <Pending {...loading} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({summary: {flexShrink: 1}});
