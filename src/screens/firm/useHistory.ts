@@ -14,7 +14,7 @@ export function useHistory() {
   const [earlier, setEarlier] = useState<Batch[]>();
   const batches = useMemo(
     () => [
-      ...history.batches.toReversed(),
+      ...history.batches.slice().reverse(),
       ...(earlier ?? []).filter(({id}) => !findBatch(history, id)),
     ],
     [history, earlier],
