@@ -28,3 +28,11 @@ export const isOutdated = ({
   guided !== undefined &&
   tidy(description) !==
     tidy(compose(guided.template.pattern, guided.answers).text);
+
+export type Piece = {text: string} | {question: number};
+
+/** A pattern as its fixed words and the indexes of its questions, in order. */
+export const piecesOf = (pattern: string): Piece[] =>
+  pattern
+    .split(PLACEHOLDER)
+    .map((part, at) => (at % 2 ? {question: +part - 1} : {text: part}));

@@ -1,15 +1,15 @@
-import type {ReactElement} from 'react';
-import {Fill} from '../../components/layout';
-import type {GuidedAnswers, Template} from '../../domain/guided/template';
+import {useCallback, type ReactElement} from 'react';
+import {earlierAnswers} from '../../domain/guided/earlierAnswers';
+import {useGetBooks} from '../../store/hooks';
+import {InterviewPanel, type InterviewProps} from './InterviewPanel';
+import type {Recall} from './QuestionStep';
 
-interface Props {
-  /** Those that fit the line; several give a chooser. */
-  templates: readonly Template[];
-  /** The line's answers, to start from. */
-  previous?: GuidedAnswers;
-  onDone(description: string, guided: GuidedAnswers): void;
-  onCancel(): void;
+/** Fills its parent, the panel under the slip, and offers this business's earlier answers. */
+export function GuidedInterview(props: InterviewProps): ReactElement {
+  const getBooks = useGetBooks();
+  const recall = useCallback<Recall>(
+    (...asked) => earlierAnswers(getBooks(), ...asked),
+    [getBooks],
+  );
+  return <InterviewPanel {...props} recall={recall} />;
 }
-
-/** Fills its parent: the panel under the slip, about 820×250, 800×420 or 390×290. */
-export const GuidedInterview = (_props: Props): ReactElement => <Fill />;

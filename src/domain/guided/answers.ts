@@ -1,0 +1,75 @@
+import {problem, type Parsed} from '../problem';
+import {fold} from '../search/match';
+import {lengthOf, tidy} from '../text';
+import {narrow} from '../typing/width';
+import {
+  ANSWER_LIMIT,
+  type GuidedAnswers,
+  type Question,
+  type TemplateContent,
+} from './template';
+
+const NUMBER = /^(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/;
+
+function parseNumber(text: string): Parsed<string> {
+  // A Japanese keyboard gives 、 and 。 for the comma and the point.
+  const digits = narrow(text).replace(/、/g, ',').replace(/。/g, '.');
+  return NUMBER.test(digits)
+    ? {value: digits.replace(/,/g, '')}
+    : {problem: problem('guided.notANumber')};
+}
+
+/** An answer as typed, to as it goes into the description. */
+export function parseAnswer(question: Question, typed: string): Parsed<string> {
+  const text = tidy(typed);
+  if (question.kind === 'choice') {
+    return question.choices.map(tidy).includes(text)
+      ? {value: text}
+      : {problem: problem('guided.choiceMissing')};
+  }
+  if (!text) {
+    return {problem: problem('guided.answerMissing')};
+  }
+  if (lengthOf(text) > ANSWER_LIMIT) {
+    return {problem: problem('guided.answerTooLong', {limit: ANSWER_LIMIT})};
+  }
+  return question.kind === 'number' ? parseNumber(text) : {value: text};
+}
+
+/**
+ * A question is known by its wording, which outlasts reordering and is shared
+ * between templates. One that is asked twice is told apart by its turn.
+ */
+export function questionKeys({questions}: TemplateContent): string[] {
+  const wordings = questions.map(({prompt}) =>
+    fold(prompt).replace(/[\s?]/g, ''),
+  );
+  return wordings.map(
+    (wording, index) =>
+      `${wordings.slice(0, index).filter(other => other === wording).length}:${wording}`,
+  );
+}
+
+/** The earlier answers that this template still asks for and accepts; the rest are empty. */
+export function carriedOver(
+  template: TemplateContent,
+  earlier: {template: TemplateContent; answers: GuidedAnswers['answers']},
+): string[] {
+  const earlierKeys = questionKeys(earlier.template);
+  return questionKeys(template).map((key, index) => {
+    const answer = earlier.answers[earlierKeys.indexOf(key)] ?? '';
+    return parseAnswer(template.questions[index], answer).value ?? '';
+  });
+}
+
+/** The answer most worth shortening: the longest, and a typed one before any other. */
+export function longestAnswer(
+  {questions}: TemplateContent,
+  answers: readonly string[],
+): number {
+  const sizes = questions.map(
+    ({kind}, index) =>
+      lengthOf(answers[index]) + (kind === 'text' ? ANSWER_LIMIT : 0),
+  );
+  return sizes.indexOf(Math.max(...sizes));
+}

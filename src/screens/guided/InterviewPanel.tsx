@@ -1,0 +1,119 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {
+  back,
+  begin,
+  openingTemplate,
+  resultOf,
+  type Interview,
+} from '../../domain/guided/interview';
+import {
+  templateName,
+  type GuidedAnswers,
+  type Template,
+} from '../../domain/guided/template';
+import {useWords} from '../../i18n/useWords';
+import {themedStyles, useLayout} from '../../theme/styles';
+import {Choices} from './Choices';
+import {QuestionStep, type Recall} from './QuestionStep';
+import {ReviewStep} from './ReviewStep';
+import {StepFrame} from './StepFrame';
+
+export interface InterviewProps {
+  /** Those that fit the line; several give a chooser. */
+  templates: readonly Template[];
+  /** The line's answers, to start from. */
+  previous?: GuidedAnswers;
+  onDone(description: string, guided: GuidedAnswers): void;
+  onCancel(): void;
+}
+
+const NARROW_BELOW = 560;
+
+/** Reads no books, so that the firm can try a template on any device. */
+export function InterviewPanel({
+  recall,
+  onDone,
+  onCancel,
+  ...given
+}: InterviewProps & {recall?: Recall}): ReactElement {
+  const {t, language} = useWords();
+  const styles = useStyles();
+  // As they were at the start: a refresh must not disturb the interview.
+  const [{templates, previous}] = useState(given);
+  const [interview, setInterview] = useState(() => {
+    const template = openingTemplate(templates, previous);
+    return template && begin(template, previous);
+  });
+  const [choosing, setChoosing] = useState(!interview);
+  const [narrow, setNarrow] = useState(useLayout() === 'phone');
+
+  const change = (next: Interview) => {
+    if (next.step === 'done') {
+      const {description, guided} = resultOf(next);
+      onDone(description, guided);
+    } else {
+      setInterview(next);
+    }
+  };
+  const choose = (template: Template) => {
+    if (template !== interview?.template) {
+      setInterview(begin(template, previous));
+    }
+    setChoosing(false);
+  };
+
+  function step(): ReactElement {
+    if (choosing || !interview) {
+      return (
+        <StepFrame
+          caption={t('guided.title')}
+          title={t('guided.choose')}
+          onCancel={onCancel}>
+          <Choices
+            label={t('guided.choose')}
+            options={templates.map(each => templateName(each, language))}
+            chosen={interview ? templates.indexOf(interview.template) : 0}
+            onPick={index => choose(templates[index])}
+            onCancel={onCancel}
+          />
+        </StepFrame>
+      );
+    }
+    const before = back(interview);
+    const toChooser = templates.length > 1 ? () => setChoosing(true) : undefined;
+    const shared = {
+      interview,
+      narrow,
+      onChange: change,
+      onBack: before ? () => setInterview(before) : toChooser,
+      onCancel,
+    };
+    return typeof interview.step === 'number' ? (
+      <QuestionStep
+        key={interview.step}
+        index={interview.step}
+        recall={recall}
+        {...shared}
+      />
+    ) : (
+      <ReviewStep {...shared} />
+    );
+  }
+
+  return (
+    <View
+      role="group"
+      aria-label={t('guided.title')}
+      style={styles.panel}
+      onLayout={({nativeEvent: {layout}}) =>
+        setNarrow(layout.width < NARROW_BELOW)
+      }>
+      {step()}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  panel: {flex: 1, backgroundColor: colors.card},
+}));
