@@ -1,11 +1,9 @@
 export const en = {
   title: 'Firm console',
   tabs: {inbox: 'Inbox', templates: 'Templates', clients: 'Clients'},
-  menu: 'Language and sign-out',
-  signOut: 'Sign out',
   inviteCode: 'Invite code',
   inviteHelp:
-    'A client enters this code, with the server’s address, on the app’s Firm tab.',
+    'A client enters this code, with the server address {{address}}, on the app’s Firm tab.',
   share: 'Share',
   copied: 'Invitation copied',
   invitation:
@@ -21,6 +19,9 @@ export const en = {
   lastSent: 'Last sent {{day}}',
   neverSent: 'Nothing sent yet',
   yearEnd: 'Year ends in {{month}}',
+  showBatches: 'Show their batches',
+  only: 'Only from {{name}}',
+  showAll: 'Show all',
   resetPassword: 'Reset password',
   resetTitle: 'Reset the password of {{name}}?',
   resetMessage:
@@ -39,11 +40,9 @@ export const en = {
 export const ja: typeof en = {
   title: '事務所コンソール',
   tabs: {inbox: '受信箱', templates: 'テンプレート', clients: '顧問先'},
-  menu: '言語とサインアウト',
-  signOut: 'サインアウト',
   inviteCode: '招待コード',
   inviteHelp:
-    '顧問先は、アプリの「会計事務所」タブでサーバーのアドレスとこのコードを入力します。',
+    '顧問先は、アプリの「会計事務所」タブでサーバーのアドレス（{{address}}）とこのコードを入力します。',
   share: '共有',
   copied: '招待文をコピーしました',
   invitation:
@@ -60,6 +59,9 @@ export const ja: typeof en = {
   lastSent: '最終送信 {{day}}',
   neverSent: '送信なし',
   yearEnd: '{{month}}決算',
+  showBatches: '受信した伝票を見る',
+  only: '{{name}}のみ表示中',
+  showAll: 'すべて表示',
   resetPassword: 'パスワードを再発行',
   resetTitle: '{{name}}のパスワードを再発行しますか？',
   resetMessage:

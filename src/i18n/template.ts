@@ -1,7 +1,6 @@
 export const en = {
   new: 'New template',
   edit: 'Edit template',
-  search: 'Search templates',
   empty:
     'A template asks your clients a few questions and builds the description from their answers. Adopt the starter set, or write your own.',
   noMatch: 'No template matches. Try an account or a question.',
@@ -17,8 +16,6 @@ export const en = {
   withdrawMessage:
     'Clients will no longer be offered it, and it cannot be brought back. Slips that used it keep their answers.',
   withdrawn: '“{{name}}” withdrawn',
-  interrupted: 'Edits to a template were not published',
-  resume: 'Continue',
   account: 'Account',
   chooseAccount: 'Choose an account',
   searchAccounts: 'Search by name, code or client',
@@ -88,7 +85,6 @@ export const en = {
 export const ja: typeof en = {
   new: '新規テンプレート',
   edit: 'テンプレートの編集',
-  search: 'テンプレートを検索',
   empty:
     'テンプレートを公開すると、顧問先は質問に答えるだけで摘要を作れます。標準セットを取り込むか、新しく作成してください。',
   noMatch: '該当するテンプレートがありません。勘定科目や質問でも検索できます。',
@@ -104,8 +100,6 @@ export const ja: typeof en = {
   withdrawMessage:
     '顧問先では使えなくなり、元には戻せません。入力済みの伝票の回答は残ります。',
   withdrawn: '「{{name}}」を取り下げました',
-  interrupted: '公開していないテンプレートの編集があります',
-  resume: '続ける',
   account: '勘定科目',
   chooseAccount: '勘定科目を選ぶ',
   searchAccounts: '科目名・コード・顧問先で検索',

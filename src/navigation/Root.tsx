@@ -4,12 +4,14 @@ import {
   createStaticNavigation,
 } from '@react-navigation/native';
 import {useEffect, useMemo, type ReactElement} from 'react';
+import {AppState} from 'react-native';
 import {Pending} from '../components/EmptyState';
 import {Screen} from '../components/Screen';
 import {useWords} from '../i18n/useWords';
 import {useSignInPrompt} from '../screens/auth/useSignInPrompt';
 import {RecoveryScreen} from '../screens/setup/RecoveryScreen';
 import {startBackgroundWork} from '../store/background';
+import {syncWithFirm} from '../store/firmSync';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {openBooks} from '../store/opening';
 import {useTheme} from '../theme/styles';
@@ -31,6 +33,13 @@ export function Root(): ReactElement {
     [dispatch, open],
   );
   const navigation = useSignInPrompt();
+  useEffect(() => {
+    const listener = AppState.addEventListener(
+      'change',
+      state => state === 'active' && dispatch(syncWithFirm()),
+    );
+    return () => listener.remove();
+  }, [dispatch]);
   const theme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
     const {background, card, text, border, accent} = colors;

@@ -4,6 +4,7 @@ import {SignInScreen} from '../screens/auth/SignInScreen';
 import {ConsoleScreen} from '../screens/console/ConsoleScreen';
 import {BatchScreen} from '../screens/console/inbox/BatchScreen';
 import {SendScreen} from '../screens/firm/SendScreen';
+import {TemplateEditorScreen} from '../screens/console/editor/TemplateEditorScreen';
 import {ReceiptScreen} from '../screens/receipts/ReceiptScreen';
 import {AccountsScreen} from '../screens/settings/AccountsScreen';
 import {OpeningBalancesScreen} from '../screens/settings/OpeningBalancesScreen';
@@ -55,6 +56,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsStaff,
       screens: {
         Console: {screen: ConsoleScreen, options: bare},
+        TemplateEditor: TemplateEditorScreen,
         SignIn: SignInScreen,
         Batch: BatchScreen,
       },

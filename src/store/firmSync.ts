@@ -7,10 +7,12 @@ import {isUnreachable, startRound, type Round} from './sending/round';
 import {sendQueued} from './sending/sendQueued';
 import {dropStrayToken} from './session';
 import type {Context, State, Thunk} from './state';
+import {refreshTemplates} from './templates';
 
 /** A round's steps, in order. One that throws ends the round, which is tried again later. */
 const STEPS: ((round: Round) => Thunk<Promise<unknown>>)[] = [
   checkLink,
+  refreshTemplates,
   readAnswers,
   sendQueued,
 ];

@@ -14,6 +14,7 @@ import {firmSlice} from './firmSlice';
 import {preferencesSchema, preferencesSlice} from './preferencesSlice';
 import {sessionSlice, storedSessionSchema} from './sessionSlice';
 import {statusSlice} from './statusSlice';
+import {cachedTemplatesSchema, templatesSlice} from './templatesSlice';
 
 export const rootReducer = combineReducers({
   status: statusSlice.reducer,
@@ -21,6 +22,7 @@ export const rootReducer = combineReducers({
   firm: firmSlice.reducer,
   books: booksReducer,
   preferences: preferencesSlice.reducer,
+  templates: templatesSlice.reducer,
 });
 
 /** The small slices that redux-persist keeps, checked on their way back in. */
@@ -28,6 +30,7 @@ export const settingsSchema = z
   .object({
     session: storedSessionSchema,
     preferences: preferencesSchema,
+    templates: cachedTemplatesSchema,
   })
   .partial();
 export type Settings = z.infer<typeof settingsSchema>;

@@ -56,7 +56,9 @@ export function earlierAnswers(
     const source = templateId === template.id ? 'own' : 'other';
     const clues = keys
       .map((key, index) => ({index, place: asked.indexOf(key)}))
-      .filter(({index, place}) => index !== question && place >= 0 && given[index]);
+      .filter(
+        ({index, place}) => index !== question && place >= 0 && given[index],
+      );
     let next = at < 0 ? 0 : interviews.length;
     while (next > 0 && seen[source] < INTERVIEWS_WEIGHED) {
       const answers = interviews[--next];

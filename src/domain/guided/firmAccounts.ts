@@ -15,7 +15,9 @@ export interface FirmAccount extends Account {
 }
 
 /** The default chart, then what clients added. */
-export const firmAccounts = (added: readonly ClientAccount[]): FirmAccount[] => [
+export const firmAccounts = (
+  added: readonly ClientAccount[],
+): FirmAccount[] => [
   ...everyDefaultAccount().map(account => ({
     ...account,
     key: accountKey(account),

@@ -72,7 +72,10 @@ const those = (
 const longerThan = (limit: number, texts: (string | undefined)[]): boolean =>
   texts.some(text => text !== undefined && text.length > limit);
 
-export const nameProblems = ({name, englishName}: TemplateContent): Problem[] => [
+export const nameProblems = ({
+  name,
+  englishName,
+}: TemplateContent): Problem[] => [
   ...those({nameMissing: !tidy(name)}),
   ...those(
     {nameTooLong: longerThan(TEMPLATE_NAME_LIMIT, [name, englishName])},
@@ -117,7 +120,10 @@ export function patternProblems({
   questions,
 }: TemplateContent): Problem[] {
   const used = placeholdersIn(pattern);
-  const named = Array.from(pattern.matchAll(/\{([^{}]*)\}/g), match => match[1]);
+  const named = Array.from(
+    pattern.matchAll(/\{([^{}]*)\}/g),
+    match => match[1],
+  );
   const unknown = [
     ...[...used].filter(number => !questions[number - 1]),
     ...new Set(named.filter(name => !/^\d+$/.test(name))),

@@ -59,7 +59,12 @@ export const asNewTemplate = (draft: TemplateDraft): TemplateDraft => ({
 
 /** Tabs part choices too, since a row pasted from a spreadsheet has them. */
 const choicesIn = (typed: string): string[] => [
-  ...new Set(typed.split(/[\r\n\t]/).map(tidy).filter(Boolean)),
+  ...new Set(
+    typed
+      .split(/[\r\n\t]/)
+      .map(tidy)
+      .filter(Boolean),
+  ),
 ];
 
 export const contentOf = (draft: TemplateDraft): TemplateContent => ({

@@ -81,7 +81,8 @@ export function InterviewPanel({
       );
     }
     const before = back(interview);
-    const toChooser = templates.length > 1 ? () => setChoosing(true) : undefined;
+    const toChooser =
+      templates.length > 1 ? () => setChoosing(true) : undefined;
     const shared = {
       interview,
       narrow,

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Input} from '../../components/Field';
 import {narrow} from '../../domain/typing/width';
-import {onKeys} from './keys';
+import {onKeys, useUpAndDown} from './keys';
 import type {Exits} from './StepFrame';
 
 interface Props extends Exits {
@@ -28,6 +28,7 @@ export function KeyCatcher({
 }: Props): ReactElement {
   const next = () => onMark((marked + 1) % count);
   const before = () => onMark(marked > 0 ? marked - 1 : count - 1);
+  useUpAndDown(by => (by > 0 ? next() : before()));
   const markTyped = (text: string) => {
     const number = [2, 1]
       .map(digits => narrow(text).slice(-digits))
@@ -45,12 +46,7 @@ export function KeyCatcher({
       blurOnSubmit={false}
       onChangeText={markTyped}
       onSubmitEditing={onEnter}
-      onKeyPress={onKeys(exits, {
-        ArrowRight: next,
-        ArrowDown: next,
-        ArrowLeft: before,
-        ArrowUp: before,
-      })}
+      onKeyPress={onKeys(exits, {ArrowRight: next, ArrowLeft: before})}
       style={styles.unseen}
     />
   );

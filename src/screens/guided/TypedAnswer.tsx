@@ -9,7 +9,7 @@ import {promptOf, type Question} from '../../domain/guided/template';
 import {useWords} from '../../i18n/useWords';
 import {themedStyles} from '../../theme/styles';
 import {TOUCH} from '../../theme/theme';
-import {onKeys} from './keys';
+import {onKeys, useUpAndDown} from './keys';
 import {NumberPad} from './NumberPad';
 import type {Exits} from './StepFrame';
 
@@ -46,6 +46,9 @@ export function TypedAnswer({
   // With answers to tap, the on-screen keyboard waits until the field is touched.
   const [wantsKeyboard, setWantsKeyboard] = useState(earlier.length === 0);
   const offers = offersFor(question, earlier, untouched ? '' : text);
+  useUpAndDown(by =>
+    setMarked(Math.max(-1, Math.min(marked + by, offers.length - 1))),
+  );
 
   const type = (next: string) => {
     setUntouched(false);
@@ -73,10 +76,7 @@ export function TypedAnswer({
             onTouchStart={() => setWantsKeyboard(true)}
             onChangeText={type}
             onSubmitEditing={take}
-            onKeyPress={onKeys(exits, {
-              ArrowDown: () => setMarked(Math.min(marked + 1, offers.length - 1)),
-              ArrowUp: () => setMarked(Math.max(marked - 1, -1)),
-            })}
+            onKeyPress={onKeys(exits)}
             style={styles.field}
           />
           <Button

@@ -1,4 +1,6 @@
+import {useEffect} from 'react';
 import type {TextInputKeyPressEvent} from 'react-native';
+import {onKeyCommand} from '../../services/device/hardwareKeys';
 import type {Exits} from './StepFrame';
 
 /**
@@ -8,7 +10,7 @@ import type {Exits} from './StepFrame';
 export const onKeys =
   (
     {onBack, onCancel}: Exits,
-    others: Record<string, (() => void) | undefined>,
+    others: Record<string, (() => void) | undefined> = {},
   ) =>
   (event: TextInputKeyPressEvent): void => {
     const {key, isComposing} = event.nativeEvent as {
@@ -21,3 +23,14 @@ export const onKeys =
       act();
     }
   };
+
+/** Up and Down, which a text field on a tablet does not report. */
+export function useUpAndDown(move: (by: -1 | 1) => void): void {
+  useEffect(() =>
+    onKeyCommand(command => {
+      if (command === 'up' || command === 'down') {
+        move(command === 'up' ? -1 : 1);
+      }
+    }),
+  );
+}

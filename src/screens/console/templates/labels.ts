@@ -11,7 +11,10 @@ export const clientLabel = (
 ): string | undefined =>
   businessName && t('template.addedBy', {client: businessName});
 
-export const fullAccountLabel = (words: Words, account?: FirmAccount): string =>
+export const fullAccountLabel = (
+  words: Words,
+  account?: FirmAccount,
+): string =>
   account
     ? [accountLabel(words, account), clientLabel(words, account)]
         .filter(Boolean)

@@ -1,0 +1,70 @@
+import type {ReactElement, ReactNode} from 'react';
+import {FlatList, View} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {Column} from '../../components/layout';
+import {useWords} from '../../i18n/useWords';
+import type {Remote} from '../../store/sessionHooks';
+import {themedStyles} from '../../theme/styles';
+import {RADIUS} from '../../theme/theme';
+
+interface Props<Item> {
+  remote: Remote<unknown>;
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  row(item: Item): ReactElement;
+  header: ReactNode;
+  empty: ReactElement;
+  footer?: ReactElement;
+}
+
+/** A centred list of what the server has given. It says so when reading it again has failed. */
+export function RemoteList<Item>({
+  remote: {problem, retry},
+  items,
+  keyOf,
+  row,
+  header,
+  empty,
+  footer,
+}: Props<Item>): ReactElement {
+  const {t, explain} = useWords();
+  const styles = useStyles();
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={keyOf}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={20}
+      refreshing={false}
+      onRefresh={retry}
+      contentContainerStyle={styles.page}
+      ListHeaderComponent={
+        <Column gap={12} style={styles.header}>
+          {problem && (
+            <Banner
+              tone="warning"
+              text={explain(problem)}
+              action={{label: t('common.retry'), onPress: retry}}
+            />
+          )}
+          {header}
+        </Column>
+      }
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      renderItem={({item}) => <View style={styles.row}>{row(item)}</View>}
+    />
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  page: {width: '100%', maxWidth: 860, alignSelf: 'center', padding: 12},
+  header: {paddingBottom: 12},
+  row: {
+    marginBottom: 6,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,35 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {isRefused, type Round} from './sending/round';
+import type {State, Thunk} from './state';
+import {templatesRead} from './templatesSlice';
+
+function linkedFirmId({books}: State): string | null {
+  return books?.business.linkStatus === 'linked' ? books.business.firmId : null;
+}
+
+/** The cached templates of the firm that these books are linked to, and of no other. */
+export const selectTemplates = createSelector(
+  [(state: State) => state.templates.items, linkedFirmId],
+  (items, firmId) => items.filter(template => template.firmId === firmId),
+);
+
+/** A step of each round with the server. A refusal leaves the cache, and lets the round go on. */
+export const refreshTemplates =
+  ({api}: Round): Thunk =>
+  async (dispatch, getState) => {
+    if (!linkedFirmId(getState())) {
+      return;
+    }
+    try {
+      const templates = await api.templates();
+      if (
+        JSON.stringify(templates) !== JSON.stringify(getState().templates.items)
+      ) {
+        dispatch(templatesRead(templates));
+      }
+    } catch (error) {
+      if (!isRefused(error)) {
+        throw error;
+      }
+    }
+  };
