@@ -76,7 +76,7 @@ export function earlierAnswers(
     }
   }
 
-  for (const month of loadedMonths(books).toReversed()) {
+  for (const month of [...loadedMonths(books)].reverse()) {
     if (seen.own < INTERVIEWS_WEIGHED) {
       runsOf(books.months[month]).forEach(weigh);
     }

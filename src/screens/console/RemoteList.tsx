@@ -11,7 +11,7 @@ interface Props<Item> {
   remote: Remote<unknown>;
   items: readonly Item[];
   keyOf(item: Item): string;
-  row(item: Item): ReactElement;
+  renderRow(item: Item): ReactElement;
   header: ReactNode;
   empty: ReactElement;
   footer?: ReactElement;
@@ -22,7 +22,7 @@ export function RemoteList<Item>({
   remote: {problem, retry},
   items,
   keyOf,
-  row,
+  renderRow,
   header,
   empty,
   footer,
@@ -52,7 +52,7 @@ export function RemoteList<Item>({
       }
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
-      renderItem={({item}) => <View style={styles.row}>{row(item)}</View>}
+      renderItem={({item}) => <View style={styles.row}>{renderRow(item)}</View>}
     />
   );
 }

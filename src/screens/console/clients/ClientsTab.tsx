@@ -41,7 +41,7 @@ export function ClientsTab({
         remote={remote}
         items={search(clients, query)}
         keyOf={client => client.id}
-        row={client => (
+        renderRow={client => (
           <ClientRow client={client} onPress={() => open(client)} />
         )}
         header={

@@ -54,7 +54,7 @@ export function TemplatesTab(): ReactElement {
         remote={remote}
         items={search(listed, query)}
         keyOf={({template}) => template.id}
-        row={item => (
+        renderRow={item => (
           <TemplateRow
             listed={item}
             onOpen={() => edit(templateDraft(item.template))}
