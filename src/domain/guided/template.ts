@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {idSchema} from '../id';
 import {problem, type Problem} from '../problem';
-import {tidy, type Language} from '../text';
+import {lengthOf, tidy, type Language} from '../text';
 
 export const MAX_QUESTIONS = 20;
 export const MAX_CHOICES = 30;
@@ -70,7 +70,7 @@ const those = (
     .map(name => problem(`template.${name}`, values));
 
 const longerThan = (limit: number, texts: (string | undefined)[]): boolean =>
-  texts.some(text => text !== undefined && text.length > limit);
+  texts.some(text => text !== undefined && lengthOf(text) > limit);
 
 export const nameProblems = ({
   name,
@@ -134,7 +134,7 @@ export function patternProblems({
     ),
     ...unknown.map(number => problem('template.placeholderUnknown', {number})),
     ...those(
-      {patternTooLong: pattern.length > PATTERN_LIMIT},
+      {patternTooLong: longerThan(PATTERN_LIMIT, [pattern])},
       {limit: PATTERN_LIMIT},
     ),
   ];

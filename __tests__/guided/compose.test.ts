@@ -1,0 +1,40 @@
+import fc from 'fast-check';
+import {compose, fill, isOutdated} from '../../src/domain/guided/compose';
+import {lengthOf, tidy} from '../../src/domain/text';
+import {ANSWERS, answeredLine, DESCRIPTION, meeting} from './samples';
+
+test('what is kept and what is lost make up the whole, and the kept part fits', () => {
+  const answers = fc.array(fc.string({unit: 'grapheme', maxLength: 40}), {
+    minLength: 3,
+    maxLength: 3,
+  });
+  fc.assert(
+    fc.property(answers, given => {
+      const {text, lost, truncated} = compose('{3} {1}({2})', given);
+      const whole = tidy(`${given[2]} ${given[0]}(${given[1]})`);
+      expect(text + lost).toBe(whole);
+      expect(lengthOf(text)).toBeLessThanOrEqual(60);
+      expect(truncated).toBe(lengthOf(whole) > 60);
+    }),
+    {seed: 5},
+  );
+});
+
+test('an answer is never read as a placeholder or a replacement pattern', () => {
+  expect(fill('{1}{2}{10}', ['{2}', "$'$1", ...'34567890'])).toBe("{2}$'$10");
+});
+
+test('answers are out of date only when the description says something else', () => {
+  const line = answeredLine(meeting(), ANSWERS);
+  expect(line.description).toBe(DESCRIPTION);
+  expect(isOutdated(line)).toBe(false);
+  expect(isOutdated({...line, description: `${DESCRIPTION} `})).toBe(false);
+  expect(isOutdated({...line, description: `${DESCRIPTION}他`})).toBe(true);
+  expect(isOutdated({description: DESCRIPTION})).toBe(false);
+});
+
+test('a description that was cut at a space is not out of date once trimmed', () => {
+  const start = 'あ'.repeat(59);
+  const guided = {template: meeting(), answers: [start, ...ANSWERS.slice(1)]};
+  expect(isOutdated({description: start, guided})).toBe(false);
+});

@@ -1,0 +1,128 @@
+import {longestAnswer, parseAnswer} from '../../src/domain/guided/answers';
+import {
+  answer,
+  back,
+  begin,
+  finish,
+  goTo,
+  openingTemplate,
+  resultOf,
+  typeAnswer,
+} from '../../src/domain/guided/interview';
+import {guidedAnswersSchema} from '../../src/domain/guided/template';
+import {account} from '../support/seeds';
+import {ANSWERS, asking, DESCRIPTION, meeting} from './samples';
+
+const template = meeting();
+const previous = {template, answers: ANSWERS};
+const answering = (answers, from = begin(template)) =>
+  answers.reduce((interview, text) => answer(interview, text), from);
+
+test('the last answer ends the interview, with nothing more to tap', () => {
+  const interview = answering(ANSWERS);
+  expect(interview.step).toBe('done');
+  expect(resultOf(interview)).toEqual({
+    description: DESCRIPTION,
+    guided: previous,
+  });
+});
+
+test.each([
+  [[], '　 ', 'guided.answerMissing'],
+  [[], 'あ'.repeat(201), 'guided.answerTooLong'],
+  [ANSWERS.slice(0, 2), '友人', 'guided.choiceMissing'],
+  [ANSWERS.slice(0, 3), '3名', 'guided.notANumber'],
+])('after %j, %j is refused and stays as typed', (before, text, code) => {
+  const interview = answering([...before, text]);
+  expect(interview).toMatchObject({step: before.length, problem: {code}});
+  expect(interview.typed[before.length]).toBe(text);
+});
+
+test.each([
+  ['３', '3'],
+  [' １，２００ ', '1200'],
+  ['1。5', '1.5'],
+  ['0', '0'],
+  ['1,2', undefined],
+  ['1.', undefined],
+  ['-1', undefined],
+  ['三', undefined],
+  ['1 2', undefined],
+])('the number %j reads as %j', (typed, value) => {
+  expect(parseAnswer(asking('人数', 'number'), typed).value).toBe(value);
+});
+
+test('the longest answer that is accepted can be stored', () => {
+  const {guided} = resultOf(
+    finish(answering(['𠮷'.repeat(200), ...ANSWERS.slice(1)])),
+  );
+  expect(guidedAnswersSchema.parse(guided).answers[0]).toHaveLength(400);
+});
+
+test('Back keeps what was typed on both questions', () => {
+  const interview = back(typeAnswer(answering(['喫茶みどり']), '青葉'));
+  expect(interview.step).toBe(0);
+  expect(interview.typed.slice(0, 2)).toEqual(['喫茶みどり', '青葉']);
+  expect(back(interview)).toBeUndefined();
+});
+
+test('a cut stops at the list of answers, and the full answers are kept', () => {
+  const answers = ANSWERS.with(1, '青'.repeat(50));
+  const interview = answering(answers);
+  expect(interview.step).toBe('review');
+  expect(longestAnswer(template, answers)).toBe(1);
+  const {description, guided} = resultOf(finish(interview));
+  expect(description).toBe(`喫茶みどり ${'青'.repeat(50)}(得意先`);
+  expect(guided.answers).toEqual(answers);
+});
+
+test('the answer to shorten is one that was typed, however long a choice is', () => {
+  expect(
+    longestAnswer(template, ['店', '田中様', '得'.repeat(40), '3', '件']),
+  ).toBe(1);
+});
+
+test('reopening lists the answers, and a changed one leads back to the list', () => {
+  const opened = begin(template, previous);
+  expect(opened.step).toBe('review');
+  const changed = answer(goTo(opened, 3), '４');
+  expect(changed.step).toBe('review');
+  expect(resultOf(finish(changed)).description).toContain('計4名');
+});
+
+test('an answer that was emptied and left is asked for again', () => {
+  const left = back(typeAnswer(goTo(begin(template, previous), 1), ''));
+  expect(finish(left).step).toBe(1);
+});
+
+test('a new version keeps the answers whose questions are still there', () => {
+  const [where, whom, relation, people] = template.questions;
+  const newer = meeting({
+    version: 2,
+    questions: [
+      people,
+      asking('部門'),
+      whom,
+      {...relation, choices: ['顧客']},
+      where,
+    ],
+  });
+  const interview = begin(newer, previous);
+  expect(interview.typed).toEqual(['3', '', ANSWERS[1], '', ANSWERS[0]]);
+  expect(interview.step).toBe(1);
+  expect(answer(interview, '営業').step).toBe(3);
+});
+
+test('two questions with one wording keep their own answers', () => {
+  const twice = meeting({questions: [asking('駅'), asking('駅')]});
+  const answers = ['横浜', '新宿'];
+  expect(begin(twice, {template: twice, answers}).typed).toEqual(answers);
+});
+
+test('several templates need choosing, unless the line was answered with one of them', () => {
+  const other = meeting({id: account(9002)});
+  const newer = meeting({version: 2});
+  expect(openingTemplate([other])).toBe(other);
+  expect(openingTemplate([other, newer])).toBeUndefined();
+  expect(openingTemplate([other, newer], previous)).toBe(newer);
+});
