@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {isRefused, type Round} from './sending/round';
+import {refusalIn, type Round} from './sending/round';
 import type {State, Thunk} from './state';
 import {templatesRead} from './templatesSlice';
 
@@ -28,8 +28,6 @@ export const refreshTemplates =
         dispatch(templatesRead(templates));
       }
     } catch (error) {
-      if (!isRefused(error)) {
-        throw error;
-      }
+      refusalIn(error);
     }
   };
