@@ -8,6 +8,8 @@ const publishedAsModules = [
   '@exodus',
   '@noble',
   'react-redux',
+  'fontkit',
+  'unicode-(properties|trie)',
   'immer',
   'uuid',
 ];

@@ -47,13 +47,25 @@ const requiredImages: Plugin = {
   },
 };
 
+/** Code that loads on first use is fetched at start, though not run, so that it is there offline. */
+const preloadedChunks: Plugin = {
+  name: 'preloaded-chunks',
+  transformIndexHtml: (html, {bundle = {}}) =>
+    Object.values(bundle)
+      .filter(file => file.type === 'chunk' && !html.includes(file.fileName))
+      .map(file => ({
+        tag: 'link',
+        attrs: {rel: 'modulepreload', href: `./${file.fileName}`},
+      })),
+};
+
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
 export default defineConfig({
   root: import.meta.dirname,
   base: './',
   logLevel: 'error',
-  plugins: [worklets, requiredImages],
+  plugins: [worklets, requiredImages, preloadedChunks],
   define: {__DEV__: 'false', global: 'globalThis'},
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],

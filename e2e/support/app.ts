@@ -71,7 +71,10 @@ export const text = (page: Page, words: string | RegExp) =>
   page.getByText(words, {exact: true}).filter({visible: true});
 
 export async function expectAccessible(page: Page) {
-  const {violations} = await new AxeBuilder({page}).analyze();
+  // Axe would wait for ever in a frame whose scripts are off.
+  const {violations} = await new AxeBuilder({page})
+    .exclude('iframe[sandbox]')
+    .analyze();
   const serious = violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .map(

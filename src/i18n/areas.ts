@@ -1,10 +1,12 @@
 export * as api from './api';
 export * as auth from './auth';
+export * as books from './books';
 export * as chart from './chart';
 export * as common from './common';
 export * as console from './console';
 export * as device from './device';
 export * as firm from './firm';
+export * as graphs from './graphs';
 export * as guided from './guided';
 export * as inbox from './inbox';
 export * as list from './list';

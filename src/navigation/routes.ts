@@ -1,6 +1,7 @@
 import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '../screens/auth/SignInScreen';
+import {ReportPreviewScreen} from '../screens/books/ReportPreviewScreen';
 import {ConsoleScreen} from '../screens/console/ConsoleScreen';
 import {BatchScreen} from '../screens/console/inbox/BatchScreen';
 import {SendScreen} from '../screens/firm/SendScreen';
@@ -40,6 +41,8 @@ export const RootStack = createNativeStackNavigator({
 
         Receipt: ReceiptScreen,
         Send: SendScreen,
+
+        ReportPreview: ReportPreviewScreen,
 
         Settings: SettingsScreen,
         OpeningBalances: OpeningBalancesScreen,

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {WebView} from 'react-native-webview';
 import type {HtmlViewProps} from './types';
 
@@ -5,6 +6,7 @@ export function HtmlView({html, title}: HtmlViewProps) {
   return (
     <WebView
       source={{html}}
+      style={styles.clear}
       accessibilityLabel={title}
       javaScriptEnabled={false}
       // An address outside this list would be handed to the browser, not refused.
@@ -15,3 +17,6 @@ export function HtmlView({html, title}: HtmlViewProps) {
     />
   );
 }
+
+// Its own white would flash in dark mode while a page loads.
+const styles = StyleSheet.create({clear: {backgroundColor: 'transparent'}});

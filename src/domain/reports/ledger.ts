@@ -4,8 +4,11 @@ import type {Period} from '../calendar';
 import type {Account, Chart} from '../chart/account';
 import {journal, type JournalEntry} from './journal';
 
-export const LEDGER_ROLES = ['cash', 'pettyCash', 'bank'] as const;
+const LEDGER_ROLES = ['cash', 'pettyCash', 'bank'] as const;
 export type LedgerRole = (typeof LEDGER_ROLES)[number];
+
+export const isLedger = (kind: string): kind is LedgerRole =>
+  LEDGER_ROLES.some(role => role === kind);
 
 /** A line between two sub-accounts of the account is both in and out. */
 export interface LedgerEntry extends JournalEntry {

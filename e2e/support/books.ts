@@ -1,0 +1,35 @@
+import type {Page} from '@playwright/test';
+import {button, expect, tab} from './app';
+
+/** Opens the Books tab on a book, for the month of today until a period is chosen. */
+export async function openBook(page: Page, name = 'Cash book') {
+  await tab(page, 'Books').click();
+  await tab(page, name).click();
+}
+
+export async function openGraph(page: Page, name: string) {
+  await tab(page, 'Graphs').click();
+  await tab(page, name).click();
+}
+
+/** A figure above the book, such as "Closing balance". */
+export const figure = (page: Page, label: string) =>
+  page
+    .getByRole('group')
+    .filter({has: page.getByText(label, {exact: true})})
+    .getByText(/^-?¥?[\d,]+$/);
+
+/** `await expectClosing(page, '¥7,000')` from any tab. */
+export async function expectClosing(page: Page, amount: string) {
+  await openBook(page);
+  await expect(figure(page, 'Closing balance')).toHaveText(amount);
+}
+
+/** The rows of the book in view, without its column heads. */
+export const bookRows = (page: Page) =>
+  page.frameLocator('iframe:not([aria-hidden])').locator('tbody tr');
+
+export async function choosePeriod(page: Page, shown: string, usual: string) {
+  await page.getByRole('button', {name: shown}).click();
+  await button(page, usual).click();
+}

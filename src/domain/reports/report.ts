@@ -1,0 +1,96 @@
+import type {Period} from '../calendar';
+import type {LedgerRole} from './ledger';
+
+export const BOOK_KINDS = [
+  'cash',
+  'pettyCash',
+  'bank',
+  'journalList',
+  'journalBook',
+  'revenueAndExpense',
+] as const;
+export type BookKind = (typeof BOOK_KINDS)[number];
+
+export const GRAPH_KINDS = [
+  'daily',
+  'monthlySales',
+  'expenseComposition',
+] as const;
+export type GraphKind = (typeof GRAPH_KINDS)[number];
+
+/** What the user asked to see. */
+export type Choice = {period: Period} & (
+  | {kind: LedgerRole; accountId: string}
+  | {kind: Exclude<BookKind, LedgerRole> | GraphKind}
+);
+
+export interface Column {
+  label: string;
+  /** Per cent of the table's width. */
+  width: number;
+  /** The same on a phone, where a row takes a new line at each 100. */
+  phoneWidth?: number;
+  /** Set to the right, and never broken across lines. */
+  figures?: boolean;
+}
+
+export interface Row {
+  cells: string[];
+  /** A heading or a total. */
+  strong?: boolean;
+  /** The series whose colour stands before the row. */
+  series?: number;
+}
+
+/** Rows are worded when they are asked for, so a year costs no more to show than its first page. */
+export interface Table {
+  columns: Column[];
+  length: number;
+  row(index: number): Row;
+}
+
+export const tableOf = (columns: Column[], rows: readonly Row[]): Table => ({
+  columns,
+  length: rows.length,
+  row: index => rows[index],
+});
+
+export const rowsOf = (table: Table, from = 0, count = table.length): Row[] =>
+  Array.from({length: Math.min(count, table.length - from)}, (_, index) =>
+    table.row(from + index),
+  );
+
+export interface BarChart {
+  kind: 'bars';
+  labels: string[];
+  series: {name: string; values: number[]}[];
+}
+
+export interface PieChart {
+  kind: 'pie';
+  values: number[];
+  /** The lines in its middle. */
+  centre: [string, string];
+}
+
+export type Chart = BarChart | PieChart;
+
+/** The part of a report that depends on its kind. */
+export interface Content {
+  title: string;
+  table: Table;
+  /** The figures that a reader looks for first. */
+  headline?: {label: string; value: string}[];
+  chart?: Chart;
+  notes: string[];
+  /** Nothing happened in the period. */
+  empty: boolean;
+}
+
+/** A book or a graph in the user's language, as the screen and the paper both take it. */
+export interface Report extends Content {
+  business: string;
+  period: string;
+  unit: string;
+  language: string;
+}

@@ -1,0 +1,48 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {Pending} from '../../components/EmptyState';
+import {Fill} from '../../components/layout';
+import {HtmlView} from '../../components/viewers/HtmlView';
+import type {Choice, Report} from '../../domain/reports/report';
+import {useWords} from '../../i18n/useWords';
+import {ROWS_ON_SCREEN, screenHtml} from '../../services/documents/screenHtml';
+import {useTheme} from '../../theme/styles';
+import {Headline} from './Headline';
+import {lastStart, RowPager} from './RowPager';
+import {useReport} from './useReport';
+
+function Book({report, choice}: {report: Report; choice: Choice}) {
+  const {t} = useWords();
+  const {colors} = useTheme();
+  const [place, setPlace] = useState({choice, from: 0});
+  const total = report.table.length;
+  const from =
+    place.choice === choice ? Math.min(place.from, lastStart(total)) : 0;
+  const html = useMemo(() => {
+    const notes = report.empty ? [t('books.noEntries')] : report.notes;
+    return screenHtml({...report, notes}, colors, from);
+  }, [report, colors, from, t]);
+  return (
+    <>
+      <Headline figures={report.headline} />
+      <Fill>
+        <HtmlView html={html} title={report.title} />
+      </Fill>
+      {total > ROWS_ON_SCREEN && (
+        <RowPager
+          from={from}
+          total={total}
+          onChange={next => setPlace({choice, from: next})}
+        />
+      )}
+    </>
+  );
+}
+
+export function BookView({choice}: {choice: Choice}): ReactElement {
+  const {report, problem, retry} = useReport(choice);
+  return report ? (
+    <Book report={report} choice={choice} />
+  ) : (
+    <Pending problem={problem} retry={retry} />
+  );
+}

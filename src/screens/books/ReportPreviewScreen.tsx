@@ -1,0 +1,109 @@
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Pending} from '../../components/EmptyState';
+import {Column} from '../../components/layout';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Screen, useHeader} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useToast} from '../../components/Toast';
+import {useAttempt} from '../../components/useAttempt';
+import {ReceiptView} from '../../components/viewers/ReceiptView';
+import type {Choice} from '../../domain/reports/report';
+import {useWords} from '../../i18n/useWords';
+import type {Paper} from '../../services/documents/paper';
+import {useServices} from '../../store/hooks';
+import {useLayout} from '../../theme/styles';
+import {usePaper} from './usePaper';
+
+function Ready({paper}: {paper: Paper}): ReactElement {
+  const {t} = useWords();
+  const toast = useToast();
+  const {documents} = useServices().device;
+  const icons = useLayout() !== 'phone';
+  // Apart, since a print dialog that never answers must not hold the PDF back.
+  const printing = useAttempt();
+  const handing = useAttempt();
+  const save = async () => {
+    if ((await documents.save(paper.file)) === 'done') {
+      toast({text: t('books.pdfSaved')});
+    }
+  };
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            grow
+            kind="outline"
+            icon={icons ? 'printer' : undefined}
+            title={t('books.print')}
+            busy={printing.busy}
+            onPress={() => printing.run(paper.print)}
+          />
+          <Button
+            grow
+            kind="outline"
+            icon={icons ? 'share-variant' : undefined}
+            title={t('books.sendPdf')}
+            onPress={() => handing.run(() => documents.share(paper.file))}
+          />
+          <Button
+            grow
+            icon={icons ? 'file-pdf-box' : undefined}
+            title={t('books.savePdf')}
+            onPress={() => handing.run(save)}
+          />
+        </>
+      }>
+      {printing.error && <Banner tone="danger" text={printing.error} />}
+      {handing.error && <Banner tone="danger" text={handing.error} />}
+      <ReceiptView
+        uri={paper.uri}
+        mime={paper.file.mime}
+        label={paper.file.name}
+      />
+    </Screen>
+  );
+}
+
+/** Share: the pages as they will come out, with Print and Save PDF. */
+export function ReportPreviewScreen({
+  route,
+}: StaticScreenProps<{choice: Choice}>): ReactElement {
+  const {t} = useWords();
+  const navigation = useNavigation();
+  const {paper, done, problem, retry} = usePaper(route.params.choice);
+  useHeader(t('books.preview'));
+  if (paper) {
+    return <Ready paper={paper} />;
+  }
+  return (
+    <Screen>
+      {problem ? (
+        <Pending problem={problem} retry={retry} />
+      ) : (
+        <Column grow gap={16} pad={32} style={styles.making}>
+          <Text align="center">{t('books.making')}</Text>
+          <ProgressBar done={done} label={t('books.making')} />
+          <Button
+            kind="outline"
+            title={t('common.cancel')}
+            onPress={navigation.goBack}
+          />
+        </Column>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  making: {
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,47 @@
+import {useEffect, useState} from 'react';
+import {problemOf, type Problem} from '../../domain/problem';
+import type {Choice} from '../../domain/reports/report';
+import {useWords} from '../../i18n/useWords';
+import {buildReport} from '../../services/documents/buildReport';
+import {makePaper, type Paper} from '../../services/documents/paper';
+import {useAppDispatch, useServices} from '../../store/hooks';
+import {readBooks} from '../../store/reports';
+
+interface Making {
+  /** From 0 to 1. */
+  done: number;
+  paper?: Paper;
+  problem?: Problem;
+}
+
+/** Makes the PDF once, from the books as they are now. Leaving stops the work and removes the file. */
+export function usePaper(choice: Choice): Making & {retry(): void} {
+  const words = useWords();
+  const dispatch = useAppDispatch();
+  const {device} = useServices();
+  const [attempt, setAttempt] = useState(0);
+  const [making, setMaking] = useState<Making>({done: 0});
+
+  useEffect(() => {
+    const stopper = new AbortController();
+    const {signal} = stopper;
+    const show = (state: Making) => signal.aborted || setMaking(state);
+    show({done: 0});
+    const made = dispatch(
+      readBooks(books => buildReport(books, choice, words)),
+    ).then(report =>
+      makePaper(device, report, {signal, onProgress: done => show({done})}),
+    );
+    made.then(
+      paper => show({done: 1, paper}),
+      error => show({done: 0, problem: problemOf(error)}),
+    );
+    return () => {
+      stopper.abort();
+      // A file that stays is cleared with the other scratch files at the next start.
+      made.then(paper => paper.discard()).catch(() => {});
+    };
+  }, [attempt, choice, device, dispatch, words]);
+
+  return {...making, retry: () => setAttempt(attempt + 1)};
+}

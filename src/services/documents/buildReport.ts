@@ -1,0 +1,42 @@
+import type {Books} from '../../domain/books';
+import {formatPeriod} from '../../domain/calendar';
+import type {Choice, Content, Report} from '../../domain/reports/report';
+import type {Wording} from './entryWords';
+import {compositionContent, dailyContent, monthlyContent} from './graphContent';
+import {journalContent} from './journalContent';
+import {ledgerContent} from './ledgerContent';
+import {revenueContent} from './revenueContent';
+
+function contentOf(books: Books, choice: Choice, wording: Wording): Content {
+  const {kind, period} = choice;
+  switch (kind) {
+    case 'cash':
+    case 'pettyCash':
+    case 'bank':
+      return ledgerContent(books, choice, wording);
+    case 'journalList':
+    case 'journalBook':
+      return journalContent(books, {kind, period}, wording);
+    case 'revenueAndExpense':
+      return revenueContent(books, period, wording);
+    case 'daily':
+      return dailyContent(books, period, wording);
+    case 'monthlySales':
+      return monthlyContent(books, period, wording);
+    case 'expenseComposition':
+      return compositionContent(books, period, wording);
+  }
+}
+
+/** Throws `MonthsNotLoaded` for months that it needs and that are still on disk. */
+export const buildReport = (
+  books: Books,
+  choice: Choice,
+  wording: Wording,
+): Report => ({
+  ...contentOf(books, choice, wording),
+  business: books.business.name,
+  period: formatPeriod(choice.period, wording.language),
+  unit: wording.t('books.inYen'),
+  language: wording.language,
+});

@@ -1,0 +1,54 @@
+import type {Palette} from '../../domain/reports/drawing';
+import {rowsOf, type Column, type Report} from '../../domain/reports/report';
+import {escaped, FONT_FAMILY, htmlPage} from './html';
+
+/** A longer book is shown this many rows at a time. */
+export const ROWS_ON_SCREEN = 500;
+
+/** Each column's rule at the two widths. Amounts widen their column before they would be cut. */
+const columnCss = (column: Column, index: number): string =>
+  `tr>:nth-child(${index + 1}){width:${column.width}%;flex-basis:${column.phoneWidth}%;` +
+  (column.figures ? 'text-align:right;white-space:nowrap}' : '}');
+
+// `-apple-system-body` follows the text size set on iOS; Android's web view does so by itself.
+const css = (columns: Column[], colors: Palette): string => `
+html{font:-apple-system-body;-webkit-text-size-adjust:100%;background:${colors.card};color:${colors.text};scrollbar-color:${colors.muted} ${colors.card}}
+body{margin:0;font:.875rem/1.45 ${FONT_FAMILY};font-variant-numeric:tabular-nums}
+table{width:100%;border-spacing:0}
+th,td{box-sizing:border-box;padding:7px 8px;border-bottom:1px solid ${colors.border};text-align:left;vertical-align:top;overflow-wrap:anywhere}
+td:first-child{white-space:nowrap}
+thead{position:sticky;top:0}
+thead tr,.strong{background:${colors.input};font-weight:bold}
+th{color:${colors.muted}}
+p{margin:12px 8px;color:${colors.muted}}
+${columns.map(columnCss).join('')}
+@media (max-width:900px){body{font-size:.8125rem}th,td{padding:7px 4px}}
+@media (max-width:660px){
+table,thead,tbody{display:block}
+tr{display:flex;flex-wrap:wrap;padding:6px 8px;border-bottom:1px solid ${colors.border}}
+th,td{padding:0 2px;border:0;flex-grow:1;min-width:min-content}
+th{font-size:.6875rem}
+}`;
+
+/** One stretch of a book's rows, in the screen's colours. On a phone each row stacks. */
+export function screenHtml(
+  report: Report,
+  colors: Palette,
+  from: number,
+): string {
+  const {table, notes} = report;
+  const heads = table.columns.map(
+    column => `<th scope="col">${escaped(column.label)}</th>`,
+  );
+  const rows = rowsOf(table, from, ROWS_ON_SCREEN).map(
+    ({cells, strong}) =>
+      `<tr${strong ? ' class="strong"' : ''}><td>${cells.map(escaped).join('</td><td>')}</td></tr>`,
+  );
+  return htmlPage(
+    report,
+    css(table.columns, colors),
+    `<table aria-label="${escaped(report.title)}"><thead><tr>${heads.join('')}</tr></thead>` +
+      `<tbody>${rows.join('')}</tbody></table>` +
+      notes.map(note => `<p>${escaped(note)}</p>`).join(''),
+  );
+}
