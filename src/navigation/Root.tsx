@@ -14,6 +14,7 @@ import {startBackgroundWork} from '../store/background';
 import {syncWithFirm} from '../store/firmSync';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {openBooks} from '../store/opening';
+import {clearScratch} from '../store/scratch';
 import {useTheme} from '../theme/styles';
 import {RootStack} from './routes';
 
@@ -26,6 +27,7 @@ export function Root(): ReactElement {
   const open = useAppSelector(state => state.status.open);
   const problem = useAppSelector(state => state.status.openProblem);
   useEffect(() => {
+    void dispatch(clearScratch());
     void dispatch(openBooks());
   }, [dispatch]);
   useEffect(

@@ -2,17 +2,25 @@ import type {ClaimBooks} from './exclusiveUse';
 
 /** Long enough for the page before a reload to let go. */
 const WAIT_MS = 1000;
-const held = new Set<string>();
+const claims = new Map<string, Promise<boolean>>();
 
 /** The lock is held until the tab closes. */
-export const claimBooks: ClaimBooks = async name =>
-  held.has(name) ||
+const request: ClaimBooks = name =>
   new Promise(resolve => {
     navigator.locks
       .request(name, {signal: AbortSignal.timeout(WAIT_MS)}, () => {
-        held.add(name);
         resolve(true);
         return new Promise(() => {});
       })
-      .catch(() => resolve(false));
+      .catch(() => {
+        claims.delete(name);
+        resolve(false);
+      });
   });
+
+/** Callers share one request, or a tab would wait on itself. */
+export const claimBooks: ClaimBooks = name => {
+  const claim = claims.get(name) ?? request(name);
+  claims.set(name, claim);
+  return claim;
+};
