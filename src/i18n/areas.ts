@@ -1,5 +1,6 @@
 export * as api from './api';
 export * as auth from './auth';
+export * as backup from './backup';
 export * as books from './books';
 export * as chart from './chart';
 export * as common from './common';

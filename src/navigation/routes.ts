@@ -2,6 +2,7 @@ import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {ReportPreviewScreen} from '../screens/books/ReportPreviewScreen';
+import {BackupScreen} from '../screens/backup/BackupScreen';
 import {ConsoleScreen} from '../screens/console/ConsoleScreen';
 import {BatchScreen} from '../screens/console/inbox/BatchScreen';
 import {SendScreen} from '../screens/firm/SendScreen';
@@ -49,6 +50,7 @@ export const RootStack = createNativeStackNavigator({
         Accounts: AccountsScreen,
         SubAccounts: SubAccountsScreen,
         Phrases: PhrasesScreen,
+        Backup: BackupScreen,
       },
     },
     New: {

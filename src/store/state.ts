@@ -9,6 +9,7 @@ import type {Books} from '../domain/books';
 import {Refusal} from '../domain/problem';
 import type {Services} from '../services/services';
 import type {BookStorage} from '../services/storage/bookStorage';
+import {backupSlice, backupStateSchema} from './backupSlice';
 import {booksReducer} from './booksSlice';
 import {firmSlice} from './firmSlice';
 import {preferencesSchema, preferencesSlice} from './preferencesSlice';
@@ -23,6 +24,7 @@ export const rootReducer = combineReducers({
   books: booksReducer,
   preferences: preferencesSlice.reducer,
   templates: templatesSlice.reducer,
+  backup: backupSlice.reducer,
 });
 
 /** The small slices that redux-persist keeps, checked on their way back in. */
@@ -31,6 +33,7 @@ export const settingsSchema = z
     session: storedSessionSchema,
     preferences: preferencesSchema,
     templates: cachedTemplatesSchema,
+    backup: backupStateSchema,
   })
   .partial();
 export type Settings = z.infer<typeof settingsSchema>;

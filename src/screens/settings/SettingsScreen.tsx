@@ -9,6 +9,7 @@ import {grouped} from '../../domain/money';
 import {useWords} from '../../i18n/useWords';
 import {useBooksPart, useChart} from '../../store/hooks';
 import {SessionCard} from '../auth/SessionCard';
+import {BackupCard} from '../backup/BackupCard';
 import {BusinessDialog} from './BusinessDialog';
 import {DisplayCard} from './DisplayCard';
 
@@ -63,6 +64,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigate('Phrases')}
         />
       </RowsCard>
+      <BackupCard />
       <SessionCard />
       <DisplayCard />
       <RowsCard title={t('settings.about')}>

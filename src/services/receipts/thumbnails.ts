@@ -7,8 +7,10 @@ const THUMBNAIL_PIXELS = 160_000;
 
 type Image = Pick<Receipt, 'id' | 'localPath'>;
 
+export const THUMBNAIL_FOLDER = 'thumbnails';
+
 export const thumbnailPath = ({id}: {id: string}): string =>
-  `thumbnails/${id}.jpg`;
+  `${THUMBNAIL_FOLDER}/${id}.jpg`;
 
 export async function makeThumbnail(
   {images, files}: Device,

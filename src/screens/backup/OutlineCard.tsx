@@ -1,0 +1,55 @@
+import moment from 'moment';
+import type {ReactElement} from 'react';
+import {Banner} from '../../components/Banner';
+import {Card, Column} from '../../components/layout';
+import {Text} from '../../components/Text';
+import type {Outline} from '../../domain/backup/contents';
+import {formatDay, formatMonth, localDay} from '../../domain/calendar';
+import {grouped} from '../../domain/money';
+import type {Language} from '../../domain/text';
+import {useWords} from '../../i18n/useWords';
+import type {ReceiptCount} from '../../services/backup/writeBackup';
+
+export const formatInstant = (at: string, language: Language): string =>
+  `${formatDay(localDay(new Date(at)), language)} ${moment(at).format('H:mm')}`;
+
+interface Props extends Partial<ReceiptCount> {
+  title: string;
+  outline: Outline;
+}
+
+/** Whose books these are and how much they hold. */
+export function OutlineCard({
+  title,
+  outline: {name, slips, span},
+  receipts,
+  missingReceipts,
+}: Props): ReactElement {
+  const {t, language} = useWords();
+  const [from, to] = span?.map(month => formatMonth(month, language)) ?? [];
+  return (
+    <Card>
+      <Column gap={2}>
+        <Text size="small" tone="muted" bold>
+          {title}
+        </Text>
+        <Text size="large" bold>
+          {name}
+        </Text>
+        <Text>
+          {t('backup.slips', {number: grouped(slips)})}
+          {span && t(from === to ? 'backup.month' : 'backup.span', {from, to})}
+        </Text>
+        {receipts !== undefined && (
+          <Text>{t('backup.receipts', {number: grouped(receipts)})}</Text>
+        )}
+      </Column>
+      {!!missingReceipts && (
+        <Banner
+          tone="warning"
+          text={t('backup.missingReceipts', {number: grouped(missingReceipts)})}
+        />
+      )}
+    </Card>
+  );
+}

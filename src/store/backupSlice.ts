@@ -1,0 +1,28 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import * as z from 'zod';
+import {daySchema, type Day} from '../domain/calendar';
+
+export const backupStateSchema = z.object({
+  /** The latest backup that this device made or was restored from. */
+  last: z.object({businessId: z.string(), at: z.iso.datetime()}).nullable(),
+  /** The day on which the reminder was put off. */
+  putOffOn: daySchema.nullable(),
+});
+type BackupState = z.infer<typeof backupStateSchema>;
+
+const initialState: BackupState = {last: null, putOffOn: null};
+
+export const backupSlice = createSlice({
+  name: 'backup',
+  initialState,
+  reducers: {
+    backupNoted(state, {payload}: PayloadAction<BackupState['last']>) {
+      state.last = payload;
+    },
+    reminderPutOff(state, {payload}: PayloadAction<Day>) {
+      state.putOffOn = payload;
+    },
+  },
+});
+
+export const {backupNoted, reminderPutOff} = backupSlice.actions;
