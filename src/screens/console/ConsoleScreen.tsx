@@ -58,7 +58,7 @@ export function ConsoleScreen(): ReactElement {
           />
         </Column>
       )}
-      {tab === 'inbox' && <Inbox key={client?.id} />}
+      {tab === 'inbox' && <Inbox businessId={client?.id} />}
       {tab === 'templates' && <TemplatesTab />}
       {tab === 'clients' && (
         <ClientsTab onShowBatches={only => show('inbox', only)} />
