@@ -20,16 +20,27 @@ async function written(path: string, writes: number): Promise<void> {
   watcher.close();
 }
 
-/** Ends with a batch half written: its row is in, and its content waits for a lock. */
-async function stallMidBatch(url: string): Promise<() => Promise<void>> {
+interface Stall {
+  /** The process that is caught. */
+  name: string;
+  release(): Promise<void>;
+}
+
+/** Ends with a transaction half done: its slips are held, and its batch waits for a lock. */
+async function stallMidBatch(url: string): Promise<Stall> {
   const client = new Client(url);
   await client.connect();
-  await client.query('begin; lock batch_contents in share mode');
-  const waiting = `select from pg_locks where not granted and relation = 'batch_contents'::regclass`;
-  while (!(await client.query(waiting)).rowCount) {
+  await client.query('begin; lock batches in share mode');
+  for (;;) {
+    await client.query('select pg_stat_clear_snapshot()');
+    const {rows} = await client.query(`
+      select application_name as name from pg_stat_activity
+      where datname = current_database() and wait_event = 'relation'`);
+    if (rows.length) {
+      return {name: rows[0].name, release: () => client.end()};
+    }
     await sleep(5);
   }
-  return () => client.end();
 }
 
 /** Checks that each stored file is whole, and counts those left unfinished. */
@@ -58,7 +69,7 @@ export async function killServers({
   const media = join(command.dataDir, 'media');
   let traffic: ReturnType<typeof createTraffic> | undefined;
 
-  async function moment(kill: number): Promise<void | (() => Promise<void>)> {
+  async function moment(kill: number): Promise<Stall | void> {
     if (kill % 3 === 0) {
       return written(join(media, 'incoming'), 2);
     }
@@ -87,13 +98,14 @@ export async function killServers({
     const sending = Promise.all([...clients, ...clients].map(traffic.send));
     sending.catch(() => {});
     for (let kill = 0; kill < kills; kill++) {
-      const release = await Promise.race([
+      const stall = await Promise.race([
         sleep(150).then(() => moment(kill)),
         sending.then(() => {}),
       ]);
-      const victim = kill % servers.length;
+      const caught = servers.findIndex(({name}) => name === stall?.name);
+      const victim = caught < 0 ? kill % servers.length : caught;
       await servers[victim].stop();
-      await release?.();
+      await stall?.release();
       servers[victim] = await command.serve();
     }
     traffic.finish();

@@ -10,7 +10,6 @@ import {createFirmApi} from '../../src/services/firmApi/createFirmApi';
 import {buildCli} from '../buildCli';
 
 export type Command = Awaited<ReturnType<typeof openCommand>>;
-export type ServerProcess = Awaited<ReturnType<Command['serve']>>;
 
 /** The command as it ships, run in processes of its own on a temporary data folder. */
 export async function openCommand(databaseUrl = '') {
@@ -29,8 +28,10 @@ export async function openCommand(databaseUrl = '') {
       promisify(execFile)(process.execPath, [program, ...args], {env}),
 
     async serve() {
+      // PostgreSQL shows this name beside the process's connections.
+      const name = newId();
       const child = spawn(process.execPath, [program, 'serve', '--port=0'], {
-        env,
+        env: {...env, PGAPPNAME: name},
       });
       let log = '';
       child.stderr.on('data', text => (log = (log + text).slice(-100_000)));
@@ -49,7 +50,7 @@ export async function openCommand(databaseUrl = '') {
       if (!address) {
         throw new Error(`The server did not start: ${log}`);
       }
-      return {address, stop, log: () => log};
+      return {address, name, stop, log: () => log};
     },
 
     async close() {
