@@ -6,6 +6,7 @@ import {useWords} from '../../i18n/useWords';
 import type {Remote} from '../../store/sessionHooks';
 import {themedStyles} from '../../theme/styles';
 import {RADIUS} from '../../theme/theme';
+import {listPage} from '../firm/listPage';
 
 interface Props<Item> {
   remote: Remote<unknown>;
@@ -37,7 +38,7 @@ export function RemoteList<Item>({
       initialNumToRender={20}
       refreshing={false}
       onRefresh={retry}
-      contentContainerStyle={styles.page}
+      contentContainerStyle={listPage}
       ListHeaderComponent={
         <Column gap={12} style={styles.header}>
           {problem && (
@@ -58,10 +59,8 @@ export function RemoteList<Item>({
 }
 
 const useStyles = themedStyles(({colors}) => ({
-  page: {width: '100%', maxWidth: 860, alignSelf: 'center', padding: 12},
-  header: {paddingBottom: 12},
+  header: {paddingBottom: 4},
   row: {
-    marginBottom: 6,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.border,

@@ -4,7 +4,7 @@ import {IconButton} from '../../../components/Button';
 import {ChoiceChips} from '../../../components/Chip';
 import {Confirm} from '../../../components/Dialog';
 import {Field} from '../../../components/Field';
-import {Card, Row} from '../../../components/layout';
+import {Card, Column, Row} from '../../../components/layout';
 import {
   QUESTION_KINDS,
   choiceProblems,
@@ -18,6 +18,7 @@ import {
 } from '../../../domain/guided/templateDraft';
 import type {Problem} from '../../../domain/problem';
 import {useWords} from '../../../i18n/useWords';
+import {useLayout} from '../../../theme/styles';
 import type {Editing} from './editing';
 
 interface Props extends Editing {
@@ -36,6 +37,7 @@ export function QuestionCard({
   fresh,
 }: Props): ReactElement {
   const {t, explain} = useWords();
+  const beside = useLayout() !== 'phone';
   const [removing, setRemoving] = useState(false);
   const {key, prompt, englishPrompt, kind, choices} = draft.questions[index];
   const number = index + 1;
@@ -46,20 +48,24 @@ export function QuestionCard({
     checked ? problems.map(explain)[0] : undefined;
   return (
     <Card style={styles.card}>
-      <Field
-        autoFocus={fresh}
-        label={t('template.question', {number})}
-        defaultValue={prompt}
-        error={first(promptProblems(content.questions[index], number))}
-        onChangeText={text => change({prompt: text})}
-      />
-      {english && (
+      <Column gap={6} style={beside && styles.beside}>
         <Field
-          label={t('template.englishPrompt', {number})}
-          defaultValue={englishPrompt}
-          onChangeText={text => change({englishPrompt: text})}
+          grow={beside}
+          autoFocus={fresh}
+          label={t('template.question', {number})}
+          defaultValue={prompt}
+          error={first(promptProblems(content.questions[index], number))}
+          onChangeText={text => change({prompt: text})}
         />
-      )}
+        {english && (
+          <Field
+            grow={beside}
+            label={t('template.englishPrompt', {number})}
+            defaultValue={englishPrompt}
+            onChangeText={text => change({englishPrompt: text})}
+          />
+        )}
+      </Column>
       <Row wrap gap={0} justify="space-between">
         <ChoiceChips
           hideLabel
@@ -122,6 +128,7 @@ export function QuestionCard({
 
 const styles = StyleSheet.create({
   card: {gap: 6, paddingTop: 12, paddingBottom: 10},
+  beside: {flexDirection: 'row', gap: 10},
   actions: {marginLeft: 'auto'},
   choices: {minHeight: 136, textAlignVertical: 'top'},
 });

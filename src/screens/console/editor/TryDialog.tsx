@@ -21,12 +21,7 @@ export function TryDialog({
   const styles = useStyles();
   const [description, setDescription] = useState<string>();
   return (
-    <Dialog
-      title={t('template.tryIt')}
-      onClose={onClose}
-      footer={
-        <Button kind="outline" title={t('common.done')} onPress={onClose} />
-      }>
+    <Dialog title={t('template.tryIt')} onClose={onClose}>
       <View style={styles.panel}>
         {description === undefined ? (
           <InterviewPanel
