@@ -13,8 +13,18 @@ import {pageQuerySchema} from './paging';
 export const SERVER_STATUSES = ['submitted', 'accepted', 'returned'] as const;
 export type ServerStatus = (typeof SERVER_STATUSES)[number];
 
+/** Field by field, so that what the device comes to store does not change the API. */
 export const sentReceiptSchema = receiptSchema
-  .omit({localPath: true, remoteKey: true})
+  .pick({
+    id: true,
+    source: true,
+    mime: true,
+    bytes: true,
+    sha256: true,
+    widthPx: true,
+    heightPx: true,
+    capturedAt: true,
+  })
   .extend({key: mediaKeySchema});
 export type SentReceipt = z.infer<typeof sentReceiptSchema>;
 
