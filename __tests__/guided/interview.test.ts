@@ -31,7 +31,7 @@ test.each([
   [[], '　 ', 'guided.answerMissing'],
   [[], 'あ'.repeat(201), 'guided.answerTooLong'],
   [ANSWERS.slice(0, 2), '友人', 'guided.choiceMissing'],
-  [ANSWERS.slice(0, 3), '3名', 'guided.notANumber'],
+  [ANSWERS.slice(0, 3), '3万', 'guided.notANumber'],
 ])('after %j, %j is refused and stays as typed', (before, text, code) => {
   const interview = answering([...before, text]);
   expect(interview).toMatchObject({step: before.length, problem: {code}});
@@ -50,6 +50,12 @@ test.each([
   ['1 2', undefined],
 ])('the number %j reads as %j', (typed, value) => {
   expect(parseAnswer(asking('人数', 'number'), typed).value).toBe(value);
+});
+
+test('a number typed with the pattern’s own unit does not repeat it', () => {
+  expect(resultOf(answering(ANSWERS.with(3, '３ 名'))).description).toBe(
+    DESCRIPTION,
+  );
 });
 
 test('the longest answer that is accepted can be stored', () => {

@@ -36,6 +36,24 @@ export function parseAnswer(question: Question, typed: string): Parsed<string> {
   return question.kind === 'number' ? parseNumber(text) : {value: text};
 }
 
+/** As `parseAnswer`, and a number may come with the unit that the pattern puts after it: 3名 for 計{4}名. */
+export function parseAnswerAt(
+  {questions, pattern}: TemplateContent,
+  index: number,
+  typed: string,
+): Parsed<string> {
+  const unit = /[^\d０-９]*$/.exec(typed)?.[0] ?? '';
+  const after = pattern.split(`{${index + 1}}`)[1] ?? '';
+  const repeated =
+    questions[index].kind === 'number' && after.trim().startsWith(unit.trim());
+  return parseAnswer(
+    questions[index],
+    repeated && unit !== typed
+      ? typed.slice(0, typed.length - unit.length)
+      : typed,
+  );
+}
+
 /**
  * A question is known by its wording, which outlasts reordering and is shared
  * between templates. One that is asked twice is told apart by its turn.

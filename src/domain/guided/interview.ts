@@ -1,5 +1,5 @@
 import type {Problem} from '../problem';
-import {carriedOver, parseAnswer} from './answers';
+import {carriedOver, parseAnswerAt} from './answers';
 import {compose} from './compose';
 import type {GuidedAnswers, Template} from './template';
 
@@ -18,15 +18,14 @@ export interface Interview {
 
 /** Each answer as it would go into the description, or as typed while it is refused. */
 export const answersOf = ({template, typed}: Interview): string[] =>
-  template.questions.map(
-    (question, index) =>
-      parseAnswer(question, typed[index]).value ?? typed[index],
+  typed.map(
+    (text, index) => parseAnswerAt(template, index, text).value ?? text,
   );
 
 /** -1 when every question has its answer. */
 const firstOpen = ({template, typed}: Interview): number =>
-  template.questions.findIndex(
-    (question, index) => parseAnswer(question, typed[index]).problem,
+  typed.findIndex(
+    (text, index) => parseAnswerAt(template, index, text).problem,
   );
 
 export const goTo = (
@@ -76,7 +75,7 @@ export function answer(before: Interview, text: string): Interview {
   if (typeof step !== 'number') {
     return before;
   }
-  const {problem} = parseAnswer(template.questions[step], text);
+  const {problem} = parseAnswerAt(template, step, text);
   if (problem) {
     return {...interview, problem};
   }

@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Chip, Chips} from '../../components/Chip';
-import {useWords} from '../../i18n/useWords';
 import {KeyCatcher} from './KeyCatcher';
 import type {Exits} from './StepFrame';
 
@@ -22,12 +21,11 @@ export function Choices({
   onPick,
   ...exits
 }: Props): ReactElement {
-  const {t} = useWords();
   const [marked, setMarked] = useState(chosen);
   return (
     <View>
       <KeyCatcher
-        label={`${label} ${t('guided.keys')}`}
+        label={label}
         count={options.length}
         marked={marked}
         onMark={setMarked}

@@ -7,17 +7,12 @@ import {
   resultOf,
   type Interview,
 } from '../../domain/guided/interview';
-import {
-  templateName,
-  type GuidedAnswers,
-  type Template,
-} from '../../domain/guided/template';
+import type {GuidedAnswers, Template} from '../../domain/guided/template';
 import {useWords} from '../../i18n/useWords';
 import {themedStyles, useLayout} from '../../theme/styles';
-import {Choices} from './Choices';
+import {ChooserStep} from './ChooserStep';
 import {QuestionStep, type Recall} from './QuestionStep';
 import {ReviewStep} from './ReviewStep';
-import {StepFrame} from './StepFrame';
 
 export interface InterviewProps {
   /** Those that fit the line; several give a chooser. */
@@ -37,7 +32,7 @@ export function InterviewPanel({
   onCancel,
   ...given
 }: InterviewProps & {recall?: Recall}): ReactElement {
-  const {t, language} = useWords();
+  const {t} = useWords();
   const styles = useStyles();
   // As they were at the start: a refresh must not disturb the interview.
   const [{templates, previous}] = useState(given);
@@ -66,18 +61,12 @@ export function InterviewPanel({
   function step(): ReactElement {
     if (choosing || !interview) {
       return (
-        <StepFrame
-          caption={t('guided.title')}
-          title={t('guided.choose')}
-          onCancel={onCancel}>
-          <Choices
-            label={t('guided.choose')}
-            options={templates.map(each => templateName(each, language))}
-            chosen={interview ? templates.indexOf(interview.template) : 0}
-            onPick={index => choose(templates[index])}
-            onCancel={onCancel}
-          />
-        </StepFrame>
+        <ChooserStep
+          templates={templates}
+          chosen={interview?.template}
+          onChoose={choose}
+          onCancel={onCancel}
+        />
       );
     }
     const before = back(interview);

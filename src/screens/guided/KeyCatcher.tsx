@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Input} from '../../components/Field';
 import {narrow} from '../../domain/typing/width';
+import {useWords} from '../../i18n/useWords';
 import {onKeys, useUpAndDown} from './keys';
 import type {Exits} from './StepFrame';
 
@@ -26,6 +27,7 @@ export function KeyCatcher({
   onEnter,
   ...exits
 }: Props): ReactElement {
+  const {t} = useWords();
   const next = () => onMark((marked + 1) % count);
   const before = () => onMark(marked > 0 ? marked - 1 : count - 1);
   useUpAndDown(by => (by > 0 ? next() : before()));
@@ -41,7 +43,7 @@ export function KeyCatcher({
     <Input
       autoFocus
       caretHidden
-      aria-label={label}
+      aria-label={`${label} ${t('guided.keys')}`}
       showSoftInputOnFocus={false}
       blurOnSubmit={false}
       onChangeText={markTyped}

@@ -1,19 +1,18 @@
 import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
-import {Column, Row} from '../../components/layout';
+import {Row} from '../../components/layout';
 import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
 import {longestAnswer} from '../../domain/guided/answers';
 import {compose} from '../../domain/guided/compose';
 import {answersOf, finish, goTo} from '../../domain/guided/interview';
 import {promptOf, templateName} from '../../domain/guided/template';
 import {DESCRIPTION_LIMIT} from '../../domain/text';
 import {useWords} from '../../i18n/useWords';
-import {themedStyles} from '../../theme/styles';
-import {TOUCH} from '../../theme/theme';
 import {KeyCatcher} from './KeyCatcher';
 import {Preview} from './Preview';
 import {StepFrame, type StepProps} from './StepFrame';
+import {Tiles} from './Tiles';
 
 /** Every answer at once: where Guided reopens, and where it warns of a cut. */
 export function ReviewStep({
@@ -23,7 +22,6 @@ export function ReviewStep({
   ...exits
 }: StepProps): ReactElement {
   const {t, language} = useWords();
-  const styles = useStyles();
   const {template} = interview;
   const answers = answersOf(interview);
   const {truncated, lost} = compose(template.pattern, answers);
@@ -60,7 +58,7 @@ export function ReviewStep({
       }
       {...exits}>
       <KeyCatcher
-        label={`${title} ${t('guided.keys')}`}
+        label={title}
         count={accept + 1}
         marked={marked}
         onMark={setMarked}
@@ -73,45 +71,20 @@ export function ReviewStep({
           {t('guided.lost', {lost})}
         </Text>
       )}
-      <Row wrap gap={6} align="stretch" style={styles.answers}>
-        {template.questions.map((question, index) => (
-          <Touchable
-            key={index}
-            onPress={() => take(index)}
-            style={[styles.answer, index === marked && styles.marked]}>
-            <Column gap={0}>
-              <Text size="small" tone="muted" numberOfLines={1}>
-                {promptOf(question, language)}
-              </Text>
-              <Text
-                bold
-                numberOfLines={1}
-                tone={answers[index] ? 'text' : 'danger'}>
-                {answers[index] || t('guided.unanswered')}
-              </Text>
-            </Column>
-          </Touchable>
-        ))}
-      </Row>
+      <Tiles
+        tiles={template.questions.map((question, index) => ({
+          title: answers[index] || t('guided.unanswered'),
+          detail: promptOf(question, language),
+          wrong: !answers[index],
+        }))}
+        minWidth={narrow ? 110 : 140}
+        marked={marked}
+        onPick={take}
+      />
     </StepFrame>
   );
 }
 
-const useStyles = themedStyles(({colors}) => ({
-  answers: {paddingTop: 2},
-  answer: {
-    flexGrow: 1,
-    minHeight: TOUCH,
-    minWidth: 72,
-    maxWidth: 240,
-    justifyContent: 'center',
-    paddingHorizontal: 10,
-    paddingVertical: 2,
-    borderRadius: 8,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.input,
-  },
-  marked: {borderColor: colors.accent, backgroundColor: colors.accentTint},
+const styles = StyleSheet.create({
   footer: {paddingHorizontal: 10, paddingVertical: 4},
-}));
+});

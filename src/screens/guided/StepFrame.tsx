@@ -5,7 +5,7 @@ import {Column, Row} from '../../components/layout';
 import {Text} from '../../components/Text';
 import type {Interview} from '../../domain/guided/interview';
 import {useWords} from '../../i18n/useWords';
-import {themedStyles} from '../../theme/styles';
+import {themedStyles, useLayout} from '../../theme/styles';
 
 export interface Exits {
   /** Absent at the first step. */
@@ -43,6 +43,7 @@ export function StepFrame({
 }: Props): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
+  const layout = useLayout();
   return (
     <>
       <Row gap={2} aria-hidden>
@@ -61,7 +62,11 @@ export function StepFrame({
           <Text size="small" tone="muted" numberOfLines={1}>
             {caption}
           </Text>
-          <Text role="heading" bold tone={warning ? 'warning' : 'text'}>
+          <Text
+            role="heading"
+            bold
+            size={layout === 'phone' ? 'body' : 'large'}
+            tone={warning ? 'warning' : 'text'}>
             {title}
           </Text>
         </Column>
