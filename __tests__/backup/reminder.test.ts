@@ -1,0 +1,64 @@
+import {selectBackupDue} from '../../src/store/backup';
+import {reminderPutOff} from '../../src/store/backupSlice';
+import {refreshToday, replaceBooks} from '../../src/store/opening';
+import {payment, save, settled} from '../storage/support';
+import {addPhoto, backUp, restore} from '../support/backups';
+import {seedWith, TODAY} from '../support/seeds';
+import {startApp} from '../support/testApp';
+
+let app, time;
+beforeEach(async () => {
+  time = new Date(`${TODAY}T12:00:00`);
+  app = await startApp({seed: seedWith(), now: () => time});
+});
+
+function dueOn(day, tablet = app) {
+  time = new Date(`2027-01-${day}T09:00:00`);
+  tablet.dispatch(refreshToday());
+  return selectBackupDue(tablet.getState());
+}
+
+test('empty books need no backup', () => {
+  expect(dueOn('31')).toBe(false);
+});
+
+test.each([
+  ['slip', () => save(app, payment(TODAY))],
+  ['receipt', () => addPhoto(app, 'photo')],
+])('a first %s is asked about from the next day', async (_what, work) => {
+  await work();
+  expect([dueOn('06'), dueOn('07')]).toEqual([false, true]);
+});
+
+test('twenty slips are asked about on the day', async () => {
+  for (let count = 0; count < 20; count++) {
+    expect(selectBackupDue(app.getState())).toBe(false);
+    await save(app, payment(TODAY));
+  }
+  expect(selectBackupDue(app.getState())).toBe(true);
+});
+
+test('a backup is recent for a week, and enough for good while nothing is added', async () => {
+  await save(app, payment(TODAY));
+  const file = await backUp(app);
+  await settled();
+  expect(dueOn('31', await app.restart())).toBe(false);
+  dueOn('08');
+  await save(app, payment('2026-05-01'));
+  expect([dueOn('12'), dueOn('13')]).toEqual([false, true]);
+  await restore(app, file);
+  expect(dueOn('13')).toBe(false);
+});
+
+test('a backup of another business does not count', async () => {
+  await backUp(app);
+  await app.dispatch(replaceBooks(async () => seedWith().documents));
+  await save(app, payment(TODAY));
+  expect(dueOn('07')).toBe(true);
+});
+
+test('it can be put off until tomorrow', async () => {
+  await save(app, payment(TODAY));
+  app.dispatch(reminderPutOff('2027-01-07'));
+  expect([dueOn('07'), dueOn('08')]).toEqual([false, true]);
+});

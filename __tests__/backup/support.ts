@@ -1,0 +1,75 @@
+import {createHash} from 'node:crypto';
+import {
+  BLOCK,
+  END_LENGTH,
+  fromHeader,
+  paddingAfter,
+  toHeader,
+} from '../../src/domain/backup/tar';
+import {keepDraft, saveSlip} from '../../src/store/slips';
+import {payment, settled, threeSlips} from '../storage/support';
+import {addPhoto} from '../support/backups';
+import {TODAY, typedIn} from '../support/seeds';
+import {startApp} from '../support/testApp';
+
+/** Four slips over seven years, a draft, a linked receipt and an unlinked one. */
+export async function workingApp() {
+  const app = await startApp({seed: threeSlips()});
+  const linked = await addPhoto(app, 'linked');
+  const unlinked = await addPhoto(app, 'unlinked');
+  const draft = typedIn(app.books(), payment(TODAY, '𠮷野家 "並"'));
+  await app.dispatch(saveSlip({...draft, receiptIds: [linked.id]}));
+  await app.dispatch(keepDraft(typedIn(app.books(), payment(TODAY, '途中'))));
+  await settled();
+  return {app, linked, unlinked};
+}
+
+export const plain = value => JSON.parse(JSON.stringify(value));
+
+/** Every stored value and file. */
+export const everything = app => ({
+  values: new Map(app.keyValues.values),
+  files: new Map(app.device.fake.disk),
+});
+
+/** [name, bytes] */
+export function entriesOf(file) {
+  const entries = [];
+  for (let at = 0; at < file.length - END_LENGTH;) {
+    const {name, size} = fromHeader(file.subarray(at, (at += BLOCK)));
+    entries.push([name, file.subarray(at, at + size)]);
+    at += size + paddingAfter(size);
+  }
+  return entries;
+}
+
+export const tarOf = entries =>
+  Buffer.concat([
+    ...entries.flatMap(([name, content]) => {
+      const size = Buffer.byteLength(content);
+      return [
+        toHeader({name, size}, new Date(0)),
+        Buffer.from(content),
+        Buffer.alloc(paddingAfter(size)),
+      ];
+    }),
+    Buffer.alloc(END_LENGTH),
+  ]);
+
+/** The backup with its entries changed, and sums that agree with the change. */
+export function edited(file, change) {
+  const entries = change(entriesOf(file).slice(0, -1));
+  const sums = entries.map(
+    ([name, content]) =>
+      `${createHash('sha256').update(content).digest('hex')}  ${name}\n`,
+  );
+  return tarOf([...entries, ['SHA256SUMS', sums.join('')]]);
+}
+
+export const withText = (file, wanted, from, to) =>
+  edited(file, entries =>
+    entries.map(([name, bytes]) => [
+      name,
+      name === wanted ? `${bytes}`.replace(from, to) : bytes,
+    ]),
+  );
