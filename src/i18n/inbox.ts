@@ -31,10 +31,8 @@ export const en = {
     'Say which slips to correct. The whole batch becomes editable and comes back as a new one.',
   returnedWith: 'Returned: {{note}}',
   decided: {accepted: 'Batch accepted', returned: 'Batch returned'},
-  discardNote: 'Discard the note?',
-  discardMessage:
-    'The batch has not been returned, so the client has not seen it.',
-  discard: 'Discard',
+  noteUnsent:
+    'The batch has not been returned, so the client has not seen your note.',
 };
 
 export const ja: typeof en = {
@@ -70,8 +68,5 @@ export const ja: typeof en = {
     '修正してほしい伝票を書いてください。この送信分の伝票はすべて編集可能に戻り、あらためて送信されます。',
   returnedWith: '差戻しの理由: {{note}}',
   decided: {accepted: '受理しました', returned: '差し戻しました'},
-  discardNote: 'コメントを破棄しますか？',
-  discardMessage:
-    'まだ差し戻していないため、コメントは顧問先に届いていません。',
-  discard: '破棄',
+  noteUnsent: 'まだ差し戻していないため、コメントは顧問先に届いていません。',
 };

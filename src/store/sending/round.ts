@@ -10,8 +10,7 @@ export interface Round {
   api: FirmApi;
   /** `commit`, but refused once a restore or a sign-in has overtaken the round. */
   commit(recipe: (books: Books) => Change): Promise<Books>;
-  /** Reads as a recipe does: after every earlier change, with the months that it needs. */
-  read<Result>(reading: (books: Books) => Result): Promise<Result>;
+  /** The books after every change that was asked for before. */
   books(): Promise<Books>;
 }
 
@@ -29,14 +28,6 @@ export const startRound = (): Thunk<Round> => (dispatch, getState) => {
   return {
     api: dispatch(firmApi()),
     commit: guarded,
-    async read<Result>(reading: (books: Books) => Result) {
-      let result: Result | undefined;
-      await guarded(books => {
-        result = reading(books);
-        return {};
-      });
-      return result as Result;
-    },
     books: () => guarded(() => ({})),
   };
 };

@@ -15,6 +15,7 @@ import {
 } from '../../domain/sending/queue';
 import type {Slip} from '../../domain/slips/slip';
 import {firmChanged} from '../firmSlice';
+import {readBooks} from '../reports';
 import type {Thunk} from '../state';
 import {refusalIn, type Round} from './round';
 import {settle} from './settle';
@@ -84,16 +85,18 @@ async function post({api, commit}: Round, batch: Submission) {
 const sendBatch =
   (round: Round, id: string): Thunk =>
   async dispatch => {
-    const held = await round.read(books => {
-      const batch = queuedBatch(books, id);
-      return (
-        batch && {
-          triedBefore: batch.tried,
-          slips: heldBy(books, batch),
-          submission: submissionOf(books, batch),
-        }
-      );
-    });
+    const held = await dispatch(
+      readBooks(books => {
+        const batch = queuedBatch(books, id);
+        return (
+          batch && {
+            triedBefore: batch.tried,
+            slips: heldBy(books, batch),
+            submission: submissionOf(books, batch),
+          }
+        );
+      }),
+    );
     if (!held) {
       return;
     }

@@ -8,7 +8,10 @@ import {Confirm} from '../../../components/Dialog';
 import {useWords} from '../../../i18n/useWords';
 
 /** Asks before edits are left behind. `leave` goes back without asking. */
-export function useLeaveGuard(edited: boolean): {
+export function useLeaveGuard(
+  edited: boolean,
+  message?: string,
+): {
   question: ReactElement | undefined;
   leave(): void;
 } {
@@ -24,7 +27,7 @@ export function useLeaveGuard(edited: boolean): {
       <Confirm
         danger
         title={t('template.discardTitle')}
-        message={t('template.discardMessage')}
+        message={message ?? t('template.discardMessage')}
         action={t('template.discard')}
         onConfirm={() => navigation.dispatch(held)}
         onClose={() => setHeld(undefined)}

@@ -7,7 +7,7 @@ import {SearchBox} from '../../../components/Field';
 import {ListRow} from '../../../components/ListRow';
 import type {Client} from '../../../domain/api/firm';
 import {allPages} from '../../../domain/api/paging';
-import {fold} from '../../../domain/search/match';
+import {search, searchKey} from '../../../domain/search/match';
 import {useWords} from '../../../i18n/useWords';
 import type {FirmApi} from '../../../services/firmApi/firmApi';
 import {useRemote} from '../../../store/sessionHooks';
@@ -20,7 +20,11 @@ interface Props {
   onChange(client: ChosenClient | null): void;
 }
 
-const loadClients = (api: FirmApi) => allPages(api.clients);
+const loadClients = async (api: FirmApi) =>
+  (await allPages(api.clients)).map(client => ({
+    ...client,
+    key: searchKey(client.name, client.email),
+  }));
 
 function Choices({onChange}: Pick<Props, 'onChange'>): ReactElement {
   const {t} = useWords();
@@ -28,9 +32,10 @@ function Choices({onChange}: Pick<Props, 'onChange'>): ReactElement {
   const [query, setQuery] = useState('');
   return (
     <>
-      <SearchBox label={t('common.search')} onChangeText={setQuery} />
+      <SearchBox label={t('console.searchClients')} onChangeText={setQuery} />
       <FlatList
-        data={remote.data?.filter(({name}) => fold(name).includes(fold(query)))}
+        data={search(remote.data ?? [], query)}
+        keyExtractor={({id}) => id}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <ListRow

@@ -1,9 +1,4 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Confirm} from '../../../components/Dialog';
@@ -14,6 +9,7 @@ import type {BatchSummary} from '../../../domain/api/batch';
 import {problemOf} from '../../../domain/problem';
 import {useWords} from '../../../i18n/useWords';
 import {useGetFirmApi} from '../../../store/sessionHooks';
+import {useLeaveGuard} from '../editor/useLeaveGuard';
 import {ReturnDialog} from './ReturnDialog';
 
 interface Props {
@@ -25,29 +21,19 @@ interface Props {
 /** Accept and Return for a batch that waits; either one leads back to the inbox. */
 export function Decision({id, onOvertaken}: Props): ReactElement {
   const {t, explain} = useWords();
-  const navigation = useNavigation();
   const getApi = useGetFirmApi();
   const toast = useToast();
   const {run, busy, error} = useAttempt();
   const [dialog, setDialog] = useState<'accept' | 'return' | null>(null);
   const [note, setNote] = useState('');
-  const [decided, setDecided] = useState(false);
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(!!note.trim() && !decided, ({data}) =>
-    setLeaving(data.action),
-  );
-  useEffect(() => {
-    if (decided) {
-      navigation.goBack();
-    }
-  }, [decided, navigation]);
+  const {question, leave} = useLeaveGuard(!!note.trim(), t('inbox.noteUnsent'));
 
   async function decide(answer: Promise<BatchSummary>) {
     try {
       const accepted = (await answer).status === 'accepted';
       toast({text: t(`inbox.decided.${accepted ? 'accepted' : 'returned'}`)});
       setDialog(null);
-      setDecided(true);
+      leave();
     } catch (failure) {
       if (problemOf(failure).code !== 'api.alreadyDecided') {
         throw failure;
@@ -94,16 +80,7 @@ export function Decision({id, onOvertaken}: Props): ReactElement {
           }}
         />
       )}
-      {leaving && (
-        <Confirm
-          danger
-          title={t('inbox.discardNote')}
-          message={t('inbox.discardMessage')}
-          action={t('inbox.discard')}
-          onConfirm={() => navigation.dispatch(leaving)}
-          onClose={() => setLeaving(null)}
-        />
-      )}
+      {question}
     </Column>
   );
 }

@@ -1,28 +1,21 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
-import {FlatList} from 'react-native';
 import {Banner} from '../../../components/Banner';
 import {Button, IconButton} from '../../../components/Button';
 import {ChoiceChips} from '../../../components/Chip';
 import {EmptyState, Pending} from '../../../components/EmptyState';
 import {Column, Fill, Row} from '../../../components/layout';
 import {useAttempt} from '../../../components/useAttempt';
-import {
-  SERVER_STATUSES,
-  type BatchSummary,
-  type ServerStatus,
-} from '../../../domain/api/batch';
+import {SERVER_STATUSES, type ServerStatus} from '../../../domain/api/batch';
 import {useWords} from '../../../i18n/useWords';
 import {useGetFirmApi, useRemote} from '../../../store/sessionHooks';
-import {listPage} from '../../firm/listPage';
+import {RemoteList} from '../RemoteList';
 import {ClientFilter, type ChosenClient} from './ClientFilter';
 import {InboxRow} from './InboxRow';
 
-const renderBatch = ({item}: {item: BatchSummary}) => <InboxRow batch={item} />;
-
 /** The firm's batches, oldest first. `businessId` fixes it to one client. */
 export function Inbox({businessId}: {businessId?: string}): ReactElement {
-  const {t, explain} = useWords();
+  const {t} = useWords();
   const getApi = useGetFirmApi();
   const [status, setStatus] = useState<ServerStatus>('submitted');
   const [client, setClient] = useState<ChosenClient | null>(null);
@@ -44,43 +37,37 @@ export function Inbox({businessId}: {businessId?: string}): ReactElement {
     });
   return (
     <Fill>
-      <FlatList
-        data={page?.items}
-        renderItem={renderBatch}
-        refreshing={false}
-        onRefresh={retry}
-        contentContainerStyle={listPage}
-        ListHeaderComponent={
-          <Column gap={4}>
-            <Row wrap gap={0} justify="space-between">
-              <ChoiceChips
-                hideLabel
-                label={t('inbox.statusLabel')}
-                options={SERVER_STATUSES.map(value => ({
-                  value,
-                  label: t(`inbox.status.${value}`),
-                }))}
-                value={status}
-                onChange={setStatus}
+      <RemoteList
+        remote={page ? remote : {...remote, problem: null}}
+        items={page?.items ?? []}
+        keyOf={batch => batch.id}
+        renderRow={batch => <InboxRow batch={batch} />}
+        header={
+          <Row wrap gap={0} justify="space-between">
+            <ChoiceChips
+              hideLabel
+              label={t('inbox.statusLabel')}
+              options={SERVER_STATUSES.map(value => ({
+                value,
+                label: t(`inbox.status.${value}`),
+              }))}
+              value={status}
+              onChange={setStatus}
+            />
+            <Row>
+              {!businessId && (
+                <ClientFilter client={client} onChange={setClient} />
+              )}
+              <IconButton
+                icon="refresh"
+                label={t('firm.refresh')}
+                disabled={remote.loading}
+                onPress={retry}
               />
-              <Row>
-                {!businessId && (
-                  <ClientFilter client={client} onChange={setClient} />
-                )}
-                <IconButton
-                  icon="refresh"
-                  label={t('firm.refresh')}
-                  disabled={remote.loading}
-                  onPress={retry}
-                />
-              </Row>
             </Row>
-            {page && remote.problem && (
-              <Banner tone="danger" text={explain(remote.problem)} />
-            )}
-          </Column>
+          </Row>
         }
-        ListEmptyComponent={
+        empty={
           page ? (
             <EmptyState
               icon="inbox-outline"
@@ -90,7 +77,7 @@ export function Inbox({businessId}: {businessId?: string}): ReactElement {
             <Pending {...remote} />
           )
         }
-        ListFooterComponent={
+        footer={
           page?.next ? (
             <Column>
               {more.error && <Banner tone="danger" text={more.error} />}

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ListCard} from '../../../components/layout';
 import {ListRow} from '../../../components/ListRow';
 import type {BatchSummary} from '../../../domain/api/batch';
 import {formatPeriod} from '../../../domain/calendar';
@@ -13,17 +12,15 @@ export function InboxRow({batch}: {batch: BatchSummary}): ReactElement {
   const {t, language} = words;
   const navigation = useNavigation();
   return (
-    <ListCard>
-      <ListRow
-        title={batch.businessName}
-        detail={[
-          formatPeriod(periodOf(batch), language),
-          countsText(words, batch),
-          t('inbox.received', {day: dayText(words, batch.submittedAt)}),
-        ].join('\n')}
-        chevron
-        onPress={() => navigation.navigate('Batch', {id: batch.id})}
-      />
-    </ListCard>
+    <ListRow
+      title={batch.businessName}
+      detail={[
+        formatPeriod(periodOf(batch), language),
+        countsText(words, batch),
+        t('inbox.received', {day: dayText(words, batch.submittedAt)}),
+      ].join('\n')}
+      chevron
+      onPress={() => navigation.navigate('Batch', {id: batch.id})}
+    />
   );
 }

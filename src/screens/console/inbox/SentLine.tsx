@@ -7,6 +7,7 @@ import {
   type Chart,
 } from '../../../domain/chart/account';
 import {isOutdated} from '../../../domain/guided/compose';
+import {promptOf, templateName} from '../../../domain/guided/template';
 import {yen} from '../../../domain/money';
 import {
   ACCOUNT_FIELD,
@@ -24,19 +25,18 @@ function Answers({line}: {line: SlipLine}): ReactElement | null {
     return null;
   }
   const {template, answers} = line.guided;
-  const english = language === 'en';
   return (
     <Column gap={4} style={styles.answers}>
       <Text size="small" tone="accent" bold>
         {t('inbox.guided', {
-          name: (english && template.englishName) || template.name,
+          name: templateName(template, language),
           version: template.version,
         })}
       </Text>
-      {template.questions.map(({prompt, englishPrompt}, at) => (
+      {template.questions.map((question, at) => (
         <Column key={at} gap={0}>
           <Text size="small" tone="muted">
-            {(english && englishPrompt) || prompt}
+            {promptOf(question, language)}
           </Text>
           <Text selectable>{answers[at]}</Text>
         </Column>
