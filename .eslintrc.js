@@ -32,7 +32,7 @@ module.exports = {
     'no-void': ['warn', {allowAsStatement: true}],
   },
   overrides: [
-    {files: ['*.mts'], parser: '@typescript-eslint/parser'},
+    {files: ['*.mts', '*.mjs'], parser: '@typescript-eslint/parser'},
     {
       files: ['src/domain/**'],
       rules: {

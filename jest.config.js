@@ -25,6 +25,8 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['/__tests__/native/'],
+      // fontkit's Unicode tables as the app gets them: Node's copy needs `import.meta`.
+      moduleNameMapper: {'^#binary-trie$': './binaryTrie.browser.js'},
       transform: {
         '\\.[jt]sx?$': [
           'babel-jest',

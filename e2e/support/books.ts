@@ -1,4 +1,6 @@
 import type {Page} from '@playwright/test';
+import {readFileSync} from 'node:fs';
+import {pdfPages, textsOf} from '../../__tests__/reports/pdfPages';
 import {button, expect, tab} from './app';
 
 /** Opens the Books tab on a book, for the month of today until a period is chosen. */
@@ -32,4 +34,17 @@ export const bookRows = (page: Page) =>
 export async function choosePeriod(page: Page, shown: string, usual: string) {
   await page.getByRole('button', {name: shown}).click();
   await button(page, usual).click();
+}
+
+/** Share, then Save PDF once the preview shows. */
+export async function savedPdf(page: Page) {
+  await button(page, 'Share').click();
+  await expect(page.locator('[data-page="1"] canvas')).toBeVisible();
+  const saving = page.waitForEvent('download');
+  await button(page, 'Save PDF').click();
+  const file = await saving;
+  return {
+    name: file.suggestedFilename(),
+    texts: pdfPages(readFileSync(await file.path())).flatMap(textsOf),
+  };
 }

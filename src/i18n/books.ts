@@ -27,7 +27,7 @@ export const en = {
   profit: 'Approximate profit',
   reducedNote: '※ Reduced tax rate (8%)',
   approximateNote:
-    'Approximate: tax-inclusive totals of the slips entered, with no closing adjustments such as stock or depreciation.',
+    'Approximate: tax-inclusive totals of the slips. Closing adjustments, such as stock and depreciation, count only if entered as slips.',
   inYen: 'Amounts in yen',
   noEntries:
     'No entries in this period. Choose another period, or enter a slip.',
@@ -80,7 +80,7 @@ export const ja: typeof en = {
   profit: '概算利益',
   reducedNote: '※は軽減税率（8%）対象',
   approximateNote:
-    '入力済みの伝票を税込で集計した概算です。棚卸や減価償却などの決算整理は行っていません。',
+    '入力済みの伝票を税込で集計した概算です。棚卸や減価償却などの決算整理は、伝票として入力した分だけを含みます。',
   inYen: '単位: 円',
   noEntries:
     'この期間の取引はありません。期間を変えるか、伝票を入力してください。',

@@ -28,8 +28,8 @@ export interface Column {
   label: string;
   /** Per cent of the table's width. */
   width: number;
-  /** The same on a phone, where a row takes a new line at each 100. */
-  phoneWidth?: number;
+  /** Twelfths of a phone's width, where a row takes a new line at each 12. */
+  phoneSpan?: number;
   /** Set to the right, and never broken across lines. */
   figures?: boolean;
 }

@@ -1,4 +1,5 @@
 import {useMemo, useState, type ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {Pending} from '../../components/EmptyState';
 import {Fill} from '../../components/layout';
 import {HtmlView} from '../../components/viewers/HtmlView';
@@ -10,9 +11,13 @@ import {Headline} from './Headline';
 import {lastStart, RowPager} from './RowPager';
 import {useReport} from './useReport';
 
+/** A phone on its side has room for the rows alone, which hold the same figures. */
+const SHORT_WINDOW = 500;
+
 function Book({report, choice}: {report: Report; choice: Choice}) {
   const {t} = useWords();
   const {colors} = useTheme();
+  const {height} = useWindowDimensions();
   const [place, setPlace] = useState({choice, from: 0});
   const total = report.table.length;
   const from =
@@ -23,7 +28,7 @@ function Book({report, choice}: {report: Report; choice: Choice}) {
   }, [report, colors, from, t]);
   return (
     <>
-      <Headline figures={report.headline} />
+      {height > SHORT_WINDOW && <Headline figures={report.headline} />}
       <Fill>
         <HtmlView html={html} title={report.title} />
       </Fill>

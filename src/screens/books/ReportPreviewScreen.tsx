@@ -60,11 +60,13 @@ function Ready({paper}: {paper: Paper}): ReactElement {
       }>
       {printing.error && <Banner tone="danger" text={printing.error} />}
       {handing.error && <Banner tone="danger" text={handing.error} />}
-      <ReceiptView
-        uri={paper.uri}
-        mime={paper.file.mime}
-        label={paper.file.name}
-      />
+      <Column grow style={styles.sheet}>
+        <ReceiptView
+          uri={paper.uri}
+          mime={paper.file.mime}
+          label={paper.file.name}
+        />
+      </Column>
     </Screen>
   );
 }
@@ -100,6 +102,7 @@ export function ReportPreviewScreen({
 }
 
 const styles = StyleSheet.create({
+  sheet: {width: '100%', maxWidth: 820, alignSelf: 'center'},
   making: {
     width: '100%',
     maxWidth: 420,

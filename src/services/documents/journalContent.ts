@@ -31,26 +31,26 @@ export function journalContent(
     {
       label: t('slip.date'),
       width: 10,
-      phoneWidth: 26,
+      phoneSpan: 3,
       cell: words.date,
       total: t('slip.total'),
     },
-    {label: t('books.slip'), width: 11.5, phoneWidth: 74, cell: words.slip},
+    {label: t('books.slip'), width: 11.5, phoneSpan: 9, cell: words.slip},
   ];
   const account = (
     side: 'debit' | 'credit',
     width: number,
-    phoneWidth: number,
+    phoneSpan: number,
   ): JournalColumn => ({
     label: t(`books.${side}Account`),
     width,
-    phoneWidth,
+    phoneSpan,
     cell: entry => words.account(entry, side),
   });
   const amount = (label: string): JournalColumn => ({
     label,
     width: 11,
-    phoneWidth: 36,
+    phoneSpan: 4,
     figures: true,
     cell: entry => grouped(entry.line.amount),
     total: grouped(total),
@@ -58,34 +58,34 @@ export function journalContent(
   const description = (width: number): JournalColumn => ({
     label: t('slip.description'),
     width,
-    phoneWidth: 100,
+    phoneSpan: 12,
     cell: words.description,
   });
   const columns: JournalColumn[] =
     kind === 'journalBook'
       ? [
           ...start,
-          account('debit', 17, 64),
+          account('debit', 16, 8),
           amount(t('books.debitAmount')),
-          account('credit', 17, 64),
+          account('credit', 16, 8),
           amount(t('books.creditAmount')),
-          description(22.5),
+          description(24.5),
         ]
       : [
           ...start,
-          account('debit', 14, 50),
-          account('credit', 14, 50),
+          account('debit', 14, 6),
+          account('credit', 14, 6),
           description(19),
           {
             label: t('slip.taxCategory'),
             width: 11,
-            phoneWidth: 32,
+            phoneSpan: 4,
             cell: entry => taxes.get(entry.line.taxCategory)!,
           },
           {
             label: t('books.includedTax'),
             width: 9.5,
-            phoneWidth: 32,
+            phoneSpan: 4,
             figures: true,
             cell: ({line}) =>
               grouped(includedTax(line.amount, line.taxCategory)),

@@ -52,7 +52,7 @@ export function ledgerContent(
     };
   }
 
-  const amount = {figures: true, phoneWidth: 33.3};
+  const amount = {figures: true, phoneSpan: 4};
   return {
     title: `${t(`books.title.${kind}`)} (${postingName(books, accountId, null, language)})`,
     headline: [
@@ -63,10 +63,10 @@ export function ledgerContent(
     ],
     table: {
       columns: [
-        {label: t('slip.date'), width: 10, phoneWidth: 26},
-        {label: t('books.slip'), width: 11.5, phoneWidth: 30},
-        {label: t('books.otherAccount'), width: 18.5, phoneWidth: 44},
-        {label: t('slip.description'), width: 26, phoneWidth: 100},
+        {label: t('slip.date'), width: 10, phoneSpan: 3},
+        {label: t('books.slip'), width: 11.5, phoneSpan: 4},
+        {label: t('books.otherAccount'), width: 18.5, phoneSpan: 5},
+        {label: t('slip.description'), width: 26, phoneSpan: 12},
         {label: t('books.moneyIn'), width: 11, ...amount},
         {label: t('books.moneyOut'), width: 11, ...amount},
         {label: t('books.balance'), width: 12, ...amount},

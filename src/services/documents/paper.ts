@@ -37,16 +37,17 @@ function pauser({signal, onProgress}: Watcher): Pause {
   };
 }
 
+/** Kept once read, since Hermes takes over half a second to decode it. */
+let font: Uint8Array | undefined;
+
 export async function makePaper(
   {files, fonts, printer}: Device,
   report: Report,
   watcher: Watcher = {},
 ): Promise<Paper> {
-  const [{writePdf}, font] = await Promise.all([
-    // The PDF libraries are large, and most days need none.
-    import('./pdf/writePdf'),
-    fonts.read('regular'),
-  ]);
+  font ??= await fonts.read('regular');
+  // The PDF libraries are large, and most days need none.
+  const {writePdf} = await import('./pdf/writePdf');
   const {bytes, sheets} = await writePdf(report, font, pauser(watcher));
   const title = `${report.title} ${report.period}`;
   const path = `${TEMP_FOLDER}/${newId()}.pdf`;

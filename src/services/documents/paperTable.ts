@@ -30,6 +30,19 @@ export interface Block {
   draw(top: number): Shape[];
 }
 
+/** The lines between a table's columns, and at its two sides. */
+export function columnRules(
+  columns: readonly Column[],
+  y: number,
+  height: number,
+): Shape[] {
+  let x = SHEET.margin - RULE / 2;
+  return [{width: 0}, ...columns].map(({width}) => {
+    x += (TEXT_WIDTH * width) / 100;
+    return box({x, y, width: RULE, height}, INKS.border);
+  });
+}
+
 /** Sets a table's rows. Text wraps, and figures too long for their column are set smaller. */
 export function rowSetter(
   columns: readonly Column[],

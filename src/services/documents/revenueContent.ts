@@ -31,9 +31,9 @@ export function revenueContent(
     headline: totals.map(({label, amount}) => ({label, value: yen(amount)})),
     table: tableOf(
       [
-        {label: t('books.code'), width: 14, phoneWidth: 25},
-        {label: t('slip.account'), width: 61, phoneWidth: 43},
-        {label: t('slip.amount'), width: 25, phoneWidth: 32, figures: true},
+        {label: t('books.code'), width: 14, phoneSpan: 3},
+        {label: t('slip.account'), width: 61, phoneSpan: 5},
+        {label: t('slip.amount'), width: 25, phoneSpan: 4, figures: true},
       ],
       [
         ...revenueAccounts.map(accountRow),

@@ -7,26 +7,32 @@ export const ROWS_ON_SCREEN = 500;
 
 /** Each column's rule at the two widths. Amounts widen their column before they would be cut. */
 const columnCss = (column: Column, index: number): string =>
-  `tr>:nth-child(${index + 1}){width:${column.width}%;flex-basis:${column.phoneWidth}%;` +
-  (column.figures ? 'text-align:right;white-space:nowrap}' : '}');
+  `tr>:nth-child(${index + 1}){width:${column.width}%;grid-column:span ${column.phoneSpan};` +
+  (column.figures
+    ? 'text-align:right;justify-self:end;white-space:nowrap}'
+    : '}');
 
 // `-apple-system-body` follows the text size set on iOS; Android's web view does so by itself.
 const css = (columns: Column[], colors: Palette): string => `
 html{font:-apple-system-body;-webkit-text-size-adjust:100%;background:${colors.card};color:${colors.text};scrollbar-color:${colors.muted} ${colors.card}}
 body{margin:0;font:.875rem/1.45 ${FONT_FAMILY};font-variant-numeric:tabular-nums}
 table{width:100%;border-spacing:0}
+table,p{max-width:${columns.length > 3 ? 'none' : '720px'};margin:auto;box-sizing:border-box}
+caption{padding:6px 8px;color:${colors.muted}}
 th,td{box-sizing:border-box;padding:7px 8px;border-bottom:1px solid ${colors.border};text-align:left;vertical-align:top;overflow-wrap:anywhere}
 td:first-child{white-space:nowrap}
+th+th,td+td{border-left:1px solid ${colors.border}}
 thead{position:sticky;top:0}
 thead tr,.strong{background:${colors.input};font-weight:bold}
 th{color:${colors.muted}}
-p{margin:12px 8px;color:${colors.muted}}
+p{padding:12px 8px;color:${colors.muted}}
 ${columns.map(columnCss).join('')}
 @media (max-width:900px){body{font-size:.8125rem}th,td{padding:7px 4px}}
 @media (max-width:660px){
-table,thead,tbody{display:block}
-tr{display:flex;flex-wrap:wrap;padding:6px 8px;border-bottom:1px solid ${colors.border}}
-th,td{padding:0 2px;border:0;flex-grow:1;min-width:min-content}
+table,caption,thead,tbody{display:block}
+tr{display:grid;grid-template-columns:repeat(12,minmax(0,1fr));padding:6px 8px;border-bottom:1px solid ${colors.border}}
+th,td{width:auto!important;padding:0 2px;border:0!important}
+td:first-child{white-space:normal}
 th{font-size:.6875rem}
 }`;
 
@@ -47,7 +53,8 @@ export function screenHtml(
   return htmlPage(
     report,
     css(table.columns, colors),
-    `<table aria-label="${escaped(report.title)}"><thead><tr>${heads.join('')}</tr></thead>` +
+    `<table><caption><b>${escaped(report.title)}</b> ${report.period}</caption>` +
+      `<thead><tr>${heads.join('')}</tr></thead>` +
       `<tbody>${rows.join('')}</tbody></table>` +
       notes.map(note => `<p>${escaped(note)}</p>`).join(''),
   );

@@ -1,7 +1,14 @@
 import {chartShapes} from '../../domain/reports/chartShapes';
 import {label, type Label, type Shape} from '../../domain/reports/drawing';
 import type {Chart, Report} from '../../domain/reports/report';
-import {INKS, rowSetter, SHEET, TEXT_WIDTH, type Block} from './paperTable';
+import {
+  columnRules,
+  INKS,
+  rowSetter,
+  SHEET,
+  TEXT_WIDTH,
+  type Block,
+} from './paperTable';
 import {wrapText, type Measure} from './wrapText';
 
 /** Told the share of the work that is done; its promise lets the screen have a turn. */
@@ -36,9 +43,7 @@ function paragraph(
   };
 }
 
-function chartBlock(chart: Chart, rows: number): Block {
-  // A month's 31 rows share the sheet with it.
-  const height = rows > 20 ? 200 : 300;
+function chartBlock(chart: Chart, height: number): Block {
   return {
     height: height + 10,
     draw: y =>
@@ -56,9 +61,11 @@ const heightOf = (blocks: readonly Block[]): number =>
 
 function stack(blocks: readonly Block[], top: number): Shape[] {
   let y = top;
-  return blocks.flatMap(block =>
-    block.draw((y += block.height) - block.height),
-  );
+  return blocks.flatMap(block => {
+    const shapes = block.draw(y);
+    y += block.height;
+    return shapes;
+  });
 }
 
 /** Every sheet has the business, title, period, column heads, notes and its number. */
@@ -68,9 +75,9 @@ export async function layOut(
   pause: Pause,
 ): Promise<Sheets> {
   const {table, chart} = report;
-  const size =
-    table.columns.length > 3 ? 8 : table.length > 20 && chart ? 8.5 : 10;
-  const setRow = rowSetter(table.columns, size, measure);
+  // A wide book needs small type, and so do a month's 31 rows under their graph.
+  const dense = chart ? table.length > 20 : table.columns.length > 3;
+  const setRow = rowSetter(table.columns, dense ? 8 : 10, measure);
   const plain = {size: 10, fill: INKS.text};
   const heading = [
     paragraph(report.title, {...plain, size: 15, bold: true}, measure),
@@ -85,33 +92,35 @@ export async function layOut(
   const notes = report.notes.map(note => paragraph(note, SMALL, measure));
   const notesTop = FOOT - 10 - heightOf(notes);
   const top = SHEET.margin + heightOf(heading);
+  const picture =
+    chart && !report.empty ? [chartBlock(chart, dense ? 200 : 300)] : [];
 
-  const bodies = [
-    chart && !report.empty ? [chartBlock(chart, table.length), heads] : [heads],
-  ];
-  let y = top + heightOf(bodies[0]);
+  const parts = [{y: top + heightOf(picture), rows: [heads]}];
+  let bottom = parts[0].y + heads.height;
   for (let index = 0; index < table.length; index++) {
     const row = setRow(table.row(index));
-    if (y + row.height > notesTop - 4) {
-      bodies.push([heads]);
-      y = top + heads.height;
+    if (bottom + row.height > notesTop - 4) {
+      parts.push({y: top, rows: [heads]});
+      bottom = top + heads.height;
       await pause(index / table.length);
     }
-    bodies[bodies.length - 1].push(row);
-    y += row.height;
+    parts[parts.length - 1].rows.push(row);
+    bottom += row.height;
   }
 
-  return {
-    count: bodies.length,
-    shapesOf: index => [
-      ...stack(heading, SHEET.margin),
+  function shapesOf(index: number): Shape[] {
+    const {y, rows} = parts[index];
+    return [
+      ...stack(index === 0 ? [...heading, ...picture] : heading, SHEET.margin),
       label(report.unit, RIGHT, top - 10, {...SMALL, anchor: 'end'}),
-      ...stack(bodies[index], top),
+      ...stack(rows, y),
+      ...columnRules(table.columns, y, heightOf(rows)),
       ...stack(notes, notesTop),
-      label(`${index + 1} / ${bodies.length}`, SHEET.width / 2, FOOT, {
+      label(`${index + 1} / ${parts.length}`, SHEET.width / 2, FOOT, {
         ...SMALL,
         anchor: 'middle',
       }),
-    ],
-  };
+    ];
+  }
+  return {count: parts.length, shapesOf};
 }

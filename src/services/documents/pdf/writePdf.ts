@@ -1,4 +1,5 @@
 import {PDFDocument, PDFName} from '@cantoo/pdf-lib';
+import {strToU8, zlibSync} from 'fflate';
 import type {Report} from '../../../domain/reports/report';
 import {SHEET} from '../paperTable';
 import {layOut, type Pause, type Sheets} from '../sheets';
@@ -25,9 +26,10 @@ export async function writePdf(
     const {node} = pdf.addPage([SHEET.width, SHEET.height]);
     const operators = operatorsOf(sheets.shapesOf(index), typeface);
     node.setFontDictionary(PDFName.of(FONT_KEY), typeface.font.ref);
-    node.addContentStream(
-      pdf.context.register(pdf.context.flateStream(operators)),
-    );
+    // The usual level takes twice as long as all the rest, for a slightly smaller file.
+    const packed = zlibSync(strToU8(operators), {level: 1});
+    const stream = pdf.context.stream(packed, {Filter: 'FlateDecode'});
+    node.addContentStream(pdf.context.register(stream));
     await pause(LAYOUT + ((1 - LAYOUT) * (index + 1)) / sheets.count);
   }
   return {bytes: await pdf.save({useObjectStreams: false}), sheets};
