@@ -17,7 +17,7 @@ export const en = {
   allSent: 'No slips to send',
   counts: 'Slips: {{slips}} · Images: {{images}} · {{total}}',
   noneInPeriod: 'No unsent slips in this period. Choose another above.',
-  draftsLeftOut: 'Drafts left out: {{n}}. Save them first to send them.',
+  draftsLeftOut: 'Drafts left out: {{n}}. Only saved slips are sent.',
   changesLeftOut:
     'Slips with unsaved changes: {{n}}. They go as last saved, without the changes.',
   readOnlyAfter: 'Sent slips are read-only unless the firm returns them.',

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Pending} from '../../components/EmptyState';
@@ -14,6 +14,7 @@ import {leftOut, sendableIn, unsentPeriod} from '../../domain/sending/unsent';
 import {useWords} from '../../i18n/useWords';
 import {useAppDispatch, useMonthsLoaded, useToday} from '../../store/hooks';
 import {sendPeriod} from '../../store/sending/queue';
+import {useLayout} from '../../theme/styles';
 import {useShownBooks} from '../slips/list/useShownBooks';
 import {countsText} from './batchWords';
 import {SendList} from './SendList';
@@ -23,6 +24,7 @@ export function SendScreen(): ReactElement {
   const {t} = words;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const phone = useLayout() === 'phone';
   const today = useToday();
   const books = useShownBooks();
   const [period, setPeriod] = useState(() => unsentPeriod(books, today));
@@ -44,8 +46,8 @@ export function SendScreen(): ReactElement {
       footer={
         <Column grow>
           {error && <Banner tone="danger" text={error} />}
-          <Row wrap justify="space-between">
-            <Column gap={0} style={styles.summary}>
+          <View style={phone ? styles.stacked : styles.beside}>
+            <Column gap={0} grow={!phone}>
               <Text bold>{countsText(words, countsOf(slips))}</Text>
               <Text size="small" tone="muted">
                 {t('firm.readOnlyAfter')}
@@ -60,7 +62,7 @@ export function SendScreen(): ReactElement {
               busy={busy}
               onPress={send}
             />
-          </Row>
+          </View>
         </Column>
       }>
       <Column pad={8}>
@@ -87,4 +89,7 @@ export function SendScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({summary: {flexShrink: 1}});
+const styles = StyleSheet.create({
+  stacked: {gap: 6},
+  beside: {flexDirection: 'row', alignItems: 'center', gap: 8},
+});

@@ -54,7 +54,7 @@ export function Inbox({businessId}: {businessId?: string}): ReactElement {
               value={status}
               onChange={setStatus}
             />
-            <Row>
+            <Row justify="space-between">
               {!businessId && (
                 <ClientFilter client={client} onChange={setClient} />
               )}

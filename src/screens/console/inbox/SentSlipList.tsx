@@ -45,7 +45,7 @@ const SentSlipRow = memo(function SentRow({
       <Row gap={6}>
         <TypeBadge type={slip.type} />
         <Text size="small" tone="muted" numberOfLines={1} grow>
-          {`${formatShortDay(slip.date, language)}  ${t('slip.number', {number: slip.number})}`}
+          {`${formatShortDay(slip.date, language)} · ${t('slip.number', {number: slip.number})}`}
         </Text>
         {slip.receipts.length > 0 && (
           <Row role="img" aria-label={t('list.hasReceipt')}>
