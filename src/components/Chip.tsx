@@ -16,6 +16,8 @@ interface Props {
   /** Smaller, after the label. */
   detail?: string;
   disabled?: boolean;
+  /** Something that should be done before Save. */
+  urgent?: boolean;
 }
 
 export const Chip = memo(function Pill({
@@ -25,6 +27,7 @@ export const Chip = memo(function Pill({
   icon,
   detail,
   disabled,
+  urgent,
 }: Props) {
   const styles = useStyles();
   return (
@@ -34,12 +37,17 @@ export const Chip = memo(function Pill({
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.target}>
-      <View style={[styles.pill, selected && styles.selected]}>
+      <View
+        style={[
+          styles.pill,
+          urgent && styles.urgent,
+          selected && styles.selected,
+        ]}>
         {icon && (
           <Icon
             name={icon}
             size={18}
-            tone={selected ? 'onPrimary' : 'accent'}
+            tone={selected ? 'onPrimary' : urgent ? 'warning' : 'accent'}
           />
         )}
         <Text
@@ -148,6 +156,7 @@ const useStyles = themedStyles(({colors}) => ({
     backgroundColor: colors.input,
   },
   selected: {backgroundColor: colors.primary, borderColor: colors.primary},
+  urgent: {backgroundColor: colors.warningTint, borderColor: colors.warning},
   label: {flexShrink: 1},
   line: {flexGrow: 0, flexShrink: 0},
   chips: {columnGap: 8},

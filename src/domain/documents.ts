@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {businessSchema, openingBalanceSchema} from './business';
 import {accountSchema, subAccountSchema} from './chart/account';
+import {NO_SHORTCUTS, shortcutsSchema} from './copying/shortcuts';
 import {phraseSchema} from './phrases';
 import {receiptSchema} from './receipts/receipt';
 import {historySchema, NO_HISTORY, recoverySchema} from './sending/batch';
@@ -17,6 +18,7 @@ export const documentsSchema = z.object({
   subAccounts: z.array(subAccountSchema),
   openingBalances: z.array(openingBalanceSchema),
   phrases: z.array(phraseSchema),
+  shortcuts: shortcutsSchema,
   /** The last number used, by "fiscal year/type". */
   counters: z.record(z.string(), z.int()),
   drafts: z.array(draftSchema),
@@ -34,6 +36,7 @@ export const emptyDocuments = (): Omit<Documents, 'business' | 'accounts'> => ({
   subAccounts: [],
   openingBalances: [],
   phrases: [],
+  shortcuts: NO_SHORTCUTS,
   counters: {},
   drafts: [],
   unlinkedReceipts: [],

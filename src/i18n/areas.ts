@@ -5,6 +5,7 @@ export * as books from './books';
 export * as chart from './chart';
 export * as common from './common';
 export * as console from './console';
+export * as copy from './copy';
 export * as device from './device';
 export * as firm from './firm';
 export * as graphs from './graphs';

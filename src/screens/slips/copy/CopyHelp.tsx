@@ -1,5 +1,21 @@
-import type {ReactElement} from 'react';
-import type {Draft} from '../../../domain/slips/draft';
+import {useState, type ReactElement} from 'react';
+import {Chip, Chips} from '../../../components/Chip';
+import {findSlip} from '../../../domain/books';
+import {formatShortDay} from '../../../domain/calendar';
+import {reverses} from '../../../domain/copying/copies';
+import {
+  dayOffers,
+  onDay,
+  referenceOffer,
+  withoutAmounts,
+  wordsOffer,
+} from '../../../domain/copying/help';
+import {filledLines, type Draft} from '../../../domain/slips/draft';
+import type {Slip, SlipRef} from '../../../domain/slips/slip';
+import {useWords} from '../../../i18n/useWords';
+import {useAppSelector, useMonthsLoaded} from '../../../store/hooks';
+import {selectBooks} from '../../../store/state';
+import {SourceChip} from './SourceChip';
 
 interface Props {
   /** The form as it stands, with `copiedFrom`. Its lines may include empty ones. */
@@ -7,5 +23,119 @@ interface Props {
   onChange(draft: Draft): void;
 }
 
-/** One scrolling line of chips above a copy: its source, and the one-tap changes. */
-export const CopyHelp = (_props: Props): ReactElement | null => null;
+const contentOf = (draft: Draft): string =>
+  JSON.stringify([
+    draft.date,
+    draft.receiptIds,
+    filledLines(draft).map(line => Object.entries(line).sort()),
+  ]);
+
+function Offers({
+  draft,
+  source,
+  onChange,
+}: Props & {source: Slip}): ReactElement {
+  const {t, language} = useWords();
+  const [last, setLast] = useState<{
+    before: Draft;
+    after: string;
+    movedBy: number;
+  }>();
+  const [movedBy, setMovedBy] = useState(0);
+  const apply = (next: Draft, months = movedBy) => {
+    setLast({before: draft, after: contentOf(next), movedBy});
+    setMovedBy(months);
+    onChange(next);
+  };
+  const words = wordsOffer(draft, source, movedBy);
+  const reference = referenceOffer(draft, source);
+  const cleared = withoutAmounts(draft);
+  return (
+    <>
+      {words && (
+        <Chip
+          urgent
+          icon="calendar-arrow-right"
+          label={t('copy.help.moveWords', {from: words.from, to: words.to})}
+          onPress={() => apply(words.draft, words.months)}
+        />
+      )}
+      {reference && (
+        <Chip
+          urgent
+          icon="pound"
+          label={t('copy.help.removeReference', {reference: reference.first})}
+          onPress={() => apply(reference.draft)}
+        />
+      )}
+      {dayOffers(draft, source).map(day => (
+        <Chip
+          key={day}
+          icon="calendar-today"
+          label={t('copy.help.useDay', {day: formatShortDay(day, language)})}
+          onPress={() => apply(onDay(draft, day))}
+        />
+      ))}
+      {cleared && (
+        <Chip
+          icon="eraser"
+          label={t('copy.help.clearAmounts')}
+          onPress={() => apply(cleared)}
+        />
+      )}
+      {/* Only until something else changes, which it would take back too. */}
+      {last?.after === contentOf(draft) && (
+        <Chip
+          icon="undo"
+          label={t('common.undo')}
+          onPress={() => {
+            setLast(undefined);
+            setMovedBy(last.movedBy);
+            onChange(last.before);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+function Help({from, ...props}: Props & {from: SlipRef}): ReactElement {
+  const {t} = useWords();
+  const {ready, problem, retry} = useMonthsLoaded({
+    from: from.date,
+    to: from.date,
+  });
+  const source = useAppSelector(state =>
+    ready ? findSlip(selectBooks(state), from) : undefined,
+  );
+  const reversal = !!source && reverses(props.draft, source);
+  return (
+    <Chips scroll>
+      {source && !reversal && (
+        <Offers key={props.draft.id} source={source} {...props} />
+      )}
+      {source ? (
+        <SourceChip source={source} reversal={reversal} />
+      ) : (
+        <Chip
+          icon="link-variant-off"
+          label={t(
+            problem
+              ? 'common.retry'
+              : ready
+                ? 'copy.help.gone'
+                : 'common.loading',
+          )}
+          disabled={!problem}
+          onPress={retry}
+        />
+      )}
+    </Chips>
+  );
+}
+
+/** One scrolling line of chips above a copy: the one-tap changes, and its source. */
+export const CopyHelp = (props: Props): ReactElement | null =>
+  props.draft.copiedFrom ? (
+    <Help from={props.draft.copiedFrom} {...props} />
+  ) : null;

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {ChoiceChips} from '../../../components/Chip';
 import {Row} from '../../../components/layout';
 import {MonthStepper} from '../../../components/MonthStepper';
@@ -6,7 +7,6 @@ import type {Month} from '../../../domain/calendar';
 import {SLIP_TYPES, type SlipType} from '../../../domain/slips/slip';
 import {useWords} from '../../../i18n/useWords';
 import {themedStyles, useLayout} from '../../../theme/styles';
-import {View} from 'react-native';
 
 export interface Filter {
   month: Month;

@@ -13,48 +13,67 @@ import type {Draft} from '../../../domain/slips/draft';
 import type {Slip} from '../../../domain/slips/slip';
 import {useWords} from '../../../i18n/useWords';
 import {Drafts} from './Drafts';
-import {nameOf, type Listed} from './listed';
-import {useRowHeight} from './SlipRow';
+import {isSlip, nameOf, type Listed} from './listed';
+import type {Selection} from './SelectionBar';
 import {SwipeSlip, type RowHandlers} from './SwipeSlip';
+import type {Listing} from './useListing';
 import {useRowActions} from './useRowActions';
+import {useRowPlaces} from './useRowPlaces';
 
 interface Props {
-  slips: readonly Slip[];
+  listing: Listing;
   drafts: readonly Draft[];
+  /** Null unless slips are being selected. */
+  selection: Selection | null;
+  onSelect(selection: Selection): void;
   /** Scrolls away above the drafts. */
   top: ReactNode;
   /** Between the drafts and the slips. */
   heading: ReactNode;
   empty: ReactElement;
-  /** Lit, and brought into view. */
-  justSaved?: Slip;
+}
+
+function toggled(selection: Selection | null, slip: Slip): Selection {
+  const next = new Map(selection);
+  return next.delete(slip.id) ? next : next.set(slip.id, slip);
 }
 
 export function SlipList({
-  slips,
+  listing,
   drafts,
+  selection,
+  onSelect,
   top,
   heading,
   empty,
-  justSaved,
 }: Props): ReactElement {
+  const {slips, search, justSaved} = listing;
   const words = useWords();
-  const list = useRef<FlatList<Slip>>(null);
+  const {listProps, onHeaderLayout} = useRowPlaces(listing);
   const [scrollEnabled, setScrollEnabled] = useState(true);
-  const [headerHeight, setHeaderHeight] = useState(0);
   const [menuOf, showMenu] = useState<Listed | null>(null);
   const actions = useRowActions();
-  const latest = useRef(actions);
+  const select = (item: Listed) =>
+    isSlip(item) && onSelect(toggled(selection, item));
+  const current = {
+    ...actions,
+    select,
+    press: selection ? select : actions.open,
+  };
+  const latest = useRef(current);
   useEffect(() => {
-    latest.current = actions;
+    latest.current = current;
   });
-  const closeOpenRow = useRef(() => {});
+  const closeOpenRow = useRef<() => void>(undefined);
   const handlers = useMemo(
     (): RowHandlers => ({
-      press: item => latest.current.open(item),
+      press: item => latest.current.press(item),
+      select: item => latest.current.select(item),
       swipeActions: item => latest.current.swipe(item),
       swipeBegan(close) {
-        closeOpenRow.current();
+        if (closeOpenRow.current !== close) {
+          closeOpenRow.current?.();
+        }
         closeOpenRow.current = close;
       },
       showMenu,
@@ -63,47 +82,25 @@ export function SlipList({
     [],
   );
 
-  const heightOf = useRowHeight();
-  const offsets = useMemo(() => {
-    const tops = [0];
-    slips.forEach((slip, at) => tops.push(tops[at] + heightOf(slip)));
-    return tops;
-  }, [slips, heightOf]);
-  const savedAt = justSaved ? slips.indexOf(justSaved) : -1;
-  useEffect(() => {
-    if (savedAt >= 0) {
-      list.current?.scrollToIndex({
-        index: savedAt,
-        viewPosition: 0.8,
-        animated: false,
-      });
-    }
-  }, [justSaved, savedAt]);
-
-  const loose = drafts.filter(
-    draft => !draft.savedDate || !byId(slips).has(draft.id),
-  );
+  // Unsaved changes are marked on their slip's own row when that is in the list.
+  const loose =
+    search || selection
+      ? []
+      : drafts.filter(draft => !draft.savedDate || !byId(slips).has(draft.id));
   return (
     <>
       <FlatList
-        ref={list}
+        {...listProps}
         data={slips}
         scrollEnabled={scrollEnabled}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         initialNumToRender={12}
         windowSize={5}
-        onScrollBeginDrag={() => closeOpenRow.current()}
-        getItemLayout={(_, index) => ({
-          index,
-          offset: headerHeight + offsets[index],
-          length: offsets[index + 1] - offsets[index],
-        })}
+        onScrollBeginDrag={() => closeOpenRow.current?.()}
+        onEndReached={search?.showMore}
         ListHeaderComponent={
-          <View
-            onLayout={event =>
-              setHeaderHeight(event.nativeEvent.layout.height)
-            }>
+          <View onLayout={onHeaderLayout}>
             {top}
             {loose.length > 0 && <Drafts drafts={loose} handlers={handlers} />}
             {heading}
@@ -115,7 +112,8 @@ export function SlipList({
             item={item}
             handlers={handlers}
             edited={byId(drafts).has(item.id)}
-            highlighted={item === justSaved}
+            highlighted={!selection && item.id === justSaved?.id}
+            selected={selection?.has(item.id)}
           />
         )}
       />

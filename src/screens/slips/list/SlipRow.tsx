@@ -124,7 +124,7 @@ export function SlipRow({item, edited}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   date: {minWidth: 68},
-  type: {minWidth: 72, alignItems: 'flex-start'},
-  status: {minWidth: 72, alignItems: 'flex-end'},
+  type: {minWidth: 78, alignItems: 'flex-start'},
+  status: {minWidth: 76, alignItems: 'flex-end'},
   shrink: {flexShrink: 1},
 });

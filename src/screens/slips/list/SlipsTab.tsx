@@ -1,130 +1,146 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState, type ReactElement} from 'react';
-import {ScrollView} from 'react-native';
+import {useState, type ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Pending} from '../../../components/EmptyState';
-import {Column, ListCard, Row} from '../../../components/layout';
+import {Column, Fill, ListCard, Row} from '../../../components/layout';
 import {Screen} from '../../../components/Screen';
-import {NO_SLIPS} from '../../../domain/books';
-import {formatMonth, monthOf, monthPeriod} from '../../../domain/calendar';
-import type {Slip} from '../../../domain/slips/slip';
+import {formatMonth} from '../../../domain/calendar';
+import {grouped} from '../../../domain/money';
+import type {Draft} from '../../../domain/slips/draft';
 import {useWords} from '../../../i18n/useWords';
-import {useMonthsLoaded, useToday} from '../../../store/hooks';
-import {themedStyles, useLayout} from '../../../theme/styles';
+import {useLayout} from '../../../theme/styles';
 import {BackupReminder} from '../../backup/BackupReminder';
-import {NewSlipDialog} from '../NewSlipDialog';
-import {Filters, type Filter} from './Filters';
-import {savedBetween} from './listed';
+import {DueThisMonth} from '../copy/DueThisMonth';
+import {Favourites} from '../copy/Favourites';
+import {NothingFound, SearchProblem} from '../copy/SearchState';
+import {useDue} from '../copy/useDue';
+import {Filters} from './Filters';
 import {NoSlips} from './NoSlips';
 import {SectionBar} from './SectionBar';
+import {SelectionBar, type Selection} from './SelectionBar';
 import {SlipList} from './SlipList';
 import {TodayCard} from './TodayCard';
+import {Toolbar} from './Toolbar';
+import {useListing} from './useListing';
 import {useShownBooks} from './useShownBooks';
 
+/** The overview stands beside the list in landscape, and otherwise scrolls away above it. */
 export function SlipsTab(): ReactElement {
   const {t, language} = useWords();
-  const styles = useStyles();
   const navigation = useNavigation();
   const wide = useLayout() === 'landscape';
   const books = useShownBooks();
-  const today = useToday();
-  const [filter, setFilter] = useState<Filter>({
-    month: monthOf(today),
-    type: null,
-  });
-  const [adding, setAdding] = useState(false);
-  const [justSaved, setJustSaved] = useState<Slip>();
-  const [seen, setSeen] = useState(books);
-  if (seen !== books) {
-    setSeen(books);
-    const saved = savedBetween(seen, books);
-    if (saved) {
-      setJustSaved(saved);
-      setFilter({
-        month: monthOf(saved.date),
-        type: filter.type === saved.type ? saved.type : null,
-      });
-    }
-  }
-  const loading = useMonthsLoaded(monthPeriod(filter.month));
-  const stored = books.months[filter.month] ?? NO_SLIPS;
-  const slips = useMemo(
-    () =>
-      stored
-        .filter(slip => !filter.type || slip.type === filter.type)
-        .reverse(),
-    [stored, filter.type],
-  );
+  const listing = useListing(books);
+  const {slips, filter, setFilter, search, loading} = listing;
+  const dues = useDue(books);
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const start = (draft: Draft) => navigation.navigate('Entry', {start: draft});
+
   const overview = (
     <>
       <TodayCard books={books} />
       <BackupReminder />
+      <DueThisMonth books={books} found={dues} onStart={start} />
+      <Favourites books={books} onStart={start} />
     </>
   );
-  const filters = <Filters filter={filter} onChange={setFilter} />;
+  const filters = (
+    <Filters filter={filter} onChange={setFilter} hideMonth={!!search} />
+  );
+  const title = search
+    ? t(search.done ? 'copy.search.found' : 'copy.search.searching', {
+        n: grouped(search.slips.length),
+      })
+    : t('list.monthCount', {
+        month: formatMonth(filter.month, language),
+        n: grouped(slips.length),
+      });
+  const list = (
+    <SlipList
+      listing={listing}
+      drafts={books.drafts}
+      selection={selection}
+      onSelect={setSelection}
+      top={
+        !wide && (
+          <>
+            {!search && !selection && (
+              <Column style={styles.above}>{overview}</Column>
+            )}
+            {filters}
+          </>
+        )
+      }
+      heading={
+        <>
+          {search && <SearchProblem search={search} />}
+          {slips.length > 0 && (
+            <SectionBar title={title}>
+              {!selection && (
+                <Button
+                  kind="clear"
+                  title={t('copy.several.select')}
+                  onPress={() => setSelection(new Map())}
+                />
+              )}
+            </SectionBar>
+          )}
+        </>
+      }
+      empty={
+        search ? (
+          <NothingFound search={search} />
+        ) : loading.ready ? (
+          <NoSlips books={books} filter={filter} onChange={setFilter} />
+        ) : (
+          <Pending {...loading} />
+        )
+      }
+    />
+  );
   return (
-    <Screen within="tab">
+    <Screen
+      within="tab"
+      footer={
+        selection && (
+          <SelectionBar
+            selection={selection}
+            listed={search?.slips ?? slips}
+            onChange={setSelection}
+          />
+        )
+      }>
       <Row gap={0} grow align="stretch">
-        <Column gap={0} grow>
-          <Row pad={12} justify="flex-end">
-            <Button
-              icon="plus"
-              title={t('list.new')}
-              onPress={() => setAdding(true)}
-            />
-          </Row>
-          <ListCard style={styles.card}>
-            {wide && filters}
-            <SlipList
-              slips={slips}
-              drafts={books.drafts}
-              justSaved={justSaved}
-              top={
-                !wide && (
-                  <>
-                    <Column pad={12}>{overview}</Column>
-                    {filters}
-                  </>
-                )
-              }
-              heading={
-                slips.length > 0 && (
-                  <SectionBar
-                    title={t('list.monthCount', {
-                      month: formatMonth(filter.month, language),
-                      n: slips.length,
-                    })}
-                  />
-                )
-              }
-              empty={
-                loading.ready ? (
-                  <NoSlips books={books} filter={filter} onChange={setFilter} />
-                ) : (
-                  <Pending {...loading} />
-                )
-              }
-            />
-          </ListCard>
-        </Column>
+        <Fill>
+          <Toolbar
+            searchKey={listing.searchKey}
+            onQuery={listing.setQuery}
+            onStart={start}
+            onCancel={selection ? () => setSelection(null) : undefined}
+          />
+          {wide ? (
+            <ListCard style={styles.card}>
+              {filters}
+              {list}
+            </ListCard>
+          ) : (
+            list
+          )}
+        </Fill>
         {wide && (
-          <ScrollView style={styles.side} contentContainerStyle={styles.cards}>
+          <ScrollView style={styles.side} contentContainerStyle={styles.beside}>
             {overview}
           </ScrollView>
         )}
       </Row>
-      {adding && (
-        <NewSlipDialog
-          onChoose={start => navigation.navigate('Entry', {start})}
-          onClose={() => setAdding(false)}
-        />
-      )}
     </Screen>
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   card: {flex: 1, marginHorizontal: 12, marginBottom: 12},
-  side: {width: 360, flexGrow: 0},
-  cards: {gap: 12, paddingVertical: 12, paddingRight: 12},
-}));
+  above: {paddingHorizontal: 12, paddingBottom: 12},
+  side: {width: '32%', maxWidth: 420, flexGrow: 0},
+  beside: {gap: 12, paddingVertical: 12, paddingRight: 12},
+});

@@ -1,4 +1,4 @@
-import {memo, useRef, useState, type ReactElement} from 'react';
+import {memo, useCallback, useRef, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {SwipeRow} from 'react-native-swipe-list-view';
 import {IconButton} from '../../../components/Button';
@@ -17,6 +17,7 @@ const ACTION_WIDTH = 76;
 /** Shared by every row, and stable, so that a row redraws only when its slip does. */
 export interface RowHandlers {
   press(item: Listed): void;
+  select(item: Listed): void;
   showMenu(item: Listed): void;
   swipeActions(item: Listed): MenuItem[];
   /** Closes the row that was open before. */
@@ -48,7 +49,7 @@ function Swipeable({
   const [actions, setActions] = useState<MenuItem[] | null>(null);
   const selecting = selected !== undefined;
   const width = (actions?.length ?? 0) * ACTION_WIDTH;
-  const close = () => row.current?.closeRow();
+  const close = useCallback(() => row.current?.closeRow(), []);
   return (
     <SwipeRow
       ref={row}
@@ -92,6 +93,7 @@ function Swipeable({
           role={selecting ? 'checkbox' : 'button'}
           aria-checked={selected}
           onPress={() => (actions ? close() : handlers.press(item))}
+          onLongPress={() => handlers.select(item)}
           style={[styles.main, selecting && styles.wholeRow]}>
           {selecting && (
             <Icon

@@ -1,0 +1,179 @@
+import {balanceAfter} from '../../src/domain/balances';
+import {
+  copiesInto,
+  lineFits,
+  movedCopy,
+  reversalOf,
+  reverses,
+} from '../../src/domain/copying/copies';
+import {
+  dayOffers,
+  referenceOffer,
+  wordsOffer,
+} from '../../src/domain/copying/help';
+import {favouritesOf} from '../../src/domain/copying/shortcuts';
+import {copyOf} from '../../src/domain/slips/draft';
+import {pinSlip, storeCopies} from '../../src/store/copying';
+import {saveSlip} from '../../src/store/slips';
+import {account, line, seedWith, slip, TODAY} from '../support/seeds';
+import {startApp} from '../support/testApp';
+
+const chart = seedWith().documents;
+const paid = (date, ...texts) =>
+  slip(
+    'payment',
+    date,
+    texts.map(text => line(737, 111, 5000, text)),
+  );
+const texts = draft => draft.lines.map(each => each.description);
+const reworded = (draft, at, description) => ({
+  ...draft,
+  lines: draft.lines.map((each, index) =>
+    index === at ? {...each, description} : each,
+  ),
+});
+
+describe('moving period words', () => {
+  const source = paid('2026-12-25', '11月分 水道', '12月分 家賃', '手数料');
+  const copy = copyOf(chart, source, TODAY);
+
+  test('is offered once, and moves every line', () => {
+    const offer = wordsOffer(copy, source);
+    expect(offer).toMatchObject({from: '11月', to: '12月'});
+    expect(texts(offer.draft)).toEqual(['12月分 水道', '1月分 家賃', '手数料']);
+    expect(wordsOffer(offer.draft, source)).toBeNull();
+    expect(wordsOffer(offer.draft, source, offer.months)).toBeNull();
+  });
+
+  test('keeps what the user added, and leaves a month that they chose', () => {
+    const edited = reworded(
+      reworded(copy, 0, '3月分 水道'),
+      1,
+      '12月分 家賃 更新料込',
+    );
+    expect(texts(wordsOffer(edited, source).draft)).toEqual([
+      '3月分 水道',
+      '1月分 家賃 更新料込',
+      '手数料',
+    ]);
+  });
+
+  test('is still offered after the line above was removed', () => {
+    expect(
+      texts(wordsOffer({...copy, lines: copy.lines.slice(1)}, source).draft),
+    ).toEqual(['1月分 家賃', '手数料']);
+  });
+
+  test('follows a date that changes afterwards', () => {
+    const {draft, months} = wordsOffer(copy, source);
+    expect(
+      texts(wordsOffer({...draft, date: '2027-02-01'}, source, months).draft),
+    ).toEqual(['1月分 水道', '2月分 家賃', '手数料']);
+  });
+
+  test('is not offered within the source’s month', () => {
+    expect(wordsOffer({...copy, date: '2026-12-28'}, source)).toBeNull();
+  });
+
+  test('leaves Guided answers as they were given', () => {
+    const guided = {marker: 1} as any;
+    const answered = slip('payment', '2026-12-25', [
+      line(737, 111, 1, '12月分', {guided}),
+    ]);
+    expect(movedCopy(chart, answered, TODAY, 1).lines[0]).toMatchObject({
+      description: '1月分',
+      guided,
+    });
+  });
+});
+
+test.each([
+  ['2026-12-25', '2027-01-06', ['2027-01-25']],
+  ['2026-12-06', '2027-01-06', []],
+  ['2027-01-31', '2027-02-06', ['2027-02-28']],
+  ['2026-11-30', '2027-01-06', ['2027-01-30', '2027-01-31']],
+])('a copy of %s dated %s is offered %j', (from, date, days) => {
+  const source = paid(from, '');
+  expect(dayOffers(copyOf(chart, source, date), source)).toEqual(days);
+});
+
+test('only the source’s invoice numbers are offered for removal', () => {
+  const source = paid('2026-12-25', '請求書 No.322 青葉商事', 'Piano 5');
+  const copy = copyOf(chart, source, TODAY);
+  expect(texts(referenceOffer(copy, source).draft)).toEqual([
+    '請求書 青葉商事',
+    'Piano 5',
+  ]);
+  expect(referenceOffer(reworded(copy, 0, '請求書 No.340'), source)).toBeNull();
+});
+
+test('a line fits a slip whose fixed side it has', () => {
+  expect(
+    ['payment', 'receipt', 'purchase', 'transfer'].map((type: any) =>
+      lineFits(chart, type, line(612, 111, 1)),
+    ),
+  ).toEqual([true, false, true, true]);
+});
+
+test('a reversal brings every balance back, and is not taken for a copy', async () => {
+  const sent = slip(
+    'payment',
+    '2026-12-25',
+    [line(728, 111, 3000, '電池'), line(725, 111, 700, 'あ'.repeat(60))],
+    {status: 'sent'},
+  );
+  const app = await startApp({seed: seedWith([sent])});
+  const draft = reversalOf(app.books(), sent, TODAY, '取消');
+  expect([
+    reverses(draft, sent),
+    reverses(copyOf(chart, sent, TODAY), sent),
+  ]).toEqual([true, false]);
+  const saved = await app.dispatch(saveSlip(draft));
+  expect([saved.type, ...texts(saved)]).toEqual([
+    'transfer',
+    '取消 電池',
+    'あ'.repeat(60),
+  ]);
+  expect(
+    [111, 728, 725].map(code =>
+      balanceAfter(app.books(), account(code), TODAY),
+    ),
+  ).toEqual([100_000, 0, 0]);
+});
+
+test('several copies are stored as drafts, all or none, and post nothing', async () => {
+  const sources = [paid('2026-12-31', '12月分'), paid('2026-11-10', '11月分')];
+  const app = await startApp({seed: seedWith(sources)});
+  await expect(
+    app.dispatch(storeCopies(copiesInto(chart, sources, '2027-04', false))),
+  ).rejects.toMatchObject({code: 'slip.dateOutsideYears'});
+  await expect(
+    app.dispatch(
+      storeCopies(
+        copiesInto(chart, Array(201).fill(sources[0]), '2027-02', false),
+      ),
+    ),
+  ).rejects.toMatchObject({code: 'copy.tooMany'});
+  await app.dispatch(storeCopies(copiesInto(chart, sources, '2027-02', true)));
+  const books = (await app.restart()).books();
+  expect(books.drafts.map(draft => [draft.date, ...texts(draft)])).toEqual([
+    ['2027-02-10', '2月分'],
+    ['2027-02-28', '2月分'],
+  ]);
+  expect(books.summaries['2027-02']).toBeUndefined();
+});
+
+test('a favourite from years ago is there after a restart, without its month or its lock', async () => {
+  const old = {
+    ...paid('2019-06-01', '町内会費'),
+    status: 'accepted' as const,
+    batchId: 'b',
+  };
+  const app = await startApp({seed: seedWith([old])});
+  await app.dispatch(pinSlip(old, true));
+  const books = (await app.restart()).books();
+  expect(books.months['2019-06']).toBeUndefined();
+  expect(
+    favouritesOf(books).map(each => [each.batchId, ...texts(each)]),
+  ).toEqual([[undefined, '町内会費']]);
+});

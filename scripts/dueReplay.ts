@@ -1,0 +1,18 @@
+import {readFileSync} from 'node:fs';
+import {detailOf} from '../src/domain/problem';
+import {seedOf} from './cases/caseBooks';
+import {describeReplay, replayDue} from './dueScore';
+
+const USAGE = 'Usage: npm run due-replay -- BOOKS_CASE.json';
+
+try {
+  const [file] = process.argv.slice(2);
+  if (!file) {
+    throw new Error(USAGE);
+  }
+  const {months} = seedOf(JSON.parse(readFileSync(file, 'utf8')).books);
+  console.log(describeReplay(replayDue(months)));
+} catch (error) {
+  console.error(detailOf(error));
+  process.exitCode = 1;
+}

@@ -1,0 +1,56 @@
+import {useState, type ReactElement} from 'react';
+import {Button} from '../../../components/Button';
+import {SearchBox} from '../../../components/Field';
+import {Fill, Row} from '../../../components/layout';
+import type {Draft} from '../../../domain/slips/draft';
+import {useWords} from '../../../i18n/useWords';
+import {CopyPastDialog} from '../copy/CopyPastDialog';
+import {NewSlipDialog} from '../NewSlipDialog';
+
+interface Props {
+  /** A new one empties the search box. */
+  searchKey: number;
+  onQuery(query: string): void;
+  onStart(draft: Draft): void;
+  /** Given while slips are being selected, when Cancel takes New's place. */
+  onCancel?(): void;
+}
+
+export function Toolbar({
+  searchKey,
+  onQuery,
+  onStart,
+  onCancel,
+}: Props): ReactElement {
+  const {t} = useWords();
+  const [dialog, setDialog] = useState<'new' | 'copy' | null>(null);
+  const close = () => setDialog(null);
+  return (
+    <Row pad={12}>
+      <Fill>
+        <SearchBox
+          key={searchKey}
+          label={t('copy.search.label')}
+          onChangeText={onQuery}
+        />
+      </Fill>
+      {onCancel ? (
+        <Button kind="outline" title={t('common.cancel')} onPress={onCancel} />
+      ) : (
+        <Button
+          icon="plus"
+          title={t('list.new')}
+          onPress={() => setDialog('new')}
+        />
+      )}
+      {dialog === 'new' && (
+        <NewSlipDialog
+          onChoose={onStart}
+          onCopyPast={() => setDialog('copy')}
+          onClose={close}
+        />
+      )}
+      {dialog === 'copy' && <CopyPastDialog onCopy={onStart} onClose={close} />}
+    </Row>
+  );
+}
