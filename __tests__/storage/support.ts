@@ -32,8 +32,12 @@ export function watch(store, before = () => {}) {
   };
 }
 
-/** Lets redux-persist's timer run. */
-export const settled = () => new Promise(resolve => setTimeout(resolve, 20));
+/** redux-persist takes a turn of the timers for each slice before it writes. */
+export async function settled() {
+  for (let turn = 0; turn < 20; turn++) {
+    await new Promise(resolve => setTimeout(resolve));
+  }
+}
 
 /** Storage with these books in it, which no running app holds. */
 export async function storeWith(seed) {
