@@ -1,6 +1,6 @@
 import type {HtmlViewProps} from './types';
 
-const FRAME = {flex: 1, width: '100%', border: 0};
+const FRAME = {flex: 1, minHeight: 0, width: '100%', border: 0};
 
 export function HtmlView({html, title}: HtmlViewProps) {
   // The same origin lets the page use the app's fonts; scripts stay off.

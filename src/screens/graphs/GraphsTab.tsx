@@ -59,7 +59,7 @@ export function GraphsTab(): ReactElement {
           />
         )}
       </ReportBar>
-      <GraphCard choice={choice} />
+      <GraphCard key={kind} choice={choice} />
     </Screen>
   );
 }

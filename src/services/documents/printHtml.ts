@@ -17,7 +17,7 @@ const VIEW = [INSET, INSET, SHEET.width - 2 * INSET, SHEET.height - 2 * INSET]
 const CSS = `
 @page{size:A4;margin:10mm}
 body{margin:0}
-svg{display:block;width:94%;margin:auto;font-family:${FONT_FAMILY};font-kerning:none;white-space:pre;page-break-inside:avoid}
+svg{display:block;width:94%;margin:auto;font-family:${FONT_FAMILY};font-kerning:none;text-rendering:geometricPrecision;white-space:pre;page-break-inside:avoid}
 svg+svg{page-break-before:always}
 polygon{stroke-width:${OUTLINE_WIDTH};stroke-linejoin:round}`;
 

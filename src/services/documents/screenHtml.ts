@@ -19,6 +19,7 @@ body{margin:0;font:.875rem/1.45 ${FONT_FAMILY};font-variant-numeric:tabular-nums
 table{width:100%;border-spacing:0}
 table,p{max-width:${columns.length > 3 ? 'none' : '720px'};margin:auto;box-sizing:border-box}
 caption{padding:6px 8px;color:${colors.muted}}
+caption span{display:inline-block}
 th,td{box-sizing:border-box;padding:7px 8px;border-bottom:1px solid ${colors.border};text-align:left;vertical-align:top;overflow-wrap:anywhere}
 td:first-child{white-space:nowrap}
 th+th,td+td{border-left:1px solid ${colors.border}}
@@ -33,7 +34,7 @@ table,caption,thead,tbody{display:block}
 tr{display:grid;grid-template-columns:repeat(12,minmax(0,1fr));padding:6px 8px;border-bottom:1px solid ${colors.border}}
 th,td{width:auto!important;padding:0 2px;border:0!important}
 td:first-child{white-space:normal}
-th{font-size:.6875rem}
+th{font-size:.75rem}
 }`;
 
 /** One stretch of a book's rows, in the screen's colours. On a phone each row stacks. */
@@ -53,7 +54,7 @@ export function screenHtml(
   return htmlPage(
     report,
     css(table.columns, colors),
-    `<table><caption><b>${escaped(report.title)}</b> ${report.period}</caption>` +
+    `<table><caption><b>${escaped(report.title)}</b> <span>${report.period}</span></caption>` +
       `<thead><tr>${heads.join('')}</tr></thead>` +
       `<tbody>${rows.join('')}</tbody></table>` +
       notes.map(note => `<p>${escaped(note)}</p>`).join(''),
