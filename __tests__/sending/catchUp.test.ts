@@ -169,12 +169,15 @@ test('nothing is sent until catching up has finished, and numbers are safe befor
   expect((await app.staff.inbox()).items).toHaveLength(1);
 });
 
-test('a file that the server has lost does not keep its slip out', async () => {
+test('a slip comes back without its file only when the server has lost the file', async () => {
   const app = await linkedApp();
   const restore = app.backUp();
   await app.add('a', {receiptIds: [(await app.photograph()).id]});
   await app.send();
   await restore();
+  app.server.failNext(403, 'media');
+  await app.sync();
+  expect(listed(app)).toEqual([]);
   app.server.failNext(404, 'media');
   await app.sync();
   expect(listed(app)).toEqual(['1 a sent']);

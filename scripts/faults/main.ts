@@ -1,3 +1,4 @@
+import {simulateSending} from './sending';
 import {killServers} from './serverKills';
 import {fillDisk, killApp} from './storageFaults';
 
@@ -9,6 +10,7 @@ const clusterUrl = process.env.TEST_DATABASE_URL;
 const SUITES: Record<string, Suite> = {
   'app killed at every write': () => killApp(),
   'disk full at every write': () => fillDisk(),
+  'sending under faults': () => simulateSending(),
   'server killed, on SQLite': () => killServers(),
   ...(clusterUrl && {
     'server killed, on PostgreSQL': () => killServers({clusterUrl}),

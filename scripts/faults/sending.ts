@@ -1,33 +1,35 @@
 import {openFirm} from './sendingFirm';
 import {runSchedule} from './sendingSchedule';
 
-export interface SendingRun {
-  schedules: number;
-  /** One line for each schedule that ended wrong, with its seed and what happened in it. */
-  failures: string[];
-  /** How often each action and each fault occurred. */
-  events: Record<string, number>;
-}
-
-/** The real queue, storage, FirmApi and server, under seeded schedules of work and faults. */
+/**
+ * The real queue, storage, FirmApi and server, under seeded schedules of work
+ * and faults. Resolves to how often each action and fault occurred; throws with
+ * the seed and the story of every schedule that ended wrong.
+ */
 export async function simulateSending({
   schedules = 1000,
   firstSeed = 1,
-} = {}): Promise<SendingRun> {
-  const run: SendingRun = {schedules, failures: [], events: {}};
+} = {}): Promise<Record<string, number>> {
+  const counts: Record<string, number> = {schedules};
+  const failures: string[] = [];
   const firm = await openFirm();
   try {
     for (let seed = firstSeed; seed < firstSeed + schedules; seed++) {
       const story: string[] = [];
       await runSchedule(firm, seed, event => story.push(event)).catch(error =>
-        run.failures.push(`seed ${seed}: ${error.stack}\n${story.join(', ')}`),
+        failures.push(`seed ${seed}: ${error.stack}\n${story.join(', ')}`),
       );
       for (const [name] of story.map(event => event.split(' '))) {
-        run.events[name] = (run.events[name] ?? 0) + 1;
+        counts[name] = (counts[name] ?? 0) + 1;
       }
     }
   } finally {
     await firm.close();
   }
-  return run;
+  if (failures.length) {
+    throw new Error(
+      [`${failures.length} schedules failed`, ...failures].join('\n\n'),
+    );
+  }
+  return counts;
 }

@@ -29,9 +29,15 @@ const WEIGHTS: Record<Action, number> = {
   backUp: 1,
   restore: 1,
 };
-const ACTIONS = Object.entries(WEIGHTS).flatMap(([name, weight]) =>
-  Array<Action>(weight).fill(name as Action),
-);
+const weighted = (weights: Record<Action, number>) =>
+  Object.entries(weights).flatMap(([name, weight]) =>
+    Array<Action>(weight).fill(name as Action),
+  );
+/** Every other schedule restores often, and edits before it has caught up. */
+const MIXES = [
+  weighted(WEIGHTS),
+  weighted({...WEIGHTS, edit: 6, backUp: 2, restore: 4}),
+];
 
 /** One business's days of work under seeded faults. Throws unless device and firm end in agreement. */
 export async function runSchedule(
@@ -123,7 +129,7 @@ export async function runSchedule(
     calmly,
   });
 
-  async function act(action = pick(ACTIONS)) {
+  async function act(action = pick(MIXES[seed % 2])) {
     note(action);
     try {
       await actions[action]();

@@ -1,6 +1,6 @@
 import type {BatchDetail} from '../../domain/api/batch';
 import {allPages} from '../../domain/api/paging';
-import {problem} from '../../domain/problem';
+import {problem, problemOf} from '../../domain/problem';
 import type {Receipt} from '../../domain/receipts/receipt';
 import {bringIn} from '../../domain/sending/bringIn';
 import {batchesThatAre, isUnknown} from '../../domain/sending/history';
@@ -9,10 +9,10 @@ import {reserveNumbers} from '../../domain/sending/reserveNumbers';
 import {downloadTo} from '../../services/firmApi/download';
 import {firmChanged} from '../firmSlice';
 import type {Thunk} from '../state';
-import {refusalIn, type Round} from './round';
+import type {Round} from './round';
 import {settle} from './settle';
 
-/** A file that the server has lost leaves its record, and must not hold up the slips. */
+/** Only a file that the server itself says it has lost is done without. */
 const fetchFiles =
   ({api}: Round, batchId: string, receipts: readonly Receipt[]): Thunk =>
   async (dispatch, _getState, {device: {files}}) => {
@@ -20,7 +20,11 @@ const fetchFiles =
       if (remoteKey && !(await files.size(localPath))) {
         const transfer = {batchId, done, total: receipts.length};
         dispatch(firmChanged({transfer}));
-        await downloadTo(api, files, remoteKey, localPath).catch(refusalIn);
+        await downloadTo(api, files, remoteKey, localPath).catch(error => {
+          if (problemOf(error).code !== 'api.notFound') {
+            throw error;
+          }
+        });
       }
     }
   };
