@@ -9,11 +9,9 @@ import {
 import {ROLES_BY_CATEGORY, newAccount} from '../domain/chart/editing';
 import {TAX_CATEGORIES} from '../domain/tax';
 import {useWords} from '../i18n/useWords';
-import {Button} from './Button';
 import {ChoiceChips} from './Chip';
-import {Dialog} from './Dialog';
 import {ErrorText, Field} from './Field';
-import {useAttempt} from './useAttempt';
+import {FormDialog} from './FormDialog';
 
 interface Props {
   /** One of `accounts` to edit, or a new one to fill in. */
@@ -31,7 +29,6 @@ export function AccountDialog({
   onClose,
 }: Props): ReactElement {
   const {t, language} = useWords();
-  const {run, busy, error} = useAttempt();
   const [account, setAccount] = useState(first);
   const [isNew] = useState(!accounts.some(other => other.id === first.id));
   const [typedCode, setTypedCode] = useState<string>();
@@ -42,77 +39,73 @@ export function AccountDialog({
     const {code, defaultTax} = newAccount(accounts, category, role);
     change({category, role, code, defaultTax});
   };
-  const save = () =>
-    run(async () => {
-      await onSave({...account, code: typedCode ?? account.code});
-      onClose();
-    });
   const roles = ROLES_BY_CATEGORY[account.category];
   return (
-    <Dialog
+    <FormDialog
       title={t(isNew ? 'chart.newAccount' : 'chart.editAccount')}
-      onClose={onClose}
-      footer={
+      action={isNew ? t('common.add') : undefined}
+      changed={
+        account.name !== first.name ||
+        account.reading !== first.reading ||
+        typedCode !== undefined
+      }
+      onSave={() => onSave({...account, code: typedCode ?? account.code})}
+      onClose={onClose}>
+      {({save, error}) => (
         <>
-          <Button kind="outline" title={t('common.cancel')} onPress={onClose} />
-          <Button
-            title={t(isNew ? 'common.add' : 'common.save')}
-            busy={busy}
-            onPress={save}
+          {error && <ErrorText>{error}</ErrorText>}
+          <Field
+            label={t('chart.name')}
+            defaultValue={shownName}
+            onChangeText={name =>
+              change({name: name === shownName ? first.name : name})
+            }
+            onSubmitEditing={save}
+          />
+          <Field
+            label={t('chart.reading')}
+            defaultValue={first.reading}
+            onChangeText={reading => change({reading})}
+          />
+          {isNew && (
+            <ChoiceChips
+              label={t('chart.categoryLabel')}
+              options={CATEGORIES.map(value => ({
+                value,
+                label: t(`chart.category.${value}`),
+              }))}
+              value={account.category}
+              onChange={category => changeKind(category, 'other')}
+            />
+          )}
+          {isNew && roles.length > 1 && (
+            <ChoiceChips
+              label={t('chart.roleLabel')}
+              options={roles.map(value => ({
+                value,
+                label: t(`chart.role.${value}`),
+              }))}
+              value={account.role}
+              onChange={role => changeKind(account.category, role)}
+            />
+          )}
+          <ChoiceChips
+            label={t('chart.defaultTax')}
+            options={TAX_CATEGORIES.map(value => ({
+              value,
+              label: t(`slip.tax.${value}`),
+            }))}
+            value={account.defaultTax}
+            onChange={defaultTax => change({defaultTax})}
+          />
+          <Field
+            key={account.code}
+            label={t('chart.code')}
+            defaultValue={typedCode ?? account.code}
+            onChangeText={setTypedCode}
           />
         </>
-      }>
-      {error && <ErrorText>{error}</ErrorText>}
-      <Field
-        label={t('chart.name')}
-        defaultValue={shownName}
-        onChangeText={name =>
-          change({name: name === shownName ? first.name : name})
-        }
-        onSubmitEditing={save}
-      />
-      <Field
-        label={t('chart.reading')}
-        defaultValue={first.reading}
-        onChangeText={reading => change({reading})}
-      />
-      {isNew && (
-        <ChoiceChips
-          label={t('chart.categoryLabel')}
-          options={CATEGORIES.map(value => ({
-            value,
-            label: t(`chart.category.${value}`),
-          }))}
-          value={account.category}
-          onChange={category => changeKind(category, 'other')}
-        />
       )}
-      {isNew && roles.length > 1 && (
-        <ChoiceChips
-          label={t('chart.roleLabel')}
-          options={roles.map(value => ({
-            value,
-            label: t(`chart.role.${value}`),
-          }))}
-          value={account.role}
-          onChange={role => changeKind(account.category, role)}
-        />
-      )}
-      <ChoiceChips
-        label={t('chart.defaultTax')}
-        options={TAX_CATEGORIES.map(value => ({
-          value,
-          label: t(`slip.tax.${value}`),
-        }))}
-        value={account.defaultTax}
-        onChange={defaultTax => change({defaultTax})}
-      />
-      <Field
-        key={account.code}
-        label={t('chart.code')}
-        defaultValue={typedCode ?? account.code}
-        onChangeText={setTypedCode}
-      />
-    </Dialog>
+    </FormDialog>
   );
 }

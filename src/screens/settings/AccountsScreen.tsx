@@ -1,6 +1,5 @@
 import {memo, useCallback, useState, type ReactElement} from 'react';
 import {AccountDialog} from '../../components/AccountDialog';
-import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {Screen, useHeader} from '../../components/Screen';
 import {accountName, type Account} from '../../domain/chart/account';
@@ -64,13 +63,7 @@ export function AccountsScreen(): ReactElement {
         label={t('settings.searchAccounts')}
         find={find}
         row={row}
-        action={
-          <Button
-            icon="plus"
-            title={t('common.add')}
-            onPress={() => setEditing(newAccount(accounts, 'expense'))}
-          />
-        }
+        onAdd={() => setEditing(newAccount(accounts, 'expense'))}
       />
       {editing && (
         <AccountDialog

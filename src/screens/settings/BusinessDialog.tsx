@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {ChoiceChips} from '../../components/Chip';
 import {Field} from '../../components/Field';
+import {FormDialog} from '../../components/FormDialog';
 import {MONTH_NUMBERS} from '../../components/MonthStepper';
 import {Text} from '../../components/Text';
 import {monthName} from '../../domain/calendar';
@@ -8,7 +9,6 @@ import {isFiscalStartFixed} from '../../domain/settings/business';
 import {useWords} from '../../i18n/useWords';
 import {useAppDispatch, useBooksPart} from '../../store/hooks';
 import {saveBusiness} from '../../store/settings';
-import {FormDialog} from './FormDialog';
 
 export function BusinessDialog({onClose}: {onClose(): void}): ReactElement {
   const {t, language} = useWords();

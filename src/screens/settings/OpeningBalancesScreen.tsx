@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {AccountDialog} from '../../components/AccountDialog';
 import {Button} from '../../components/Button';
 import {Field} from '../../components/Field';
+import {FormDialog} from '../../components/FormDialog';
 import {ListCard, Row} from '../../components/layout';
 import {ListRow} from '../../components/ListRow';
 import {Screen, useHeader} from '../../components/Screen';
@@ -15,7 +16,6 @@ import {useWords} from '../../i18n/useWords';
 import {saveAccount} from '../../store/chart';
 import {useAppDispatch, useBooksPart, useChart} from '../../store/hooks';
 import {saveOpeningBalance} from '../../store/settings';
-import {FormDialog} from './FormDialog';
 
 function BalanceDialog({
   name,

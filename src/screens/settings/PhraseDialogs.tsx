@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Field} from '../../components/Field';
+import {FormDialog} from '../../components/FormDialog';
 import {useToast} from '../../components/Toast';
 import {grouped} from '../../domain/money';
 import type {Phrase} from '../../domain/phrases';
@@ -9,7 +10,6 @@ import {useWords} from '../../i18n/useWords';
 import {useAppDispatch} from '../../store/hooks';
 import {savePhrase, savePhraseList} from '../../store/settings';
 import {AccountChoice} from './AccountChoice';
-import {FormDialog} from './FormDialog';
 
 export function NewPhrasesDialog({onClose}: {onClose(): void}): ReactElement {
   const {t} = useWords();

@@ -1,5 +1,5 @@
 import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
-import {Button, IconButton} from '../../components/Button';
+import {IconButton} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {Screen, useHeader} from '../../components/Screen';
@@ -83,13 +83,7 @@ export function PhrasesScreen(): ReactElement {
             text={t('settings.noPhrases')}
           />
         }
-        action={
-          <Button
-            icon="plus"
-            title={t('common.add')}
-            onPress={() => setEditing('new')}
-          />
-        }
+        onAdd={() => setEditing('new')}
       />
       {editing === 'new' ? (
         <NewPhrasesDialog onClose={close} />

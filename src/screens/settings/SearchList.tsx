@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import {FlatList, StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {SearchBox} from '../../components/Field';
 import {Column, Fill, ListCard, Row} from '../../components/layout';
@@ -21,6 +22,7 @@ interface Props<Item> {
   row(info: {item: Item}): ReactElement;
   /** Shown when there is nothing, even without a query. */
   empty?: ReactElement;
+  onAdd?(): void;
   /** Beside the search box. */
   action?: ReactNode;
   pad?: number;
@@ -32,6 +34,7 @@ export function SearchList<Item extends {id: string}>({
   find,
   row,
   empty,
+  onAdd,
   action,
   pad = 12,
 }: Props<Item>): ReactElement {
@@ -49,6 +52,9 @@ export function SearchList<Item extends {id: string}>({
         <Fill>
           <SearchBox label={label} onChangeText={setTyped} />
         </Fill>
+        {onAdd && (
+          <Button icon="plus" title={t('common.add')} onPress={onAdd} />
+        )}
         {action}
       </Row>
       <ListCard style={styles.card}>

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {Field} from '../../components/Field';
+import {FormDialog} from '../../components/FormDialog';
 import type {SubAccount} from '../../domain/chart/account';
 import {newSubAccount} from '../../domain/chart/editing';
 import {Refusal} from '../../domain/problem';
@@ -7,7 +8,6 @@ import {useWords} from '../../i18n/useWords';
 import {saveSubAccount} from '../../store/chart';
 import {useAppDispatch} from '../../store/hooks';
 import {AccountChoice} from './AccountChoice';
-import {FormDialog} from './FormDialog';
 
 interface Props {
   /** To rename. It stays with its account, which its slips name too. */

@@ -1,5 +1,4 @@
 import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
-import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {Screen, useHeader} from '../../components/Screen';
@@ -68,13 +67,7 @@ export function SubAccountsScreen(): ReactElement {
         empty={
           <EmptyState icon="file-tree" text={t('settings.noSubAccounts')} />
         }
-        action={
-          <Button
-            icon="plus"
-            title={t('common.add')}
-            onPress={() => setEditing('new')}
-          />
-        }
+        onAdd={() => setEditing('new')}
       />
       {editing && (
         <SubAccountDialog

@@ -1,8 +1,8 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {Button} from '../../components/Button';
-import {Confirm, Dialog} from '../../components/Dialog';
-import {useAttempt} from '../../components/useAttempt';
-import {useWords} from '../../i18n/useWords';
+import {useWords} from '../i18n/useWords';
+import {Button} from './Button';
+import {Confirm, Dialog} from './Dialog';
+import {useAttempt} from './useAttempt';
 
 interface Props {
   title: string;
