@@ -8,11 +8,13 @@ import {inviteCodeProblem} from '../../domain/sending/link';
 import {useWords} from '../../i18n/useWords';
 import {linkToFirm} from '../../store/firmLink';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useOtherLogin} from './useOtherLogin';
 
 export function InviteCodeForm(): ReactElement {
   const {t, explain} = useWords();
   const dispatch = useAppDispatch();
   const refusal = useAppSelector(state => state.firm.linkProblem);
+  const otherLogin = useOtherLogin(refusal);
   const {run, busy, error} = useAttempt();
   const {control, handleSubmit, formState} = useForm({
     defaultValues: {code: ''},
@@ -34,7 +36,7 @@ export function InviteCodeForm(): ReactElement {
         check={inviteCodeProblem}
       />
       {failure && !formState.errors.code && (
-        <Banner tone="danger" text={failure} />
+        <Banner tone="danger" text={failure} action={otherLogin} />
       )}
       <Button title={t('firm.link')} busy={busy} onPress={submit} />
     </>

@@ -7,6 +7,7 @@ import {syncWithFirm} from '../../store/firmSync';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectProfile} from '../../store/role';
 import {TransferBar} from './TransferBar';
+import {useOtherLogin} from './useOtherLogin';
 
 /** What keeps the app from being up to date with the firm, if anything does. */
 export function SyncBanner(): ReactElement | null {
@@ -17,6 +18,7 @@ export function SyncBanner(): ReactElement | null {
     selectProfile(state) && !state.firm.transfer ? state.firm.problem : null,
   );
   const waiting = useAppSelector(state => state.firm.waiting);
+  const otherLogin = useOtherLogin(problem);
   if (catchingUp) {
     return (
       <Card>
@@ -28,7 +30,7 @@ export function SyncBanner(): ReactElement | null {
   if (!problem) {
     return null;
   }
-  const action = {
+  const action = otherLogin ?? {
     label: t('common.retry'),
     onPress: () => dispatch(syncWithFirm()),
   };
