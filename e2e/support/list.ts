@@ -38,3 +38,23 @@ export async function rowAction(
     .filter({has: page.getByText(action, {exact: true})})
     .click();
 }
+
+/** Drags a row to the left, which uncovers its actions. */
+export async function swipeRow(page: Page, words: string | RegExp) {
+  const box = await rows(page, words).first().boundingBox();
+  if (!box) {
+    throw new Error(`No row shows ${words}`);
+  }
+  const [x, y] = [box.x + box.width * 0.8, box.y + box.height / 2];
+  const touch = await page.context().newCDPSession(page);
+  const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', by?: number) =>
+    touch.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: by === undefined ? [] : [{x: x - by, y}],
+    });
+  await send('touchStart', 0);
+  for (let by = 20; by <= 240; by += 20) {
+    await send('touchMove', by);
+  }
+  await send('touchEnd');
+}

@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {FlatList, View} from 'react-native';
+import {FlatList, Keyboard, View} from 'react-native';
 import {Menu} from '../../../components/Dialog';
 import {byId} from '../../../domain/memo';
 import type {Draft} from '../../../domain/slips/draft';
@@ -94,10 +94,13 @@ export function SlipList({
         data={slips}
         scrollEnabled={scrollEnabled}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         initialNumToRender={12}
         windowSize={5}
-        onScrollBeginDrag={() => closeOpenRow.current?.()}
+        onScrollBeginDrag={() => {
+          // Not `keyboardDismissMode`, which in a browser also answers a scroll that typing caused.
+          Keyboard.dismiss();
+          closeOpenRow.current?.();
+        }}
         onEndReached={search?.showMore}
         ListHeaderComponent={
           <View onLayout={onHeaderLayout}>

@@ -1,0 +1,76 @@
+import {line, seedWith, slip, TODAY, typedIn} from '../__tests__/support/seeds';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  SIZES,
+  test,
+  text,
+} from './support/app';
+import {rowAction, rows, swipeRow, todayTotal} from './support/list';
+
+const paid = (date, amount, words, more?) =>
+  slip('payment', date, [line(728, 111, amount, words)], more);
+
+test('the list shows a month newest first, with statuses, drafts and today’s totals', async ({
+  openApp,
+}) => {
+  const edited = paid('2027-01-02', 200, 'Tape');
+  const seed = seedWith([
+    paid('2019-06-01', 98_000, 'Fridge', {status: 'accepted'}),
+    edited,
+    paid('2027-01-03', 300, 'Pens', {
+      status: 'returned',
+      returnNote: 'Which shop?',
+    }),
+    paid('2027-01-04', 400, 'Ink', {batchId: 'b'}),
+    paid(TODAY, 3000, 'Paper'),
+    slip('sales', TODAY, [line(111, 511, 50_000, 'Takings')], {status: 'sent'}),
+  ]);
+  seed.documents.drafts = [
+    typedIn(seed.documents, paid('2026-10-09', 900, 'Half typed')),
+    {...typedIn(seed.documents, edited), savedDate: edited.date},
+  ];
+  const page = await openApp({seed});
+  await expect(rows(page)).toHaveText([
+    /9 Oct.*Half typed.*¥900Draft/,
+    /6 JanPaymentNo\. 4Paper.*¥3,000Saved/,
+    /Takings.*Sent/,
+    /Ink.*Queued/,
+    /Pens.*Which shop\?.*Returned/,
+    /Tape.*Unsaved changes/,
+  ]);
+  await expect(todayTotal(page, 'cashIn')).toContainText('¥50,000');
+  await expect(todayTotal(page, 'cashOut')).toContainText('¥3,000');
+  await expect(text(page, 'Unsent slips: 4')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('radio', {name: 'Sales'}).click();
+  await expect(rows(page)).toHaveText([/Tape/, /Half typed/, /Takings/]);
+  await page.getByRole('radio', {name: 'All'}).click();
+  await button(page, 'Previous month').click();
+  await button(page, 'Go to June 2019').click();
+  await expect(rows(page, 'Fridge')).toContainText('Accepted');
+});
+
+test('an unsent slip is deleted by a swipe and comes back with Undo; a sent one cannot be', async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    seed: seedWith([
+      paid(TODAY, 3000, 'Paper'),
+      paid(TODAY, 400, 'Ink', {status: 'sent'}),
+    ]),
+    viewport: SIZES.phone,
+    hasTouch: true,
+  });
+  await swipeRow(page, 'Paper');
+  await button(page, 'Delete').click();
+  await expect(rows(page)).toHaveText([/Ink/]);
+  await button(page, 'Undo').click();
+  await expect(rows(page)).toHaveText([/Ink/, /Paper.*No\. 1/]);
+  await button(page, 'Actions for Payment slip No. 2').click();
+  await expect(button(page, 'Copy')).toBeVisible();
+  await expect(button(page, 'Delete')).toHaveCount(0);
+});
