@@ -3,12 +3,11 @@ import {
   button,
   expect,
   expectAccessible,
-  field,
   SIZES,
   test,
   text,
 } from './support/app';
-import {rowAction, rows, swipeRow, todayTotal} from './support/list';
+import {rows, swipeRow, todayTotal} from './support/list';
 
 const paid = (date, amount, words, more?) =>
   slip('payment', date, [line(728, 111, amount, words)], more);
