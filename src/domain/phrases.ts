@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import {idSchema, newId} from './id';
+import {memo} from './memo';
 import {Refusal} from './problem';
+import {searchKey} from './search/match';
 import {descriptionProblem} from './slips/rules';
 import {tidy} from './text';
 
@@ -13,6 +15,8 @@ export const phraseSchema = z.object({
   text: z.string(),
 });
 export type Phrase = z.infer<typeof phraseSchema>;
+
+export const phraseKey = memo((phrase: Phrase) => searchKey(phrase.text));
 
 /** The text as it would be stored. */
 export function phraseText(typed: string): string {

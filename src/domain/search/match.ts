@@ -41,20 +41,21 @@ export function matcher(query: string): Matcher | null {
   };
 }
 
-/** The items that match, closest first and otherwise in their given order. */
-export function search<Item extends {key: string}>(
-  items: readonly Item[],
-  query: string,
-): readonly Item[] {
-  const found = matcher(query);
+/** The items that match, closest first and otherwise in their given order. It stops looking at `limit`. */
+export function matching<Item extends {key: string}>(items: readonly Item[], found: Matcher | null, limit = Infinity): readonly Item[] {
   if (!found) {
-    return items;
+    return items.length > limit ? items.slice(0, limit) : items;
   }
   const ranks: Item[][] = [[], [], []];
-  for (const item of items) {
+  for (let at = 0, count = 0; at < items.length && count < limit; at++) {
+    const item = items[at];
     if (found.matches(item.key)) {
       ranks[found.closeness(item.key)].push(item);
+      count++;
     }
   }
   return ranks[0].concat(ranks[1], ranks[2]);
 }
+
+export const search = <Item extends {key: string}>(items: readonly Item[], query: string): readonly Item[] =>
+  matching(items, matcher(query));

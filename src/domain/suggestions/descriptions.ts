@@ -1,0 +1,115 @@
+import {findAccount, findSubAccount, type Chart} from '../chart/account';
+import {memo} from '../memo';
+import {phraseKey, type Phrase} from '../phrases';
+import type {Sides} from '../slips/rules';
+import {ACCOUNT_FIELD, FIXED_SIDE, SUB_FIELD, freeSides, type SlipLine, type SlipType} from '../slips/slip';
+import {isSharedExpense, type Situation} from './accounts';
+
+/** A phrase, or a line entered before. Either may bring accounts with it. */
+export type Wording =
+  | {key: string; phrase: Phrase; line?: undefined}
+  | {key: string; phrase?: undefined; line: SlipLine; type: SlipType};
+
+export const textOf = (wording: Wording): string => (wording.line ? wording.line.description : wording.phrase.text);
+
+export const phraseWordings = memo((phrases: readonly Phrase[]): (Wording & {phrase: Phrase})[] =>
+  phrases.map(phrase => ({key: phraseKey(phrase), phrase})),
+);
+
+/** The account that a line is about, as against how it was paid. */
+export function mainAccountId(chart: Chart, type: SlipType, line: Sides): string | null {
+  const fixed = FIXED_SIDE[type];
+  if (fixed) {
+    return line[ACCOUNT_FIELD[fixed.role === 'cash' ? freeSides(type)[0] : fixed.side]];
+  }
+  const credit = findAccount(chart, line.creditAccountId);
+  return credit?.category === 'revenue' ? credit.id : line.debitAccountId;
+}
+
+/** Lists in the order in which they are offered. */
+export interface Wordings {
+  accountPhrases: Wording[];
+  generalPhrases: Wording[];
+  /** Earlier lines that agree with the accounts chosen so far. */
+  past: Wording[];
+  /** Worth showing only to someone who searches for it. */
+  rest: Wording[];
+}
+
+function isUsable(chart: Chart, type: SlipType, line: SlipLine): boolean {
+  return freeSides(type).every(
+    side => !findAccount(chart, line[ACCOUNT_FIELD[side]])?.hidden && !findSubAccount(chart, line[SUB_FIELD[side]])?.hidden,
+  );
+}
+
+export function wordingsFor({books, history, type, line}: Situation): Wordings {
+  const found: Wordings = {accountPhrases: [], generalPhrases: [], past: [], rest: []};
+  const main = mainAccountId(books, type, line);
+  const spending = type !== 'receipt';
+  const natural = new Set(
+    books.accounts.filter(each => !each.hidden && (each.category === 'expense') === spending).map(each => each.id),
+  );
+  const shared: Wording[] = [];
+  for (const habit of history.likeliest()) {
+    const past = habit.line;
+    if (!past.description) {
+      continue;
+    }
+    const own = habit.type === type;
+    const agrees = main
+      ? past.debitAccountId === main || past.creditAccountId === main
+      : own && (type !== 'transfer' || !line.creditAccountId || past.creditAccountId === line.creditAccountId);
+    if (agrees) {
+      (own ? found.past : shared).push(habit);
+    } else if (!main && natural.has(past.debitAccountId) && isSharedExpense(books, type, habit.type, past.debitAccountId)) {
+      shared.push(habit);
+    } else if (own) {
+      found.rest.push(habit);
+    }
+  }
+  found.past = found.past.concat(shared);
+  for (const wording of phraseWordings(books.phrases)) {
+    const {accountId} = wording.phrase;
+    if (!accountId) {
+      found.generalPhrases.push(wording);
+    } else {
+      found[(main ? accountId === main : natural.has(accountId)) ? 'accountPhrases' : 'rest'].push(wording);
+    }
+  }
+  return found;
+}
+
+/** Whether it still brings accounts that can be used. */
+export const isCurrent = (chart: Chart, wording: Wording): boolean =>
+  !wording.line || isUsable(chart, wording.type, wording.line);
+
+/** The accounts that a wording would give to a line of this type. */
+export function broughtBy(
+  chart: Chart,
+  type: SlipType,
+  wording: Wording,
+): Partial<Sides> {
+  if (wording.line) {
+    const past = wording.line;
+    const shared = isSharedExpense(chart, type, wording.type, past.debitAccountId);
+    const sides = wording.type === type ? freeSides(type) : shared ? (['debit'] as const) : [];
+    return Object.fromEntries(sides.flatMap(side => [ACCOUNT_FIELD[side], SUB_FIELD[side]].map(field => [field, past[field]])));
+  }
+  const account = findAccount(chart, wording.phrase.accountId);
+  const fixed = FIXED_SIDE[type];
+  if (!account || account.hidden || (fixed && (fixed.role !== 'cash' || account.role === 'cash'))) {
+    return {};
+  }
+  const side = fixed ? freeSides(type)[0] : account.category === 'revenue' ? 'credit' : 'debit';
+  return {[ACCOUNT_FIELD[side]]: account.id};
+}
+
+/** What this description cost the last time. */
+export function lastAmount({history, line}: Situation): number | undefined {
+  const habits = history.withDescription(line.description.trim());
+  const same = habits.filter(habit => habit.line.debitAccountId === line.debitAccountId);
+  return (same.length ? same : habits).reduce<(typeof habits)[number] | undefined>(
+    (latest, habit) => (latest && latest.date >= habit.date ? latest : habit),
+    undefined,
+  )?.line.amount;
+}
