@@ -16,29 +16,49 @@ interface GuessCase {
 }
 
 /** Replays the cash slips, asking before each one is known. */
-export const guess: Kind<GuessCase> = ({booksCase, from, lines, atLeast}, check, file) => {
-  const seed = seedOf(JSON.parse(readFileSync(path.resolve(path.dirname(file), booksCase), 'utf8')).books);
+export const guess: Kind<GuessCase> = (
+  {booksCase, from, lines, atLeast},
+  check,
+  file,
+) => {
+  const seed = seedOf(
+    JSON.parse(
+      readFileSync(path.resolve(path.dirname(file), booksCase), 'utf8'),
+    ).books,
+  );
   const books = seed.documents;
   const history = new History();
   let known: Months = {};
   let [asked, right] = [0, 0];
   for (const month of loadedMonths(seed)) {
-    seed.months[month].forEach(({type, date, lines: slipLines}, index, slips) => {
-      if ((type === 'payment' || type === 'receipt') && date >= from) {
-        const [side] = freeSides(type);
-        const blank = emptyLine(newDraft(books, type, date).preset);
-        history.follow({months: known});
-        for (const real of slipLines) {
-          const [first] = likelyAccounts({books, history, type, line: {...blank, description: real.description}}, side);
-          asked++;
-          right += first?.id === real[ACCOUNT_FIELD[side]] ? 1 : 0;
+    seed.months[month].forEach(
+      ({type, date, lines: slipLines}, index, slips) => {
+        if ((type === 'payment' || type === 'receipt') && date >= from) {
+          const [side] = freeSides(type);
+          const blank = emptyLine(newDraft(books, type, date).preset);
+          history.follow({months: known});
+          for (const real of slipLines) {
+            const [first] = likelyAccounts(
+              {
+                books,
+                history,
+                type,
+                line: {...blank, description: real.description},
+              },
+              side,
+            );
+            asked++;
+            right += first?.id === real[ACCOUNT_FIELD[side]] ? 1 : 0;
+          }
         }
-      }
-      known = {...known, [month]: slips.slice(0, index + 1)};
-    });
+        known = {...known, [month]: slips.slice(0, index + 1)};
+      },
+    );
   }
   const share = right / asked;
-  console.log(`     first suggestion right for ${right} of ${asked} lines (${(share * 100).toFixed(1)}%)`);
+  console.log(
+    `     first suggestion right for ${right} of ${asked} lines (${(share * 100).toFixed(1)}%)`,
+  );
   check('lines replayed', asked, lines);
   check('share guessed right', Math.min(share, atLeast), atLeast);
 };

@@ -17,6 +17,8 @@ interface Props {
   busy?: boolean;
   /** Shares the width of its row. */
   grow?: boolean;
+  /** For a screen's main action, when its title is short. */
+  wide?: boolean;
 }
 
 export function Button({
@@ -28,6 +30,7 @@ export function Button({
   disabled,
   busy,
   grow,
+  wide,
 }: Props): ReactElement {
   const {colors, bands} = useTheme();
   const ink = danger ? 'danger' : 'accent';
@@ -45,6 +48,7 @@ export function Button({
       containerStyle={grow ? styles.grow : styles.shrink}
       buttonStyle={[
         styles.button,
+        wide && styles.wide,
         kind === 'outline' && styles.outline,
         {borderColor: colors[ink]},
       ]}
@@ -95,6 +99,7 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   outline: {borderWidth: 1},
+  wide: {minWidth: 150},
   grow: {flex: 1},
   shrink: {flexShrink: 1},
   icon: {

@@ -12,6 +12,8 @@ interface Props {
   onPress(): void;
   /** Given only for one of a set of choices. */
   selected?: boolean;
+  /** What Enter would take. */
+  highlighted?: boolean;
   icon?: IconName;
   /** Smaller, after the label. */
   detail?: string;
@@ -24,6 +26,7 @@ export const Chip = memo(function Pill({
   label,
   onPress,
   selected,
+  highlighted,
   icon,
   detail,
   disabled,
@@ -42,6 +45,8 @@ export const Chip = memo(function Pill({
           styles.pill,
           urgent && styles.urgent,
           selected && styles.selected,
+          selected && styles.selected,
+          highlighted && styles.highlighted,
         ]}>
         {icon && (
           <Icon
@@ -157,6 +162,7 @@ const useStyles = themedStyles(({colors}) => ({
   },
   selected: {backgroundColor: colors.primary, borderColor: colors.primary},
   urgent: {backgroundColor: colors.warningTint, borderColor: colors.warning},
+  highlighted: {backgroundColor: colors.accentTint, borderColor: colors.accent},
   label: {flexShrink: 1},
   line: {flexGrow: 0, flexShrink: 0},
   chips: {columnGap: 8},

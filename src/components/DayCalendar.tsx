@@ -11,7 +11,7 @@ import {
   type Day,
 } from '../domain/calendar';
 import {useWords} from '../i18n/useWords';
-import {themedStyles, useTheme} from '../theme/styles';
+import {themedStyles} from '../theme/styles';
 import {TOUCH} from '../theme/theme';
 import {Column, Row} from './layout';
 import {Stepper} from './MonthStepper';
@@ -30,7 +30,6 @@ interface Props {
 /** The library's grid under the app's own stepper, in the app's language. */
 export function DayCalendar({day, onPick}: Props): ReactElement {
   const {language} = useWords();
-  const {colors} = useTheme();
   const styles = useStyles();
   const [month, setMonth] = useState(monthOf(day));
   const renderDay = ({date}: {date?: DateData}) =>
@@ -64,7 +63,7 @@ export function DayCalendar({day, onPick}: Props): ReactElement {
         hideExtraDays
         customHeader={NoHeader}
         dayComponent={renderDay}
-        theme={{calendarBackground: colors.dialog, weekVerticalMargin: 0}}
+        theme={{calendarBackground: 'transparent', weekVerticalMargin: 0}}
       />
     </Column>
   );

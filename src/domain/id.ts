@@ -1,6 +1,6 @@
-import {v4} from 'uuid';
+import {v7} from 'uuid';
 import * as z from 'zod';
 
 export const idSchema = z.guid();
 
-export const newId = (): string => v4();
+export const newId = (): string => v7();

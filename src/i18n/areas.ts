@@ -7,6 +7,7 @@ export * as common from './common';
 export * as console from './console';
 export * as copy from './copy';
 export * as device from './device';
+export * as entry from './entry';
 export * as firm from './firm';
 export * as graphs from './graphs';
 export * as guided from './guided';

@@ -1,4 +1,5 @@
 import {followFirm} from './firmSync';
+import {learnHistory} from './history';
 import {refreshToday} from './opening';
 import type {Thunk} from './state';
 
@@ -11,7 +12,7 @@ const followClock = (): Thunk<Stop> => dispatch => {
 };
 
 /** Each starts once storage is open, with or without books, and again after a restore. */
-const JOBS: (() => Thunk<Stop>)[] = [followClock, followFirm];
+const JOBS: (() => Thunk<Stop>)[] = [followClock, learnHistory, followFirm];
 
 export const startBackgroundWork = (): Thunk<Stop> => dispatch => {
   const stops = JOBS.map(job => dispatch(job()));

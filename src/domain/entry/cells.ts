@@ -1,7 +1,15 @@
 import type {Chart} from '../chart/account';
 import {filledLines, type Draft} from '../slips/draft';
 import type {LineField} from '../slips/rules';
-import {ACCOUNT_FIELD, FIXED_SIDE, MAX_LINES, SIDES, SUB_FIELD, freeSides, type Side} from '../slips/slip';
+import {
+  ACCOUNT_FIELD,
+  FIXED_SIDE,
+  MAX_LINES,
+  SIDES,
+  SUB_FIELD,
+  freeSides,
+  type Side,
+} from '../slips/slip';
 
 /** The line number of the cells in the slip's band: the date and the fixed side. */
 export const BAND = -1;
@@ -14,7 +22,9 @@ export interface Cell {
 export const DATE_CELL: Cell = {line: BAND, field: 'date'};
 
 export const sideOfField = (field: Cell['field']): Side | undefined =>
-  SIDES.find(side => field === ACCOUNT_FIELD[side] || field === SUB_FIELD[side]);
+  SIDES.find(
+    side => field === ACCOUNT_FIELD[side] || field === SUB_FIELD[side],
+  );
 
 export const isAccountField = (field: Cell['field']): boolean =>
   field === 'debitAccountId' || field === 'creditAccountId';
@@ -25,25 +35,42 @@ export function sidesInLines(draft: Draft): readonly Side[] {
   const differs =
     side &&
     filledLines(draft).some(line =>
-      [ACCOUNT_FIELD[side], SUB_FIELD[side]].some(field => line[field] !== draft.preset[field]),
+      [ACCOUNT_FIELD[side], SUB_FIELD[side]].some(
+        field => line[field] !== draft.preset[field],
+      ),
     );
   return differs ? SIDES : freeSides(draft.type);
 }
 
 /** A line's cells from left to right: debit, description, credit. */
 export function fieldsOf([first, second]: readonly Side[]): LineField[] {
-  const pair = (side?: Side) => (side ? [ACCOUNT_FIELD[side], SUB_FIELD[side]] : []);
-  return [...pair(first), 'description', ...pair(second), 'taxCategory', 'amount'];
+  const pair = (side?: Side) =>
+    side ? [ACCOUNT_FIELD[side], SUB_FIELD[side]] : [];
+  return [
+    ...pair(first),
+    'description',
+    ...pair(second),
+    'taxCategory',
+    'amount',
+  ];
 }
 
 /** Where a problem with this field of this line shows. */
-export function cellOf(draft: Draft, {line = BAND, field}: {line?: number; field: Cell['field']}): Cell {
+export function cellOf(
+  draft: Draft,
+  {line = BAND, field}: {line?: number; field: Cell['field']},
+): Cell {
   const side = sideOfField(field);
-  return {line: side && !sidesInLines(draft).includes(side) ? BAND : line, field};
+  return {
+    line: side && !sidesInLines(draft).includes(side) ? BAND : line,
+    field,
+  };
 }
 
 const missingAccount = (draft: Draft, line: number): LineField | undefined =>
-  freeSides(draft.type).map(side => ACCOUNT_FIELD[side]).find(field => !draft.lines[line][field]);
+  freeSides(draft.type)
+    .map(side => ACCOUNT_FIELD[side])
+    .find(field => !draft.lines[line][field]);
 
 export const firstCell = (draft: Draft, line: number): Cell => ({
   line,
@@ -54,13 +81,19 @@ export const firstCell = (draft: Draft, line: number): Cell => ({
  * Where the work goes on after a cell. It passes over the tax, accounts that
  * are filled in, and the sub-account of an account that has none. Null after the last line.
  */
-export function nextCell(chart: Chart, draft: Draft, {line, field}: Cell): Cell | null {
+export function nextCell(
+  chart: Chart,
+  draft: Draft,
+  {line, field}: Cell,
+): Cell | null {
   const side = sideOfField(field);
   const sides = line === BAND ? draft.preset : draft.lines[line];
   if (
     side &&
     isAccountField(field) &&
-    chart.subAccounts.some(sub => sub.accountId === sides[ACCOUNT_FIELD[side]] && !sub.hidden)
+    chart.subAccounts.some(
+      sub => sub.accountId === sides[ACCOUNT_FIELD[side]] && !sub.hidden,
+    )
   ) {
     return {line, field: SUB_FIELD[side]};
   }
@@ -68,9 +101,13 @@ export function nextCell(chart: Chart, draft: Draft, {line, field}: Cell): Cell 
     return line + 1 < MAX_LINES ? firstCell(draft, line + 1) : null;
   }
   const fields = fieldsOf(sidesInLines(draft));
-  const beforeDescription = fields.indexOf(field) < fields.indexOf('description');
+  const beforeDescription =
+    fields.indexOf(field as LineField) < fields.indexOf('description');
   const missing = missingAccount(draft, line);
-  if (beforeDescription && (!draft.lines[line].description || missing === field)) {
+  if (
+    beforeDescription &&
+    (!draft.lines[line].description || missing === field)
+  ) {
     return {line, field: 'description'};
   }
   return {line, field: missing && missing !== field ? missing : 'amount'};

@@ -1,10 +1,28 @@
-import {CATEGORIES, type Account, type Category, type SubAccount} from '../chart/account';
+import {
+  CATEGORIES,
+  type Account,
+  type Category,
+  type SubAccount,
+} from '../chart/account';
 import {searchAccounts} from '../chart/accountSearch';
 import {memo} from '../memo';
 import {fold, matcher, matching, search, searchKey} from '../search/match';
 import {ACCOUNT_FIELD, FIXED_SIDE, freeSides, type Side} from '../slips/slip';
-import {guessAccounts, likelyAccounts, likelySubAccounts, offeredOn, type Situation} from '../suggestions/accounts';
-import {isCurrent, mainAccountId, textOf, wordingsFor, type Wording, type Wordings} from '../suggestions/descriptions';
+import {
+  guessAccounts,
+  likelyAccounts,
+  likelySubAccounts,
+  offeredOn,
+  type Situation,
+} from '../suggestions/accounts';
+import {
+  isCurrent,
+  mainAccountId,
+  textOf,
+  wordingsFor,
+  type Wording,
+  type Wordings,
+} from '../suggestions/descriptions';
 import {TAX_CATEGORIES, type TaxCategory} from '../tax';
 import {tidy} from '../text';
 import {isAccountField, sideOfField, type Cell} from './cells';
@@ -14,7 +32,16 @@ const CHIPS = 8;
 const LISTED = 40;
 const LISTED_UNSEARCHED = 300;
 
-export type Group = Category | keyof Wordings | 'usual' | 'likely' | 'guessed' | 'accounts' | 'subs' | 'tax' | 'add';
+export type Group =
+  | Category
+  | keyof Wordings
+  | 'usual'
+  | 'likely'
+  | 'guessed'
+  | 'accounts'
+  | 'subs'
+  | 'tax'
+  | 'add';
 
 type Offer =
   | {kind: 'account'; side: Side; account: Account}
@@ -39,17 +66,31 @@ export const NO_CHOICES: Choices = {chips: [], list: [], preferred: -1};
 /** The choices for what has been typed. The slow part is done once, on entering the cell. */
 export type Chooser = (typed: string) => Choices;
 
-const accountChoices = (accounts: readonly Account[], side: Side, group?: Group): Choice[] =>
-  accounts.map(account => ({kind: 'account', side, account, group: group ?? account.category}));
+const accountChoices = (
+  accounts: readonly Account[],
+  side: Side,
+  group?: Group,
+): Choice[] =>
+  accounts.map(account => ({
+    kind: 'account',
+    side,
+    account,
+    group: group ?? account.category,
+  }));
 
 /** No text twice for one account: the first list that has it wins. */
-function wordingChoices(situation: Situation, lists: [Group, readonly Wording[]][]): Choice[] {
+function wordingChoices(
+  situation: Situation,
+  lists: [Group, readonly Wording[]][],
+): Choice[] {
   const {books} = situation;
   const seen = new Set<string>();
   const choices: Choice[] = [];
   for (const [group, wordings] of lists) {
     for (const wording of wordings) {
-      const about = wording.line ? mainAccountId(books, wording.type, wording.line) : wording.phrase.accountId;
+      const about = wording.line
+        ? mainAccountId(books, wording.type, wording.line)
+        : wording.phrase.accountId;
       const name = `${about}${textOf(wording)}`;
       if (!seen.has(name) && isCurrent(books, wording)) {
         seen.add(name);
@@ -60,44 +101,95 @@ function wordingChoices(situation: Situation, lists: [Group, readonly Wording[]]
   return choices;
 }
 
-function searchWordings(situation: Situation, wordings: Wordings, typed: string, order: (keyof Wordings)[]): Choice[] {
+function searchWordings(
+  situation: Situation,
+  wordings: Wordings,
+  typed: string,
+  order: (keyof Wordings)[],
+): Choice[] {
   const found = matcher(typed);
-  return wordingChoices(situation, order.map(group => [group, matching(wordings[group], found, found ? LISTED : LISTED_UNSEARCHED)]));
+  return wordingChoices(
+    situation,
+    order.map(group => [
+      group,
+      matching(wordings[group], found, found ? LISTED : LISTED_UNSEARCHED),
+    ]),
+  );
 }
 
-const usualWordings = (situation: Situation, {past, accountPhrases}: Wordings): Choice[] =>
+const usualWordings = (
+  situation: Situation,
+  {past, accountPhrases}: Wordings,
+): Choice[] =>
   wordingChoices(situation, [
     ['usual', past.slice(0, CHIPS * 3)],
     ['usual', accountPhrases.slice(0, CHIPS)],
   ]).slice(0, CHIPS);
 
 /** On a line with no description yet, the same box finds whole entries too. */
-function accountChooser(situation: Situation, side: Side, inBand: boolean): Chooser {
+function accountChooser(
+  situation: Situation,
+  side: Side,
+  inBand: boolean,
+): Chooser {
   const {books, line, type} = situation;
   const likely = likelyAccounts(situation, side);
-  const offered = books.accounts.filter(account => offeredOn(situation, side, account));
+  const offered = books.accounts.filter(account =>
+    offeredOn(situation, side, account),
+  );
   const ranked = [...new Set([...likely, ...offered])];
   const fixed = FIXED_SIDE[type]?.side === side;
-  const blank = !inBand && !fixed && !line.description && !line[ACCOUNT_FIELD[side]] && side === freeSides(type)[0];
+  const blank =
+    !inBand &&
+    !fixed &&
+    !line.description &&
+    !line[ACCOUNT_FIELD[side]] &&
+    side === freeSides(type)[0];
   const wordings = blank ? wordingsFor(situation) : undefined;
   const first = side === 'debit' ? 'expense' : 'revenue';
   return typed => {
     const text = tidy(typed);
     if (!text) {
-      const guessed = !line[ACCOUNT_FIELD[side]] && guessAccounts(situation, side).length > 0;
+      const guessed =
+        !line[ACCOUNT_FIELD[side]] && guessAccounts(situation, side).length > 0;
       return {
-        chips: [...(wordings ? usualWordings(situation, wordings) : []), ...accountChoices(likely.slice(0, CHIPS), side, guessed ? 'guessed' : 'likely')],
+        chips: [
+          ...(wordings ? usualWordings(situation, wordings) : []),
+          ...accountChoices(
+            likely.slice(0, CHIPS),
+            side,
+            guessed ? 'guessed' : 'likely',
+          ),
+        ],
         list: [
-          ...[...new Set([first, ...CATEGORIES])].flatMap(category => accountChoices(offered.filter(account => account.category === category), side)),
+          ...[...new Set([first, ...CATEGORIES])].flatMap(category =>
+            accountChoices(
+              offered.filter(account => account.category === category),
+              side,
+            ),
+          ),
           {kind: 'newAccount', side, text, group: 'add'},
         ],
         preferred: guessed ? 0 : -1,
       };
     }
     const list: Choice[] = [
-      ...accountChoices(searchAccounts(ranked, text).slice(0, LISTED), side, 'accounts'),
-      ...(wordings ? searchWordings(situation, wordings, text, ['past', 'accountPhrases', 'generalPhrases', 'rest']) : []),
-      ...(wordings ? [{kind: 'asDescription', text, group: 'add'} as const] : []),
+      ...accountChoices(
+        searchAccounts(ranked, text).slice(0, LISTED),
+        side,
+        'accounts',
+      ),
+      ...(wordings
+        ? searchWordings(situation, wordings, text, [
+            'past',
+            'accountPhrases',
+            'generalPhrases',
+            'rest',
+          ])
+        : []),
+      ...(wordings
+        ? [{kind: 'asDescription', text, group: 'add'} as const]
+        : []),
       {kind: 'newAccount', side, text, group: 'add'},
     ];
     return {chips: [], list, preferred: 0};
@@ -109,11 +201,19 @@ const subEntry = memo((sub: SubAccount) => ({sub, key: searchKey(sub.name)}));
 function subChooser(situation: Situation, side: Side): Chooser {
   const {subs, used} = likelySubAccounts(situation, side);
   const entries = subs.map(subEntry);
-  const choice = (sub: SubAccount | null, group: Group): Choice => ({kind: 'sub', side, sub, group});
+  const choice = (sub: SubAccount | null, group: Group): Choice => ({
+    kind: 'sub',
+    side,
+    sub,
+    group,
+  });
   return typed => {
     const text = tidy(typed);
     if (!text) {
-      const chips = subs.slice(0, subs.length > CHIPS ? Math.min(used, CHIPS) : CHIPS);
+      const chips = subs.slice(
+        0,
+        subs.length > CHIPS ? Math.min(used, CHIPS) : CHIPS,
+      );
       return {
         chips: [...chips, null].map(sub => choice(sub, 'subs')),
         list: subs.slice(chips.length).map(sub => choice(sub, 'subs')),
@@ -136,25 +236,60 @@ function descriptionChooser(situation: Situation): Chooser {
   const open = freeSides(type).find(side => !line[ACCOUNT_FIELD[side]]);
   return typed => {
     const searching = !!tidy(typed) && typed !== line.description;
-    const guesses = open && tidy(typed) ? guessAccounts({...situation, line: {...line, description: typed}}, open) : [];
-    const guessed = open ? accountChoices(guesses.slice(0, 3), open, 'guessed') : [];
+    const guesses =
+      open && tidy(typed)
+        ? guessAccounts(
+            {...situation, line: {...line, description: typed}},
+            open,
+          )
+        : [];
+    const guessed = open
+      ? accountChoices(guesses.slice(0, 3), open, 'guessed')
+      : [];
     return {
-      chips: searching || guessed.length ? guessed : usualWordings(situation, wordings),
+      chips:
+        searching || guessed.length
+          ? guessed
+          : usualWordings(situation, wordings),
       list: searching
-        ? searchWordings(situation, wordings, typed, ['accountPhrases', 'generalPhrases', 'past', 'rest'])
-        : searchWordings(situation, wordings, '', ['accountPhrases', 'generalPhrases', 'past']),
+        ? searchWordings(situation, wordings, typed, [
+            'accountPhrases',
+            'generalPhrases',
+            'past',
+            'rest',
+          ])
+        : searchWordings(situation, wordings, '', [
+            'accountPhrases',
+            'generalPhrases',
+            'past',
+          ]),
       preferred: -1,
     };
   };
 }
 
-export function chooserFor(situation: Situation, field: Cell['field'], inBand: boolean): Chooser {
+export function chooserFor(
+  situation: Situation,
+  field: Cell['field'],
+  inBand: boolean,
+): Chooser {
   const side = sideOfField(field);
   if (side) {
-    return isAccountField(field) ? accountChooser(situation, side, inBand) : subChooser(situation, side);
+    return isAccountField(field)
+      ? accountChooser(situation, side, inBand)
+      : subChooser(situation, side);
   }
   if (field === 'taxCategory') {
-    return () => ({...NO_CHOICES, chips: TAX_CATEGORIES.map(category => ({kind: 'tax', category, group: 'tax'}))});
+    return () => ({
+      ...NO_CHOICES,
+      chips: TAX_CATEGORIES.map(category => ({
+        kind: 'tax',
+        category,
+        group: 'tax',
+      })),
+    });
   }
-  return field === 'description' ? descriptionChooser(situation) : () => NO_CHOICES;
+  return field === 'description'
+    ? descriptionChooser(situation)
+    : () => NO_CHOICES;
 }

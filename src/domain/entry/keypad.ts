@@ -11,23 +11,33 @@ export function settledAmount(typed: string): string {
 }
 
 /** `replacing` is the moment after entering the cell, when a digit starts afresh. */
-export function afterKey(typed: string, key: string, replacing: boolean): string {
+export function afterKey(
+  typed: string,
+  key: string,
+  replacing: boolean,
+): string {
   if (OPERATOR.test(key)) {
     return typed && typed.replace(OPERATOR, '') + key;
   }
   return regrouped((replacing ? '' : typed) + key);
 }
 
-export const afterBackspace = (typed: string): string => regrouped(typed.slice(0, -1));
+export const afterBackspace = (typed: string): string =>
+  regrouped(typed.slice(0, -1));
 
 /** Keeps the number being keyed in groups of three. Decimals are left alone. */
 const regrouped = (typed: string): string =>
-  typed.replace(/(^|[^\d,.])([\d,]+)$/, (_all, before: string, digits: string) =>
-    before + grouped(digits.replace(/,/g, '').replace(/^0+(?=\d)/, '')),
+  typed.replace(
+    /(^|[^\d,.])([\d,]+)$/,
+    (_all, before: string, digits: string) =>
+      before + grouped(digits.replace(/,/g, '').replace(/^0+(?=\d)/, '')),
   );
 
 /** The typed price with tax added, or undefined when it cannot be read. */
-export function taxAdded(typed: string, category: TaxCategory): string | undefined {
+export function taxAdded(
+  typed: string,
+  category: TaxCategory,
+): string | undefined {
   const {value} = parseAmount(typed);
   return value ? grouped(withTax(value, category)) : undefined;
 }

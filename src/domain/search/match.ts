@@ -42,7 +42,11 @@ export function matcher(query: string): Matcher | null {
 }
 
 /** The items that match, closest first and otherwise in their given order. It stops looking at `limit`. */
-export function matching<Item extends {key: string}>(items: readonly Item[], found: Matcher | null, limit = Infinity): readonly Item[] {
+export function matching<Item extends {key: string}>(
+  items: readonly Item[],
+  found: Matcher | null,
+  limit = Infinity,
+): readonly Item[] {
   if (!found) {
     return items.length > limit ? items.slice(0, limit) : items;
   }
@@ -57,5 +61,7 @@ export function matching<Item extends {key: string}>(items: readonly Item[], fou
   return ranks[0].concat(ranks[1], ranks[2]);
 }
 
-export const search = <Item extends {key: string}>(items: readonly Item[], query: string): readonly Item[] =>
-  matching(items, matcher(query));
+export const search = <Item extends {key: string}>(
+  items: readonly Item[],
+  query: string,
+): readonly Item[] => matching(items, matcher(query));

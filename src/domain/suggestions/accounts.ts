@@ -1,11 +1,23 @@
 import type {Books} from '../books';
-import {findAccount, type Account, type Chart, type SubAccount} from '../chart/account';
+import {
+  findAccount,
+  type Account,
+  type Chart,
+  type SubAccount,
+} from '../chart/account';
 import {defaultAccountId} from '../chart/defaultChart';
 import {phraseKey} from '../phrases';
 import {fold} from '../search/match';
 import type {DraftLine} from '../slips/draft';
 import {fitsSide} from '../slips/rules';
-import {ACCOUNT_FIELD, SUB_FIELD, opposite, type Side, type SlipLine, type SlipType} from '../slips/slip';
+import {
+  ACCOUNT_FIELD,
+  SUB_FIELD,
+  opposite,
+  type Side,
+  type SlipLine,
+  type SlipType,
+} from '../slips/slip';
 import type {History} from './history';
 
 /** What suggestions for one line are made from. */
@@ -31,16 +43,31 @@ const STARTERS: Record<`${SlipType} ${Side}`, string> = {
 };
 
 /** An expense is the same expense whether it was paid in cash or from a bank. */
-export const isSharedExpense = (chart: Chart, type: SlipType, other: SlipType, debitAccountId: string): boolean =>
+export const isSharedExpense = (
+  chart: Chart,
+  type: SlipType,
+  other: SlipType,
+  debitAccountId: string,
+): boolean =>
   (type === 'payment' || type === 'transfer') &&
   (other === 'payment' || other === 'transfer') &&
   findAccount(chart, debitAccountId)?.category === 'expense';
 
-export const offeredOn = ({books, type}: Situation, side: Side, account: Account | undefined): account is Account =>
+export const offeredOn = (
+  {books, type}: Situation,
+  side: Side,
+  account: Account | undefined,
+): account is Account =>
   !!account && !account.hidden && fitsSide(books, type, side, account.id);
 
-const accountsOf = (situation: Situation, side: Side, ids: readonly (string | null)[]): Account[] =>
-  [...new Set(ids)].map(id => findAccount(situation.books, id)).filter(account => offeredOn(situation, side, account));
+const accountsOf = (
+  situation: Situation,
+  side: Side,
+  ids: readonly (string | null)[],
+): Account[] =>
+  [...new Set(ids)]
+    .map(id => findAccount(situation.books, id))
+    .filter(account => offeredOn(situation, side, account));
 
 /** The accounts that the line's description points to, best first. */
 export function guessAccounts(situation: Situation, side: Side): Account[] {
@@ -50,15 +77,29 @@ export function guessAccounts(situation: Situation, side: Side): Account[] {
     return [];
   }
   const own = history.guess(text, side, other => other === type);
-  const shared = own.length || side === 'credit' ? [] : history.guess(text, side, (other, id) => isSharedExpense(books, type, other, id));
-  const byPhrase = own.length ? [] : books.phrases.filter(phrase => phrase.accountId && text.includes(phraseKey(phrase).trim()));
+  const shared =
+    own.length || side === 'credit'
+      ? []
+      : history.guess(text, side, (other, id) =>
+          isSharedExpense(books, type, other, id),
+        );
+  const byPhrase = own.length
+    ? []
+    : books.phrases.filter(
+        phrase => phrase.accountId && text.includes(phraseKey(phrase).trim()),
+      );
   const other = line[ACCOUNT_FIELD[opposite(side)]];
-  return accountsOf(situation, side, [...own, ...byPhrase.map(phrase => phrase.accountId), ...shared]).sort(
-    (a, b) => Number(a.id === other) - Number(b.id === other),
-  );
+  return accountsOf(situation, side, [
+    ...own,
+    ...byPhrase.map(phrase => phrase.accountId),
+    ...shared,
+  ]).sort((a, b) => Number(a.id === other) - Number(b.id === other));
 }
 
-function byWeight(history: History, idOf: (type: SlipType, line: SlipLine) => string | null): string[] {
+function byWeight(
+  history: History,
+  idOf: (type: SlipType, line: SlipLine) => string | null,
+): string[] {
   const weights = new Map<string, number>();
   for (const {type, line, weight} of history.likeliest()) {
     const id = idOf(type, line);
@@ -75,24 +116,37 @@ export function likelyAccounts(situation: Situation, side: Side): Account[] {
   const [own, facing] = [ACCOUNT_FIELD[side], ACCOUNT_FIELD[opposite(side)]];
   const paired =
     type === 'transfer' && line[facing]
-      ? byWeight(history, (_type, past) => (past[facing] === line[facing] ? past[own] : null))
+      ? byWeight(history, (_type, past) =>
+          past[facing] === line[facing] ? past[own] : null,
+        )
       : [];
   return accountsOf(situation, side, [
-    ...guessAccounts(situation, side).slice(0, 3).map(account => account.id),
+    ...guessAccounts(situation, side)
+      .slice(0, 3)
+      .map(account => account.id),
     ...[
       ...paired,
-      ...byWeight(history, (other, past) => (other === type ? past[own] : null)),
+      ...byWeight(history, (other, past) =>
+        other === type ? past[own] : null,
+      ),
       ...STARTERS[`${type} ${side}`].split(' ').map(defaultAccountId),
     ].filter(id => id !== line[facing]),
   ]);
 }
 
 /** The visible sub-accounts of the account on this side, most used first. */
-export function likelySubAccounts({books, history, line}: Situation, side: Side): {subs: SubAccount[]; used: number} {
+export function likelySubAccounts(
+  {books, history, line}: Situation,
+  side: Side,
+): {subs: SubAccount[]; used: number} {
   const accountId = line[ACCOUNT_FIELD[side]];
-  const all = new Map(books.subAccounts.filter(sub => sub.accountId === accountId && !sub.hidden).map(sub => [sub.id, sub]));
-  const used = byWeight(history, (_type, past) => (past[ACCOUNT_FIELD[side]] === accountId ? past[SUB_FIELD[side]] : null)).flatMap(
-    id => all.get(id) ?? [],
+  const all = new Map(
+    books.subAccounts
+      .filter(sub => sub.accountId === accountId && !sub.hidden)
+      .map(sub => [sub.id, sub]),
   );
+  const used = byWeight(history, (_type, past) =>
+    past[ACCOUNT_FIELD[side]] === accountId ? past[SUB_FIELD[side]] : null,
+  ).flatMap(id => all.get(id) ?? []);
   return {subs: [...new Set([...used, ...all.values()])], used: used.length};
 }

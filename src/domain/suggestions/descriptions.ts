@@ -2,7 +2,14 @@ import {findAccount, findSubAccount, type Chart} from '../chart/account';
 import {memo} from '../memo';
 import {phraseKey, type Phrase} from '../phrases';
 import type {Sides} from '../slips/rules';
-import {ACCOUNT_FIELD, FIXED_SIDE, SUB_FIELD, freeSides, type SlipLine, type SlipType} from '../slips/slip';
+import {
+  ACCOUNT_FIELD,
+  FIXED_SIDE,
+  SUB_FIELD,
+  freeSides,
+  type SlipLine,
+  type SlipType,
+} from '../slips/slip';
 import {isSharedExpense, type Situation} from './accounts';
 
 /** A phrase, or a line entered before. Either may bring accounts with it. */
@@ -10,17 +17,25 @@ export type Wording =
   | {key: string; phrase: Phrase; line?: undefined}
   | {key: string; phrase?: undefined; line: SlipLine; type: SlipType};
 
-export const textOf = (wording: Wording): string => (wording.line ? wording.line.description : wording.phrase.text);
+export const textOf = (wording: Wording): string =>
+  wording.line ? wording.line.description : wording.phrase.text;
 
-export const phraseWordings = memo((phrases: readonly Phrase[]): (Wording & {phrase: Phrase})[] =>
-  phrases.map(phrase => ({key: phraseKey(phrase), phrase})),
+export const phraseWordings = memo(
+  (phrases: readonly Phrase[]): (Wording & {phrase: Phrase})[] =>
+    phrases.map(phrase => ({key: phraseKey(phrase), phrase})),
 );
 
 /** The account that a line is about, as against how it was paid. */
-export function mainAccountId(chart: Chart, type: SlipType, line: Sides): string | null {
+export function mainAccountId(
+  chart: Chart,
+  type: SlipType,
+  line: Sides,
+): string | null {
   const fixed = FIXED_SIDE[type];
   if (fixed) {
-    return line[ACCOUNT_FIELD[fixed.role === 'cash' ? freeSides(type)[0] : fixed.side]];
+    return line[
+      ACCOUNT_FIELD[fixed.role === 'cash' ? freeSides(type)[0] : fixed.side]
+    ];
   }
   const credit = findAccount(chart, line.creditAccountId);
   return credit?.category === 'revenue' ? credit.id : line.debitAccountId;
@@ -38,16 +53,27 @@ export interface Wordings {
 
 function isUsable(chart: Chart, type: SlipType, line: SlipLine): boolean {
   return freeSides(type).every(
-    side => !findAccount(chart, line[ACCOUNT_FIELD[side]])?.hidden && !findSubAccount(chart, line[SUB_FIELD[side]])?.hidden,
+    side =>
+      !findAccount(chart, line[ACCOUNT_FIELD[side]])?.hidden &&
+      !findSubAccount(chart, line[SUB_FIELD[side]])?.hidden,
   );
 }
 
 export function wordingsFor({books, history, type, line}: Situation): Wordings {
-  const found: Wordings = {accountPhrases: [], generalPhrases: [], past: [], rest: []};
+  const found: Wordings = {
+    accountPhrases: [],
+    generalPhrases: [],
+    past: [],
+    rest: [],
+  };
   const main = mainAccountId(books, type, line);
   const spending = type !== 'receipt';
   const natural = new Set(
-    books.accounts.filter(each => !each.hidden && (each.category === 'expense') === spending).map(each => each.id),
+    books.accounts
+      .filter(
+        each => !each.hidden && (each.category === 'expense') === spending,
+      )
+      .map(each => each.id),
   );
   const shared: Wording[] = [];
   for (const habit of history.likeliest()) {
@@ -58,10 +84,17 @@ export function wordingsFor({books, history, type, line}: Situation): Wordings {
     const own = habit.type === type;
     const agrees = main
       ? past.debitAccountId === main || past.creditAccountId === main
-      : own && (type !== 'transfer' || !line.creditAccountId || past.creditAccountId === line.creditAccountId);
+      : own &&
+        (type !== 'transfer' ||
+          !line.creditAccountId ||
+          past.creditAccountId === line.creditAccountId);
     if (agrees) {
       (own ? found.past : shared).push(habit);
-    } else if (!main && natural.has(past.debitAccountId) && isSharedExpense(books, type, habit.type, past.debitAccountId)) {
+    } else if (
+      !main &&
+      natural.has(past.debitAccountId) &&
+      isSharedExpense(books, type, habit.type, past.debitAccountId)
+    ) {
       shared.push(habit);
     } else if (own) {
       found.rest.push(habit);
@@ -73,7 +106,11 @@ export function wordingsFor({books, history, type, line}: Situation): Wordings {
     if (!accountId) {
       found.generalPhrases.push(wording);
     } else {
-      found[(main ? accountId === main : natural.has(accountId)) ? 'accountPhrases' : 'rest'].push(wording);
+      found[
+        (main ? accountId === main : natural.has(accountId))
+          ? 'accountPhrases'
+          : 'rest'
+      ].push(wording);
     }
   }
   return found;
@@ -91,24 +128,53 @@ export function broughtBy(
 ): Partial<Sides> {
   if (wording.line) {
     const past = wording.line;
-    const shared = isSharedExpense(chart, type, wording.type, past.debitAccountId);
-    const sides = wording.type === type ? freeSides(type) : shared ? (['debit'] as const) : [];
-    return Object.fromEntries(sides.flatMap(side => [ACCOUNT_FIELD[side], SUB_FIELD[side]].map(field => [field, past[field]])));
+    const shared = isSharedExpense(
+      chart,
+      type,
+      wording.type,
+      past.debitAccountId,
+    );
+    const sides =
+      wording.type === type
+        ? freeSides(type)
+        : shared
+          ? (['debit'] as const)
+          : [];
+    return Object.fromEntries(
+      sides.flatMap(side =>
+        [ACCOUNT_FIELD[side], SUB_FIELD[side]].map(field => [
+          field,
+          past[field],
+        ]),
+      ),
+    );
   }
   const account = findAccount(chart, wording.phrase.accountId);
   const fixed = FIXED_SIDE[type];
-  if (!account || account.hidden || (fixed && (fixed.role !== 'cash' || account.role === 'cash'))) {
+  if (
+    !account ||
+    account.hidden ||
+    (fixed && (fixed.role !== 'cash' || account.role === 'cash'))
+  ) {
     return {};
   }
-  const side = fixed ? freeSides(type)[0] : account.category === 'revenue' ? 'credit' : 'debit';
+  const side = fixed
+    ? freeSides(type)[0]
+    : account.category === 'revenue'
+      ? 'credit'
+      : 'debit';
   return {[ACCOUNT_FIELD[side]]: account.id};
 }
 
 /** What this description cost the last time. */
 export function lastAmount({history, line}: Situation): number | undefined {
   const habits = history.withDescription(line.description.trim());
-  const same = habits.filter(habit => habit.line.debitAccountId === line.debitAccountId);
-  return (same.length ? same : habits).reduce<(typeof habits)[number] | undefined>(
+  const same = habits.filter(
+    habit => habit.line.debitAccountId === line.debitAccountId,
+  );
+  return (same.length ? same : habits).reduce<
+    (typeof habits)[number] | undefined
+  >(
     (latest, habit) => (latest && latest.date >= habit.date ? latest : habit),
     undefined,
   )?.line.amount;

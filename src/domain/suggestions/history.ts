@@ -1,7 +1,20 @@
 import {NO_SLIPS, loadedMonths, type Books} from '../books';
-import {dayNumberOf, monthNumberOf, yearOf, type Day, type Month} from '../calendar';
+import {
+  dayNumberOf,
+  monthNumberOf,
+  yearOf,
+  type Day,
+  type Month,
+} from '../calendar';
 import {searchKey} from '../search/match';
-import {ACCOUNT_FIELD, freeSides, type Side, type Slip, type SlipLine, type SlipType} from '../slips/slip';
+import {
+  ACCOUNT_FIELD,
+  freeSides,
+  type Side,
+  type Slip,
+  type SlipLine,
+  type SlipType,
+} from '../slips/slip';
 import {Votes} from './votes';
 
 /** Suggestions come from this many of the latest months that have slips. */
@@ -26,7 +39,9 @@ export interface Habit {
 }
 
 const weightOn = (day: Day): number =>
-  2 ** (((yearOf(day) - 2025) * 372 + monthNumberOf(day) * 31 + dayNumberOf(day)) / HALF_LIFE_DAYS);
+  2 **
+  (((yearOf(day) - 2025) * 372 + monthNumberOf(day) * 31 + dayNumberOf(day)) /
+    HALF_LIFE_DAYS);
 
 function countUse(habit: Habit, {line, date}: Use): void {
   habit.weight += weightOn(date);
@@ -65,14 +80,18 @@ export class History {
       }
     }
     const unread = wanted.filter(month => !this.months.has(month)).reverse();
-    unread.slice(0, newMonths).forEach(month => this.replace(month, books.months[month]));
+    unread
+      .slice(0, newMonths)
+      .forEach(month => this.replace(month, books.months[month]));
     return unread.length <= newMonths;
   }
 
   /** Most used and most recent first. */
   likeliest(): readonly Habit[] {
     if (!this.sorted) {
-      this.habits = this.habits.filter(habit => habit.uses.length).sort((a, b) => b.weight - a.weight);
+      this.habits = this.habits
+        .filter(habit => habit.uses.length)
+        .sort((a, b) => b.weight - a.weight);
       this.sorted = true;
     }
     return this.habits;
@@ -83,12 +102,20 @@ export class History {
   }
 
   /** Accounts that stood on this side beside similar text, best first. */
-  guess(description: string, side: Side, counts: (type: SlipType, accountId: string) => boolean): string[] {
+  guess(
+    description: string,
+    side: Side,
+    counts: (type: SlipType, accountId: string) => boolean,
+  ): string[] {
     const scores = this.votes.tally(description, voter => {
       const [itsSide, type, accountId] = voter.split(' ');
-      return itsSide === side && counts(type as SlipType, accountId) ? accountId : undefined;
+      return itsSide === side && counts(type as SlipType, accountId)
+        ? accountId
+        : undefined;
     });
-    return [...scores].sort((a, b) => b[1] - a[1]).map(([accountId]) => accountId);
+    return [...scores]
+      .sort((a, b) => b[1] - a[1])
+      .map(([accountId]) => accountId);
   }
 
   private replace(month: Month, slips: readonly Slip[]): void {
@@ -114,7 +141,13 @@ export class History {
     const alike = this.byDescription.get(line.description) ?? [];
     let habit = alike.find(each => isUseOf(each, type, line));
     if (!habit) {
-      habit = {type, ...use, weight: 0, key: searchKey(line.description), uses: []};
+      habit = {
+        type,
+        ...use,
+        weight: 0,
+        key: searchKey(line.description),
+        uses: [],
+      };
       this.byDescription.set(line.description, [...alike, habit]);
       this.habits.push(habit);
       this.vote(habit, 1);
@@ -126,7 +159,11 @@ export class History {
   private forget(type: SlipType, line: SlipLine): void {
     const alike = this.byDescription.get(line.description) ?? [];
     const habit = alike.find(each => isUseOf(each, type, line)) as Habit;
-    Object.assign(habit, {uses: habit.uses.filter(use => use.line !== line), weight: 0, date: ''});
+    Object.assign(habit, {
+      uses: habit.uses.filter(use => use.line !== line),
+      weight: 0,
+      date: '',
+    });
     habit.uses.forEach(use => countUse(habit, use));
     if (habit.uses.length === 0) {
       alike.splice(alike.indexOf(habit), 1);
@@ -135,7 +172,9 @@ export class History {
   }
 
   private vote({type, line}: Habit, by: number): void {
-    const voters = freeSides(type).map(side => `${side} ${type} ${line[ACCOUNT_FIELD[side]]}`);
+    const voters = freeSides(type).map(
+      side => `${side} ${type} ${line[ACCOUNT_FIELD[side]]}`,
+    );
     this.votes.count(line.description, voters, by);
   }
 }

@@ -35,7 +35,10 @@ export class Votes {
    * a clue that always meant one account outweighs several common ones.
    * `accountOf` names the account that a voter stands for, or none to leave it out.
    */
-  tally(description: string, accountOf: (voter: string) => string | undefined): Map<string, number> {
+  tally(
+    description: string,
+    accountOf: (voter: string) => string | undefined,
+  ): Map<string, number> {
     const scores = new Map<string, number>();
     for (const [clue, weight] of clues(description)) {
       const seen = new Map<string, number>();
@@ -48,7 +51,10 @@ export class Votes {
         }
       });
       seen.forEach((count, accountId) =>
-        scores.set(accountId, (scores.get(accountId) ?? 0) + weight * (count / total) ** 2),
+        scores.set(
+          accountId,
+          (scores.get(accountId) ?? 0) + weight * (count / total) ** 2,
+        ),
       );
     }
     return scores;

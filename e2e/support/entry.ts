@@ -1,0 +1,51 @@
+import type {Page} from '@playwright/test';
+import {button, expect, field} from './app';
+
+/** The English name of a cell: cell(page, 'Amount'), cell(page, 'Debit account', 2). */
+export const cell = (page: Page, name: string, line = 1) =>
+  page
+    .getByLabel(new RegExp(`^${name}, line ${line}(:|$)`))
+    .filter({visible: true});
+
+/** Enters the cell and replaces its text. */
+export async function write(page: Page, name: string, typed: string, line = 1) {
+  await cell(page, name, line).click();
+  await field(page, `${name}, line ${line}`).fill(typed);
+}
+
+/** Searches a pick-list and takes its first match. */
+export async function pick(page: Page, name: string, typed: string, line = 1) {
+  await write(page, name, typed, line);
+  await page.keyboard.press('Enter');
+}
+
+export async function fillLine(
+  page: Page,
+  {account, description, amount}: Record<string, string>,
+  line = 1,
+) {
+  if (account) {
+    await pick(page, 'Account', account, line);
+  }
+  if (description) {
+    await write(page, 'Description', description, line);
+  }
+  if (amount) {
+    await write(page, 'Amount', amount, line);
+  }
+}
+
+export async function tapKeys(page: Page, keys: Iterable<string>) {
+  for (const name of keys) {
+    await page
+      .getByRole('group', {name: /^(Keypad|テンキー)$/})
+      .getByRole('button', {name, exact: true})
+      .click();
+  }
+}
+
+/** Saves, and waits to be back on the tabs. */
+export async function save(page: Page) {
+  await button(page, /^(Save|保存)$/).click();
+  await expect(page.getByRole('tab').first()).toBeVisible();
+}

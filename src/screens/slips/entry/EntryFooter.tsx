@@ -1,0 +1,132 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {Button} from '../../../components/Button';
+import {Menu} from '../../../components/Dialog';
+import {Fill} from '../../../components/layout';
+import {Text} from '../../../components/Text';
+import {useReported} from '../../../components/useAttempt';
+import {byId} from '../../../domain/memo';
+import {copyOf, type Draft} from '../../../domain/slips/draft';
+import type {Slip} from '../../../domain/slips/slip';
+import {useWords} from '../../../i18n/useWords';
+import {useAppDispatch, useGetBooks} from '../../../store/hooks';
+import {refreshToday} from '../../../store/opening';
+import {discardDraft, keepDraft} from '../../../store/slips';
+import {useLayout} from '../../../theme/styles';
+import {useSlipForm} from './form/context';
+import {contentOf, type Autosave} from './form/useAutosave';
+import type {Saving} from './form/useSaving';
+import type {EntryParams} from './params';
+
+interface Props {
+  saved: Slip | undefined;
+  saving: Saving;
+  autosave: Autosave;
+  isWork(draft: Draft): boolean;
+  /** More drafts wait after this one. */
+  reviewing: boolean;
+  show(params: EntryParams): void;
+}
+
+export function EntryFooter({
+  saved,
+  saving,
+  autosave,
+  isWork,
+  reviewing,
+  show,
+}: Props): ReactElement {
+  const {t} = useWords();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const getBooks = useGetBooks();
+  const reported = useReported();
+  const layout = useLayout();
+  const form = useSlipForm();
+  const [opened] = useState(() => contentOf(form.state.draft));
+  const [asking, setAsking] = useState(false);
+
+  if (saved && form.readOnly) {
+    return (
+      <>
+        <Button
+          kind="outline"
+          title={t('common.close')}
+          onPress={navigation.goBack}
+        />
+        <Fill />
+        <Button
+          icon="content-copy"
+          title={t('entry.copy')}
+          onPress={() =>
+            show({start: copyOf(getBooks(), saved, dispatch(refreshToday()))})
+          }
+        />
+      </>
+    );
+  }
+
+  const cancel = () => {
+    const {draft} = form.state;
+    const touched =
+      contentOf(draft) !== opened || byId(getBooks().drafts).has(draft.id);
+    return touched && isWork(draft) ? setAsking(true) : navigation.goBack();
+  };
+  const leaveAfter = (job: () => Promise<unknown>) => () =>
+    reported(async () => {
+      await autosave.finish(job);
+      navigation.goBack();
+    });
+  return (
+    <>
+      <Button kind="outline" title={t('common.cancel')} onPress={cancel} />
+      {layout === 'landscape' ? (
+        <Text grow size="small" tone="muted" align="center" numberOfLines={2}>
+          {t('entry.keys')}
+        </Text>
+      ) : (
+        <Fill />
+      )}
+      {reviewing ? (
+        <Button
+          kind="outline"
+          title={t('entry.later')}
+          onPress={saving.leave}
+        />
+      ) : (
+        <Button
+          kind="outline"
+          title={t('entry.saveAndNew')}
+          onPress={() => saving.save('new')}
+        />
+      )}
+      <Button
+        wide={layout !== 'phone'}
+        title={t('common.save')}
+        onPress={() => saving.save('leave')}
+      />
+      {asking && (
+        <Menu
+          title={t('entry.notSaved')}
+          onClose={() => setAsking(false)}
+          items={[
+            {
+              icon: 'file-clock-outline',
+              label: t('entry.keepDraft'),
+              detail: t('entry.keepDraftHint'),
+              onPress: leaveAfter(() => dispatch(keepDraft(form.state.draft))),
+            },
+            {
+              icon: 'delete-outline',
+              danger: true,
+              label: t(saved ? 'entry.discardChanges' : 'entry.discard'),
+              onPress: leaveAfter(() =>
+                dispatch(discardDraft(form.state.draft.id)),
+              ),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

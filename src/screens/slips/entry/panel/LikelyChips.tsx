@@ -1,0 +1,60 @@
+import {memo, type ReactElement} from 'react';
+import {Chip, Chips} from '../../../../components/Chip';
+import {Column} from '../../../../components/layout';
+import {Text} from '../../../../components/Text';
+import type {Choice} from '../../../../domain/entry/choices';
+import {useWords} from '../../../../i18n/useWords';
+import {useChart} from '../../../../store/hooks';
+import {useFormPart, useSlipForm} from '../form/context';
+import {choiceWords, groupName} from './choiceWords';
+
+interface Props {
+  chips: readonly Choice[];
+  /** One scrolling line for each group, without headings, where height is short. */
+  compact: boolean;
+}
+
+/** The likely choices, by group. */
+export const LikelyChips = memo(function Likely({
+  chips,
+  compact,
+}: Props): ReactElement {
+  const words = useWords();
+  const form = useSlipForm();
+  const chart = useChart();
+  const highlighted = useFormPart(state => chips[state.highlighted]);
+  const groups = [...new Set(chips.map(choice => choice.group))];
+  return (
+    <>
+      {groups.map(group => (
+        <Column
+          key={group}
+          gap={0}
+          role="group"
+          aria-label={groupName(words, group)}>
+          {!compact && (
+            <Text aria-hidden size="small" tone="muted">
+              {groupName(words, group)}
+            </Text>
+          )}
+          <Chips scroll={compact}>
+            {chips.map((choice, at) => {
+              const {label, icon} = choiceWords(words, chart, choice);
+              return (
+                choice.group === group && (
+                  <Chip
+                    key={at}
+                    label={label}
+                    icon={icon}
+                    highlighted={choice === highlighted}
+                    onPress={() => form.choose(choice)}
+                  />
+                )
+              );
+            })}
+          </Chips>
+        </Column>
+      ))}
+    </>
+  );
+});

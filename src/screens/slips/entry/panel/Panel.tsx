@@ -1,0 +1,78 @@
+import {memo, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import type {Cell} from '../../../../domain/entry/cells';
+import {changeLine} from '../../../../domain/entry/edits';
+import {themedStyles, useLayout} from '../../../../theme/styles';
+import {RADIUS} from '../../../../theme/theme';
+import {GuidedInterview} from '../../../guided/GuidedInterview';
+import {useTemplatesFor} from '../../../guided/useTemplatesFor';
+import {useFormPart, useSlipForm} from '../form/context';
+import {AmountPad} from './AmountPad';
+import {DatePad} from './DatePad';
+import {PickList} from './PickList';
+import {Toolbar} from './Toolbar';
+
+function Interview({line}: {line: number}): ReactElement {
+  const form = useSlipForm();
+  const templatesFor = useTemplatesFor();
+  const written = form.state.draft.lines[line];
+  // As they were when it began: a new version must not disturb an interview.
+  const [templates] = useState(() => templatesFor(written));
+  return (
+    <GuidedInterview
+      templates={templates}
+      previous={written.guided}
+      onDone={(description, guided) => {
+        form.edit(draft => changeLine(draft, line, {description, guided}));
+        form.goOn();
+      }}
+      onCancel={() => form.edit(draft => draft)}
+    />
+  );
+}
+
+function Helps({cell}: {cell: Cell}): ReactElement {
+  if (cell.field === 'amount') {
+    return <AmountPad key={cell.line} line={cell.line} />;
+  }
+  return cell.field === 'date' ? <DatePad /> : <PickList />;
+}
+
+/** Under the slip, never over it: chips, a list, the keypad, the calendar or Guided. */
+export const Panel = memo(function Tray({ready}: {ready: boolean}) {
+  const styles = useStyles();
+  const phone = useLayout() === 'phone';
+  const cell = useFormPart(state => state.cell);
+  const guiding = useFormPart(state => state.guiding);
+  return (
+    <View
+      style={[
+        styles.panel,
+        phone && styles.phone,
+        cell?.field === 'date' && styles.tall,
+      ]}>
+      {ready && cell && guiding && <Interview line={cell.line} />}
+      {ready && cell && !guiding && (
+        <>
+          <Toolbar cell={cell} />
+          <Helps cell={cell} />
+        </>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({colors}) => ({
+  panel: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 242,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  phone: {flexBasis: 286},
+  tall: {flexBasis: 420},
+}));

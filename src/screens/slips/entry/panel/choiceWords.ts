@@ -1,0 +1,71 @@
+import type {IconName} from '../../../../components/Icon';
+import {
+  CATEGORIES,
+  accountName,
+  postingName,
+  type Category,
+  type Chart,
+} from '../../../../domain/chart/account';
+import type {Choice, Group} from '../../../../domain/entry/choices';
+import {yen} from '../../../../domain/money';
+import {
+  mainAccountId,
+  textOf,
+} from '../../../../domain/suggestions/descriptions';
+import type {Words} from '../../../../i18n/useWords';
+
+export interface ChoiceWords {
+  label: string;
+  /** The account that a wording brings, or an account's code. */
+  detail?: string;
+  amount?: string;
+  icon?: IconName;
+}
+
+export function choiceWords(
+  {t, language}: Words,
+  chart: Chart,
+  choice: Choice,
+): ChoiceWords {
+  switch (choice.kind) {
+    case 'account':
+      return {
+        label: accountName(choice.account, language),
+        detail: choice.account.code,
+      };
+    case 'sub':
+      return {label: choice.sub?.name ?? t('entry.noSub')};
+    case 'tax':
+      return {label: t(`slip.tax.${choice.category}`)};
+    case 'wording': {
+      const {wording} = choice;
+      const accountId = wording.line
+        ? mainAccountId(chart, wording.type, wording.line)
+        : wording.phrase.accountId;
+      return {
+        label: textOf(wording),
+        detail: postingName(chart, accountId, null, language),
+        amount: wording.line && yen(wording.line.amount),
+        icon: wording.line ? 'history' : 'star-outline',
+      };
+    }
+    case 'asDescription':
+      return {
+        label: t('entry.asDescription', {text: choice.text}),
+        icon: 'pencil-outline',
+      };
+    default:
+      return {
+        label: choice.text
+          ? t(`entry.${choice.kind}Named`, {text: choice.text})
+          : t('chart.newAccount'),
+        icon: 'plus',
+      };
+  }
+}
+
+const isCategory = (group: Group): group is Category =>
+  CATEGORIES.includes(group as Category);
+
+export const groupName = ({t}: Words, group: Group): string =>
+  isCategory(group) ? t(`chart.category.${group}`) : t(`entry.group.${group}`);

@@ -1,0 +1,179 @@
+import {memo, useEffect, useRef, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {IconButton} from '../../../../components/Button';
+import {Text} from '../../../../components/Text';
+import {Touchable} from '../../../../components/Touchable';
+import {addDays, formatDay, weekdayOf} from '../../../../domain/calendar';
+import {postingName} from '../../../../domain/chart/account';
+import {
+  BAND,
+  DATE_CELL,
+  sideOfField,
+  type Cell,
+} from '../../../../domain/entry/cells';
+import {withDate} from '../../../../domain/entry/edits';
+import {numberFor} from '../../../../domain/slips/numbering';
+import {
+  ACCOUNT_FIELD,
+  FIXED_SIDE,
+  SUB_FIELD,
+  type Slip,
+} from '../../../../domain/slips/slip';
+import {useWords} from '../../../../i18n/useWords';
+import {useChart, useGetBooks} from '../../../../store/hooks';
+import {themedStyles, useTheme} from '../../../../theme/styles';
+import {TOUCH} from '../../../../theme/theme';
+import {useFormPart, useSlipForm} from '../form/context';
+import {CellInput} from './CellInput';
+import {Problems} from './Problems';
+import {cellName, useSheet} from './sheet';
+
+/** A window of paper in the band. `field` is the one to enter; `active` the one being typed in. */
+function BandCell({
+  field,
+  active,
+  text,
+}: {
+  field: Cell['field'];
+  active: Cell['field'] | undefined;
+  text: string;
+}): ReactElement {
+  const {t} = useWords();
+  const styles = useStyles();
+  const form = useSlipForm();
+  const name = cellName(t, {line: BAND, field: active ?? field}, true);
+  const written = (
+    <Text align="center" numberOfLines={2}>
+      {text}
+    </Text>
+  );
+  return (
+    <View
+      style={[
+        styles.window,
+        field === 'date' && styles.date,
+        active && styles.active,
+      ]}>
+      {active ? (
+        <CellInput label={name} placeholder={text} />
+      ) : form.readOnly ? (
+        <View style={styles.written}>{written}</View>
+      ) : (
+        <Touchable
+          aria-label={`${name}: ${text}`}
+          onPress={() => form.moveTo({line: BAND, field})}
+          style={styles.written}>
+          {written}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export const Band = memo(function Head({saved}: {saved: Slip | undefined}) {
+  const {t, language} = useWords();
+  const {bands} = useTheme();
+  const styles = useStyles();
+  const form = useSlipForm();
+  const {twoSided, stacked, reveal} = useSheet();
+  const chart = useChart();
+  const getBooks = useGetBooks();
+  const view = useRef<View>(null);
+  const {type} = form.state.draft;
+  const date = useFormPart(state => state.draft.date);
+  const typedDate = useFormPart(state => state.draft.typedDate);
+  const preset = useFormPart(state => state.draft.preset);
+  const active = useFormPart(state =>
+    state.cell?.line === BAND ? state.cell.field : undefined,
+  );
+  const problems = useFormPart(state => state.problems).filter(
+    problem => problem.line === BAND,
+  );
+  useEffect(() => active && reveal(view.current), [active, reveal]);
+  const side = twoSided ? undefined : FIXED_SIDE[type]?.side;
+  const step = (days: number) =>
+    !form.readOnly && (
+      <IconButton
+        icon={days < 0 ? 'menu-left' : 'menu-right'}
+        tone="onPrimary"
+        label={t(days < 0 ? 'entry.previousDay' : 'entry.nextDay')}
+        onPress={() =>
+          form.edit(draft => withDate(draft, addDays(draft.date, days)))
+        }
+      />
+    );
+  return (
+    <View ref={view}>
+      <View style={[styles.band, {backgroundColor: bands[type]}]}>
+        <View style={[styles.group, styles.titles]}>
+          <Text
+            role="heading"
+            size={stacked ? 'large' : 'title'}
+            bold
+            tone="onPrimary"
+            style={language === 'ja' && styles.spaced}>
+            {t(`slip.title.${type}`)}
+          </Text>
+          <Text tone="onPrimary">
+            {t('slip.number', {
+              number: numberFor(getBooks(), type, date, saved),
+            })}
+          </Text>
+        </View>
+        <View style={styles.group}>
+          {step(-1)}
+          <BandCell
+            field={DATE_CELL.field}
+            active={active === 'date' ? active : undefined}
+            text={
+              typedDate ??
+              t('entry.dayAndWeekday', {
+                day: formatDay(date, language),
+                weekday: weekdayOf(date, language),
+              })
+            }
+          />
+          {step(1)}
+        </View>
+        {side && (
+          <View style={[styles.group, styles.fixed]}>
+            <Text size="small" tone="onPrimary">
+              {t(`slip.side.${side}`)}
+            </Text>
+            <BandCell
+              field={ACCOUNT_FIELD[side]}
+              active={active && sideOfField(active) ? active : undefined}
+              text={postingName(
+                chart,
+                preset[ACCOUNT_FIELD[side]],
+                preset[SUB_FIELD[side]],
+                language,
+              )}
+            />
+          </View>
+        )}
+      </View>
+      <Problems problems={problems} />
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({colors}) => ({
+  band: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: 2,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+  },
+  group: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
+  titles: {gap: 14, paddingLeft: 6, flexGrow: 1},
+  spaced: {letterSpacing: 5},
+  fixed: {gap: 8, paddingLeft: 8},
+  window: {width: 150, borderRadius: 4, backgroundColor: colors.paper},
+  date: {width: 176},
+  active: {backgroundColor: colors.highlight},
+  written: {minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: 6},
+}));

@@ -1,0 +1,151 @@
+import {
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {View} from 'react-native';
+import {Banner} from '../../../../components/Banner';
+import {Icon} from '../../../../components/Icon';
+import {Text} from '../../../../components/Text';
+import {Touchable} from '../../../../components/Touchable';
+import {
+  accountName,
+  findAccount,
+  findSubAccount,
+} from '../../../../domain/chart/account';
+import {isAccountField, sideOfField} from '../../../../domain/entry/cells';
+import {isOutdated} from '../../../../domain/guided/compose';
+import {isEmptyLine} from '../../../../domain/slips/draft';
+import {taxCategoryOf} from '../../../../domain/slips/draftCheck';
+import type {LineField, Sides} from '../../../../domain/slips/rules';
+import {useWords} from '../../../../i18n/useWords';
+import {useChart} from '../../../../store/hooks';
+import {useTemplatesFor} from '../../../guided/useTemplatesFor';
+import {useFormPart, useSlipForm} from '../form/context';
+import {GuidedButton} from './GuidedButton';
+import {LineCell} from './LineCell';
+import {LineMenu} from './LineMenu';
+import {usePaperStyles} from './paperStyles';
+import {Problems} from './Problems';
+import {useSheet} from './sheet';
+
+const LineNumber = memo(function Handle({
+  index,
+  filled,
+}: {
+  index: number;
+  filled: boolean;
+}) {
+  const {t} = useWords();
+  const {ink} = useSheet();
+  const styles = usePaperStyles();
+  const [menu, setMenu] = useState(false);
+  const number = (
+    <Text size="small" color={ink}>
+      {index + 1}
+    </Text>
+  );
+  if (useSlipForm().readOnly || !filled) {
+    return <View style={styles.number}>{number}</View>;
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={t('entry.lineActions', {line: index + 1})}
+        onPress={() => setMenu(true)}
+        style={styles.number}>
+        {number}
+        <Icon name="menu-down" size={18} color={ink} />
+      </Touchable>
+      {menu && <LineMenu line={index} onClose={() => setMenu(false)} />}
+    </>
+  );
+});
+
+export const Line = memo(function Ruled({
+  index,
+}: {
+  index: number;
+}): ReactElement {
+  const {t, language} = useWords();
+  const styles = usePaperStyles();
+  const sheet = useSheet();
+  const form = useSlipForm();
+  const chart = useChart();
+  const templatesFor = useTemplatesFor();
+  const view = useRef<View>(null);
+  const line = useFormPart(state => state.draft.lines[index]);
+  const penIsHere = useFormPart(state => state.cell?.line === index);
+  const active = useFormPart(state =>
+    state.cell?.line === index && !state.guiding ? state.cell.field : undefined,
+  );
+  const problems = useFormPart(state => state.problems).filter(
+    problem => problem.line === index,
+  );
+  const filled = !isEmptyLine(line, form.state.draft.preset);
+  const shown = filled || penIsHere;
+  const {reveal} = sheet;
+  useEffect(
+    () => (penIsHere ? reveal(view.current) : undefined),
+    [penIsHere, active, problems.length, reveal],
+  );
+
+  const answers = isOutdated(line)
+    ? 'outdated'
+    : line.guided
+      ? 'answered'
+      : 'unanswered';
+  const guided = shown && !form.readOnly && templatesFor(line).length > 0;
+  const guidedButton = useMemo(
+    () => guided && <GuidedButton line={index} answers={answers} />,
+    [guided, index, answers],
+  );
+
+  function textOf(field: LineField): string {
+    if (sideOfField(field)) {
+      const id = line[field as keyof Sides];
+      const account = isAccountField(field) && findAccount(chart, id);
+      return account
+        ? accountName(account, language)
+        : (findSubAccount(chart, id)?.name ?? '');
+    }
+    if (field === 'taxCategory') {
+      return filled ? t(`slip.tax.${taxCategoryOf(chart, line)}`) : '';
+    }
+    // The input holds its own text, so a keystroke need not redraw the cell around it.
+    return field === active ? '' : line[field as 'description' | 'amount'];
+  }
+
+  return (
+    <View
+      ref={view}
+      style={[
+        styles.line,
+        {borderColor: sheet.stacked ? sheet.ink : sheet.rule},
+      ]}>
+      <View style={styles.row}>
+        <LineNumber index={index} filled={filled} />
+        <View style={[styles.cells, sheet.stacked && styles.wrap]}>
+          {sheet.fields.map(field => (
+            <LineCell
+              key={field}
+              line={index}
+              field={field}
+              text={shown ? textOf(field) : ''}
+              active={field === active}
+              wrong={problems.some(problem => problem.field === field)}>
+              {field === 'description' && guidedButton}
+            </LineCell>
+          ))}
+        </View>
+      </View>
+      <Problems problems={problems} />
+      {answers === 'outdated' && (
+        <Banner tone="warning" text={t('entry.answersOutdated')} />
+      )}
+    </View>
+  );
+});

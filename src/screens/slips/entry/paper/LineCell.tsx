@@ -1,0 +1,100 @@
+import {memo, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {Text} from '../../../../components/Text';
+import {Touchable} from '../../../../components/Touchable';
+import type {LineField} from '../../../../domain/slips/rules';
+import {useWords} from '../../../../i18n/useWords';
+import {useSlipForm} from '../form/context';
+import {AmountDigits, PlaceRules} from './AmountDigits';
+import {CellInput} from './CellInput';
+import {columnOf} from './columns';
+import {usePaperStyles} from './paperStyles';
+import {cellName, fieldName, useSheet} from './sheet';
+
+interface Props {
+  line: number;
+  field: LineField;
+  text: string;
+  active: boolean;
+  wrong: boolean;
+  /** After the text, in the same cell. */
+  children?: ReactNode;
+}
+
+/** Past this a description is set smaller, so that 60 characters take three rows at most. */
+const LONG_TEXT = 18;
+
+export const LineCell = memo(function Box({
+  line,
+  field,
+  text,
+  active,
+  wrong,
+  children,
+}: Props) {
+  const {t} = useWords();
+  const form = useSlipForm();
+  const sheet = useSheet();
+  const styles = usePaperStyles();
+  const name = cellName(t, {line, field}, sheet.twoSided);
+  const small =
+    field === 'taxCategory' ||
+    text.length >
+      (field === 'description'
+        ? LONG_TEXT
+        : sheet.twoSided && !sheet.stacked
+          ? 6
+          : 8);
+  const written =
+    field === 'amount' && text ? (
+      <AmountDigits text={text} />
+    ) : (
+      <Text
+        size={small || !text ? 'small' : 'body'}
+        tone={text ? 'text' : 'muted'}>
+        {text || (sheet.stacked ? fieldName(t, field, sheet.twoSided) : '')}
+      </Text>
+    );
+  return (
+    <View
+      style={[
+        styles.cell,
+        columnOf(field, sheet),
+        {borderColor: sheet.rule},
+        sheet.stacked && styles.stackedCell,
+        active && styles.active,
+      ]}>
+      {field === 'amount' && <PlaceRules ink={sheet.ink} />}
+      <View style={[styles.content, !!children && styles.shared]}>
+        {active ? (
+          <CellInput
+            label={name}
+            placeholder={
+              text ||
+              (field === 'amount'
+                ? ''
+                : t(
+                    field === 'description'
+                      ? 'entry.typeOrPick'
+                      : 'common.search',
+                  ))
+            }
+          />
+        ) : form.readOnly ? (
+          <View style={styles.written}>{written}</View>
+        ) : (
+          <Touchable
+            aria-label={text ? `${name}: ${text}` : name}
+            onPress={() => form.moveTo({line, field}, field === 'description')}
+            style={styles.written}>
+            {written}
+          </Touchable>
+        )}
+      </View>
+      {children}
+      {(active || wrong) && (
+        <View style={[styles.frame, wrong && styles.wrongFrame]} />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,56 @@
+import {createContext, useContext} from 'react';
+import type {View} from 'react-native';
+import type {TFunction} from 'i18next';
+import {
+  BAND,
+  isAccountField,
+  sideOfField,
+  type Cell,
+} from '../../../../domain/entry/cells';
+import type {LineField} from '../../../../domain/slips/rules';
+
+/** What every cell of one slip shares. */
+export interface Sheet {
+  ink: string;
+  /** The ink, thinned for the rules between cells. */
+  rule: string;
+  /** Left to right. */
+  fields: readonly LineField[];
+  /** Both sides are in the lines, so accounts are named by their side. */
+  twoSided: boolean;
+  /** On a phone a line is a block of rows. */
+  stacked: boolean;
+  /** Enter in a cell. */
+  goOn(): void;
+  /** Scrolls the slip until this view can be seen. */
+  reveal(view: View | null): void;
+}
+
+export const SheetContext = createContext<Sheet | null>(null);
+export const useSheet = (): Sheet => useContext(SheetContext) as Sheet;
+
+export function fieldName(
+  t: TFunction,
+  field: Cell['field'],
+  withSide: boolean,
+): string {
+  const side = sideOfField(field);
+  if (!side) {
+    return t(
+      `slip.${field as 'date' | 'description' | 'taxCategory' | 'amount'}`,
+    );
+  }
+  const account = isAccountField(field);
+  return withSide
+    ? t(`entry.${side}${account ? 'Account' : 'Sub'}`)
+    : t(account ? 'slip.account' : 'slip.subAccount');
+}
+
+export const cellName = (
+  t: TFunction,
+  {line, field}: Cell,
+  twoSided: boolean,
+): string =>
+  line === BAND
+    ? fieldName(t, field, true)
+    : t('entry.ofLine', {name: fieldName(t, field, twoSided), line: line + 1});
