@@ -1,10 +1,12 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import type {Locator, Page} from '@playwright/test';
-import {line, seedWith, slip} from '../__tests__/support/seeds';
+import {line, seedWith, slip, TODAY} from '../__tests__/support/seeds';
 import {newId} from '../src/domain/id';
 import {button, expect, expectAccessible, tab, test, text} from './support/app';
 import {launchOptions} from './support/chromium';
+import {cell, fillLine, save} from './support/entry';
+import {openRow} from './support/list';
 import {drag, importScans, pdf, photo, pinchOpen} from './support/receipts';
 
 const {args, executablePath} = launchOptions();
@@ -20,6 +22,20 @@ const tiles = (page: Page, state = 'Unlinked') =>
 const picture = (page: Page) =>
   page.getByRole('img', {name: 'Receipt', exact: true});
 const widthOf = async (target: Locator) => (await target.boundingBox())!.width;
+
+/** A record whose file is not on the device. */
+const receipt = () => ({
+  id: newId(),
+  localPath: 'receipts/lost.pdf',
+  remoteKey: null,
+  source: 'scan' as const,
+  mime: 'application/pdf',
+  bytes: 1,
+  sha256: '0'.repeat(64),
+  widthPx: 0,
+  heightPx: 0,
+  capturedAt: '2027-01-05T00:00:00.000Z',
+});
 
 const isUpright = (image: Locator) =>
   image.evaluate(async (element: HTMLImageElement) => {
@@ -119,18 +135,6 @@ test('bad files are refused by name and cause, and phone photos go in upright', 
 test('2,000 receipts draw only what is near, and older months load when asked for', async ({
   openApp,
 }) => {
-  const receipt = () => ({
-    id: newId(),
-    localPath: 'receipts/lost.pdf',
-    remoteKey: null,
-    source: 'scan' as const,
-    mime: 'application/pdf',
-    bytes: 1,
-    sha256: '0'.repeat(64),
-    widthPx: 0,
-    heightPx: 0,
-    capturedAt: '2027-01-05T00:00:00.000Z',
-  });
   const old = slip('payment', '2021-05-10', [line(728, 111, 500)], {
     receipts: [receipt()],
   });
@@ -153,19 +157,76 @@ test('2,000 receipts draw only what is near, and older months load when asked fo
   await expect(button(page, 'Delete')).toHaveCount(0);
 });
 
-test('the viewer pinches and pans', async ({openApp}) => {
+test('acceptance 7: a linked image shows in the side pane, and can be zoomed', async ({
+  openApp,
+}) => {
   const page = await openApp({seed: seedWith(), hasTouch: true});
   await tab(page, 'Receipts').click();
-  await importScans(page, [await photo(page, 'a.jpg')]);
+  await importScans(page, [await photo(page, 'paper.jpg')]);
   await tiles(page).click();
-  const fitted = await widthOf(picture(page));
+  await button(page, 'New slip from this').click();
+  await button(page, 'Payment slip').click();
+  await fillLine(page, {account: '728', amount: '3300'});
+  await save(page);
+  await expect(tiles(page, 'Linked')).toHaveCount(1);
+
+  await page.reload();
+  await openRow(page, '¥3,300');
+  const box = async () => (await picture(page).boundingBox())!;
+  const fitted = await box();
+  const amount = (await cell(page, 'Amount').boundingBox())!;
+  expect(fitted.x).toBeGreaterThanOrEqual(amount.x + amount.width);
+  expect(await isUpright(picture(page))).toBe(true);
+
   await pinchOpen(picture(page));
-  await expect.poll(() => widthOf(picture(page))).toBeGreaterThan(fitted * 2);
-  const before = (await picture(page).boundingBox())!;
-  await drag(picture(page), [[0, 0]], [[0, 120]]);
   await expect
-    .poll(async () => (await picture(page).boundingBox())!.y)
-    .toBeGreaterThan(before.y + 60);
+    .poll(() => widthOf(picture(page)))
+    .toBeGreaterThan(fitted.width * 2);
+  const zoomed = await box();
+  await drag(picture(page), [[0, 0]], [[120, 0]]);
+  await expect.poll(async () => (await box()).x).toBeGreaterThan(zoomed.x + 60);
   await button(page, /fit to frame/).click();
-  await expect.poll(() => widthOf(picture(page))).toBeCloseTo(fitted);
+  await expect.poll(() => widthOf(picture(page))).toBeCloseTo(fitted.width);
+  await button(page, 'Zoom in').click();
+  await expect
+    .poll(() => widthOf(picture(page)))
+    .toBeCloseTo(fitted.width * 1.5);
+  await expectAccessible(page);
+});
+
+test('receipts are linked and unlinked in the form, but not on a sent slip', async ({
+  openApp,
+}) => {
+  const payment = (amount: number, more = {}) =>
+    slip('payment', TODAY, [line(728, 111, amount)], more);
+  const page = await openApp({
+    seed: seedWith([
+      payment(500),
+      payment(900, {status: 'sent', receipts: [receipt()]}),
+    ]),
+  });
+  const thumbnails = page.getByRole('radio', {name: /^Receipt \d/});
+  await openRow(page, '¥500');
+  await button(page, 'Link receipt').click();
+  await importScans(page, [await photo(page, 'a.jpg'), await pdf('b.pdf', 2)]);
+  await thumbnails.last().click();
+  await expect(text(page, '1/2')).toBeVisible();
+  await save(page);
+
+  await openRow(page, '¥500');
+  await button(page, 'Unlink').click();
+  await button(page, 'Link receipt').click();
+  await tiles(page).click();
+  await expect(thumbnails).toHaveCount(2);
+  await button(page, 'Unlink').click();
+  await save(page);
+  await tab(page, 'Receipts').click();
+  await expect(tiles(page)).toHaveAccessibleName(/a\.jpg$/);
+
+  await tiles(page, 'Linked').filter({hasText: 'No. 2'}).click();
+  await button(page, 'Open slip').click();
+  await expect(
+    text(page, 'Sent to the firm, so links cannot change'),
+  ).toBeVisible();
+  await expect(button(page, /^(Link receipt|Unlink)$/)).toHaveCount(0);
 });
