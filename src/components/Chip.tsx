@@ -45,7 +45,6 @@ export const Chip = memo(function Pill({
           styles.pill,
           urgent && styles.urgent,
           selected && styles.selected,
-          selected && styles.selected,
           highlighted && styles.highlighted,
         ]}>
         {icon && (
