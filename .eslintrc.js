@@ -45,6 +45,14 @@ module.exports = {
     {
       files: ['src/**/*.tsx'],
       rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'JSXElement[openingElement.name.name!=/Text$|^Heading$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+            message: 'A browser shows text outside <Text>; a device does not.',
+          },
+        ],
         'i18next/no-literal-string': [
           'error',
           {

@@ -27,7 +27,9 @@ const reactNative = (command: string, options: Record<string, string> = {}) =>
 function unlinkedLibraries(): string[] {
   const {dependencies} = JSON.parse(reactNative('config'));
   const native = Object.keys(devDependencies).filter(name =>
-    existsSync(`node_modules/${name}/android/build.gradle`),
+    ['build.gradle', 'build.gradle.kts'].some(file =>
+      existsSync(`node_modules/${name}/android/${file}`),
+    ),
   );
   console.log(`${native.length} native libraries`);
   return native.flatMap(name =>

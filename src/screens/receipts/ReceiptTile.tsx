@@ -40,7 +40,6 @@ export const ReceiptTile = memo(function Tile({
       onPress={() => onPress(receipt)}
       style={[styles.tile, {width}]}>
       <Fill>
-        {' '}
         <Thumbnail receipt={receipt} named />
         <View style={styles.badge}>
           <Badge label={stateName} tone={TONES[state]} />
