@@ -1,7 +1,13 @@
 import type {EntityType} from './business';
 import type {Role} from './chart/account';
 import {defaultChart} from './chart/defaultChart';
-import {checkedName, newAccount, putAccount} from './chart/editing';
+import {
+  checkedName,
+  isCalled,
+  nameKey,
+  newAccount,
+  putAccount,
+} from './chart/editing';
 import {starterPhrases} from './chart/starterPhrases';
 import {emptyDocuments, type Documents} from './documents';
 import {newId} from './id';
@@ -31,9 +37,17 @@ export function startBooks(
     [withRole('pettyCash').id, answers.pettyCash],
   ]);
   answers.banks.forEach(({name, balance}, index) => {
+    // 当座預金 is in the chart already, so that name means that account.
+    const named = accounts.find(
+      each =>
+        each.role === 'bank' &&
+        !balances.has(each.id) &&
+        isCalled(each, nameKey(name)),
+    );
     const bank =
-      index === 0 ? withRole('bank') : newAccount(accounts, 'asset', 'bank');
-    if (tidy(name) || (index > 0 && balance !== 0)) {
+      named ??
+      (index === 0 ? withRole('bank') : newAccount(accounts, 'asset', 'bank'));
+    if (!named && (tidy(name) || (index > 0 && balance !== 0))) {
       accounts = putAccount({accounts, subAccounts: []}, {...bank, name});
     }
     balances.set(bank.id, balance);

@@ -13,6 +13,9 @@ export const CATEGORIES = [
 ] as const;
 export type Category = (typeof CATEGORIES)[number];
 
+export const isProfitAndLoss = (category: Category): boolean =>
+  category === 'revenue' || category === 'expense';
+
 export const ROLES = [
   'cash',
   'pettyCash',

@@ -7,6 +7,8 @@ import {narrow} from '../typing/width';
 import {
   accountsWithRole,
   findAccount,
+  findSubAccount,
+  isProfitAndLoss,
   type Account,
   type Category,
   type Chart,
@@ -42,12 +44,28 @@ export function nameProblem(typed: string): Problem | undefined {
   if (lengthOf(typed) > NAME_LIMIT) {
     return problem('chart.nameTooLong', {limit: NAME_LIMIT});
   }
-  return tidy(typed) ? undefined : problem('chart.nameMissing');
+  return tidy(narrow(typed)) ? undefined : problem('chart.nameMissing');
 }
 
 export function checkedName(typed: string): string {
   refuse(nameProblem(typed));
   return tidy(typed);
+}
+
+/** Names that differ only in width, case or spacing would pass for each other in a pick-list. */
+export const nameKey = (name: string): string =>
+  fold(narrow(name)).replace(/ /g, '');
+
+/** In either language. */
+export const isCalled = (account: Account, key: string): boolean =>
+  nameKey(account.name) === key || nameKey(account.englishName) === key;
+
+function refuseTwin(twin: {hidden: boolean} | undefined, name: string): void {
+  if (twin) {
+    throw new Refusal(twin.hidden ? 'chart.nameHidden' : 'chart.nameTaken', {
+      name,
+    });
+  }
 }
 
 function freeCode(accounts: readonly Account[], first: number): string {
@@ -60,7 +78,7 @@ function freeCode(accounts: readonly Account[], first: number): string {
 }
 
 export const usualTax = (category: Category): Account['defaultTax'] =>
-  category === 'revenue' || category === 'expense' ? 'taxable10' : 'outOfScope';
+  isProfitAndLoss(category) ? 'taxable10' : 'outOfScope';
 
 /** An account to fill in, with the next free code for its kind. */
 export const newAccount = (
@@ -91,7 +109,7 @@ export function putAccount(chart: Chart, typed: Account): Account[] {
     // Slips and totals already rest on what kind of account this is.
     category: before?.category ?? typed.category,
     role: before?.role ?? typed.role,
-    code: narrow(typed.code),
+    code: tidy(narrow(typed.code)),
     name,
     reading: tidy(typed.reading) && checkedName(typed.reading),
     englishName: before && before.name !== name ? '' : typed.englishName,
@@ -106,11 +124,11 @@ export function putAccount(chart: Chart, typed: Account): Account[] {
   if (sameCode && before?.code !== account.code) {
     throw new Refusal('chart.codeTaken', {name: sameCode.name});
   }
-  const sameName = others.find(other => fold(other.name) === fold(name));
-  if (sameName && before?.name !== name) {
-    throw new Refusal(
-      sameName.hidden ? 'chart.nameHidden' : 'chart.nameTaken',
-      {name},
+  if (before?.name !== name) {
+    const key = nameKey(name);
+    refuseTwin(
+      others.find(other => isCalled(other, key)),
+      name,
     );
   }
   if (others.length >= MAX_ACCOUNTS) {
@@ -134,17 +152,24 @@ export const newSubAccount = (accountId: string, name: string): SubAccount => ({
 });
 
 export function putSubAccount(chart: Chart, typed: SubAccount): SubAccount[] {
-  const sub = {...typed, name: checkedName(typed.name)};
-  const twin = chart.subAccounts.find(
-    other =>
-      other.accountId === sub.accountId &&
-      other.id !== sub.id &&
-      fold(other.name) === fold(sub.name),
-  );
-  if (twin) {
-    throw new Refusal(twin.hidden ? 'chart.nameHidden' : 'chart.nameTaken', {
-      name: sub.name,
-    });
+  const before = findSubAccount(chart, typed.id);
+  const name = checkedName(typed.name);
+  // Slips name it together with its account, so it never moves to another.
+  const sub = {...typed, name, accountId: (before ?? typed).accountId};
+  if (!findAccount(chart, sub.accountId)) {
+    throw new Refusal('settings.accountMissing');
+  }
+  if (before?.name !== name) {
+    const key = nameKey(name);
+    refuseTwin(
+      chart.subAccounts.find(
+        other =>
+          other.accountId === sub.accountId &&
+          other.id !== sub.id &&
+          nameKey(other.name) === key,
+      ),
+      name,
+    );
   }
   const subAccounts = upsert(chart.subAccounts, sub);
   if (subAccounts.length > MAX_SUB_ACCOUNTS) {

@@ -1,7 +1,7 @@
 import {problem, type Parsed} from '../problem';
 import {fold} from '../search/match';
 import {lengthOf, tidy} from '../text';
-import {narrow} from '../typing/width';
+import {asKeyed} from '../typing/width';
 import {
   ANSWER_LIMIT,
   type GuidedAnswers,
@@ -12,8 +12,7 @@ import {
 const NUMBER = /^(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/;
 
 function parseNumber(text: string): Parsed<string> {
-  // A Japanese keyboard gives 、 and 。 for the comma and the point.
-  const digits = narrow(text).replace(/、/g, ',').replace(/。/g, '.');
+  const digits = asKeyed(text);
   return NUMBER.test(digits)
     ? {value: digits.replace(/,/g, '')}
     : {problem: problem('guided.notANumber')};

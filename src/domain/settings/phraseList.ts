@@ -3,14 +3,13 @@ import {MAX_PHRASES, phraseText, type Phrase} from '../phrases';
 import {Refusal} from '../problem';
 import {descriptionProblem} from '../slips/rules';
 import {cut, tidy} from '../text';
+import {INVISIBLE} from '../typing/width';
 
 /** Well above the most phrases at their full length. */
 const LONGEST_PASTE = 4_000_000;
 const EXCERPT = 20;
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-/** What web pages and word processors leave in copied text, unseen. */
-const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g;
 /** A spreadsheet puts quotes round a cell that holds a line break or a quote. */
 const QUOTED_CELL = /^"((?:[^"]|""){1,400})"(?=\t*$)/gm;
 

@@ -1,6 +1,11 @@
 import type {Books} from '../books';
 import {within, type Day} from '../calendar';
-import {findAccount, findSubAccount, type Chart} from '../chart/account';
+import {
+  findAccount,
+  findSubAccount,
+  isProfitAndLoss,
+  type Chart,
+} from '../chart/account';
 import {entryWindow} from '../fiscalYear';
 import {problem, type Problem} from '../problem';
 import type {TaxCategory} from '../tax';
@@ -17,16 +22,24 @@ import {
 } from './rules';
 import {ACCOUNT_FIELD, SIDES, SUB_FIELD, type Slip} from './slip';
 
-/** The user's choice, or else the default of the account that tax is about. */
+/**
+ * The user's choice, or else the default of the account that tax is about.
+ * Revenue or expense decides where there is one: equipment is taxed when it is
+ * bought, not when it is depreciated.
+ */
 export function taxCategoryOf(
   chart: Chart,
   line: Sides & Pick<DraftLine, 'taxCategory'>,
 ): TaxCategory {
+  const accounts = SIDES.flatMap(
+    side => findAccount(chart, line[ACCOUNT_FIELD[side]]) ?? [],
+  );
+  const deciding = accounts.filter(({category}) => isProfitAndLoss(category));
   return (
     line.taxCategory ??
-    SIDES.map(
-      side => findAccount(chart, line[ACCOUNT_FIELD[side]])?.defaultTax,
-    ).find(category => category && category !== 'outOfScope') ??
+    (deciding.length ? deciding : accounts).find(
+      ({defaultTax}) => defaultTax !== 'outOfScope',
+    )?.defaultTax ??
     'outOfScope'
   );
 }

@@ -1,10 +1,16 @@
-import {MAX_AMOUNT} from '../money';
-import {Refusal, problem, problemOf, type Parsed} from '../problem';
+import {Refusal, problemOf, type Parsed, type Problem} from '../problem';
 import {amountProblem} from '../slips/rules';
-import {DASHES, narrow} from './width';
+import {asKeyed} from './width';
 
 const LONGEST = 200;
 const NUMBER = /^(?:\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d+))?$/;
+const STRAY = /[^\d,.万千円¥\\ +*/-]/u;
+/** Ends a written price, "¥12,000-" or "12,000.―". After a calculation it is a minus that lacks its number. */
+const CLOSING_DASH = /^(-?[^-+*/]*[\d万千円]) ?[.,]?-+$/;
+/** "1.000", unless it is a factor, has a mistyped comma sooner than thousandths of a yen. */
+const POINT_FOR_COMMA = /(?:^|[-+])[ ¥\\]*[1-9]\d{0,2}\.\d{3}[ 円]*(?:$|[-+])/;
+/** A date or a postal code, not a calculation: 2027-01-05. */
+const PADDED = /\d[-/]0\d/;
 const UNITS = [
   ['万', 10000n],
   ['千', 1000n],
@@ -19,14 +25,19 @@ const plus = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [
 ];
 const times = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [a * c, b * d];
 
+function faultIn(number: string): string {
+  if (/^[\d,.]+ [\d,. ]+$/.test(number)) {
+    return 'typing.amountSpaces';
+  }
+  return /^[\d,]*,[\d,.]*$/.test(number)
+    ? 'typing.amountCommas'
+    : 'typing.amountUnreadable';
+}
+
 function readNumber(text: string, decimalAllowed: boolean): Fraction {
   const match = NUMBER.exec(text);
   if (!match) {
-    throw new Refusal(
-      /^[\d,]*,[\d,.]*$/.test(text)
-        ? 'typing.amountCommas'
-        : 'typing.amountUnreadable',
-    );
+    throw new Refusal(faultIn(text));
   }
   const decimals = match[1]?.length ?? 0;
   if (decimals && !decimalAllowed) {
@@ -63,10 +74,10 @@ function calculate(text: string): number {
   const first = text.startsWith('-') ? 2 : 0;
   for (let at = first; at < parts.length; at += 2) {
     const operator = parts[at - 1] ?? '+';
-    const term = parts[at].trim().replace(/^[¥\\] ?| ?円$/g, '');
-    if (!term) {
+    if (!parts[at].trim()) {
       throw new Refusal('typing.amountUnfinished');
     }
+    const term = parts[at].trim().replace(/^[¥\\] ?| ?円$/g, '');
     const [top, bottom] = readTerm(term, parts.length > first + 1);
     if (operator === '+' || operator === '-') {
       total = plus(total, product);
@@ -87,33 +98,47 @@ function calculate(text: string): number {
   return Number(top / bottom);
 }
 
-/** Any whole number of yen, zero and below included. Empty is zero. */
-export function parseBalance(typed: string): Parsed<number> {
-  const text = narrow(typed)
-    .replace(DASHES, '-')
-    .replace(/^([¥\\￥]?) ?[-▲△]/, '-$1')
-    .replace(/￥/g, '¥')
-    .replace(/[、､]/g, ',')
-    .replace(/[。｡]/g, '.')
-    .replace(/[×xX✕]/g, '*')
-    .replace(/÷/g, '/')
-    .replace(/([\d万千円]) ?\.?-$/, '$1');
-  if (text.length > LONGEST) {
-    return {problem: problem('typing.amountUnreadable')};
+function read(typed: string): number {
+  const keyed = asKeyed(typed);
+  if (keyed.length > LONGEST) {
+    throw new Refusal('typing.amountTooLong', {limit: LONGEST});
   }
+  const text = keyed
+    .replace(/￥/g, '¥')
+    .replace(/^([¥\\]?) ?[-▲△]/, '-$1')
+    .replace(/[×xX✕✖∗]/g, '*')
+    .replace(/÷/g, '/')
+    .replace(CLOSING_DASH, '$1');
+  const [character] = STRAY.exec(text) ?? [];
+  if (character) {
+    throw new Refusal('typing.amountCharacter', {character});
+  }
+  if (POINT_FOR_COMMA.test(text)) {
+    throw new Refusal('typing.amountPointForComma');
+  }
+  if (PADDED.test(text)) {
+    throw new Refusal('typing.amountUnreadable');
+  }
+  return text ? calculate(text) : 0;
+}
+
+function parse(
+  typed: string,
+  problemWith: (value: number) => Problem | undefined,
+): Parsed<number> {
   try {
-    const value = text ? calculate(text) : 0;
-    return Math.abs(value) > MAX_AMOUNT
-      ? {problem: problem('slip.amountTooLarge')}
-      : {value};
+    const value = read(typed);
+    const refused = problemWith(value);
+    return refused ? {problem: refused} : {value};
   } catch (error) {
     return {problem: problemOf(error)};
   }
 }
 
+/** Any whole number of yen, zero and below included. Empty is zero. */
+export const parseBalance = (typed: string): Parsed<number> =>
+  parse(typed, value => (value ? amountProblem(Math.abs(value)) : undefined));
+
 /** The amount of a slip line, however it was typed. Nothing is rounded or dropped. */
-export function parseAmount(typed: string): Parsed<number> {
-  const parsed = parseBalance(typed);
-  const refused = parsed.problem ?? amountProblem(parsed.value);
-  return refused ? {problem: refused} : parsed;
-}
+export const parseAmount = (typed: string): Parsed<number> =>
+  parse(typed, amountProblem);

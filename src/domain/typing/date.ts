@@ -1,16 +1,28 @@
-import {daysBetween, monthNumberOf, toDay, yearOf, type Day} from '../calendar';
+import {
+  daysBetween,
+  monthNumberOf,
+  toDay,
+  weekdayOf,
+  yearOf,
+  type Day,
+} from '../calendar';
 import {problem, type Parsed} from '../problem';
-import {DASHES, narrow} from './width';
+import {asKeyed} from './width';
 
 const REIWA_STARTS = '2019-05-01';
 const YEAR_BEFORE_REIWA = 2018;
 
 const FULL =
-  /^(?:(\d{4})|(?:r|令和|㋿)(\d{1,2}|元))[/年](\d\d?)[/月](\d\d?)日?$/;
-const EIGHT_DIGITS = /^(\d{4})()(\d\d)(\d\d)$/;
+  /^(?:([1-9]\d{3})|(?:r|令和?|㋿)\/?(\d{1,2}|元))[/年](\d\d?)[/月](\d\d?)日?$/;
+const EIGHT_DIGITS = /^([1-9]\d{3})()(\d\d)(\d\d)$/;
 const MONTH_AND_DAY = /^(\d\d?)[/月](\d\d?)日?$/;
 const FOUR_DIGITS = /^(\d\d)(\d\d)$/;
 const DAY_ALONE = /^(\d\d?)日?$/;
+/** Which of 9/1/5 is the year, and in which era, cannot be told. */
+const YEAR_UNCLEAR = /^(?:(?:h|平成|㍻)?\d\d?[/年]\d\d?[/月]\d{1,4}日?|\d{6})$/;
+/** (火), (火曜日), (火・祝), 火曜 or (Tue). A bare 月 or 日 belongs to the date. */
+const WEEKDAY =
+  / ?(?:\( ?([日月火水木金土]|sun|mon|tue|wed|thu|fri|sat)(?:曜日?|[・･]?祝|[a-z]*day|\.)? ?\)|([日月火水木金土])曜日?)$/;
 
 /** The year is the one that brings the day closest; the past wins a tie. */
 function nearest(month: number, day: number, today: Day): Day | null {
@@ -45,21 +57,35 @@ function read(text: string, today: Day): Day | null | undefined {
     : undefined;
 }
 
+function faultIn(text: string): string {
+  if (YEAR_UNCLEAR.test(text)) {
+    return 'typing.dateYear';
+  }
+  return text ? 'typing.dateUnreadable' : 'typing.dateMissing';
+}
+
 /** A date however it was typed. An impossible one is refused, never rolled over. */
 export function parseDate(typed: string, today: Day): Parsed<Day> {
-  const text = narrow(typed)
+  const whole = asKeyed(typed)
     .toLowerCase()
-    .replace(/ ?\([日月火水木金土]\)$/, '')
-    .replace(DASHES, '/')
-    .replace(/[-.。・]/g, '/')
+    .replace(/[㈪-㈰]/, bracketed => bracketed.normalize('NFKC'));
+  const [, inBrackets, bare] = WEEKDAY.exec(whole) ?? [];
+  const text = whole
+    .replace(WEEKDAY, '')
+    .replace(/[-.・･]/g, '/')
     .replace(/ ?([^\d ]) ?/g, '$1');
   const day = read(text, today);
-  if (day === undefined) {
+  if (!day) {
     return {
-      problem: problem(text ? 'typing.dateUnreadable' : 'typing.dateMissing'),
+      problem: problem(day === null ? 'typing.dateImpossible' : faultIn(text)),
     };
   }
-  return day ? {value: day} : {problem: problem('typing.dateImpossible')};
+  // The weekday tells when the nearest such day is not the one that was meant.
+  const weekday = inBrackets ?? bare;
+  const names = [weekdayOf(day, 'ja'), weekdayOf(day, 'en').toLowerCase()];
+  return weekday && !names.includes(weekday)
+    ? {problem: problem('typing.dateWeekday', {day: typedDay(day)})}
+    : {value: day};
 }
 
 /** A day as it is shown for editing. */
