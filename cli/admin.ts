@@ -7,6 +7,7 @@ import {
   findFirm,
   listFirms,
   listLogins,
+  removeStaff,
   resetPassword,
 } from '../server/admin';
 import {openContext, type Context} from '../server/context';
@@ -84,6 +85,15 @@ export function adminCommand(): Command {
         const firm = await findFirm(context, flags.firm);
         printLogin(await createStaff(context, firm.id, email));
       }),
+    );
+
+  admin
+    .command('remove-staff <email>')
+    .description('end a staff login; its templates and decisions stay')
+    .action((email: string) =>
+      run(async context =>
+        console.log(`Removed:     ${await removeStaff(context, email)}`),
+      ),
     );
 
   admin

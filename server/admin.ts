@@ -53,16 +53,44 @@ export async function createStaff(
   return {email: cleanEmail(email), password};
 }
 
+async function existingUser(context: Context, email: string) {
+  const user = await findUser(context, email);
+  if (!user) {
+    throw new Error(`There is no login for ${cleanEmail(email)}.`);
+  }
+  return user;
+}
+
+/**
+ * Signs the login out for good and frees its address. Its row stays, outside
+ * the firm, because batches record who decided them.
+ */
+export async function removeStaff(
+  context: Context,
+  email: string,
+): Promise<string> {
+  const user = await existingUser(context, email);
+  if (user.role !== 'firmStaff') {
+    throw new Error(
+      `${user.email} is a bookkeeper's login. Staff unlink a client in the app.`,
+    );
+  }
+  await setPassword(context, user, randomPassword());
+  await context.db
+    .updateTable('users')
+    .set({email: `removed ${user.id} ${user.email}`, firmId: null})
+    .where('id', '=', user.id)
+    .execute();
+  return user.email;
+}
+
 /** For staff and bookkeepers alike. Signs the login out everywhere. */
 export async function resetPassword(
   context: Context,
   email: string,
   password = randomPassword(),
 ): Promise<Login> {
-  const user = await findUser(context, email);
-  if (!user) {
-    throw new Error(`There is no login for ${cleanEmail(email)}.`);
-  }
+  const user = await existingUser(context, email);
   await setPassword(context, user, password);
   return {email: user.email, password};
 }

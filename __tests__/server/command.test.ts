@@ -47,6 +47,23 @@ test('a new server has no login; admin makes and resets one while it runs', asyn
   ).toBe('ok');
 });
 
+test('a removed staff login is signed out for good, and its address can be used again', async () => {
+  const {address} = await command.serve();
+  const {password, staffToken} = await populate(command, address);
+  const email = 'staff@example.com';
+  const remove = who => refusal('admin', 'remove-staff', who);
+  expect(await remove('client1@example.com')).toMatch(/bookkeeper's login/);
+  expect(await remove('Staff@Example.com')).toBe('succeeded');
+  expect(await remove(email)).toMatch(/no login/);
+  const api = apiAt(address, staffToken);
+  expect(await outcome(api.firm())).toBe('401 api.signInNeeded');
+  expect(await outcome(api.login({email, password}))).toBe(
+    '401 api.wrongLogin',
+  );
+  expect((await command.run('admin', 'list')).stdout).not.toContain(email);
+  expect(await refusal('admin', 'create-staff', email)).toBe('succeeded');
+});
+
 test('mistakes are named', async () => {
   expect(await refusal('admin', 'list')).toMatch(/no database at/);
   expect(await refusal('admin', 'create-firm', ' ')).toMatch(/name needs/);
