@@ -52,7 +52,7 @@ export async function submitBatch(
   caller: Profile,
   submission: Submission,
 ): Promise<BatchSummary> {
-  const {slips, accounts, subAccounts, ...head} = submission;
+  const {slips, accounts, subAccounts, fiscalStartMonth, ...head} = submission;
   const {id, businessId} = head;
   checkOwnBooks(caller, businessId);
   const keys = imageKeysOf(slips);
@@ -108,13 +108,11 @@ export async function submitBatch(
         .execute();
     }
     await noteAccounts(tx, businessId, accounts);
-    if (business.name !== head.businessName) {
-      await tx
-        .updateTable('businesses')
-        .set({name: head.businessName})
-        .where('id', '=', businessId)
-        .execute();
-    }
+    await tx
+      .updateTable('businesses')
+      .set({name: head.businessName, fiscalStartMonth})
+      .where('seq', '=', business.seq)
+      .execute();
     return batch;
   });
 }

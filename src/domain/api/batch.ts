@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {businessSchema} from '../business';
 import {daySchema} from '../calendar';
 import {accountSchema, subAccountSchema} from '../chart/account';
 import {idSchema} from '../id';
@@ -51,9 +52,11 @@ export const batchContentSchema = z.object({
 });
 export type BatchContent = z.infer<typeof batchContentSchema>;
 
-export const submissionSchema = batchHeadSchema.extend(
-  batchContentSchema.shape,
-);
+export const submissionSchema = batchHeadSchema.extend({
+  ...batchContentSchema.shape,
+  /** It can change between linking and the first slip, so each batch brings it, like the name. */
+  fiscalStartMonth: businessSchema.shape.fiscalStartMonth.optional(),
+});
 export type Submission = z.infer<typeof submissionSchema>;
 
 export const batchSummarySchema = batchHeadSchema.extend({

@@ -43,7 +43,7 @@ export function toSentSlip(businessId: string, slip: Slip): SentSlip {
 /** With the accounts that the slips use, and all that the business added. */
 export function toSubmission(batch: {
   id: string;
-  business: Pick<Business, 'id' | 'name'>;
+  business: Pick<Business, 'id' | 'name'> & Partial<Business>;
   period: Period;
   chart: Chart;
   slips: readonly Slip[];
@@ -63,6 +63,7 @@ export function toSubmission(batch: {
     id,
     businessId: business.id,
     businessName: business.name,
+    fiscalStartMonth: business.fiscalStartMonth,
     periodFrom: period.from,
     periodTo: period.to,
     slips: slips.map(slip => toSentSlip(business.id, slip)),
