@@ -72,3 +72,32 @@ test('Settings refuses a bad file, and replaces the books only when told to', as
   await button(page, 'Replace the books').click();
   await expect(rows(page, 'コピー用紙')).toHaveCount(1);
 });
+
+test('books in storage of their own leave the receipts and token of the default books alone', async ({
+  openApp,
+}) => {
+  const page = await openApp({seed: yesterdaysWork()});
+  const backup = await backUp(page);
+  await tab(page, 'Receipts').click();
+  await importScans(page, [await photo(page, 'receipt.jpg')]);
+  await expect(page.locator('img[src^="blob:"]')).toHaveCount(1);
+  await page.evaluate(() =>
+    localStorage.setItem('token', 'of the default books'),
+  );
+
+  await page.route('**/preview.json', route =>
+    route.fulfill({json: {storageName: 'case-1'}}),
+  );
+  await page.reload();
+  await restoreFrom(page, backup);
+  await button(page, 'Restore').click();
+  await expect(text(page, 'Books restored')).toBeVisible();
+  expect(
+    await page.evaluate(() => localStorage.getItem('token')),
+  ).not.toBeNull();
+
+  await page.unrouteAll();
+  await page.reload();
+  await tab(page, 'Receipts').click();
+  await expect(page.locator('img[src^="blob:"]')).toHaveCount(1);
+});

@@ -3,6 +3,7 @@ import {createRoot} from 'react-dom/client';
 import App from '../App';
 import type {Day} from '../src/domain/calendar';
 import {i18n} from '../src/i18n';
+import {keepStorageApart} from '../src/services/device/storageName.web';
 import {realServices} from '../src/services/realServices';
 import {plant, type PreviewConfig} from './seed';
 
@@ -12,6 +13,7 @@ const clockOn = (day: Day) => (): Date =>
 
 async function start(): Promise<void> {
   const config: PreviewConfig = await (await fetch('preview.json')).json();
+  keepStorageApart(config.storageName);
   const services = realServices(config.storageName);
   services.suggestedServer = config.suggestedServer;
   if (config.today) {

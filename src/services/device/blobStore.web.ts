@@ -1,11 +1,15 @@
-import {createStore, promisifyRequest} from 'idb-keyval';
+import {createStore, promisifyRequest, type UseStore} from 'idb-keyval';
 import {Refusal} from '../../domain/problem';
+import {ownName} from './storageName.web';
+
+let store: UseStore | undefined;
 
 /**
  * A file is the run of Blobs under the keys [path, offset]. So appending
  * writes only the new part, and the browser keeps the bytes on disk.
  */
-const inStore = createStore('files', 'parts');
+const inStore: UseStore = (mode, work) =>
+  (store ??= createStore(ownName('files'), 'parts'))(mode, work);
 
 const partsOf = (path: string) => IDBKeyRange.bound([path], [path, Infinity]);
 const inside = (folder: string) =>

@@ -1,9 +1,10 @@
+import {ownName} from './storageName.web';
 import type {Keychain} from './types';
 
-const KEY = 'token';
+const key = () => ownName('token');
 
 export const keychain: Keychain = {
-  get: async () => localStorage.getItem(KEY),
-  set: async token => localStorage.setItem(KEY, token),
-  clear: async () => localStorage.removeItem(KEY),
+  get: async () => localStorage.getItem(key()),
+  set: async token => localStorage.setItem(key(), token),
+  clear: async () => localStorage.removeItem(key()),
 };
