@@ -9,7 +9,7 @@ import {keyOf, payment, save} from '../storage/support';
 import {addPhoto, backUp, pick, restore, wholeBooks} from '../support/backups';
 import {TODAY} from '../support/seeds';
 import {startApp} from '../support/testApp';
-import {entriesOf, everything, plain, workingApp} from './support';
+import {entriesOf, everything, plain, withText, workingApp} from './support';
 
 let app, linked, unlinked;
 beforeEach(async () => ({app, linked, unlinked} = await workingApp()));
@@ -111,9 +111,32 @@ test('a lost receipt file is counted, and stops neither backup nor restore', asy
   expect(await app.dispatch(examineBackup(file))).toMatchObject(counts);
 });
 
-test('a damaged month refuses the backup rather than go missing from it', async () => {
-  app.keyValues.values.set(keyOf(app.keyValues, 'slips/2020-05'), '1\n[]');
-  await expect(backUp(app)).rejects.toThrow('storage.corrupt');
+test.each(['1\n[]', '1\n[{'])(
+  'a damaged old month (%j) is named and keeps its totals, and the rest is backed up',
+  async stored => {
+    app.keyValues.values.set(keyOf(app.keyValues, 'slips/2020-05'), stored);
+    const lostMonths = {'2020-05': app.books().summaries['2020-05']};
+    const said = {lostMonths, outline: {slips: 3}, receipts: 2};
+    expect(await app.dispatch(makeBackup())).toMatchObject(said);
+    const file = await backUp(app);
+    const next = await startApp();
+    expect(
+      await next.dispatch(examineBackup(await pick(next, file))),
+    ).toMatchObject(said);
+    await restore(next, file);
+    expect(plain(next.books())).toEqual(plain(app.books()));
+    await expect(wholeBooks(next)).rejects.toThrow('storage.corrupt');
+    expect(await next.dispatch(makeBackup())).toMatchObject(said);
+    await expect(
+      restore(next, withText(file, 'lost-months.json', '2020-05', '2027-01')),
+    ).rejects.toThrow('backup.damaged');
+  },
+);
+
+test('a month that could not be read this time refuses the backup rather than go missing from it', async () => {
+  app.keyValues.before = call =>
+    call === 'getMany' && Promise.reject(new Error('busy'));
+  await expect(backUp(app)).rejects.toThrow('storage.readFailed');
 });
 
 test('cancelling leaves nothing behind', async () => {

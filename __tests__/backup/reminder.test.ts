@@ -1,9 +1,13 @@
+import {newSubAccount} from '../../src/domain/chart/editing';
 import {selectBackupDue} from '../../src/store/backup';
 import {reminderPutOff} from '../../src/store/backupSlice';
+import {saveSubAccount} from '../../src/store/chart';
 import {refreshToday, replaceBooks} from '../../src/store/opening';
+import {saveOpeningBalance, savePhraseList} from '../../src/store/settings';
+import {deleteSlip} from '../../src/store/slips';
 import {payment, save, settled} from '../storage/support';
 import {addPhoto, backUp, restore} from '../support/backups';
-import {seedWith, TODAY} from '../support/seeds';
+import {account, seedWith, TODAY} from '../support/seeds';
 import {startApp} from '../support/testApp';
 
 let app, time;
@@ -49,6 +53,35 @@ test('a backup is recent for a week, and enough for good while nothing is added'
   await restore(app, file);
   expect(dueOn('13')).toBe(false);
 });
+
+test.each([
+  ['deletion', saved => deleteSlip(saved)],
+  [
+    'sub-account',
+    () => saveSubAccount(newSubAccount(account(151), '山田商店')),
+  ],
+  ['phrase', () => savePhraseList(null, '雑貨')],
+  [
+    'balance',
+    () =>
+      saveOpeningBalance({accountId: account(111), subAccountId: null}, '5'),
+  ],
+])(
+  'a %s since the backup is asked about, until a restore undoes it',
+  async (_what, change) => {
+    const saved = await save(app, payment(TODAY));
+    const file = await backUp(app);
+    dueOn('20');
+    await app.dispatch(change(saved));
+    await settled();
+    expect([dueOn('20'), dueOn('21', await app.restart())]).toEqual([
+      false,
+      true,
+    ]);
+    await restore(app, file);
+    expect(dueOn('21')).toBe(false);
+  },
+);
 
 test('a backup of another business does not count', async () => {
   await backUp(app);

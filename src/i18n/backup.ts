@@ -16,6 +16,8 @@ export const en = {
   receipts: 'Receipts: {{number}}',
   missingReceipts:
     'Receipts left out because their files were lost: {{number}}',
+  lostMonths:
+    'The slips of {{months}} were damaged on the device, so this backup has their totals but not those slips or their receipts. Keep your earlier backups.',
   restore: 'Restore from a backup',
   restoreDetail: 'Replaces the books on this device',
   checking: 'Checking the file',
@@ -65,6 +67,8 @@ export const ja: typeof en = {
   span: '（{{from}}～{{to}}）',
   receipts: '証憑 {{number}}件',
   missingReceipts: 'ファイルが失われていた証憑{{number}}件は含まれていません',
+  lostMonths:
+    '{{months}}の伝票は端末上で壊れていたため、合計額だけが入っています。その伝票と証憑は含まれないので、以前のバックアップも残しておいてください。',
   restore: 'バックアップから復元',
   restoreDetail: 'この端末の帳簿を置き換えます',
   checking: 'ファイルを確認しています',

@@ -2,9 +2,10 @@ import {outlineOf, type Outline} from '../domain/backup/contents';
 import {isBackupDue} from '../domain/backup/reminder';
 import {localDay, type Month} from '../domain/calendar';
 import {newId} from '../domain/id';
+import {problemOf} from '../domain/problem';
 import {cut} from '../domain/text';
 import type {Job} from '../services/backup/job';
-import {writeBackup, type ReceiptCount} from '../services/backup/writeBackup';
+import {writeBackup, type Holdings} from '../services/backup/writeBackup';
 import {TEMP_FOLDER, type Outcome} from '../services/device/types';
 import {backupNoted} from './backupSlice';
 import {selectBooks, type State, type Thunk} from './state';
@@ -15,7 +16,11 @@ export const selectLastBackup = ({backup, books}: State): string | undefined =>
 
 export const selectBackupDue = (state: State): boolean =>
   state.backup.putOffOn !== state.status.today &&
-  isBackupDue(selectBooks(state), selectLastBackup(state), state.status.today);
+  isBackupDue(
+    selectBooks(state),
+    {backedUpAt: selectLastBackup(state), editedAt: state.backup.editedAt},
+    state.status.today,
+  );
 
 /** Removes a backup's working files. Any that are left go at the next start. */
 export const clearAway =
@@ -37,13 +42,21 @@ export const inScratchFolder =
   };
 
 /** A backup file in the app's own folder, where a lost device takes it along. */
-export interface MadeBackup extends ReceiptCount {
+export interface MadeBackup extends Holdings {
   folder: string;
   createdAt: string;
   outline: Outline;
 }
 
 const fileIn = (folder: string) => `${folder}/backup.tar`;
+
+/** A read that only failed may succeed next time, so it stops the backup. */
+function nullIfDamaged(error: unknown): null {
+  if (problemOf(error).code !== 'storage.corrupt') {
+    throw error;
+  }
+  return null;
+}
 
 /** No change runs meanwhile, so the file holds the books of one moment. */
 export const makeBackup =
@@ -54,13 +67,19 @@ export const makeBackup =
       const time = now();
       const slipsOf = async (month: Month) =>
         books.months[month] ??
-        (await storage.readMonths(books, [month]))[month];
+        storage
+          .readMonths(books, [month])
+          .then(read => read[month], nullIfDamaged);
       const source = {books, slipsOf, time};
+      const held = await writeBackup(device.files, fileIn(folder), source, job);
+      const counts = Object.entries(books.summaries).filter(
+        ([month]) => !held.lostMonths[month],
+      );
       return {
-        ...(await writeBackup(device.files, fileIn(folder), source, job)),
+        ...held,
         folder,
         createdAt: time.toISOString(),
-        outline: outlineOf(books.business, books.summaries),
+        outline: outlineOf(books.business, Object.fromEntries(counts)),
       };
     };
     return inTurn(() => dispatch(inScratchFolder(write)));

@@ -8,9 +8,9 @@ import {
   type StagedBackup,
 } from '../services/backup/stageBackup';
 import type {PickedFile} from '../services/device/types';
-import type {NewBooks} from '../services/storage/bookStorage';
+import type {MonthsWriter} from '../services/storage/bookStorage';
 import {clearAway, inScratchFolder} from './backup';
-import {backupNoted} from './backupSlice';
+import {backupNoted, editNoted} from './backupSlice';
 import {replaceBooks} from './opening';
 import type {Thunk} from './state';
 
@@ -28,7 +28,7 @@ export const restoreBackup =
   async (dispatch, _getState, {device: {files}, storage}) => {
     const {folder, months, outline, createdAt} = backup;
     const receipts = new ReceiptSwap(files, backup);
-    const fill = async (next: Pick<NewBooks, 'addMonths'>) => {
+    const fill = async (next: MonthsWriter) => {
       const present = await storage.salvageNumbering();
       const documents = {...keepingNumbers(backup.documents, present)};
       for (const [at, month] of months.entries()) {
@@ -37,12 +37,14 @@ export const restoreBackup =
         documents.counters = countersAfter(documents, slips);
         reached(stretchOf(job, 0, 0.7), at + 1, months.length);
       }
+      await next.addSummaries(backup.lostMonths);
       await receipts.bringIn(stretchOf(job, 0.7, 1));
       return documents;
     };
     try {
       await dispatch(replaceBooks(fill, () => receipts.settle()));
       dispatch(backupNoted({businessId: outline.businessId, at: createdAt}));
+      dispatch(editNoted(null));
     } catch (error) {
       await receipts.takeBack().catch(() => {});
       throw error;

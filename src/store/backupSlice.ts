@@ -5,6 +5,8 @@ import {daySchema, type Day} from '../domain/calendar';
 export const backupStateSchema = z.object({
   /** The latest backup that this device made or was restored from. */
   last: z.object({businessId: z.string(), at: z.iso.datetime()}).nullable(),
+  /** The latest change that leaves no time in the books, such as a deletion or a new account. */
+  editedAt: z.iso.datetime().nullish(),
   /** The day on which the reminder was put off. */
   putOffOn: daySchema.nullable(),
 });
@@ -19,10 +21,13 @@ export const backupSlice = createSlice({
     backupNoted(state, {payload}: PayloadAction<BackupState['last']>) {
       state.last = payload;
     },
+    editNoted(state, {payload}: PayloadAction<string | null>) {
+      state.editedAt = payload;
+    },
     reminderPutOff(state, {payload}: PayloadAction<Day>) {
       state.putOffOn = payload;
     },
   },
 });
 
-export const {backupNoted, reminderPutOff} = backupSlice.actions;
+export const {backupNoted, editNoted, reminderPutOff} = backupSlice.actions;

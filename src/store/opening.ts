@@ -1,7 +1,7 @@
 import {localDay, type Day} from '../domain/calendar';
 import type {Documents} from '../domain/documents';
 import {Refusal, problem, problemOf, type Problem} from '../domain/problem';
-import type {NewBooks} from '../services/storage/bookStorage';
+import type {MonthsWriter} from '../services/storage/bookStorage';
 import {booksOpened} from './booksSlice';
 import {settingsSchema, type Thunk} from './state';
 import {statusChanged} from './statusSlice';
@@ -74,7 +74,7 @@ export const resetSettings =
  */
 export const replaceBooks =
   (
-    fill: (next: Pick<NewBooks, 'addMonths'>) => Promise<Documents>,
+    fill: (next: MonthsWriter) => Promise<Documents>,
     settle?: () => Promise<void>,
   ): Thunk =>
   (dispatch, _getState, {inTurn, storage}) =>

@@ -11,17 +11,17 @@ import {
   readPhraseList,
   reinstatePhrase,
 } from '../domain/settings/phraseList';
-import {commit} from './commit';
+import {edit} from './edit';
 import type {Thunk} from './state';
 
 export const saveBusiness = (details: BusinessDetails) =>
-  commit(books => ({business: changeBusiness(books, details)}));
+  edit(books => ({business: changeBusiness(books, details)}));
 
 export const saveOpeningBalance = (
   place: Omit<OpeningBalance, 'amount'>,
   typed: string,
 ) =>
-  commit(books => ({
+  edit(books => ({
     openingBalances: putOpeningBalance(books.openingBalances, place, typed),
   }));
 
@@ -35,7 +35,7 @@ export const savePhraseList =
     const lines = readPhraseList(pasted);
     let added = 0;
     await dispatch(
-      commit(books => {
+      edit(books => {
         const phrases = addPhrases(books.phrases, accountId, lines);
         added = phrases.length - books.phrases.length;
         return added ? {phrases} : {};
@@ -45,7 +45,7 @@ export const savePhraseList =
   };
 
 export const savePhrase = (phrase: Phrase) =>
-  commit(books => ({phrases: putPhrase(books.phrases, phrase)}));
+  edit(books => ({phrases: putPhrase(books.phrases, phrase)}));
 
 /** Resolves to the way to undo it. */
 export const deletePhrase =
@@ -53,14 +53,14 @@ export const deletePhrase =
   async dispatch => {
     let at = 0;
     await dispatch(
-      commit(({phrases}) => {
+      edit(({phrases}) => {
         at = phrases.findIndex(other => other.id === phrase.id);
         return {phrases: without(phrases, phrase.id)};
       }),
     );
     return () =>
       dispatch(
-        commit(({phrases}) => ({
+        edit(({phrases}) => ({
           phrases: reinstatePhrase(phrases, phrase, Math.max(at, 0)),
         })),
       );

@@ -4,6 +4,7 @@ import type {Draft} from '../domain/slips/draft';
 import * as posting from '../domain/slips/posting';
 import type {Slip, SlipRef} from '../domain/slips/slip';
 import {commit} from './commit';
+import {noteEdit} from './edit';
 import {refreshToday} from './opening';
 import type {Thunk} from './state';
 
@@ -41,6 +42,9 @@ export const deleteSlip =
         return posting.remove(books, deleted);
       }),
     );
+    if (deleted.slip) {
+      dispatch(noteEdit());
+    }
     return deleted;
   };
 

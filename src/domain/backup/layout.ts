@@ -1,12 +1,15 @@
 import * as z from 'zod';
 import {monthSchema, type Month} from '../calendar';
 import {Refusal} from '../problem';
+import {isSummary, type MonthSummary} from '../summary';
 import {cut} from '../text';
 import type {Entry} from './tar';
 
 /** The first entry. Its name is what tells a backup from any other file. */
 export const LABEL = 'bookkeeping-voucher.json';
 export const DOCUMENTS = 'documents.json';
+/** The totals of months whose slips the device could not read, so that later balances stay right. */
+export const LOST_MONTHS = 'lost-months.json';
 /** The last entry, as `sha256sum` writes it. */
 export const SUMS = 'SHA256SUMS';
 export const RECEIPTS_FOLDER = 'receipts';
@@ -17,6 +20,12 @@ export const labelSchema = z.object({
   createdAt: z.iso.datetime(),
 });
 export type Label = z.infer<typeof labelSchema>;
+
+export const lostMonthsSchema = z.record(
+  monthSchema,
+  z.custom<MonthSummary>(isSummary),
+);
+export type LostMonths = z.infer<typeof lostMonthsSchema>;
 
 export const monthEntry = (month: Month): string => `slips/${month}.json`;
 
@@ -30,7 +39,7 @@ export const isReceiptPath = (path: string): boolean => RECEIPT_PATH.test(path);
 
 export const isKnownEntry = (name: string): boolean =>
   isReceiptPath(name) ||
-  [LABEL, DOCUMENTS, SUMS].includes(name) ||
+  [LABEL, DOCUMENTS, LOST_MONTHS, SUMS].includes(name) ||
   !!monthOfEntry(name);
 
 const MAX_ENTRIES = 500_000;

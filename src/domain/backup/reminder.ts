@@ -8,8 +8,21 @@ const MUCH_WORK = 20;
 
 type Work = Pick<Books, 'months' | 'unlinkedReceipts'>;
 
-/** When each slip and receipt that is newer than `since` was stored, recent months first. */
-function* workSince(books: Work, since: string): Generator<string> {
+interface Times {
+  backedUpAt?: string;
+  /** Of the latest change that is no slip or receipt. */
+  editedAt?: string | null;
+}
+
+/** When each edit, slip and receipt that is newer than `since` was stored, recent months first. */
+function* workSince(
+  books: Work,
+  since: string,
+  editedAt: string,
+): Generator<string> {
+  if (editedAt > since) {
+    yield editedAt;
+  }
   for (const {capturedAt} of books.unlinkedReceipts) {
     if (capturedAt > since) {
       yield capturedAt;
@@ -24,19 +37,22 @@ function* workSince(books: Work, since: string): Generator<string> {
 
 /**
  * Whether there is work that no recent backup holds, beyond today's first few
- * slips. It is read from the books, so that a Save has nothing more to write.
+ * slips. Slips are read from the books, so that a Save has nothing more to write.
  */
 export function isBackupDue(
   books: Work,
-  lastAt: string | undefined,
+  {backedUpAt, editedAt}: Times,
   today: Day,
 ): boolean {
-  if (lastAt && daysBetween(localDay(new Date(lastAt)), today) < RECENT_DAYS) {
+  if (
+    backedUpAt &&
+    daysBetween(localDay(new Date(backedUpAt)), today) < RECENT_DAYS
+  ) {
     return false;
   }
   const midnight = new Date(`${today}T00:00:00`).toISOString();
   let count = 0;
-  for (const storedAt of workSince(books, lastAt ?? '')) {
+  for (const storedAt of workSince(books, backedUpAt ?? '', editedAt ?? '')) {
     if (storedAt < midnight || ++count >= MUCH_WORK) {
       return true;
     }

@@ -8,12 +8,12 @@ import {formatDay, formatMonth, localDay} from '../../domain/calendar';
 import {grouped} from '../../domain/money';
 import type {Language} from '../../domain/text';
 import {useWords} from '../../i18n/useWords';
-import type {ReceiptCount} from '../../services/backup/writeBackup';
+import type {Holdings} from '../../services/backup/writeBackup';
 
 export const formatInstant = (at: string, language: Language): string =>
   `${formatDay(localDay(new Date(at)), language)} ${moment(at).format('H:mm')}`;
 
-interface Props extends Partial<ReceiptCount> {
+interface Props extends Partial<Holdings> {
   title: string;
   outline: Outline;
 }
@@ -24,9 +24,13 @@ export function OutlineCard({
   outline: {name, slips, span},
   receipts,
   missingReceipts,
+  lostMonths = {},
 }: Props): ReactElement {
   const {t, language} = useWords();
   const [from, to] = span?.map(month => formatMonth(month, language)) ?? [];
+  const lost = Object.keys(lostMonths).map(month =>
+    formatMonth(month, language),
+  );
   return (
     <Card>
       <Column gap={2}>
@@ -44,6 +48,14 @@ export function OutlineCard({
           <Text>{t('backup.receipts', {number: grouped(receipts)})}</Text>
         )}
       </Column>
+      {lost.length > 0 && (
+        <Banner
+          tone="warning"
+          text={t('backup.lostMonths', {
+            months: lost.join(language === 'ja' ? '、' : ', '),
+          })}
+        />
+      )}
       {!!missingReceipts && (
         <Banner
           tone="warning"

@@ -8,7 +8,9 @@ import {
 } from '../../domain/backup/contents';
 import {
   DOCUMENTS,
+  LOST_MONTHS,
   damaged,
+  lostMonthsSchema,
   monthEntry,
   monthOfEntry,
 } from '../../domain/backup/layout';
@@ -18,10 +20,10 @@ import type {Slip} from '../../domain/slips/slip';
 import type {Files, PickedFile} from '../device/types';
 import {reached, stretchOf, type Job} from './job';
 import {readJson, unpack} from './unpack';
-import type {ReceiptCount} from './writeBackup';
+import type {Holdings} from './writeBackup';
 
 /** A backup that has been unpacked into `folder` and found whole. */
-export interface StagedBackup extends ReceiptCount {
+export interface StagedBackup extends Holdings {
   folder: string;
   createdAt: string;
   outline: Outline;
@@ -65,6 +67,12 @@ export async function stageBackup(
   const named: ReceiptFiles = new Map();
   noteReceipts(named, documents.unlinkedReceipts, DOCUMENTS);
   const months = [...names].flatMap(name => monthOfEntry(name) ?? []);
+  const lostMonths = lostMonthsSchema.safeParse(
+    names.has(LOST_MONTHS) ? await readJson(files, folder, LOST_MONTHS) : {},
+  ).data;
+  if (!lostMonths || months.some(month => lostMonths[month])) {
+    throw damaged(LOST_MONTHS);
+  }
   const counts: Record<Month, {slips: number}> = {};
   for (const [at, month] of months.entries()) {
     const slips = await stagedSlips(files, folder, month);
@@ -83,5 +91,6 @@ export async function stageBackup(
     held,
     receipts: held.length,
     missingReceipts: named.size - held.length,
+    lostMonths,
   };
 }

@@ -6,9 +6,11 @@ import {
 import {
   DOCUMENTS,
   LABEL,
+  LOST_MONTHS,
   RECEIPTS_FOLDER,
   monthEntry,
   type Label,
+  type LostMonths,
 } from '../../domain/backup/layout';
 import {storedMonths, type Books} from '../../domain/books';
 import type {Month} from '../../domain/calendar';
@@ -25,15 +27,18 @@ const SLIP_WEIGHT = 2000;
 
 export interface Source {
   books: Books;
-  /** Asked once for each month; the slips are let go before the next. */
-  slipsOf(month: Month): Promise<readonly Slip[]>;
+  /** Asked once for each month; the slips are let go before the next. Null when they are damaged. */
+  slipsOf(month: Month): Promise<readonly Slip[] | null>;
   time: Date;
 }
 
-export interface ReceiptCount {
+/** What a backup holds beside its slips, and what it lacks. */
+export interface Holdings {
   receipts: number;
   /** Named by the books, but without a file. They stop neither a backup nor a restore. */
   missingReceipts: number;
+  /** Nor do these: refusing would leave every sound month without a backup. */
+  lostMonths: LostMonths;
 }
 
 /** The size of each file in the receipts folder, by its path. */
@@ -49,7 +54,7 @@ export async function writeBackup(
   path: string,
   {books, slipsOf, time}: Source,
   job: Job,
-): Promise<ReceiptCount> {
+): Promise<Holdings> {
   const archive = new ArchiveWriter(files, path, time);
   const sizes = await receiptSizes(files);
   const months = storedMonths(books);
@@ -67,11 +72,19 @@ export async function writeBackup(
   const named: ReceiptFiles = new Map();
   noteReceipts(named, books.unlinkedReceipts, DOCUMENTS);
 
+  const lostMonths: LostMonths = {};
   for (const month of months) {
     const slips = await slipsOf(month);
-    noteReceipts(named, receiptsOn(slips), monthEntry(month));
-    await archive.addText(monthEntry(month), JSON.stringify(slips));
+    if (slips) {
+      noteReceipts(named, receiptsOn(slips), monthEntry(month));
+      await archive.addText(monthEntry(month), JSON.stringify(slips));
+    } else {
+      lostMonths[month] = books.summaries[month];
+    }
     reached(job, (done += weightOf(month)), total);
+  }
+  if (Object.keys(lostMonths).length) {
+    await archive.addText(LOST_MONTHS, JSON.stringify(lostMonths));
   }
   const present = [...sizes].filter(([file]) => named.has(file)).sort();
   for (const [file, size] of present) {
@@ -83,5 +96,6 @@ export async function writeBackup(
   return {
     receipts: present.length,
     missingReceipts: named.size - present.length,
+    lostMonths,
   };
 }

@@ -22,13 +22,19 @@ import {
   monthValues,
   rootSchema,
   setOfKey,
+  summaryName,
 } from './layout';
 import {readBooks, readDocuments, readMonths, readSettings} from './reading';
 import {corrupt, listKeys, readValues, removeKeys, writeValues} from './values';
 
-/** Books being written beside the present ones, which stand until `finish`. */
-export interface NewBooks {
+export interface MonthsWriter {
   addMonths(months: Months): Promise<void>;
+  /** For old months whose slips are lost: they count in balances, and read as damaged. */
+  addSummaries(summaries: Books['summaries']): Promise<void>;
+}
+
+/** Books being written beside the present ones, which stand until `finish`. */
+export interface NewBooks extends MonthsWriter {
   finish(documents: Documents): Promise<void>;
   /** Gives back the space that unfinished books took. Never rejects. */
   abandon(): Promise<void>;
@@ -120,6 +126,15 @@ export class BookStorage {
         checkChange(null, {months});
         await writeValues(this.store, inSet(set, monthValues(months)));
         list.push(...Object.keys(months));
+      },
+      addSummaries: async summaries => {
+        for (const [month, summary] of Object.entries(summaries)) {
+          await writeValues(
+            this.store,
+            inSet(set, {[summaryName(month)]: summary}),
+          );
+          list.push(month);
+        }
       },
       finish: async documents => {
         documentsSchema.parse(documents);
