@@ -7,10 +7,10 @@ import {buildPreview} from '../preview/build';
 import type {PreviewConfig} from '../preview/seed';
 import {servePreview} from '../preview/serve';
 import {seedOf} from '../scripts/cases/caseBooks';
+import {faultOf, readCaseFile} from '../scripts/cases/caseFile';
 import {seedDemoFirm} from '../server/demo';
 import {startServer} from '../server/start';
 import {daySchema} from '../src/domain/calendar';
-import {detailOf} from '../src/domain/problem';
 import {portOption} from './options';
 
 /** Both cli/ and dist/ stand directly in the package. */
@@ -25,20 +25,17 @@ interface Flags {
 /** Storage is named after the file's content, so a reload keeps what was added to it. */
 function caseConfig(file: string): PreviewConfig {
   try {
-    const bytes = readFileSync(file);
     const {today, books} = z
       .object({today: daySchema, books: z.unknown()})
-      .parse(JSON.parse(new TextDecoder().decode(bytes)));
-    const hash = createHash('sha256').update(bytes).digest('hex');
+      .parse(readCaseFile(file));
+    const hash = createHash('sha256').update(readFileSync(file)).digest('hex');
     return {
       storageName: `case-${hash.slice(0, 16)}`,
       today,
       seed: seedOf(books),
     };
   } catch (error) {
-    const cause =
-      error instanceof z.ZodError ? z.prettifyError(error) : detailOf(error);
-    throw new Error(`${file} is not a books case: ${cause}`);
+    throw new Error(`${file} is not a books case: ${faultOf(error)}`);
   }
 }
 

@@ -1,6 +1,12 @@
+import * as z from 'zod';
 import {startApp} from '../../__tests__/support/testApp';
 import type {Books} from '../../src/domain/books';
-import {monthOf, type Period} from '../../src/domain/calendar';
+import {
+  daySchema,
+  monthOf,
+  monthSchema,
+  type Period,
+} from '../../src/domain/calendar';
 import {
   daily,
   expenseComposition,
@@ -14,6 +20,11 @@ import type {Kind} from './kind';
 
 type Given = Period & {accountId: string; month: string};
 type Figures = Record<string, unknown>;
+
+/** Days compare as text, so one in another spelling would select another period. */
+const givenSchema = z
+  .object({from: daySchema, to: daySchema, month: monthSchema})
+  .partial();
 
 const REPORTS = new Map<string, (books: Books, given: Given) => Figures>(
   Object.entries({
@@ -43,12 +54,14 @@ export const books: Kind<{
   books: unknown;
   expect: (Given & Figures & {report: string})[];
 }> = async (file, check) => {
-  const app = await startApp({seed: seedOf(file.books), today: file.today});
+  const {today} = z.object({today: daySchema.optional()}).parse(file);
+  const app = await startApp({seed: seedOf(file.books), today});
   for (const {report, accountId, from, to, month, ...wanted} of file.expect) {
     const figuresOf = REPORTS.get(report);
     if (!figuresOf) {
       throw new Error(`unknown report "${report}"`);
     }
+    givenSchema.parse({from, to, month});
     const figures = await app.dispatch(
       readBooks(stored => figuresOf(stored, {accountId, from, to, month})),
     );

@@ -1,4 +1,3 @@
-import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {loadedMonths, type Months} from '../../src/domain/books';
 import {emptyLine, newDraft} from '../../src/domain/slips/draft';
@@ -6,6 +5,7 @@ import {ACCOUNT_FIELD, freeSides} from '../../src/domain/slips/slip';
 import {likelyAccounts} from '../../src/domain/suggestions/accounts';
 import {History} from '../../src/domain/suggestions/history';
 import {seedOf} from './caseBooks';
+import {readCaseFile} from './caseFile';
 import type {Kind} from './kind';
 
 interface GuessCase {
@@ -22,9 +22,7 @@ export const guess: Kind<GuessCase> = (
   file,
 ) => {
   const seed = seedOf(
-    JSON.parse(
-      readFileSync(path.resolve(path.dirname(file), booksCase), 'utf8'),
-    ).books,
+    readCaseFile(path.resolve(path.dirname(file), booksCase)).books,
   );
   const books = seed.documents;
   const history = new History();

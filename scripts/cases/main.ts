@@ -1,35 +1,43 @@
-import {readFileSync, readdirSync, statSync} from 'node:fs';
+import {readdirSync, statSync} from 'node:fs';
 import path from 'node:path';
 import {detailOf} from '../../src/domain/problem';
+import {faultOf, readCaseFile} from './caseFile';
 import {checker, type Kind} from './kind';
 import * as kinds from './kinds';
 
 const KINDS = new Map<string, Kind>(Object.entries(kinds));
 
-const filesAt = (place: string): string[] =>
-  statSync(place).isDirectory()
-    ? readdirSync(place, {recursive: true, encoding: 'utf8'})
-        .filter(name => name.endsWith('.json'))
-        .sort()
-        .map(name => path.join(place, name))
-    : [place];
+function filesAt(place: string): string[] {
+  if (!statSync(place).isDirectory()) {
+    return [place];
+  }
+  const names = readdirSync(place, {recursive: true, encoding: 'utf8'}).filter(
+    name => /\.json$/i.test(name),
+  );
+  if (names.length === 0) {
+    throw new Error(`No case files in ${place}`);
+  }
+  return names.sort().map(name => path.join(place, name));
+}
 
 /** Whether every comparison in the file matched, and there was at least one. */
 async function runFile(file: string): Promise<boolean> {
   const mismatches: string[] = [];
   const {check, count} = checker(text => mismatches.push(text));
   try {
-    const content = JSON.parse(new TextDecoder().decode(readFileSync(file)));
-    const run = KINDS.get(content.kind);
+    const content = readCaseFile(file);
+    const run = KINDS.get(content?.kind);
     if (!run) {
-      throw new Error(`unknown kind "${content.kind}"`);
+      throw new Error(
+        `unknown kind "${content?.kind ?? ''}": use ${[...KINDS.keys()].join(', ')}`,
+      );
     }
-    await run(content as never, check, file);
+    await run({rows: [], expect: [], ...content} as never, check, file);
     if (count() === 0) {
       throw new Error('no case in this file');
     }
   } catch (error) {
-    mismatches.push(detailOf(error));
+    mismatches.push(faultOf(error));
   }
   console.log(
     `${mismatches.length ? 'FAIL' : 'ok  '} ${file} (${count()} checked)`,
@@ -40,9 +48,6 @@ async function runFile(file: string): Promise<boolean> {
 
 async function main(places: string[]): Promise<void> {
   const files = places.flatMap(filesAt);
-  if (files.length === 0) {
-    throw new Error(`No case files in ${places.join(', ')}`);
-  }
   let passed = 0;
   for (const file of files) {
     passed += (await runFile(file)) ? 1 : 0;

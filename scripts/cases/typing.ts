@@ -1,4 +1,6 @@
-import type {EntityType} from '../../src/domain/business';
+import * as z from 'zod';
+import {ENTITY_TYPES, type EntityType} from '../../src/domain/business';
+import {daySchema} from '../../src/domain/calendar';
 import {searchAccounts} from '../../src/domain/chart/accountSearch';
 import {defaultChart} from '../../src/domain/chart/defaultChart';
 import {includedTax, type TaxCategory} from '../../src/domain/tax';
@@ -21,7 +23,10 @@ export const date: Kind<{
   rows.forEach(row =>
     check(
       `"${row.typed}"`,
-      parseDate(row.typed, today).value ?? null,
+      parseDate(
+        row.typed,
+        daySchema.parse(today, {error: () => 'today must be YYYY-MM-DD'}),
+      ).value ?? null,
       row.date,
     ),
   );
@@ -41,7 +46,9 @@ export const search: Kind<{
   entityType: EntityType;
   rows: {typed: string; code: string | null}[];
 }> = ({entityType, rows}, check) => {
-  const chart = defaultChart(entityType);
+  const chart = defaultChart(
+    z.enum(ENTITY_TYPES).default('corporation').parse(entityType),
+  );
   for (const {typed, code} of rows) {
     const codes = searchAccounts(chart, typed)
       .slice(0, 3)
