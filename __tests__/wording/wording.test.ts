@@ -44,6 +44,13 @@ test('every problem code in the source has wording', () => {
   expect(codes.filter(code => !(keyOf(code) in en))).toEqual([]);
 });
 
+/** These get their slip's number and date after they are made. */
+const ABOUT_A_SLIP = [
+  'api.slipRepeated',
+  'api.slipOutsidePeriod',
+  'api.mediaMissing',
+];
+
 test('a problem is given the values that its wording names', () => {
   const calls = [
     ...source.matchAll(
@@ -52,6 +59,7 @@ test('a problem is given the values that its wording names', () => {
   ];
   const lacking = calls.flatMap(([call, code, values = '']) =>
     values.includes('...') ||
+    ABOUT_A_SLIP.includes(code) ||
     placeholders(en[keyOf(code)]).every(name =>
       new RegExp(`(^|,)\\s*${name}\\b`).test(values),
     )

@@ -73,7 +73,7 @@ export const ja: typeof en = {
   restoreDetail: 'この端末の帳簿を置き換えます',
   checking: 'ファイルを確認しています',
   madeAt: '{{when}} のバックアップ',
-  present: 'いまの端末の帳簿',
+  present: '現在この端末にある帳簿',
   replacesSame:
     'このバックアップより後に入力した伝票と証憑は、この端末から消えます。必要なら、キャンセルして先にバックアップしてください。',
   replacesOther:
@@ -86,7 +86,7 @@ export const ja: typeof en = {
   restored: '帳簿を復元しました',
   remind: 'まだバックアップがありません。',
   remindSince: '{{day}}以降の入力がバックアップされていません。',
-  later: 'また明日',
+  later: '明日にする',
   problem: {
     foreign:
       '会計伝票のバックアップではありません。アプリで保存した .tar ファイルを選んでください。ZIPに入れた場合は、先に取り出してください',

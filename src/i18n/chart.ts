@@ -64,7 +64,7 @@ export const ja: typeof en = {
   code: 'コード',
   categoryLabel: '区分',
   roleLabel: '用途',
-  defaultTax: 'ふだんの税区分',
+  defaultTax: '既定の税区分',
   hidden: '候補に表示しない',
   problem: {
     nameMissing: '名前を入力してください',

@@ -42,11 +42,11 @@ export const ja: typeof en = {
   tabs: {inbox: '受信箱', templates: 'テンプレート', clients: '顧問先'},
   inviteCode: '招待コード',
   inviteHelp:
-    '顧問先は、アプリの「会計事務所」タブでサーバーのアドレス（{{address}}）とこのコードを入力します。',
+    '顧問先は、アプリの「会計事務所」タブでサーバーアドレス（{{address}}）とこのコードを入力します。',
   share: '共有',
   copied: '招待文をコピーしました',
   invitation:
-    '{{firm}}から「会計伝票」へのご招待です。アプリの「会計事務所」タブで次を入力してください。\nサーバーのアドレス: {{address}}\n招待コード: {{code}}',
+    '{{firm}}から「会計伝票」へのご招待です。アプリの「会計事務所」タブで次を入力してください。\nサーバーアドレス: {{address}}\n招待コード: {{code}}',
   changeCode: 'コードを変更',
   changeCodeTitle: '招待コードを変更しますか？',
   changeCodeMessage:
@@ -55,7 +55,7 @@ export const ja: typeof en = {
   noClients: '顧問先はまだありません。招待コードを共有してください。',
   noMatch:
     '該当する顧問先がありません。名前やメールアドレスの一部で検索できます。',
-  waiting: '未確認 {{number}}件',
+  waiting: '確認待ち {{number}}件',
   lastSent: '最終送信 {{day}}',
   neverSent: '送信なし',
   yearEnd: '{{month}}決算',
@@ -65,7 +65,7 @@ export const ja: typeof en = {
   resetPassword: 'パスワードを再発行',
   resetTitle: '{{name}}のパスワードを再発行しますか？',
   resetMessage:
-    'すべての端末でサインアウトされ、新しいパスワードがここに表示されます。帳簿には影響しません。',
+    'すべての端末でログアウトされ、新しいパスワードがここに表示されます。帳簿には影響しません。',
   newPassword: '新しいパスワード',
   newPasswordHelp:
     '{{email}} のパスワードです。表示は今回限りですので、すぐに伝えてください。',

@@ -91,7 +91,7 @@ export const ja: typeof en = {
     results: '検索結果に戻る',
   },
   lines: {
-    title: '過去の伝票から明細を追加',
+    title: '過去の伝票から行を追加',
     add: '{{n}}行を追加',
     room: 'あと{{n}}行追加できます',
     noFit: 'この種類の伝票には使えません',

@@ -49,7 +49,7 @@ export const ja: typeof en = {
   salesNote: '売上は返品・値引を差し引く前の金額です。',
   cashNote: '現金支出は小口現金を含み、現金と小口現金の間の移動は含みません。',
   expenseNote: '費用は返金を差し引いた金額です。0円以下の科目は含みません。',
-  picture: '{{title}}、{{period}}。金額は続く表にあります。',
+  picture: '{{title}}、{{period}}。金額は下の表にあります。',
   empty: {
     daily:
       'この月の売上と現金支出はありません。月を変えるか、伝票を入力してください。',

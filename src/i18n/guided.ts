@@ -47,7 +47,7 @@ export const ja: typeof en = {
   useCut: 'このまま使う',
   shorten: '長い回答を直す',
   cut: '{{limit}}文字を超えた分は省かれます',
-  lost: '「{{lost}}」が入りません。回答の全文は事務所に届きます。',
+  lost: '「{{lost}}」が入りません。回答の全文は会計事務所に届きます。',
   problem: {
     answerMissing: 'この質問には回答が必要です',
     choiceMissing: '選択肢から1つ選んでください',

@@ -43,8 +43,8 @@ export const ja: typeof en = {
   empty: {
     submitted:
       '確認待ちの伝票はありません。顧問先が送信すると、ここに表示されます。',
-    accepted: '受理したものはありません。',
-    returned: '差し戻したものはありません。',
+    accepted: '受理した伝票はありません。',
+    returned: '差し戻した伝票はありません。',
   },
   received: '{{day}} 受信',
   more: 'さらに表示',

@@ -68,7 +68,7 @@ export const ja: typeof en = {
   refused: '取り込めなかったファイル（{{number}}件）',
   empty:
     '証憑はまだありません。領収書を撮影するか、スキャンした画像やPDFを取り込んでください。',
-  noneRecent: '最近の月には証憑がありません。',
+  noneRecent: '最近の証憑はありません。',
   earlier: 'それ以前の証憑を表示',
   state: {linked: '添付済み', unlinked: '未添付', draft: '下書きに添付'},
   unlinkedHeading: '伝票に未添付（{{number}}件）',
@@ -101,7 +101,7 @@ export const ja: typeof en = {
   enlarge: '大きく表示',
   locked: {
     sent: '送信済みのため、添付は変更できません',
-    accepted: '承認済みのため、添付は変更できません',
+    accepted: '受理済みのため、添付は変更できません',
     queued: '送信待ちのため、添付は変更できません',
   },
   problem: {

@@ -140,8 +140,8 @@ export const ja: typeof en = {
   discardMessage: 'この内容はまだ公開されていません。',
   discard: '破棄',
   conflict: {
-    changed: 'ほかの職員がこのテンプレートを変更しました',
-    withdrawn: 'ほかの職員がこのテンプレートを取り下げました',
+    changed: 'ほかの担当者がこのテンプレートを変更しました',
+    withdrawn: 'ほかの担当者がこのテンプレートを取り下げました',
     kept: '公開はされていません。編集した内容はそのまま残っています。',
     theirs: '公開中の第{{version}}版',
     replace: '自分の内容で置き換えて公開',
