@@ -37,9 +37,10 @@ test('the list shows a month newest first, with statuses, drafts and today’s t
     /6 JanPaymentNo\. 4Paper.*¥3,000Saved/,
     /Takings.*Sent/,
     /Ink.*Queued/,
-    /Pens.*Which shop\?.*Returned/,
+    /Pens.*Returned/,
     /Tape.*Unsaved changes/,
   ]);
+  await expect(text(page, 'From the firm: Which shop?')).toBeVisible();
   await expect(todayTotal(page, 'cashIn')).toContainText('¥50,000');
   await expect(todayTotal(page, 'cashOut')).toContainText('¥3,000');
   await expect(text(page, 'Unsent slips: 4')).toBeVisible();

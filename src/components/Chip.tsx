@@ -20,6 +20,8 @@ interface Props {
   disabled?: boolean;
   /** Something that should be done before Save. */
   urgent?: boolean;
+  /** Shares its line's width with up to five others. */
+  even?: boolean;
 }
 
 export const Chip = memo(function Pill({
@@ -31,6 +33,7 @@ export const Chip = memo(function Pill({
   detail,
   disabled,
   urgent,
+  even,
 }: Props) {
   const styles = useStyles();
   return (
@@ -39,10 +42,11 @@ export const Chip = memo(function Pill({
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.target}>
+      style={[styles.target, even && styles.sixth]}>
       <View
         style={[
           styles.pill,
+          even && styles.tight,
           urgent && styles.urgent,
           selected && styles.selected,
           highlighted && styles.highlighted,
@@ -105,6 +109,8 @@ interface ChoiceProps<Value> {
   /** Names the group for screen readers alone. */
   hideLabel?: boolean;
   scroll?: boolean;
+  /** Six to a line, for short labels. */
+  even?: boolean;
   disabled?: boolean;
 }
 
@@ -116,6 +122,7 @@ export function ChoiceChips<Value>({
   onChange,
   hideLabel,
   scroll,
+  even,
   disabled,
 }: ChoiceProps<Value>): ReactElement {
   return (
@@ -131,6 +138,7 @@ export function ChoiceChips<Value>({
             key={String(option.value)}
             label={option.label}
             selected={option.value === value}
+            even={even}
             disabled={disabled}
             onPress={() => onChange(option.value)}
           />
@@ -159,6 +167,8 @@ const useStyles = themedStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.input,
   },
+  sixth: {flexGrow: 1, flexBasis: '14.3%'},
+  tight: {paddingHorizontal: 0},
   selected: {backgroundColor: colors.primary, borderColor: colors.primary},
   urgent: {backgroundColor: colors.warningTint, borderColor: colors.warning},
   highlighted: {backgroundColor: colors.accentTint, borderColor: colors.accent},

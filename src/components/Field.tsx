@@ -47,6 +47,48 @@ export function Input({
   );
 }
 
+/** The box, not the input in it, shows the focus: it also holds icons and buttons. */
+function BoxedInput({
+  before,
+  after,
+  wrong,
+  style,
+  onFocus,
+  onBlur,
+  ...rest
+}: InputProps & {
+  before?: ReactNode;
+  after?: ReactNode;
+  wrong?: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View
+      style={[
+        styles.box,
+        !!before && styles.led,
+        focused && styles.focused,
+        wrong && styles.wrong,
+      ]}>
+      {before}
+      <Input
+        style={[styles.boxed, style]}
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        {...rest}
+      />
+      {after}
+    </View>
+  );
+}
+
 export const ErrorText = ({children}: {children: string}): ReactElement => (
   <Row gap={4} role="alert" align="flex-start">
     <Icon name="alert-circle" size={18} tone="danger" />
@@ -69,21 +111,15 @@ export function Field({
   label,
   error,
   hint,
-  after,
   grow,
-  style,
   ...rest
 }: FieldProps): ReactElement {
-  const styles = useStyles();
   return (
     <Column gap={4} grow={grow}>
       <Text size="small" tone="muted" bold>
         {label}
       </Text>
-      <View style={[styles.box, !!error && styles.wrong]}>
-        <Input aria-label={label} style={[styles.boxed, style]} {...rest} />
-        {after}
-      </View>
+      <BoxedInput aria-label={label} wrong={!!error} {...rest} />
       {error ? <ErrorText>{error}</ErrorText> : null}
       {hint && !error ? (
         <Text size="small" tone="muted">
@@ -105,7 +141,6 @@ export function SearchBox({
   ...rest
 }: SearchProps): ReactElement {
   const {t} = useWords();
-  const styles = useStyles();
   const input = useRef<TextInput>(null);
   const [filled, setFilled] = useState(!!rest.defaultValue);
   const change = (text: string) => {
@@ -117,26 +152,25 @@ export function SearchBox({
     change('');
   };
   return (
-    <View style={[styles.box, styles.search]}>
-      <Icon name="magnify" tone="muted" />
-      <Input
-        ref={input}
-        aria-label={label}
-        placeholder={label}
-        returnKeyType="search"
-        onChangeText={change}
-        style={styles.boxed}
-        {...rest}
-      />
-      {filled && (
-        <IconButton
-          icon="close"
-          tone="muted"
-          label={t('common.clear')}
-          onPress={clear}
-        />
-      )}
-    </View>
+    <BoxedInput
+      ref={input}
+      aria-label={label}
+      placeholder={label}
+      returnKeyType="search"
+      onChangeText={change}
+      before={<Icon name="magnify" tone="muted" />}
+      after={
+        filled && (
+          <IconButton
+            icon="close"
+            tone="muted"
+            label={t('common.clear')}
+            onPress={clear}
+          />
+        )
+      }
+      {...rest}
+    />
   );
 }
 
@@ -161,8 +195,15 @@ const useStyles = themedStyles(({colors}) => ({
     minHeight: TOUCH,
     paddingHorizontal: 12,
     paddingVertical: 8,
-    borderRadius: 8,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
-  wrong: {borderColor: colors.danger},
-  search: {paddingLeft: 10},
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  wrong: {borderColor: colors.danger, outlineColor: colors.danger},
+  led: {paddingLeft: 10},
 }));

@@ -6,9 +6,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {themedStyles} from '../theme/styles';
+import {themedStyles, useLayout} from '../theme/styles';
 import {darkTheme, TOUCH} from '../theme/theme';
 import type {Action} from './Banner';
 import {Icon} from './Icon';
@@ -26,10 +26,11 @@ const ToastContext = createContext<(toast: Toast) => void>(() => {});
 export const useToast = (): ((toast: Toast) => void) =>
   useContext(ToastContext);
 
-/** Over the header, where it covers no button that the user is about to press. */
+/** Over the header, where it covers no button that the user is about to press. A tap puts it away. */
 export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
+  const phone = useLayout() === 'phone';
   const [toast, setToast] = useState<Toast | null>(null);
   useEffect(() => {
     if (toast) {
@@ -54,9 +55,15 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
               name={toast.failed ? 'alert-circle' : 'check'}
               color={darkTheme.colors[toast.failed ? 'danger' : 'success']}
             />
-            <Text tone="onPrimary" style={styles.text}>
-              {toast.text}
-            </Text>
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              style={styles.text}
+              onPress={() => setToast(null)}>
+              <Text tone="onPrimary" size={phone ? 'small' : 'body'}>
+                {toast.text}
+              </Text>
+            </Pressable>
             {action && (
               <Touchable
                 style={styles.action}

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {themedStyles} from '../theme/styles';
 import {Text} from './Text';
@@ -17,8 +17,18 @@ export function TopTabs<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const bar = useRef<ScrollView>(null);
+  const lefts = useRef(new Map<Value, number>());
+  const choose = (chosen: Value) => {
+    // Brings the tab fully into view, and with it the ones that follow.
+    bar.current?.scrollTo({
+      x: Math.max((lefts.current.get(chosen) ?? 0) - 80, 0),
+    });
+    onChange(chosen);
+  };
   return (
     <ScrollView
+      ref={bar}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -29,7 +39,10 @@ export function TopTabs<Value extends string>({
           key={tab.value}
           role="tab"
           aria-selected={tab.value === value}
-          onPress={() => onChange(tab.value)}
+          onPress={() => choose(tab.value)}
+          onLayout={event =>
+            lefts.current.set(tab.value, event.nativeEvent.layout.x)
+          }
           style={[styles.tab, tab.value === value && styles.current]}>
           <Text bold tone={tab.value === value ? 'accent' : 'muted'}>
             {tab.label}

@@ -63,7 +63,7 @@ export function barShapes(
   const room = series.length > 1 ? pitch : slot - 2;
   const longest = roughWidth(grouped(most), size);
   const level = longest <= room;
-  const upright = !level && size * 0.8 <= room;
+  const upright = !level && size * 0.9 <= room;
   const top = frame.y + (upright ? longest + size * 0.5 : size * 1.5);
   const bottom = frame.y + frame.height - size * 4.2;
   const heightOf = (value: number) => ((bottom - top) * value) / full;

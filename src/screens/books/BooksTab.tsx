@@ -67,7 +67,7 @@ export function BooksTab(): ReactElement {
         />
       </ReportBar>
       <Column grow gap={6} style={styles.page}>
-        {accounts.length > (kind === 'bank' ? 0 : 1) && (
+        {accounts.length > 1 && (
           <ChoiceChips
             scroll
             hideLabel

@@ -8,6 +8,7 @@ import {refOf, type Slip} from '../../domain/slips/slip';
 import {useWords} from '../../i18n/useWords';
 import {themedStyles} from '../../theme/styles';
 import {Thumbnail} from '../receipts/Thumbnail';
+import {ReturnNotes} from '../slips/list/ReturnNotes';
 import {SlipRow} from '../slips/list/SlipRow';
 
 const UnsentSlip = memo(function Unsent({slip}: {slip: Slip}) {
@@ -43,6 +44,7 @@ export function SendList({slips}: {slips: readonly Slip[]}): ReactElement {
     <FlatList
       data={slips}
       renderItem={renderSlip}
+      ListHeaderComponent={<ReturnNotes slips={slips} />}
       initialNumToRender={15}
       windowSize={7}
       style={styles.list}

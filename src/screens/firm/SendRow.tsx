@@ -18,6 +18,7 @@ export function SendRow(): ReactElement {
         {n ? t('firm.unsent', {n: grouped(n)}) : t('firm.allSent')}
       </Text>
       <Button
+        kind={n ? 'solid' : 'outline'}
         icon="send"
         title={t('firm.send')}
         onPress={() => navigation.navigate('Send')}

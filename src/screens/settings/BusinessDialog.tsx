@@ -33,6 +33,7 @@ export function BusinessDialog({onClose}: {onClose(): void}): ReactElement {
             onSubmitEditing={save}
           />
           <ChoiceChips
+            even={!fixed}
             label={t('setup.fiscalStart')}
             options={(fixed ? [fiscalStartMonth] : MONTH_NUMBERS).map(
               value => ({value, label: monthName(value, language)}),

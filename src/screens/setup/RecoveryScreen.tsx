@@ -10,6 +10,7 @@ import {useWords} from '../../i18n/useWords';
 import {useAppDispatch} from '../../store/hooks';
 import {openBooks, resetSettings} from '../../store/opening';
 import {RestoreButton} from '../backup/RestoreButton';
+import {useRestore} from '../backup/useRestore';
 
 /** These books are sound, so a backup would only replace them with older ones. */
 const NOT_FOR_RESTORE = [
@@ -22,6 +23,7 @@ export function RecoveryScreen({problem}: {problem: Problem}): ReactElement {
   const {t, explain} = useWords();
   const dispatch = useAppDispatch();
   const reported = useReported();
+  const restore = useRestore();
   return (
     <Screen within="bare" scroll>
       <Card role="alert">
@@ -42,8 +44,11 @@ export function RecoveryScreen({problem}: {problem: Problem}): ReactElement {
             onPress={() => reported(() => dispatch(resetSettings()))}
           />
         )}
-        {!NOT_FOR_RESTORE.includes(problem.code) && <RestoreButton />}
+        {!NOT_FOR_RESTORE.includes(problem.code) && (
+          <RestoreButton onPress={restore.start} />
+        )}
       </Card>
+      {restore.dialog}
     </Screen>
   );
 }

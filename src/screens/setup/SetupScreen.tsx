@@ -19,7 +19,9 @@ import {useWords} from '../../i18n/useWords';
 import {useAppDispatch, useServices} from '../../store/hooks';
 import {setUpBusiness} from '../../store/opening';
 import {preferencesChanged} from '../../store/preferencesSlice';
+import {useLayout} from '../../theme/styles';
 import {RestoreButton} from '../backup/RestoreButton';
+import {useRestore} from '../backup/useRestore';
 import {OpeningBalancesCard} from './OpeningBalancesCard';
 import {answersOf, type SetupForm} from './setupForm';
 
@@ -37,6 +39,8 @@ export function SetupScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {now} = useServices();
+  const phone = useLayout() === 'phone';
+  const restore = useRestore();
   const {run, busy, error} = useAttempt();
   const {control, watch, setValue, handleSubmit, getFieldState} = useForm({
     defaultValues: EMPTY,
@@ -54,6 +58,17 @@ export function SetupScreen(): ReactElement {
       ),
     ),
   );
+  const otherWays = (
+    <>
+      <RestoreButton onPress={restore.start} />
+      <Button
+        kind="clear"
+        icon="account-tie"
+        title={t('setup.staff')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    </>
+  );
   return (
     <Screen
       within="bare"
@@ -61,7 +76,10 @@ export function SetupScreen(): ReactElement {
       footer={
         <Column grow>
           {error && <Banner tone="danger" text={error} />}
-          <Button title={t('setup.start')} busy={busy} onPress={start} />
+          <Row>
+            {!phone && otherWays}
+            <Button grow title={t('setup.start')} busy={busy} onPress={start} />
+          </Row>
         </Column>
       }>
       <Row wrap justify="space-between">
@@ -103,6 +121,7 @@ export function SetupScreen(): ReactElement {
           }}
         />
         <ChoiceChips
+          even
           label={t('setup.fiscalStart')}
           options={MONTH_NUMBERS.map(value => ({
             value,
@@ -115,15 +134,12 @@ export function SetupScreen(): ReactElement {
         />
       </Card>
       <OpeningBalancesCard control={control} />
-      <Row wrap justify="center">
-        <RestoreButton />
-        <Button
-          kind="clear"
-          icon="account-tie"
-          title={t('setup.staff')}
-          onPress={() => navigation.navigate('SignIn')}
-        />
-      </Row>
+      {phone && (
+        <Row wrap justify="center">
+          {otherWays}
+        </Row>
+      )}
+      {restore.dialog}
     </Screen>
   );
 }

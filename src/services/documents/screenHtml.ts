@@ -12,6 +12,14 @@ const columnCss = (column: Column, index: number): string =>
     ? 'text-align:right;justify-self:end;white-space:nowrap}'
     : '}');
 
+/** In a stacked row, the description and the amounts stand out from the rest. */
+const stackedCss = (column: Column, index: number, colors: Palette): string =>
+  `tr:not(.strong)>td:nth-child(${index + 1}){${
+    column.figures || column.phoneSpan === 12
+      ? 'font-weight:bold'
+      : `color:${colors.muted}`
+  }}`;
+
 // `-apple-system-body` follows the text size set on iOS; Android's web view does so by itself.
 const css = (columns: Column[], colors: Palette): string => `
 html{font:-apple-system-body;-webkit-text-size-adjust:100%;background:${colors.card};color:${colors.text};scrollbar-color:${colors.muted} ${colors.card}}
@@ -35,6 +43,7 @@ tr{display:grid;grid-template-columns:repeat(12,minmax(0,1fr));padding:6px 8px;b
 th,td{width:auto!important;padding:0 2px;border:0!important}
 td:first-child{white-space:normal}
 th{font-size:.75rem}
+${columns.length > 3 ? columns.map((column, index) => stackedCss(column, index, colors)).join('') : ''}
 }`;
 
 /** One stretch of a book's rows, in the screen's colours. On a phone each row stacks. */

@@ -21,9 +21,11 @@ interface Props {
 }
 
 export function Filters({filter, onChange, hideMonth}: Props): ReactElement {
-  const {t} = useWords();
+  const {t, language} = useWords();
   const styles = useStyles();
   const phone = useLayout() === 'phone';
+  // The Japanese names are short enough for a phone's width.
+  const even = phone && language === 'ja';
   return (
     <Row
       wrap
@@ -36,9 +38,10 @@ export function Filters({filter, onChange, hideMonth}: Props): ReactElement {
           onChange={month => onChange({...filter, month})}
         />
       )}
-      <View style={styles.types}>
+      <View style={[styles.types, even && styles.whole]}>
         <ChoiceChips
-          scroll
+          scroll={!even}
+          even={even}
           hideLabel
           label={t('list.typeFilter')}
           options={[null, ...SLIP_TYPES].map(value => ({
@@ -60,5 +63,6 @@ const useStyles = themedStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  whole: {width: '100%'},
   types: {maxWidth: '100%', paddingHorizontal: 8},
 }));

@@ -1,4 +1,4 @@
-import {useCallback, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Badge, StatusBadge, TypeBadge} from '../../../components/Badge';
 import {Icon} from '../../../components/Icon';
@@ -13,16 +13,10 @@ import {useChart, useToday} from '../../../store/hooks';
 import {useLayout} from '../../../theme/styles';
 import {accountsOf, amountOf, headlineOf, isSlip, type Listed} from './listed';
 
-const noteOf = (item: Listed): string | undefined =>
-  isSlip(item) && item.status === 'returned' ? item.returnNote : undefined;
-
-/** Known heights let the list jump to any of a thousand rows without drawing the rest. */
-export function useRowHeight(): (item: Listed) => number {
+/** A known height lets the list jump to any of a thousand rows without drawing the rest. */
+export function useRowHeight(): number {
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), 1.6);
-  return useCallback(
-    item => Math.round(14 + (noteOf(item) ? 64 : 46) * scale),
-    [scale],
-  );
+  return Math.round(14 + 46 * scale);
 }
 
 function Status({item, edited}: Props): ReactElement {
@@ -66,11 +60,6 @@ export function SlipRow({item, edited}: Props): ReactElement {
     </Row>
   );
   const amount = <Text bold>{yen(amountOf(item))}</Text>;
-  const note = noteOf(item) ? (
-    <Text size="small" tone="danger" numberOfLines={1}>
-      {noteOf(item)}
-    </Text>
-  ) : null;
   if (phone) {
     return (
       <Column gap={1} grow>
@@ -85,7 +74,6 @@ export function SlipRow({item, edited}: Props): ReactElement {
           </Text>
           <Status item={item} edited={edited} />
         </Row>
-        {note}
       </Column>
     );
   }
@@ -112,7 +100,6 @@ export function SlipRow({item, edited}: Props): ReactElement {
         <Text size="small" tone="muted" numberOfLines={1}>
           {accountsOf(chart, item.lines[0] ?? NO_SIDES, language)}
         </Text>
-        {note}
       </Column>
       {amount}
       <View style={styles.status}>

@@ -17,6 +17,7 @@ import {NothingFound, SearchProblem} from '../copy/SearchState';
 import {useDue} from '../copy/useDue';
 import {Filters} from './Filters';
 import {NoSlips} from './NoSlips';
+import {ReturnNotes} from './ReturnNotes';
 import {SectionBar} from './SectionBar';
 import {SelectionBar, type Selection} from './SelectionBar';
 import {SlipList} from './SlipList';
@@ -36,6 +37,7 @@ export function SlipsTab(): ReactElement {
   const dues = useDue(books);
   const [selection, setSelection] = useState<Selection | null>(null);
   const start = (draft: Draft) => navigation.navigate('Entry', {start: draft});
+  const select = () => setSelection(new Map());
 
   const overview = (
     <>
@@ -75,13 +77,14 @@ export function SlipsTab(): ReactElement {
       heading={
         <>
           {search && <SearchProblem search={search} />}
+          <ReturnNotes slips={slips} />
           {slips.length > 0 && (
             <SectionBar title={title}>
               {!selection && (
                 <Button
                   kind="clear"
                   title={t('copy.several.select')}
-                  onPress={() => setSelection(new Map())}
+                  onPress={select}
                 />
               )}
             </SectionBar>
@@ -92,7 +95,12 @@ export function SlipsTab(): ReactElement {
         search ? (
           <NothingFound search={search} />
         ) : loading.ready ? (
-          <NoSlips books={books} filter={filter} onChange={setFilter} />
+          <NoSlips
+            books={books}
+            filter={filter}
+            onChange={setFilter}
+            onSelect={selection ? undefined : select}
+          />
         ) : (
           <Pending {...loading} />
         )

@@ -43,7 +43,7 @@ function Swipeable({
 }: Props): ReactElement {
   const words = useWords();
   const styles = useStyles();
-  const height = useRowHeight()(item);
+  const height = useRowHeight();
   const row = useRef<SwipeRow<Listed>>(null);
   // Drawn only during a swipe: hidden buttons would slow scrolling and reach screen readers.
   const [actions, setActions] = useState<MenuItem[] | null>(null);

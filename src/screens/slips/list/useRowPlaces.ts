@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef, useState, type Ref} from 'react';
+import {useEffect, useRef, useState, type Ref} from 'react';
 import type {FlatList, FlatListProps, LayoutChangeEvent} from 'react-native';
 import type {Slip} from '../../../domain/slips/slip';
 import {useRowHeight} from './SlipRow';
@@ -14,17 +14,12 @@ export function useRowPlaces({slips, justSaved, view}: Listing): Places {
   const list = useRef<FlatList<Slip>>(null);
   const seen = useRef({top: 0, height: 0});
   const [header, setHeader] = useState(0);
-  const heightOf = useRowHeight();
-  const tops = useMemo(() => {
-    const sums = [0];
-    slips.forEach((slip, at) => sums.push(sums[at] + heightOf(slip)));
-    return sums;
-  }, [slips, heightOf]);
+  const rowHeight = useRowHeight();
 
   const savedAt = justSaved
     ? slips.findIndex(slip => slip.id === justSaved.id)
     : -1;
-  const savedTop = savedAt < 0 ? null : header + tops[savedAt];
+  const savedTop = savedAt < 0 ? null : header + savedAt * rowHeight;
   const shown = useRef({view, justSaved});
   useEffect(() => {
     const {top, height} = seen.current;
@@ -41,7 +36,7 @@ export function useRowPlaces({slips, justSaved, view}: Listing): Places {
       // After the screen is back in view and the header has taken its new height.
       const timer = setTimeout(() => {
         shown.current.justSaved = justSaved;
-        const bottom = savedTop + heightOf(justSaved);
+        const bottom = savedTop + rowHeight;
         if (savedTop < top || bottom > top + height) {
           scrollTo(bottom <= height ? 0 : savedTop - height / 2);
         }
@@ -53,7 +48,7 @@ export function useRowPlaces({slips, justSaved, view}: Listing): Places {
       scrollTo(0);
     }
     shown.current.view = view;
-  }, [view, justSaved, savedTop, header, heightOf]);
+  }, [view, justSaved, savedTop, header, rowHeight]);
 
   // A screen that is out of view reports a height of nothing.
   return {
@@ -69,8 +64,8 @@ export function useRowPlaces({slips, justSaved, view}: Listing): Places {
       },
       getItemLayout: (_, index) => ({
         index,
-        offset: header + tops[index],
-        length: tops[index + 1] - tops[index],
+        offset: header + index * rowHeight,
+        length: rowHeight,
       }),
     },
   };
