@@ -1,0 +1,107 @@
+import type {Page} from '@playwright/test';
+import {execFileSync} from 'node:child_process';
+import path from 'node:path';
+import {line, seedWith, slip} from '../../__tests__/support/seeds';
+import {dayIn} from '../../src/domain/calendar';
+import {button, expect, field, tab, text} from '../support/app';
+import {cafeMonth, tillReceipt} from '../support/cafe';
+import {save} from '../support/entry';
+import {test} from '../support/firm';
+import {link} from '../support/firstSlips';
+import {enter, press} from '../support/japanese';
+import {startSlip} from '../support/list';
+import {settled} from '../support/look';
+import {importScans} from '../support/receipts';
+
+const TODAY = '2027-03-19';
+
+const books = () =>
+  seedWith(
+    [1, 2, 3]
+      .flatMap(month =>
+        cafeMonth(month).map(({type, day, debit, credit, ...entry}) =>
+          slip(type, dayIn(`2027-0${month}`, day), [
+            line(debit, credit, entry.amount, entry.description, {
+              taxCategory:
+                type === 'purchase'
+                  ? 'reduced8'
+                  : Math.max(debit, credit) < 500 || debit === 712
+                    ? 'outOfScope'
+                    : 'taxable10',
+            }),
+          ]),
+        ),
+      )
+      .filter(({date}) => date <= TODAY),
+    {name: '喫茶ひなた', entityType: 'sole', fiscalStartMonth: 1},
+  );
+
+/** ImageMagick's 256 colours make a picture a third of the size. */
+async function take(page: Page, name: string) {
+  await expect(page.locator('[aria-live=polite][role=status]')).toBeHidden();
+  await settled(page);
+  const file = path.resolve(__dirname, `../../screenshots/${name}.png`);
+  execFileSync(
+    'convert',
+    ['-', '-strip', '+dither', '-colors', '256', `PNG8:${file}`],
+    {
+      input: await page.screenshot(),
+    },
+  );
+}
+
+test('the README’s pictures', async ({openApp, firm}) => {
+  const page = await openApp({locale: 'ja-JP', today: TODAY, seed: books()});
+  const staff = await openApp({locale: 'ja-JP'});
+  await link(page, staff, firm);
+
+  await tab(page, '伝票').click();
+  await startSlip(page, 'payment');
+  await press(page, '証憑を添付');
+  await importScans(page, [
+    await tillReceipt(page, '珈琲館あおい', '2027年3月19日', [
+      ['ブレンド 3点', 1980],
+      ['ケーキ 3点', 1320],
+    ]),
+  ]);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await enter(page, '1行目の勘定科目', 'かいぎ');
+  await press(page, 'ガイド');
+  const answer = async (...answers: string[]) => {
+    for (const each of answers) {
+      await page.keyboard.insertText(each);
+      await page.keyboard.press('Enter');
+    }
+  };
+  await answer('珈琲館あおい', 'こもれび焙煎所');
+  await take(page, 'guided');
+  await answer('2', '3', '新豆の試飲');
+  await field(page, '1行目の金額').fill('3300');
+  await take(page, 'entry');
+  await save(page);
+  await press(page, '明日にする');
+  await take(page, 'home');
+
+  await tab(page, '帳簿').click();
+  await press(page, '前の月');
+  await take(page, 'cash-book');
+  await page.emulateMedia({colorScheme: 'dark'});
+  await tab(page, 'グラフ').click();
+  await tab(page, '費用の内訳').click();
+  await press(page, '前の月');
+  await take(page, 'expenses-dark');
+
+  await tab(page, '会計事務所').click();
+  await press(page, '送信', /へ送信$/);
+  await expect(text(page, '送信する伝票はありません')).toBeVisible();
+  await expect(page.getByTestId('batch')).toContainText('送信済');
+  await tab(staff, '受信箱').click();
+  await press(staff, '更新', /^喫茶ひなた/);
+  const guided = button(staff, /珈琲館あおい/);
+  await expect(async () => {
+    await staff.mouse.move(150, 500);
+    await staff.mouse.wheel(0, 2000);
+    await guided.click({timeout: 500});
+  }).toPass();
+  await take(staff, 'inbox');
+});
