@@ -36,7 +36,10 @@ test('every problem code in the source has wording', () => {
   const quoted = source.match(
     new RegExp(`(?<=')(${AREAS.join('|')})\\.\\w+(?=')`, 'g'),
   );
-  const built = ['slip.sent', 'slip.accepted', 'slip.queued'];
+  const built = [
+    ...['sent', 'accepted', 'queued'].map(lock => `slip.${lock}`),
+    ...source.match(/(?<=those\(\s*\{\s*)\w+/g).map(name => `template.${name}`),
+  ];
   const codes = [...new Set([...quoted, ...built])].filter(
     code => !(code in en),
   );

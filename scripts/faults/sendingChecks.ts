@@ -19,7 +19,7 @@ export interface Diary {
   restored: boolean;
 }
 
-export const versionOf = (slip: {lines: {description: string}[]}): string =>
+const versionOf = (slip: {lines: {description: string}[]}): string =>
   slip.lines[0].description;
 
 const factsOf = ({id, date, lines, receipts = []}: Slip | SentSlip) => ({

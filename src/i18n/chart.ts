@@ -22,7 +22,6 @@ export const en = {
   categoryLabel: 'Category',
   roleLabel: 'Used as',
   defaultTax: 'Usual tax category',
-  hidden: 'Hide from pick-lists',
   problem: {
     nameMissing: 'Enter a name',
     nameTooLong: 'A name has at most {{limit}} characters',
@@ -65,7 +64,6 @@ export const ja: typeof en = {
   categoryLabel: '区分',
   roleLabel: '用途',
   defaultTax: '既定の税区分',
-  hidden: '候補に表示しない',
   problem: {
     nameMissing: '名前を入力してください',
     nameTooLong: '名前は{{limit}}文字までです',

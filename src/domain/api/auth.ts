@@ -5,7 +5,7 @@ import {tidy} from '../text';
 import {inviteCodeSchema} from './inviteCode';
 import {MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH} from './limits';
 
-export const USER_ROLES = ['bookkeeper', 'firmStaff'] as const;
+const USER_ROLES = ['bookkeeper', 'firmStaff'] as const;
 export type UserRole = (typeof USER_ROLES)[number];
 
 export const cleanEmail = (typed: string): string =>

@@ -15,7 +15,7 @@ export const SERVER_STATUSES = ['submitted', 'accepted', 'returned'] as const;
 export type ServerStatus = (typeof SERVER_STATUSES)[number];
 
 /** Field by field, so that what the device comes to store does not change the API. */
-export const sentReceiptSchema = receiptSchema
+const sentReceiptSchema = receiptSchema
   .pick({
     id: true,
     source: true,

@@ -2,7 +2,7 @@ import {loadedMonths, type Books} from '../books';
 import {daysBetween, localDay, type Day} from '../calendar';
 
 /** A backup is recent for this long. */
-export const RECENT_DAYS = 7;
+const RECENT_DAYS = 7;
 /** So much new work is worth a backup on the very day. */
 const MUCH_WORK = 20;
 

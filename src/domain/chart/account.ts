@@ -16,7 +16,7 @@ export type Category = (typeof CATEGORIES)[number];
 export const isProfitAndLoss = (category: Category): boolean =>
   category === 'revenue' || category === 'expense';
 
-export const ROLES = [
+const ROLES = [
   'cash',
   'pettyCash',
   'bank',

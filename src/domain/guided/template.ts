@@ -4,17 +4,17 @@ import {problem, type Problem} from '../problem';
 import {lengthOf, tidy, type Language} from '../text';
 
 export const MAX_QUESTIONS = 20;
-export const MAX_CHOICES = 30;
+const MAX_CHOICES = 30;
 export const ANSWER_LIMIT = 200;
-export const TEMPLATE_NAME_LIMIT = 120;
-export const PROMPT_LIMIT = 200;
-export const PATTERN_LIMIT = 400;
+const TEMPLATE_NAME_LIMIT = 120;
+const PROMPT_LIMIT = 200;
+const PATTERN_LIMIT = 400;
 export const QUESTION_KINDS = ['text', 'number', 'choice'] as const;
 
 /** `{1}` stands for the answer to the first question. */
 export const PLACEHOLDER = /\{(\d+)\}/g;
 
-export const questionSchema = z.object({
+const questionSchema = z.object({
   prompt: z.string().max(PROMPT_LIMIT),
   /** Shown in place of `prompt` in English. */
   englishPrompt: z.string().max(PROMPT_LIMIT).optional(),

@@ -12,7 +12,7 @@ import type {Period} from '../calendar';
  * A batch as the device remembers it. Its content is the slips that carry its
  * id, which cannot change while they do.
  */
-export const batchSchema = batchSummarySchema
+const batchSchema = batchSummarySchema
   .pick({
     id: true,
     periodFrom: true,

@@ -12,7 +12,7 @@ import {findBatch, isOpen, withBatch} from './history';
 import {sendableIn} from './unsent';
 
 /** Far below the server's limit: a POST has 15 s, and this much needs 2 Mbit/s. */
-export const PART_BYTES = 3 * 1024 * 1024;
+const PART_BYTES = 3 * 1024 * 1024;
 
 function inParts(books: Books, slips: readonly Slip[]): Slip[][] {
   const encoder = new TextEncoder();

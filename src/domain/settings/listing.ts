@@ -3,9 +3,14 @@ import {accountKey} from '../chart/accountSearch';
 import {byId, memo} from '../memo';
 import {search, searchKey} from '../search/match';
 
-interface OfAccount {
+export interface OfAccount {
   accountId: string | null;
 }
+
+export type Finder<Item> = (
+  items: readonly Item[],
+  accounts: readonly Account[],
+) => (query: string) => readonly Item[];
 
 /**
  * For sub-accounts or phrases: a search by their own words or by their
@@ -13,13 +18,13 @@ interface OfAccount {
  */
 export function finderBy<Item extends OfAccount>(
   wordsOf: (item: Item) => string,
-) {
+): Finder<Item> {
   const ownKey = memo((item: Item) => searchKey(wordsOf(item)));
-  return (items: readonly Item[], accounts: readonly Account[]) => {
+  return (items, accounts) => {
     const newestFirst = [...items].reverse();
     const known = byId(accounts);
     let keyed: {item: Item; key: string}[] | undefined;
-    return (query: string): readonly Item[] => {
+    return query => {
       if (!query.trim()) {
         return newestFirst;
       }

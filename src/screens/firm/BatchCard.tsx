@@ -7,13 +7,13 @@ import {Card, Column, Row} from '../../components/layout';
 import {Text} from '../../components/Text';
 import {useAttempt} from '../../components/useAttempt';
 import {slipAtFault} from '../../domain/api/batchRules';
-import {formatPeriod} from '../../domain/calendar';
 import type {Problem} from '../../domain/problem';
-import {periodOf, type Batch} from '../../domain/sending/batch';
+import type {Batch} from '../../domain/sending/batch';
 import {useWords} from '../../i18n/useWords';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {cancelBatch} from '../../store/sending/queue';
-import {BATCH_TONES, countsText, dayText, markText} from './batchWords';
+import {BatchTitle} from './BatchTitle';
+import {BATCH_TONES, dayText, markText} from './batchWords';
 import {TransferBar} from './TransferBar';
 
 function Failure({problem}: {problem: Problem}): ReactElement {
@@ -42,7 +42,7 @@ function Failure({problem}: {problem: Problem}): ReactElement {
 
 export function BatchCard({batch}: {batch: Batch}): ReactElement {
   const words = useWords();
-  const {t, language} = words;
+  const {t} = words;
   const dispatch = useAppDispatch();
   const {run, busy, error} = useAttempt();
   const queued = batch.status === 'queued';
@@ -52,12 +52,7 @@ export function BatchCard({batch}: {batch: Batch}): ReactElement {
   return (
     <Card testID="batch">
       <Row align="flex-start">
-        <Column gap={0} grow>
-          <Text bold>{formatPeriod(periodOf(batch), language)}</Text>
-          <Text size="small" tone="muted">
-            {countsText(words, batch)}
-          </Text>
-        </Column>
+        <BatchTitle batch={batch} />
         <Column gap={2}>
           <Row justify="flex-end">
             <Badge

@@ -1,10 +1,10 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
-import {Banner} from '../../components/Banner';
-import {Button, IconButton} from '../../components/Button';
+import {IconButton} from '../../components/Button';
 import {Column, Row} from '../../components/layout';
 import {Screen} from '../../components/Screen';
+import {ShowMore} from '../../components/ShowMore';
 import {Heading, Text} from '../../components/Text';
 import {useAttempt} from '../../components/useAttempt';
 import type {Batch} from '../../domain/sending/batch';
@@ -62,15 +62,12 @@ export function FirmTab(): ReactElement {
         }
         ListFooterComponent={
           hasEarlier ? (
-            <Column>
-              {error && <Banner tone="danger" text={error} />}
-              <Button
-                kind="clear"
-                title={t('firm.earlier')}
-                busy={busy}
-                onPress={showEarlier}
-              />
-            </Column>
+            <ShowMore
+              title={t('firm.earlier')}
+              busy={busy}
+              error={error}
+              onPress={showEarlier}
+            />
           ) : undefined
         }
       />

@@ -1,30 +1,25 @@
-import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {IconButton} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {Screen, useHeader} from '../../components/Screen';
 import {useToast} from '../../components/Toast';
 import {useReported} from '../../components/useAttempt';
-import {postingName} from '../../domain/chart/account';
 import type {Phrase} from '../../domain/phrases';
 import {finderBy} from '../../domain/settings/listing';
 import {useWords} from '../../i18n/useWords';
-import {useAppDispatch, useBooksPart, useChart} from '../../store/hooks';
+import {useAppDispatch, useBooksPart} from '../../store/hooks';
 import {deletePhrase} from '../../store/settings';
+import {ByAccountList, type RowProps} from './ByAccountList';
 import {EditPhraseDialog, NewPhrasesDialog} from './PhraseDialogs';
-import {SearchList} from './SearchList';
 
 const finder = finderBy((phrase: Phrase) => phrase.text);
 
 const PhraseRow = memo(function Row({
-  phrase,
+  item: phrase,
   account,
   onEdit,
-}: {
-  phrase: Phrase;
-  account: string;
-  onEdit(phrase: Phrase): void;
-}) {
+}: RowProps<Phrase>) {
   const {t} = useWords();
   const dispatch = useAppDispatch();
   const reported = useReported();
@@ -54,29 +49,19 @@ const PhraseRow = memo(function Row({
 });
 
 export function PhrasesScreen(): ReactElement {
-  const {t, language} = useWords();
-  const chart = useChart();
+  const {t} = useWords();
   const phrases = useBooksPart('phrases');
   const [editing, setEditing] = useState<Phrase | 'new' | null>(null);
   const close = () => setEditing(null);
   useHeader(t('settings.phrases'));
-  const find = useMemo(() => finder(phrases, chart.accounts), [phrases, chart]);
-  const row = useCallback(
-    ({item}: {item: Phrase}) => (
-      <PhraseRow
-        phrase={item}
-        account={postingName(chart, item.accountId, null, language)}
-        onEdit={setEditing}
-      />
-    ),
-    [chart, language],
-  );
   return (
     <Screen>
-      <SearchList
+      <ByAccountList
         label={t('settings.searchPhrases')}
-        find={find}
-        row={row}
+        items={phrases}
+        finder={finder}
+        Row={PhraseRow}
+        onEdit={setEditing}
         empty={
           <EmptyState
             icon="comment-text-outline"

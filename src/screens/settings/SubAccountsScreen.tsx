@@ -1,27 +1,23 @@
-import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {Screen, useHeader} from '../../components/Screen';
-import {postingName, type SubAccount} from '../../domain/chart/account';
+import type {SubAccount} from '../../domain/chart/account';
 import {finderBy} from '../../domain/settings/listing';
 import {useWords} from '../../i18n/useWords';
 import {saveSubAccount} from '../../store/chart';
-import {useAppDispatch, useChart} from '../../store/hooks';
+import {useAppDispatch, useBooksPart} from '../../store/hooks';
+import {ByAccountList, type RowProps} from './ByAccountList';
 import {HideToggle} from './HideToggle';
-import {SearchList} from './SearchList';
 import {SubAccountDialog} from './SubAccountDialog';
 
 const finder = finderBy((sub: SubAccount) => sub.name);
 
 const SubAccountRow = memo(function Row({
-  sub,
+  item: sub,
   account,
   onEdit,
-}: {
-  sub: SubAccount;
-  account: string;
-  onEdit(sub: SubAccount): void;
-}) {
+}: RowProps<SubAccount>) {
   const dispatch = useAppDispatch();
   return (
     <ListRow
@@ -40,30 +36,18 @@ const SubAccountRow = memo(function Row({
 });
 
 export function SubAccountsScreen(): ReactElement {
-  const {t, language} = useWords();
-  const chart = useChart();
+  const {t} = useWords();
+  const subAccounts = useBooksPart('subAccounts');
   const [editing, setEditing] = useState<SubAccount | 'new' | null>(null);
   useHeader(t('settings.subAccounts'));
-  const find = useMemo(
-    () => finder(chart.subAccounts, chart.accounts),
-    [chart],
-  );
-  const row = useCallback(
-    ({item}: {item: SubAccount}) => (
-      <SubAccountRow
-        sub={item}
-        account={postingName(chart, item.accountId, null, language)}
-        onEdit={setEditing}
-      />
-    ),
-    [chart, language],
-  );
   return (
     <Screen>
-      <SearchList
+      <ByAccountList
         label={t('settings.searchSubAccounts')}
-        find={find}
-        row={row}
+        items={subAccounts}
+        finder={finder}
+        Row={SubAccountRow}
+        onEdit={setEditing}
         empty={
           <EmptyState icon="file-tree" text={t('settings.noSubAccounts')} />
         }

@@ -1,10 +1,7 @@
-import {useState, type ReactElement} from 'react';
-import {Confirm, Menu} from '../../../components/Dialog';
-import {useToast} from '../../../components/Toast';
-import {useReported} from '../../../components/useAttempt';
+import type {ReactElement} from 'react';
 import type {Client} from '../../../domain/api/firm';
 import {useWords} from '../../../i18n/useWords';
-import {useGetFirmApi} from '../../../store/sessionHooks';
+import {RowActions} from '../RowActions';
 import {ResetDialog} from './ResetDialog';
 
 interface Props {
@@ -13,67 +10,36 @@ interface Props {
   onChanged(): void;
 }
 
-/** A client's menu and what it leads to. Mount it anew to open the menu again. */
 export function ClientActions({
   client,
   onShowBatches,
   onChanged,
-}: Props): ReactElement | null {
+}: Props): ReactElement {
   const {t} = useWords();
-  const getApi = useGetFirmApi();
-  const report = useReported();
-  const toast = useToast();
-  const [shown, setShown] = useState<'menu' | 'reset' | 'unlink' | null>(
-    'menu',
+  const {id, name} = client;
+  const reset = (close: () => void) => (
+    <ResetDialog client={client} onClose={close} />
   );
-  const close = () => setShown(null);
-  const {name} = client;
-  const unlink = () =>
-    report(async () => {
-      await getApi().unlinkClient(client.id);
-      toast({text: t('console.unlinked', {name})});
-    }).then(onChanged);
-
-  switch (shown) {
-    case 'menu':
-      return (
-        <Menu
-          title={name}
-          onClose={close}
-          items={[
-            {
-              icon: 'inbox-outline',
-              label: t('console.showBatches'),
-              onPress: onShowBatches,
-            },
-            {
-              icon: 'key-outline',
-              label: t('console.resetPassword'),
-              onPress: () => setShown('reset'),
-            },
-            {
-              icon: 'link-off',
-              label: t('console.unlink'),
-              danger: true,
-              onPress: () => setShown('unlink'),
-            },
-          ]}
-        />
-      );
-    case 'reset':
-      return <ResetDialog client={client} onClose={close} />;
-    case 'unlink':
-      return (
-        <Confirm
-          danger
-          title={t('console.unlinkTitle', {name})}
-          message={t('console.unlinkMessage')}
-          action={t('console.unlink')}
-          onConfirm={unlink}
-          onClose={close}
-        />
-      );
-    default:
-      return null;
-  }
+  return (
+    <RowActions
+      title={name}
+      items={[
+        {
+          icon: 'inbox-outline',
+          label: t('console.showBatches'),
+          onPress: onShowBatches,
+        },
+        {icon: 'key-outline', label: t('console.resetPassword'), dialog: reset},
+      ]}
+      removal={{
+        icon: 'link-off',
+        label: t('console.unlink'),
+        question: t('console.unlinkTitle', {name}),
+        consequence: t('console.unlinkMessage'),
+        run: api => api.unlinkClient(id),
+        done: t('console.unlinked', {name}),
+      }}
+      onChanged={onChanged}
+    />
+  );
 }

@@ -7,31 +7,23 @@ import {Dialog} from '../../../components/Dialog';
 import {Pending} from '../../../components/EmptyState';
 import {Column, Row} from '../../../components/layout';
 import {Screen, useHeader} from '../../../components/Screen';
-import {Text} from '../../../components/Text';
 import type {BatchDetail} from '../../../domain/api/batch';
-import {formatPeriod} from '../../../domain/calendar';
-import {periodOf} from '../../../domain/sending/batch';
 import {useWords} from '../../../i18n/useWords';
 import {useRemote} from '../../../store/sessionHooks';
 import {themedStyles, useLayout} from '../../../theme/styles';
-import {BATCH_TONES, countsText} from '../../firm/batchWords';
+import {BatchTitle} from '../../firm/BatchTitle';
+import {BATCH_TONES} from '../../firm/batchWords';
 import {Decision} from './Decision';
 import {SentSlipList} from './SentSlipList';
 import {SentSlipPane} from './SentSlipPane';
 
 function Head({batch}: {batch: BatchDetail}): ReactElement {
-  const words = useWords();
-  const {t, language} = words;
+  const {t} = useWords();
   const styles = useStyles();
   return (
     <Column style={styles.head}>
       <Row>
-        <Column gap={0} grow>
-          <Text bold>{formatPeriod(periodOf(batch), language)}</Text>
-          <Text size="small" tone="muted">
-            {countsText(words, batch)}
-          </Text>
-        </Column>
+        <BatchTitle batch={batch} />
         <Badge
           label={t(`inbox.status.${batch.status}`)}
           tone={BATCH_TONES[batch.status]}

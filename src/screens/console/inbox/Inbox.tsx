@@ -1,10 +1,10 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
-import {Banner} from '../../../components/Banner';
-import {Button, IconButton} from '../../../components/Button';
+import {IconButton} from '../../../components/Button';
 import {ChoiceChips} from '../../../components/Chip';
 import {EmptyState, Pending} from '../../../components/EmptyState';
-import {Column, Fill, Row} from '../../../components/layout';
+import {Fill, Row} from '../../../components/layout';
+import {ShowMore} from '../../../components/ShowMore';
 import {useAttempt} from '../../../components/useAttempt';
 import {SERVER_STATUSES, type ServerStatus} from '../../../domain/api/batch';
 import {useWords} from '../../../i18n/useWords';
@@ -79,15 +79,12 @@ export function Inbox({businessId}: {businessId?: string}): ReactElement {
         }
         footer={
           page?.next ? (
-            <Column>
-              {more.error && <Banner tone="danger" text={more.error} />}
-              <Button
-                kind="clear"
-                title={t('inbox.more')}
-                busy={more.busy}
-                onPress={showMore}
-              />
-            </Column>
+            <ShowMore
+              title={t('inbox.more')}
+              busy={more.busy}
+              error={more.error}
+              onPress={showMore}
+            />
           ) : undefined
         }
       />
