@@ -51,6 +51,11 @@ export function useRemote<Data>(load: Load<Data>): Remote<Data> {
     problem,
     loading,
     retry: useCallback(() => setAttempt(n => n + 1), []),
-    setData: useCallback(data => setRead({load, data}), [load]),
+    // A late answer for an earlier `load` must not displace the present one's data.
+    setData: useCallback(
+      data =>
+        setRead(shown => (shown && shown.load !== load ? shown : {load, data})),
+      [load],
+    ),
   };
 }
