@@ -52,7 +52,7 @@ export const darkTheme: Theme = {
     ...lightTheme.colors,
     background: '#121212',
     card: '#1e1e1e',
-    dialog: '#2c2c2c',
+    dialog: '#232323',
     input: '#2c2c2c',
     border: '#383838',
     outline: '#7d7d7d',

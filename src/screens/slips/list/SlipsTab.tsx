@@ -127,14 +127,11 @@ export function SlipsTab(): ReactElement {
             onStart={start}
             onCancel={selection ? () => setSelection(null) : undefined}
           />
-          {wide ? (
-            <ListCard style={styles.card}>
-              {filters}
-              {list}
-            </ListCard>
-          ) : (
-            list
-          )}
+          {/* One frame at every width, so that turning the tablet keeps the list's place. */}
+          <ListCard style={wide ? styles.card : styles.bare}>
+            {wide && filters}
+            {list}
+          </ListCard>
         </Fill>
         {wide && (
           <ScrollView style={styles.side} contentContainerStyle={styles.beside}>
@@ -148,6 +145,12 @@ export function SlipsTab(): ReactElement {
 
 const styles = StyleSheet.create({
   card: {flex: 1, marginHorizontal: 12, marginBottom: 12},
+  bare: {
+    flex: 1,
+    borderWidth: 0,
+    borderRadius: 0,
+    backgroundColor: 'transparent',
+  },
   above: {paddingHorizontal: 12, paddingBottom: 12},
   side: {width: '32%', maxWidth: 420, flexGrow: 0},
   beside: {gap: 12, paddingVertical: 12, paddingRight: 12},
