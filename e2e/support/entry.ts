@@ -49,3 +49,36 @@ export async function save(page: Page) {
   await button(page, /^(Save|保存)$/).click();
   await expect(page.getByRole('tab').first()).toBeVisible();
 }
+
+/** The chips of one group in the panel, such as "Usual entries". */
+export const chips = (page: Page, group: string) =>
+  page.getByRole('group', {name: group}).getByRole('button');
+
+/** Types on a hardware keyboard, with Enter after each text. */
+export async function keyIn(page: Page, ...texts: string[]) {
+  for (const typed of texts) {
+    await page.keyboard.type(typed);
+    await page.keyboard.press('Enter');
+  }
+}
+
+/** What each of the named cells of a line holds, whether or not the pen is in it. */
+export async function expectLine(
+  page: Page,
+  cells: Record<string, string>,
+  line = 1,
+) {
+  for (const [name, words] of Object.entries(cells)) {
+    await expect
+      .poll(
+        () =>
+          cell(page, name, line).evaluate(each =>
+            'value' in each
+              ? each.value || each.getAttribute('placeholder')
+              : each.textContent,
+          ),
+        {message: `${name}, line ${line}`},
+      )
+      .toBe(words);
+  }
+}

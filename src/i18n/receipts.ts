@@ -31,9 +31,7 @@ export const en = {
     'It is removed from this device and from the draft that shows it, and cannot be brought back.',
   deleted: 'Receipt deleted',
   link: 'Link receipt',
-  linkHint: 'Show a receipt here while you type from it.',
   noneFree: 'No unlinked receipts. Photograph one, or import a scan.',
-  noneLinked: 'No receipt is linked.',
   unlink: 'Unlink',
   enlarge: 'Enlarge',
   locked: {
@@ -93,10 +91,8 @@ export const ja: typeof en = {
     'この端末と、添付している下書きから削除され、元に戻せません。',
   deleted: '証憑を削除しました',
   link: '証憑を添付',
-  linkHint: '領収書などを見ながら入力できます。',
   noneFree:
     '未添付の証憑はありません。撮影するか、スキャンを取り込んでください。',
-  noneLinked: '添付された証憑はありません。',
   unlink: '添付を外す',
   enlarge: '大きく表示',
   locked: {

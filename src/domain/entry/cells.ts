@@ -1,5 +1,5 @@
 import type {Chart} from '../chart/account';
-import {filledLines, type Draft} from '../slips/draft';
+import {filledLines, isEmptyLine, type Draft} from '../slips/draft';
 import type {LineField} from '../slips/rules';
 import {
   ACCOUNT_FIELD,
@@ -20,6 +20,9 @@ export interface Cell {
 }
 
 export const DATE_CELL: Cell = {line: BAND, field: 'date'};
+
+export const isSameCell = (a: Cell | null, b: Cell | null): boolean =>
+  a?.line === b?.line && a?.field === b?.field;
 
 export const sideOfField = (field: Cell['field']): Side | undefined =>
   SIDES.find(
@@ -53,6 +56,30 @@ export function fieldsOf([first, second]: readonly Side[]): LineField[] {
     'taxCategory',
     'amount',
   ];
+}
+
+/** Down to the last line that is written on. */
+export const linesInUse = (draft: Draft): number =>
+  draft.lines.map(line => isEmptyLine(line, draft.preset)).lastIndexOf(false) +
+  1;
+
+/** The cell before or after this one, passing over none, as far as the end of the first spare line. */
+export function cellBeside(
+  draft: Draft,
+  from: Cell,
+  by: -1 | 1,
+): Cell | undefined {
+  const sides = sidesInLines(draft);
+  const fixed = SIDES.filter(side => !sides.includes(side));
+  const cells: Cell[] = [
+    DATE_CELL,
+    ...fixed.map(side => ({line: BAND, field: ACCOUNT_FIELD[side]})),
+    ...fixed.map(side => ({line: BAND, field: SUB_FIELD[side]})),
+    ...draft.lines
+      .slice(0, Math.max(linesInUse(draft), from.line) + 1)
+      .flatMap((_, line) => fieldsOf(sides).map(field => ({line, field}))),
+  ];
+  return cells[cells.findIndex(cell => isSameCell(cell, from)) + by];
 }
 
 /** Where a problem with this field of this line shows. */

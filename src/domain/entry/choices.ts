@@ -28,6 +28,7 @@ import {tidy} from '../text';
 import {isAccountField, sideOfField, type Cell} from './cells';
 
 const CHIPS = 8;
+const FEW_CHIPS = 6;
 /** Of each kind of wording; typing narrows the rest down. */
 const LISTED = 40;
 const LISTED_UNSEARCHED = 300;
@@ -117,13 +118,14 @@ function searchWordings(
   );
 }
 
+/** Phrases only make up a short row, so that they do not push the accounts out of sight. */
 const usualWordings = (
   situation: Situation,
   {past, accountPhrases}: Wordings,
 ): Choice[] =>
   wordingChoices(situation, [
     ['usual', past.slice(0, CHIPS * 3)],
-    ['usual', accountPhrases.slice(0, CHIPS)],
+    ['usual', accountPhrases.slice(0, Math.max(0, FEW_CHIPS - past.length))],
   ]).slice(0, CHIPS);
 
 /** On a line with no description yet, the same box finds whole entries too. */

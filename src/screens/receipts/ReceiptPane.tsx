@@ -1,9 +1,9 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {Button, IconButton} from '../../components/Button';
+import {IconButton} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
 import {Icon} from '../../components/Icon';
-import {Column, Fill, Row} from '../../components/layout';
+import {Fill, Row} from '../../components/layout';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {shownReceipts} from '../../domain/receipts/gallery';
@@ -11,7 +11,8 @@ import type {Receipt} from '../../domain/receipts/receipt';
 import {MAX_RECEIPTS, type Lock} from '../../domain/slips/slip';
 import {useWords} from '../../i18n/useWords';
 import {useBooksPart} from '../../store/hooks';
-import {themedStyles, useLayout} from '../../theme/styles';
+import {themedStyles} from '../../theme/styles';
+import {LinkReceiptButton} from './LinkReceiptButton';
 import {LinkReceiptDialog} from './LinkReceiptDialog';
 import {StoredReceipt} from './StoredReceipt';
 import {ThumbnailStrip} from './ThumbnailStrip';
@@ -22,32 +23,43 @@ interface Props {
   /** The receipts of the slip as it is saved. */
   own: readonly Receipt[];
   lock: Lock | null;
+  /** Beside the slip, and not above it. */
+  tall: boolean;
+  /** There is room for a Link receipt button while none is linked. */
+  invites: boolean;
+  folded: boolean;
+  /** The dialog that links receipts is open. */
+  linking: boolean;
+  onLinking(linking: boolean): void;
   onChange(receiptIds: string[]): void;
 }
 
-/** Fills its parent: tall beside the slip in landscape, and otherwise wide above it. */
+/** Without a receipt it leaves the room to the slip. */
 export function ReceiptPane({
   receiptIds,
   own,
   lock,
+  tall,
+  invites,
+  folded,
+  linking,
+  onLinking,
   onChange,
 }: Props): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
   const toast = useToast();
-  const tall = useLayout() === 'landscape';
   const unlinked = useBooksPart('unlinkedReceipts');
   const shown = useMemo(
     () => shownReceipts(receiptIds, own, unlinked),
     [receiptIds, own, unlinked],
   );
   const [selected, select] = useState<string>();
-  const [dialog, setDialog] = useState<'link' | 'large' | null>(null);
+  const [enlarged, setEnlarged] = useState(false);
   const current: Receipt | undefined =
     shown.find(({id}) => id === selected) ?? shown[0];
   const ids = shown.map(({id}) => id);
-  const close = () => setDialog(null);
-  const add = lock ? undefined : () => setDialog('link');
+  const add = lock ? undefined : () => onLinking(true);
 
   const link = (receipts: Receipt[]) => {
     const wanted = [...new Set([...ids, ...receipts.map(({id}) => id)])];
@@ -57,7 +69,7 @@ export function ReceiptPane({
     }
     onChange(wanted.slice(0, MAX_RECEIPTS));
     select(receipts[0].id);
-    close();
+    onLinking(false);
   };
 
   const actions = (
@@ -65,7 +77,7 @@ export function ReceiptPane({
       <IconButton
         icon="arrow-expand"
         label={t('receipts.enlarge')}
-        onPress={() => setDialog('large')}
+        onPress={() => setEnlarged(true)}
       />
       {!lock && (
         <IconButton
@@ -78,64 +90,62 @@ export function ReceiptPane({
   );
 
   return (
-    <View style={styles.pane}>
-      {current ? (
-        <Fill style={!tall && styles.wide}>
-          <StoredReceipt receipt={current} actions={actions} />
-          {(add || shown.length > 1) && (
-            <ThumbnailStrip
-              receipts={shown}
-              current={current}
-              horizontal={tall}
-              onSelect={select}
-              onAdd={add}
-            />
+    <>
+      {current && !folded && (
+        <View style={[styles.pane, tall ? styles.beside : styles.above]}>
+          <Fill style={!tall && styles.wide}>
+            <StoredReceipt receipt={current} actions={actions} />
+            {(add || shown.length > 1) && (
+              <ThumbnailStrip
+                receipts={shown}
+                current={current}
+                horizontal={tall}
+                onSelect={select}
+                onAdd={add}
+              />
+            )}
+          </Fill>
+          {lock && (
+            <Row gap={6} pad={8} justify="center">
+              <Icon name="lock-outline" size={16} tone="muted" />
+              <Text size="small" tone="muted" style={styles.reason}>
+                {t(`receipts.locked.${lock}`)}
+              </Text>
+            </Row>
           )}
-        </Fill>
-      ) : (
-        <Column grow pad={12} style={styles.empty}>
-          {tall && <Icon name="receipt-text-outline" size={48} tone="muted" />}
-          <Text tone="muted" align="center">
-            {t(lock ? 'receipts.noneLinked' : 'receipts.linkHint')}
-          </Text>
-          {add && (
-            <Button
-              kind="outline"
-              icon="link-variant"
-              title={t('receipts.link')}
-              onPress={add}
-            />
-          )}
-        </Column>
+        </View>
       )}
-      {lock && (
-        <Row gap={6} pad={8} justify="center">
-          <Icon name="lock-outline" size={16} tone="muted" />
-          <Text size="small" tone="muted" style={styles.reason}>
-            {t(`receipts.locked.${lock}`)}
-          </Text>
-        </Row>
+      {!current && add && invites && (
+        <LinkReceiptButton tall={tall} onPress={add} />
       )}
-      {dialog === 'link' && !lock && (
+      {linking && !lock && (
         <LinkReceiptDialog
           shown={shown}
           own={own}
           onLink={link}
-          onClose={close}
+          onClose={() => onLinking(false)}
         />
       )}
-      {dialog === 'large' && current && (
-        <Dialog large title={t('receipts.receipt')} onClose={close}>
+      {enlarged && current && (
+        <Dialog
+          large
+          title={t('receipts.receipt')}
+          onClose={() => setEnlarged(false)}>
           <StoredReceipt receipt={current} />
         </Dialog>
       )}
-    </View>
+    </>
   );
 }
 
 const useStyles = themedStyles(({colors}) => ({
-  pane: {flex: 1, backgroundColor: colors.card},
+  pane: {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
+  beside: {width: '30%', borderLeftWidth: 1},
+  above: {height: '27%', borderBottomWidth: 1},
   wide: {flexDirection: 'row'},
-  empty: {alignItems: 'center', justifyContent: 'center'},
   reason: {flexShrink: 1},
 }));

@@ -7,16 +7,27 @@ const WITH_CONTROL: Record<string, KeyCommand> = {
   d: 'sameAsAbove',
 };
 
+function commandOf(event: KeyboardEvent): KeyCommand | undefined {
+  if (event.ctrlKey || event.metaKey) {
+    return WITH_CONTROL[event.key.toLowerCase()];
+  }
+  if (event.key === 'Tab' && (event.target as Element).id === 'slipCell') {
+    return event.shiftKey ? 'previousCell' : 'nextCell';
+  }
+  return PLAIN[event.key];
+}
+
 export const onKeyCommand: OnKeyCommand = listener => {
   const handle = (event: KeyboardEvent) => {
-    const command =
-      event.ctrlKey || event.metaKey
-        ? WITH_CONTROL[event.key.toLowerCase()]
-        : PLAIN[event.key];
-    const inDialog = document.querySelector('[aria-modal="true"]');
-    if (command && !event.isComposing && !inDialog) {
+    const command = commandOf(event);
+    if (
+      command &&
+      !event.isComposing &&
+      !document.querySelector('[aria-modal="true"]') &&
+      listener(command) !== false
+    ) {
+      // Or the input would take Ctrl+Enter for an Enter as well.
       event.preventDefault();
-      listener(command);
     }
   };
   // Captured, because react-native-web's inputs stop keys from bubbling.

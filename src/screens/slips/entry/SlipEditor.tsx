@@ -14,7 +14,7 @@ import {useWords} from '../../../i18n/useWords';
 import {currentHistory} from '../../../store/history';
 import {useAppDispatch, useGetBooks} from '../../../store/hooks';
 import {refreshToday} from '../../../store/opening';
-import {themedStyles, useLayout} from '../../../theme/styles';
+import {themedStyles} from '../../../theme/styles';
 import {AddToChart} from './AddToChart';
 import {EntryFooter} from './EntryFooter';
 import {SlipFormContext} from './form/context';
@@ -26,8 +26,12 @@ import {Notices, Warnings} from './Notices';
 import {Panel} from './panel/Panel';
 import {Paper} from './paper/Paper';
 import type {EntryParams} from './params';
-import {ReceiptSide} from './ReceiptSide';
 import {SlipMenu} from './SlipMenu';
+import {useDesk} from './useDesk';
+import {useReceiptPane} from './useReceiptPane';
+
+/** Under this height the slip's foot would take the room of the line being written. */
+const CRAMPED_BELOW = {upright: 460, sideways: 220};
 
 interface Props {
   first: Draft;
@@ -40,7 +44,7 @@ interface Props {
 export function SlipEditor({first, saved, next, show}: Props): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
-  const layout = useLayout();
+  const {layout, sideways} = useDesk();
   const dispatch = useAppDispatch();
   const getBooks = useGetBooks();
   const [form] = useState(
@@ -67,21 +71,15 @@ export function SlipEditor({first, saved, next, show}: Props): ReactElement {
   const saving = useSaving(form, autosave, next, show);
   useKeyCommands(form, saving.save);
 
-  // The paper is drawn first; the panel and the receipt follow a frame later.
+  // The paper is drawn first; the panel follows a frame later.
   const whole = useDeferredValue(true, false);
   const [menu, setMenu] = useState(false);
-  const [unfolded, setUnfolded] = useState<boolean>();
-  const receiptShown =
-    unfolded ?? (layout === 'landscape' || first.receiptIds.length > 0);
+  const [cramped, setCramped] = useState(false);
+  const receipts = useReceiptPane(form, saved);
   const headerRight = useCallback(
     () => (
       <Row gap={0}>
-        <IconButton
-          icon={receiptShown ? 'receipt-text' : 'receipt-text-plus-outline'}
-          tone="onPrimary"
-          label={t(receiptShown ? 'entry.hideReceipt' : 'entry.showReceipt')}
-          onPress={() => setUnfolded(!receiptShown)}
-        />
+        {receipts.button}
         <IconButton
           icon="dots-vertical"
           tone="onPrimary"
@@ -90,7 +88,7 @@ export function SlipEditor({first, saved, next, show}: Props): ReactElement {
         />
       </Row>
     ),
-    [receiptShown, t],
+    [receipts.button, t],
   );
   const title = t(`slip.title.${first.type}`);
   useHeader(
@@ -98,6 +96,7 @@ export function SlipEditor({first, saved, next, show}: Props): ReactElement {
     headerRight,
   );
 
+  const panel = !form.readOnly && <Panel ready={whole} />;
   return (
     <SlipFormContext value={form}>
       <Screen
@@ -111,18 +110,26 @@ export function SlipEditor({first, saved, next, show}: Props): ReactElement {
             show={show}
           />
         }>
-        <View style={layout === 'landscape' ? styles.beside : styles.above}>
-          <ReceiptSide
-            saved={saved}
-            shown={receiptShown}
-            ready={whole}
-            onUnfold={() => setUnfolded(true)}
-          />
-          <View style={styles.desk}>
-            <Notices saved={saved} />
-            <Paper saved={saved} save={saving.save} />
-            {!form.readOnly && <Warnings saved={saved} saving={saving} />}
-            {!form.readOnly && <Panel ready={whole} />}
+        <View
+          style={
+            layout === 'landscape' || sideways ? styles.beside : styles.above
+          }>
+          {receipts.pane}
+          <View
+            style={styles.desk}
+            onLayout={({nativeEvent}) =>
+              setCramped(
+                nativeEvent.layout.height <
+                  CRAMPED_BELOW[sideways ? 'sideways' : 'upright'],
+              )
+            }>
+            <View style={styles.sheet}>
+              <Notices saved={saved} />
+              <Paper saved={saved} cramped={cramped} save={saving.save} />
+              {!form.readOnly && <Warnings saved={saved} saving={saving} />}
+              {!sideways && panel}
+            </View>
+            {sideways && panel}
           </View>
         </View>
       </Screen>
@@ -142,5 +149,6 @@ export function SlipEditor({first, saved, next, show}: Props): ReactElement {
 const useStyles = themedStyles(() => ({
   beside: {flex: 1, flexDirection: 'row-reverse'},
   above: {flex: 1},
-  desk: {flex: 1, minWidth: 0, padding: 8, gap: 6},
+  desk: {flex: 1, flexDirection: 'row', minWidth: 0, padding: 8, gap: 6},
+  sheet: {flex: 1, minWidth: 0, gap: 6},
 }));

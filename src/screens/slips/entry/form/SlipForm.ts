@@ -15,6 +15,7 @@ import {
   type Choices,
   type Chooser,
 } from '../../../../domain/entry/choices';
+import {withChoice} from '../../../../domain/entry/choosing';
 import {changeLine, withLines} from '../../../../domain/entry/edits';
 import {settledAmount} from '../../../../domain/entry/keypad';
 import {problem} from '../../../../domain/problem';
@@ -29,7 +30,6 @@ import type {Slip} from '../../../../domain/slips/slip';
 import type {Situation} from '../../../../domain/suggestions/accounts';
 import type {History} from '../../../../domain/suggestions/history';
 import {parseDate} from '../../../../domain/typing/date';
-import {withChoice} from '../../../../domain/entry/choosing';
 import {draftValues, type DraftValues} from './draftValues';
 import {shownProblems, type CellProblem} from './shownProblems';
 
@@ -123,7 +123,7 @@ export class SlipForm {
     const {draft, cell} = {...this.state, ...changes};
     let {problems} = this.state;
     if (changes.draft) {
-      this.values.set(draft);
+      this.values.change(this.state.draft, draft);
       const shown = shownProblems(this.check(draft), draft, cell, this.tried);
       problems =
         JSON.stringify(shown) === JSON.stringify(problems) ? problems : shown;
@@ -223,9 +223,8 @@ export class SlipForm {
     this.tried = true;
     this.edit(draft => draft);
     const valid = await this.values.submit();
-    const [first] = this.check(this.state.draft);
-    if (first) {
-      this.moveTo(cellOf(this.state.draft, first));
+    if (!valid) {
+      this.moveTo(this.state.problems[0]);
     }
     return valid;
   }

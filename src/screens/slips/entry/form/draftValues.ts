@@ -3,8 +3,8 @@ import type {Draft} from '../../../../domain/slips/draft';
 import type {SlipProblem} from '../../../../domain/slips/rules';
 
 export interface DraftValues {
-  get(): Draft;
-  set(next: Draft): void;
+  /** Sets the fields and lines that differ. */
+  change(before: Draft, after: Draft): void;
   /** Resolves to the draft when it passes the domain's rules. */
   submit(): Promise<Draft | undefined>;
 }
@@ -18,8 +18,8 @@ const errorsOf = (problems: readonly SlipProblem[]): FieldErrors<Draft> =>
   );
 
 /**
- * The slip's values in react-hook-form. Each read is a new snapshot in which
- * only the lines that were set are new, so only those are redrawn.
+ * The values that react-hook-form validates and submits. It changes them in
+ * place, so cells draw from the immutable draft, which tells them what changed.
  */
 export function draftValues(
   first: Draft,
@@ -34,26 +34,18 @@ export function draftValues(
         : {values, errors: {}};
     },
   });
-  let snapshot = first;
   // The first subscription is what makes the form live, as mounting `useForm` would.
   form.subscribe({formState: {values: true}, callback: () => {}});
   return {
-    get: () => snapshot,
-    set(next) {
-      const {lines, ...rest} = next;
-      for (const name of Object.keys({
-        ...snapshot,
-        ...rest,
-      }) as (keyof Draft)[]) {
-        if (name !== 'lines' && next[name] !== snapshot[name]) {
-          form.setValue(name, next[name]);
-        }
-      }
-      lines.forEach(
+    change(before, after) {
+      const names = Object.keys({...before, ...after}) as (keyof Draft)[];
+      names
+        .filter(name => name !== 'lines' && after[name] !== before[name])
+        .forEach(name => form.setValue(name, after[name]));
+      after.lines.forEach(
         (line, at) =>
-          line === snapshot.lines[at] || form.setValue(`lines.${at}`, line),
+          line === before.lines[at] || form.setValue(`lines.${at}`, line),
       );
-      snapshot = next;
     },
     submit: () =>
       new Promise((resolve, reject) => {

@@ -1,12 +1,9 @@
-import {cellOf, type Cell} from '../../../../domain/entry/cells';
+import {cellOf, isSameCell, type Cell} from '../../../../domain/entry/cells';
 import type {Problem} from '../../../../domain/problem';
 import type {Draft} from '../../../../domain/slips/draft';
 import type {SlipProblem} from '../../../../domain/slips/rules';
 
 export type CellProblem = Problem & Cell;
-
-export const isSameCell = (a: Cell | null, b: Cell | null): boolean =>
-  a?.line === b?.line && a?.field === b?.field;
 
 /**
  * Until Save has been tried, a cell is not faulted for being empty or

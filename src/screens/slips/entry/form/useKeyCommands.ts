@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
+import {cellBeside} from '../../../../domain/entry/cells';
 import {changeLine, fromAbove} from '../../../../domain/entry/edits';
 import {MAX_LINES} from '../../../../domain/slips/slip';
 import {onKeyCommand} from '../../../../services/device/hardwareKeys';
@@ -27,6 +28,16 @@ function arrow(form: SlipForm, by: number): void {
   }
 }
 
+/** False at either end of the slip, where Tab goes on to the buttons. */
+function tab(form: SlipForm, by: -1 | 1): boolean {
+  const {draft, cell} = form.state;
+  const beside = cell && cellBeside(draft, cell, by);
+  if (beside) {
+    form.moveTo(beside);
+  }
+  return !!beside;
+}
+
 export function useKeyCommands(
   form: SlipForm,
   save: (then: 'leave' | 'new') => void,
@@ -36,12 +47,16 @@ export function useKeyCommands(
     const commands = {
       up: () => arrow(form, -1),
       down: () => arrow(form, 1),
+      nextCell: () => tab(form, 1),
+      previousCell: () => tab(form, -1),
       sameAsAbove: () => sameAsAbove(form),
       save: () => save('leave'),
       saveAndNew: () => save('new'),
     };
     return listening
-      ? onKeyCommand(command => form.state.guiding || commands[command]())
+      ? onKeyCommand(command =>
+          form.state.guiding ? undefined : commands[command](),
+        )
       : undefined;
   }, [form, save, listening]);
 }

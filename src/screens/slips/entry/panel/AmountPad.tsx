@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {Chip, Chips, ChoiceChips} from '../../../../components/Chip';
 import {BACKSPACE, Keypad} from '../../../../components/Keypad';
 import {Text} from '../../../../components/Text';
-import {changeLine} from '../../../../domain/entry/edits';
+import {changeLine, fromAbove} from '../../../../domain/entry/edits';
 import {
   afterBackspace,
   afterKey,
@@ -20,9 +20,11 @@ import {
 } from '../../../../domain/tax';
 import {useWords} from '../../../../i18n/useWords';
 import {useChart} from '../../../../store/hooks';
-import {themedStyles, useLayout} from '../../../../theme/styles';
+import {themedStyles} from '../../../../theme/styles';
 import {useFormPart, useSlipForm} from '../form/context';
+import {useDesk} from '../useDesk';
 import type {SlipForm} from '../form/SlipForm';
+import {sameAsAbove} from '../form/useKeyCommands';
 
 const NEXT = 'next';
 
@@ -48,6 +50,7 @@ function press(form: SlipForm, line: number, key: string): void {
 /** The result of a calculation, or the last amount of this description. */
 function Offers({line}: {line: number}): ReactElement | null {
   const {t} = useWords();
+  const styles = useStyles();
   const form = useSlipForm();
   const result = useFormPart(({draft}) => {
     const {amount} = draft.lines[line];
@@ -60,10 +63,13 @@ function Offers({line}: {line: number}): ReactElement | null {
     () => (description ? lastAmount(form.situation()) : undefined),
     [form, description],
   );
+  const taken = useFormPart(
+    state => !!last && state.draft.lines[line].amount === grouped(last),
+  );
   if (result) {
-    return <Text size="title" bold>{`= ${result}`}</Text>;
+    return <Text size="title" bold style={styles.result}>{`= ${result}`}</Text>;
   }
-  return last ? (
+  return last && !taken ? (
     <Chips>
       <Chip
         icon="history"
@@ -79,7 +85,7 @@ function Offers({line}: {line: number}): ReactElement | null {
 export function AmountPad({line}: {line: number}): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
-  const layout = useLayout();
+  const layout = useDesk().layout;
   const form = useSlipForm();
   const chart = useChart();
   const category = useFormPart(state =>
@@ -107,26 +113,43 @@ export function AmountPad({line}: {line: number}): ReactElement {
       ],
     ];
   }, [t]);
+  const taxChips = (
+    <ChoiceChips
+      label={t('slip.taxCategory')}
+      hideLabel={layout === 'phone'}
+      options={TAX_CATEGORIES.map(value => ({
+        value,
+        label: t(`slip.tax.${value}`),
+      }))}
+      value={category}
+      onChange={taxCategory =>
+        // The amount stays as it is being keyed, but its input takes the focus back.
+        form.update({
+          draft: changeLine(form.state.draft, line, {taxCategory}),
+          revision: form.state.revision + 1,
+        })
+      }
+    />
+  );
   return (
     <View style={[styles.pad, layout !== 'phone' && styles.beside]}>
-      <View style={layout === 'phone' ? styles.offers : styles.side}>
-        <Offers line={line} />
-        {layout !== 'phone' && (
-          <ChoiceChips
-            label={t('slip.taxCategory')}
-            options={TAX_CATEGORIES.map(value => ({
-              value,
-              label: t(`slip.tax.${value}`),
-            }))}
-            value={category}
-            onChange={taxCategory =>
-              form.update({
-                draft: changeLine(form.state.draft, line, {taxCategory}),
-              })
-            }
-          />
-        )}
-      </View>
+      {layout === 'phone' ? (
+        <Chips scroll>
+          <Offers line={line} />
+          {fromAbove(form.state.draft, line, 'amount') && (
+            <Chip
+              label={t('entry.sameAsAbove')}
+              onPress={() => sameAsAbove(form)}
+            />
+          )}
+          {taxChips}
+        </Chips>
+      ) : (
+        <View style={styles.side}>
+          {taxChips}
+          <Offers line={line} />
+        </View>
+      )}
       <View style={[styles.keys, styles[layout]]}>
         <Keypad rows={rows} onKey={onKey} />
       </View>
@@ -143,10 +166,10 @@ const useStyles = themedStyles(() => ({
   },
   beside: {flexDirection: 'row', gap: 16},
   side: {flex: 1, gap: 6, paddingLeft: 4},
-  offers: {flex: 1},
+  result: {paddingVertical: 7},
   // Held to the bottom at one size, so that no key moves under a finger when a warning appears.
   keys: {alignSelf: 'flex-end'},
-  landscape: {width: 440, height: 188},
-  portrait: {width: 440, height: 208},
+  landscape: {width: 480, height: 188},
+  portrait: {width: 480, height: 288, maxHeight: '100%'},
   phone: {width: '100%', height: 188},
 }));

@@ -14,14 +14,14 @@ import {
 import {withDate} from '../../../../domain/entry/edits';
 import {useWords} from '../../../../i18n/useWords';
 import {useToday} from '../../../../store/hooks';
-import {useLayout} from '../../../../theme/styles';
 import {useFormPart, useSlipForm} from '../form/context';
+import {useDesk} from '../useDesk';
 
 export function DatePad(): ReactElement {
   const {t, language} = useWords();
   const form = useSlipForm();
   const today = useToday();
-  const phone = useLayout() === 'phone';
+  const phone = useDesk().layout === 'phone';
   const date = useFormPart(state => state.draft.date);
   const pick = (day: Day) => {
     form.edit(draft => withDate(draft, day));

@@ -2,11 +2,12 @@ import {memo, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Cell} from '../../../../domain/entry/cells';
 import {changeLine} from '../../../../domain/entry/edits';
-import {themedStyles, useLayout} from '../../../../theme/styles';
+import {themedStyles} from '../../../../theme/styles';
 import {RADIUS} from '../../../../theme/theme';
 import {GuidedInterview} from '../../../guided/GuidedInterview';
 import {useTemplatesFor} from '../../../guided/useTemplatesFor';
 import {useFormPart, useSlipForm} from '../form/context';
+import {useDesk} from '../useDesk';
 import {AmountPad} from './AmountPad';
 import {DatePad} from './DatePad';
 import {PickList} from './PickList';
@@ -41,20 +42,24 @@ function Helps({cell}: {cell: Cell}): ReactElement {
 /** Under the slip, never over it: chips, a list, the keypad, the calendar or Guided. */
 export const Panel = memo(function Tray({ready}: {ready: boolean}) {
   const styles = useStyles();
-  const phone = useLayout() === 'phone';
+  const {layout, sideways} = useDesk();
   const cell = useFormPart(state => state.cell);
   const guiding = useFormPart(state => state.guiding);
   return (
     <View
       style={[
         styles.panel,
-        phone && styles.phone,
+        layout === 'phone' && cell?.field !== 'amount' && styles.phone,
         cell?.field === 'date' && styles.tall,
+        sideways && styles.beside,
       ]}>
       {ready && cell && guiding && <Interview line={cell.line} />}
       {ready && cell && !guiding && (
         <>
-          <Toolbar cell={cell} />
+          {/* On a phone the keypad's own row of chips takes the toolbar's place. */}
+          {(layout !== 'phone' || cell.field !== 'amount') && (
+            <Toolbar cell={cell} />
+          )}
           <Helps cell={cell} />
         </>
       )}
@@ -75,4 +80,5 @@ const useStyles = themedStyles(({colors}) => ({
   },
   phone: {flexBasis: 286},
   tall: {flexBasis: 420},
+  beside: {flexBasis: 0},
 }));

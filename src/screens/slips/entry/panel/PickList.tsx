@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Text} from '../../../../components/Text';
 import {useWords} from '../../../../i18n/useWords';
-import {themedStyles, useLayout} from '../../../../theme/styles';
+import {themedStyles} from '../../../../theme/styles';
 import {useFormPart} from '../form/context';
+import {useDesk} from '../useDesk';
 import {ChoiceList} from './ChoiceList';
 import {LikelyChips} from './LikelyChips';
 
@@ -13,7 +14,7 @@ const NONE: never[] = [];
 export function PickList(): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
-  const phone = useLayout() === 'phone';
+  const phone = useDesk().layout === 'phone';
   const chips = useFormPart(({choices}) =>
     choices.chips.length ? choices.chips : NONE,
   );
@@ -65,7 +66,7 @@ export function PickList(): ReactElement {
 const useStyles = themedStyles(({colors}) => ({
   body: {flex: 1, minWidth: 0},
   columns: {flexDirection: 'row'},
-  likely: {flexGrow: 1.5, flexBasis: 0},
+  likely: {flexGrow: 1.8, flexBasis: 0},
   chips: {paddingHorizontal: 12},
   divided: {borderLeftWidth: 1, borderColor: colors.border},
   away: {display: 'none'},

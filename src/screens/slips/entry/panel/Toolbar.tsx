@@ -12,8 +12,8 @@ import {DESCRIPTION_LIMIT, lengthOf} from '../../../../domain/text';
 import {useWords} from '../../../../i18n/useWords';
 import {savePhrases} from '../../../../store/chart';
 import {useAppDispatch, useGetBooks} from '../../../../store/hooks';
-import {useLayout} from '../../../../theme/styles';
 import {useFormPart, useSlipForm} from '../form/context';
+import {useDesk} from '../useDesk';
 import {sameAsAbove} from '../form/useKeyCommands';
 import {cellName} from '../paper/sheet';
 
@@ -37,7 +37,7 @@ function SavePhrase({line}: {line: number}): ReactElement | null {
   const getBooks = useGetBooks();
   const reported = useReported();
   const toast = useToast();
-  const phone = useLayout() === 'phone';
+  const phone = useDesk().layout === 'phone';
   const written = useFormPart(
     state => state.draft.lines[line].description.trim() !== '',
   );

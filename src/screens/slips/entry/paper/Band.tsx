@@ -1,5 +1,6 @@
 import {memo, useEffect, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
+import styled from 'styled-components/native';
 import {IconButton} from '../../../../components/Button';
 import {Text} from '../../../../components/Text';
 import {Touchable} from '../../../../components/Touchable';
@@ -28,6 +29,14 @@ import {CellInput} from './CellInput';
 import {Problems} from './Problems';
 import {cellName, useSheet} from './sheet';
 
+const Colour = styled.View<{$colour: string}>`
+  flex-flow: row wrap;
+  align-items: center;
+  row-gap: 4px;
+  padding: 3px 8px 4px;
+  background-color: ${({$colour}) => $colour};
+`;
+
 /** A window of paper in the band. `field` is the one to enter; `active` the one being typed in. */
 function BandCell({
   field,
@@ -41,6 +50,7 @@ function BandCell({
   const {t} = useWords();
   const styles = useStyles();
   const form = useSlipForm();
+  const {stacked} = useSheet();
   const name = cellName(t, {line: BAND, field: active ?? field}, true);
   const written = (
     <Text align="center" numberOfLines={2}>
@@ -51,6 +61,7 @@ function BandCell({
     <View
       style={[
         styles.window,
+        stacked && styles.narrow,
         field === 'date' && styles.date,
         active && styles.active,
       ]}>
@@ -102,39 +113,42 @@ export const Band = memo(function Head({saved}: {saved: Slip | undefined}) {
         }
       />
     );
+  const day = (
+    <View style={[styles.group, stacked && styles.wholeRow]}>
+      {step(-1)}
+      <BandCell
+        field={DATE_CELL.field}
+        active={active === 'date' ? active : undefined}
+        text={
+          typedDate ??
+          t('entry.dayAndWeekday', {
+            day: formatDay(date, language),
+            weekday: weekdayOf(date, language),
+          })
+        }
+      />
+      {step(1)}
+    </View>
+  );
   return (
     <View ref={view}>
-      <View style={[styles.band, {backgroundColor: bands[type]}]}>
-        <View style={[styles.group, styles.titles]}>
+      <Colour $colour={bands[type]}>
+        <View style={[styles.titles, stacked && styles.stackedTitles]}>
           <Text
             role="heading"
             size={stacked ? 'large' : 'title'}
             bold
             tone="onPrimary"
-            style={language === 'ja' && styles.spaced}>
+            style={language === 'ja' && !stacked && styles.spaced}>
             {t(`slip.title.${type}`)}
           </Text>
-          <Text tone="onPrimary">
+          <Text size={stacked ? 'small' : 'body'} tone="onPrimary">
             {t('slip.number', {
               number: numberFor(getBooks(), type, date, saved),
             })}
           </Text>
         </View>
-        <View style={styles.group}>
-          {step(-1)}
-          <BandCell
-            field={DATE_CELL.field}
-            active={active === 'date' ? active : undefined}
-            text={
-              typedDate ??
-              t('entry.dayAndWeekday', {
-                day: formatDay(date, language),
-                weekday: weekdayOf(date, language),
-              })
-            }
-          />
-          {step(1)}
-        </View>
+        {!stacked && day}
         {side && (
           <View style={[styles.group, styles.fixed]}>
             <Text size="small" tone="onPrimary">
@@ -152,27 +166,29 @@ export const Band = memo(function Head({saved}: {saved: Slip | undefined}) {
             />
           </View>
         )}
-      </View>
+        {stacked && day}
+      </Colour>
       <Problems problems={problems} />
     </View>
   );
 });
 
 const useStyles = themedStyles(({colors}) => ({
-  band: {
+  group: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
+  wholeRow: {width: '100%', justifyContent: 'center'},
+  titles: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    rowGap: 2,
-    paddingHorizontal: 8,
-    paddingVertical: 3,
+    alignItems: 'baseline',
+    flexGrow: 1,
+    columnGap: 14,
+    paddingLeft: 6,
   },
-  group: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
-  titles: {gap: 14, paddingLeft: 6, flexGrow: 1},
+  stackedTitles: {flexBasis: 0, columnGap: 8, paddingLeft: 2},
   spaced: {letterSpacing: 5},
   fixed: {gap: 8, paddingLeft: 8},
   window: {width: 150, borderRadius: 4, backgroundColor: colors.paper},
+  narrow: {width: 116},
   date: {width: 176},
   active: {backgroundColor: colors.highlight},
   written: {minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: 6},

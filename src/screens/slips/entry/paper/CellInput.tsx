@@ -1,5 +1,7 @@
 import {useEffect, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
 import {Input} from '../../../../components/Field';
+import {Text} from '../../../../components/Text';
 import type {Cell} from '../../../../domain/entry/cells';
 import {typedDay} from '../../../../domain/typing/date';
 import {themedStyles} from '../../../../theme/styles';
@@ -24,12 +26,24 @@ function textIn({draft, cell, query}: FormState): string {
     : query;
 }
 
+/** The same text unseen, which makes the cell as tall as the input over it needs. */
+function RoomToWrite(): ReactElement {
+  const styles = useStyles();
+  const text = useFormPart(state => textIn(state));
+  return (
+    <Text aria-hidden numberOfLines={6} style={styles.room}>
+      {`${text}\u3000`}
+    </Text>
+  );
+}
+
 function Pen({label, placeholder}: Props): ReactElement {
   const form = useSlipForm();
   const styles = useStyles();
   const {goOn} = useSheet();
   const {cell, fresh, keyboard} = form.state;
   const numeric = cell?.field === 'amount' || cell?.field === 'date';
+  const wraps = cell?.field === 'description';
   const text = textIn(form.state);
   // Only for the first draw: from then on the selection is the user's.
   const [selection, setSelection] = useState<
@@ -39,9 +53,11 @@ function Pen({label, placeholder}: Props): ReactElement {
     end: text.length,
   });
   useEffect(() => setSelection(undefined), []);
-  return (
+  const input = (
     <Input
       autoFocus
+      id="slipCell"
+      multiline={wraps}
       aria-label={label}
       defaultValue={text}
       placeholder={placeholder}
@@ -50,14 +66,27 @@ function Pen({label, placeholder}: Props): ReactElement {
       keyboardType={numeric ? 'numbers-and-punctuation' : 'default'}
       returnKeyType="next"
       submitBehavior="submit"
-      blurOnSubmit={false}
+      // The browser's multi-line input submits only with this; a device goes by the line above.
+      blurOnSubmit={wraps}
       onChangeText={typed => form.type(typed)}
       onSubmitEditing={goOn}
       onTouchEnd={() =>
         keyboard || cell?.field === 'amount' || form.update({keyboard: true})
       }
-      style={[styles.pen, cell?.field === 'amount' && styles.amount]}
+      style={[
+        styles.pen,
+        cell?.field === 'amount' && styles.amount,
+        wraps && styles.wrapped,
+      ]}
     />
+  );
+  return wraps ? (
+    <View style={styles.pen}>
+      <RoomToWrite />
+      {input}
+    </View>
+  ) : (
+    input
   );
 }
 
@@ -76,6 +105,15 @@ const useStyles = themedStyles(() => ({
     paddingVertical: 0,
     outlineWidth: 0,
     outlineStyle: 'solid',
+  },
+  room: {opacity: 0, paddingVertical: 10},
+  wrapped: {
+    position: 'absolute',
+    inset: 0,
+    paddingVertical: 10,
+    fontSize: 15,
+    lineHeight: 22,
+    textAlignVertical: 'top',
   },
   amount: {textAlign: 'right', fontSize: 17},
 }));

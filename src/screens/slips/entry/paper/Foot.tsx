@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import styled from 'styled-components/native';
 import {Text} from '../../../../components/Text';
 import {accountName} from '../../../../domain/chart/account';
 import {cashAfter} from '../../../../domain/entry/warnings';
@@ -16,9 +16,35 @@ import {AmountDigits} from './AmountDigits';
 import {AMOUNT_WIDTH} from './columns';
 import {useSheet} from './sheet';
 
+const Strip = styled.View<{$ink: string}>`
+  flex-direction: row;
+  align-items: center;
+  gap: 10px;
+  min-height: 40px;
+  padding-left: 12px;
+  border-top-width: 2px;
+  border-color: ${({$ink}) => $ink};
+`;
+
+const Notes = styled.View`
+  flex: 1;
+  flex-flow: row wrap;
+  column-gap: 20px;
+  padding: 2px 0;
+`;
+
+const Total = styled.View<{$ink: string}>`
+  min-width: ${AMOUNT_WIDTH}px;
+  align-self: stretch;
+  justify-content: center;
+  padding: 0 8px;
+  border-left-width: 1px;
+  border-color: ${({$ink}) => $ink};
+`;
+
 export const Foot = memo(function Totals({saved}: {saved: Slip | undefined}) {
   const {t, language} = useWords();
-  const {ink} = useSheet();
+  const {ink, stacked} = useSheet();
   const books = useGetBooks()();
   const draft = useFigures();
   const cash = cashAfter(books, draft, saved);
@@ -28,9 +54,14 @@ export const Foot = memo(function Totals({saved}: {saved: Slip | undefined}) {
       taxCategory: taxCategoryOf(books, line),
     })),
   );
+  const label = (
+    <Text bold size={stacked ? 'small' : 'body'} color={ink} align="right">
+      {t('slip.total')}
+    </Text>
+  );
   return (
-    <View style={[styles.foot, {borderColor: ink}]}>
-      <View style={styles.notes}>
+    <Strip $ink={ink}>
+      <Notes>
         {cash && (
           <Text size="small" tone={cash.balance < 0 ? 'danger' : 'muted'}>
             {t('entry.cashAfter', {
@@ -39,43 +70,22 @@ export const Foot = memo(function Totals({saved}: {saved: Slip | undefined}) {
             })}
           </Text>
         )}
-        {[...taxes].map(([category, tax]) => (
-          <Text key={category} size="small" tone="muted">
-            {t('entry.includedTax', {rate: TAX_RATES[category], tax: yen(tax)})}
-          </Text>
-        ))}
-      </View>
-      <Text bold color={ink}>
-        {t('slip.total')}
-      </Text>
-      <View style={[styles.total, {borderColor: ink}]}>
+        {[...taxes]
+          .filter(([, tax]) => tax > 0)
+          .map(([category, tax]) => (
+            <Text key={category} size="small" tone="muted">
+              {t('entry.includedTax', {
+                rate: TAX_RATES[category],
+                tax: yen(tax),
+              })}
+            </Text>
+          ))}
+      </Notes>
+      {!stacked && label}
+      <Total $ink={ink}>
+        {stacked && label}
         <AmountDigits bold text={yen(draftTotal(draft))} />
-      </View>
-    </View>
+      </Total>
+    </Strip>
   );
-});
-
-const styles = StyleSheet.create({
-  foot: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    minHeight: 40,
-    paddingLeft: 12,
-    borderTopWidth: 2,
-  },
-  notes: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 20,
-    paddingVertical: 2,
-  },
-  total: {
-    minWidth: AMOUNT_WIDTH,
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    paddingHorizontal: 8,
-    borderLeftWidth: 1,
-  },
 });

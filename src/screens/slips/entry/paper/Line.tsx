@@ -1,4 +1,5 @@
 import {
+  Fragment,
   memo,
   useEffect,
   useMemo,
@@ -25,6 +26,7 @@ import {useWords} from '../../../../i18n/useWords';
 import {useChart} from '../../../../store/hooks';
 import {useTemplatesFor} from '../../../guided/useTemplatesFor';
 import {useFormPart, useSlipForm} from '../form/context';
+import {endOfRow} from './columns';
 import {GuidedButton} from './GuidedButton';
 import {LineCell} from './LineCell';
 import {LineMenu} from './LineMenu';
@@ -130,19 +132,27 @@ export const Line = memo(function Ruled({
         <LineNumber index={index} filled={filled} />
         <View style={[styles.cells, sheet.stacked && styles.wrap]}>
           {sheet.fields.map(field => (
-            <LineCell
-              key={field}
-              line={index}
-              field={field}
-              text={shown ? textOf(field) : ''}
-              active={field === active}
-              wrong={problems.some(problem => problem.field === field)}>
-              {field === 'description' && guidedButton}
-            </LineCell>
+            <Fragment key={field}>
+              <LineCell
+                line={index}
+                field={field}
+                text={shown ? textOf(field) : ''}
+                active={field === active}
+                wrong={problems.some(problem => problem.field === field)}>
+                {field === 'description' && guidedButton}
+              </LineCell>
+              {sheet.stacked && (
+                <Problems
+                  problems={problems.filter(
+                    problem => endOfRow(problem.field) === field,
+                  )}
+                />
+              )}
+            </Fragment>
           ))}
         </View>
       </View>
-      <Problems problems={problems} />
+      {!sheet.stacked && <Problems problems={problems} />}
       {answers === 'outdated' && (
         <Banner tone="warning" text={t('entry.answersOutdated')} />
       )}

@@ -2,6 +2,7 @@ import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Text} from '../../../../components/Text';
 import {Touchable} from '../../../../components/Touchable';
+import {isAccountField, sideOfField} from '../../../../domain/entry/cells';
 import type {LineField} from '../../../../domain/slips/rules';
 import {useWords} from '../../../../i18n/useWords';
 import {useSlipForm} from '../form/context';
@@ -37,6 +38,12 @@ export const LineCell = memo(function Box({
   const sheet = useSheet();
   const styles = usePaperStyles();
   const name = cellName(t, {line, field}, sheet.twoSided);
+  // A stacked line has no column heads to tell its two accounts apart.
+  const side =
+    sheet.stacked &&
+    sheet.twoSided &&
+    isAccountField(field) &&
+    sideOfField(field);
   const small =
     field === 'taxCategory' ||
     text.length >
@@ -57,6 +64,7 @@ export const LineCell = memo(function Box({
     );
   return (
     <View
+      ref={active ? sheet.pen : undefined}
       style={[
         styles.cell,
         columnOf(field, sheet),
@@ -65,6 +73,13 @@ export const LineCell = memo(function Box({
         active && styles.active,
       ]}>
       {field === 'amount' && <PlaceRules ink={sheet.ink} />}
+      {side && text ? (
+        <View aria-hidden style={styles.side}>
+          <Text size="small" bold color={sheet.ink}>
+            {t(`slip.side.${side}`)}
+          </Text>
+        </View>
+      ) : null}
       <View style={[styles.content, !!children && styles.shared]}>
         {active ? (
           <CellInput

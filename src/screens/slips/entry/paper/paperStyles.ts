@@ -4,8 +4,6 @@ import {TOUCH} from '../../../../theme/theme';
 import {LINE_NUMBER_WIDTH} from './columns';
 
 export const usePaperStyles = themedStyles(({colors}) => ({
-  scroll: {flexGrow: 0, flexShrink: 1000, minHeight: 100},
-  paper: {borderWidth: 2, borderRadius: 3, backgroundColor: colors.paper},
   row: {flexDirection: 'row'},
   line: {borderTopWidth: 1},
   corner: {width: LINE_NUMBER_WIDTH},
@@ -36,6 +34,7 @@ export const usePaperStyles = themedStyles(({colors}) => ({
     paddingHorizontal: 8,
     paddingVertical: 2,
   },
+  side: {justifyContent: 'center', paddingLeft: 8},
   active: {backgroundColor: colors.highlight},
   frame: {
     position: 'absolute',
@@ -46,6 +45,7 @@ export const usePaperStyles = themedStyles(({colors}) => ({
   },
   wrongFrame: {borderColor: colors.danger},
   problems: {
+    width: '100%',
     paddingHorizontal: 12,
     paddingVertical: 4,
     gap: 2,

@@ -1,4 +1,4 @@
-import {createContext, useContext} from 'react';
+import {createContext, useContext, type RefObject} from 'react';
 import type {View} from 'react-native';
 import type {TFunction} from 'i18next';
 import {
@@ -24,6 +24,8 @@ export interface Sheet {
   goOn(): void;
   /** Scrolls the slip until this view can be seen. */
   reveal(view: View | null): void;
+  /** For the active cell. */
+  pen: RefObject<View | null>;
 }
 
 export const SheetContext = createContext<Sheet | null>(null);

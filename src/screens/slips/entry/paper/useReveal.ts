@@ -1,8 +1,13 @@
 import {useMemo, useRef, type RefObject} from 'react';
 import type {ScrollView, ScrollViewProps, View} from 'react-native';
 
+/** Room for an error's line under the cell. */
+const BELOW_CELL = 28;
+
 interface Revealing {
   reveal(view: View | null): void;
+  /** The active cell, which comes first when its line is taller than the window. */
+  pen: RefObject<View | null>;
   content: RefObject<View | null>;
   scrollProps: ScrollViewProps & {ref: RefObject<ScrollView | null>};
 }
@@ -11,22 +16,32 @@ interface Revealing {
 export function useReveal(): Revealing {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const pen = useRef<View>(null);
   return useMemo(() => {
     let target: View | null = null;
     let [top, height] = [0, 0];
+    const show = (y: number, size: number) => {
+      const wanted = Math.min(y, Math.max(top, y + size - height));
+      if (wanted !== top) {
+        scroll.current?.scrollTo({y: wanted, animated: false});
+      }
+    };
     const reveal = (view: View | null) => {
       target = view;
-      if (view && content.current && height > 0) {
-        view.measureLayout(content.current, (_x, y, _width, own) => {
-          const wanted = Math.min(y, Math.max(top, y + own - height));
-          if (wanted !== top) {
-            scroll.current?.scrollTo({y: wanted, animated: false});
-          }
-        });
+      const paper = content.current;
+      if (view && paper && height > 0) {
+        view.measureLayout(paper, (_x, y, _width, size) =>
+          size > height && pen.current
+            ? pen.current.measureLayout(paper, (_left, cellY, _wide, own) =>
+                show(cellY, own + BELOW_CELL),
+              )
+            : show(y, size),
+        );
       }
     };
     return {
       reveal,
+      pen,
       content,
       scrollProps: {
         ref: scroll,
@@ -38,6 +53,7 @@ export function useReveal(): Revealing {
           height = event.nativeEvent.layout.height;
           reveal(target);
         },
+        onContentSizeChange: () => reveal(target),
       },
     };
   }, []);

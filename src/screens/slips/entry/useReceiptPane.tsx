@@ -1,0 +1,76 @@
+import {
+  useCallback,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+import {IconButton} from '../../../components/Button';
+import {lockOf, type Slip} from '../../../domain/slips/slip';
+import {useWords} from '../../../i18n/useWords';
+import {ReceiptPane} from '../../receipts/ReceiptPane';
+import type {SlipForm} from './form/SlipForm';
+import {useDesk} from './useDesk';
+
+const NONE: never[] = [];
+
+/** The slip's receipts, and the header's button that folds them away. */
+export function useReceiptPane(
+  form: SlipForm,
+  saved: Slip | undefined,
+): {pane: ReactNode; button: ReactNode} {
+  const {t} = useWords();
+  const {layout, sideways} = useDesk();
+  const receiptIds = useSyncExternalStore(
+    form.subscribe,
+    () => form.state.draft.receiptIds,
+  );
+  const [folded, setFolded] = useState(false);
+  const [linking, setLinking] = useState(false);
+  const change = useCallback(
+    (ids: string[]) => {
+      setFolded(false);
+      form.edit(draft => ({...draft, receiptIds: ids}));
+    },
+    [form],
+  );
+  const linked = receiptIds.length > 0;
+  const button = useMemo(
+    () =>
+      linked ? (
+        <IconButton
+          icon={folded ? 'receipt-text-outline' : 'receipt-text'}
+          tone="onPrimary"
+          label={t(folded ? 'entry.showReceipt' : 'entry.hideReceipt')}
+          onPress={() => setFolded(!folded)}
+        />
+      ) : (
+        layout === 'phone' &&
+        !form.readOnly && (
+          <IconButton
+            icon="receipt-text-plus-outline"
+            tone="onPrimary"
+            label={t('receipts.link')}
+            onPress={() => setLinking(true)}
+          />
+        )
+      ),
+    [folded, form, layout, linked, t],
+  );
+  return {
+    button,
+    pane: (
+      <ReceiptPane
+        receiptIds={receiptIds}
+        own={saved?.receipts ?? NONE}
+        lock={saved ? lockOf(saved) : null}
+        tall={layout === 'landscape' || sideways}
+        invites={layout !== 'phone'}
+        folded={folded}
+        linking={linking}
+        onLinking={setLinking}
+        onChange={change}
+      />
+    ),
+  };
+}
