@@ -57,8 +57,7 @@ test('@entry a three-line transfer is entered by keyboard alone', async ({
   await keyIn(page, 'kyuuryou', 'December wages', 'futsu', '25万');
   await page.keyboard.press('Control+d');
   await keyIn(page, 'Income tax withheld', 'azukari', '5,200+1100');
-  await page.keyboard.type('73');
-  await page.keyboard.press('ArrowDown');
+  await page.keyboard.type('suid');
   await page.keyboard.press('ArrowDown');
   await page.keyboard.press('ArrowUp');
   await keyIn(page, '', 'Water', '121');

@@ -26,7 +26,8 @@ test('@entry work in progress survives rotation, leaving and the app being kille
   await expect(text(page, 'No slips yet — tap New.')).toBeVisible();
 
   await startSlip(page, 'payment');
-  await fillLine(page, {account: '728', amount: '1200+', description: '電'});
+  await fillLine(page, {account: '728', amount: '1200+'});
+  await write(page, 'Description', '電');
   await page.keyboard.insertText('池');
   for (const size of [SIZES.portrait, SIZES.phone, SIZES.landscape]) {
     await page.setViewportSize(size);

@@ -1,4 +1,5 @@
 import {account, line, seedWith, slip} from '../__tests__/support/seeds';
+import {newId} from '../src/domain/id';
 import {button, expect, field, test, text} from './support/app';
 import {
   cell,
@@ -20,7 +21,7 @@ test('@entry an account and a sub-account are added without leaving the slip', a
   await write(page, 'Amount', '8800');
   await write(page, 'Account', '研修費');
   await page.getByRole('button', {name: /Add the account “研修費”/}).click();
-  await page.getByRole('dialog').getByRole('button', {name: 'Save'}).click();
+  await page.getByRole('dialog').getByRole('button', {name: 'Add'}).click();
   await expectLine(page, {Account: '研修費', Amount: '8,800'});
 
   await write(page, 'Sub-account', 'バリスタ講習');
@@ -41,7 +42,7 @@ test('@entry an account and a sub-account are added without leaving the slip', a
 test('@entry free text wins over a phrase that matches, and one tap makes it a phrase', async ({
   openApp,
 }) => {
-  const phrases = [{id: 'p', accountId: account(726), text: 'Taxi fare'}];
+  const phrases = [{id: newId(), accountId: account(726), text: 'Taxi fare'}];
   const page = await openApp({seed: seedWith([], {}, {phrases})});
   await startSlip(page, 'payment');
   await keyIn(page, '726', 'Taxi');
@@ -50,7 +51,6 @@ test('@entry free text wins over a phrase that matches, and one tap makes it a p
   await button(page, 'Save as phrase').click();
   await expect(text(page, 'Saved as a phrase')).toBeVisible();
 
-  await button(page, 'Add a line').click();
   await write(page, 'Description', 'night', 2);
   await page.getByRole('button', {name: /^Night bus/}).click();
   await expectLine(page, {Account: 'Travel', Description: 'Night bus'}, 2);

@@ -99,7 +99,7 @@ test('a failed write keeps the form open and says so, and Save works once there 
     return () => void (IDBObjectStore.prototype.put = put);
   });
   await button(page, 'Save').click();
-  await expect(text(page, /not saved|could not be/).first()).toBeVisible();
+  await expect(text(page, /^Not saved: the device’s storage refused/).first()).toBeVisible();
   await expectLine(page, {Description: '電池', Amount: '550'});
   await makeRoom.evaluate(call => call());
   await save(page);

@@ -73,8 +73,9 @@ export async function expectLine(
       .poll(
         () =>
           cell(page, name, line).evaluate(each =>
-            'value' in each
-              ? each.value || each.getAttribute('placeholder')
+            each.id === 'slipCell'
+              ? (each as HTMLInputElement).value ||
+                each.getAttribute('placeholder')
               : each.textContent,
           ),
         {message: `${name}, line ${line}`},

@@ -1,6 +1,7 @@
 import {memo} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../../components/Text';
+import {Touchable} from '../../../../components/Touchable';
 import {firstCell} from '../../../../domain/entry/cells';
 import {MAX_LINES} from '../../../../domain/slips/slip';
 import {useWords} from '../../../../i18n/useWords';
@@ -8,9 +9,9 @@ import {useSlipForm} from '../form/context';
 import {PlaceRules} from './AmountDigits';
 import {columnOf} from './columns';
 import {usePaperStyles} from './paperStyles';
-import {useSheet} from './sheet';
+import {cellName, useSheet} from './sheet';
 
-/** The unused lines, ruled as one piece: a tap anywhere on them starts the next line. */
+/** The unused lines, ruled as one piece: a tap anywhere in a column starts the next line there. */
 export const SpareLines = memo(function Spare({from}: {from: number}) {
   const {t} = useWords();
   const form = useSlipForm();
@@ -23,52 +24,59 @@ export const SpareLines = memo(function Spare({from}: {from: number}) {
   if (count === 0) {
     return null;
   }
-  const ruling = (
-    <>
+  const columns = sheet.stacked ? sheet.fields.slice(0, 1) : sheet.fields;
+  return (
+    <View>
       {Array.from({length: count}, (_, at) => (
-        <View
-          key={at}
-          style={[styles.line, styles.row, {borderColor: sheet.rule}]}>
+        <View key={at} style={[styles.line, {borderColor: sheet.rule}]}>
           <View style={styles.number}>
             <Text size="small" color={sheet.ink}>
               {from + at + 1}
             </Text>
           </View>
-          {at === 0 && !form.readOnly && (
-            <View style={styles.written}>
-              <Text size="small" tone="muted">
-                {`+ ${t('entry.addLine')}`}
-              </Text>
-            </View>
-          )}
         </View>
       ))}
-      {!sheet.stacked && (
-        <View style={[StyleSheet.absoluteFill, styles.row]}>
-          <View style={styles.number} />
-          {sheet.fields.map(field => (
-            <View
-              key={field}
-              style={[
-                styles.cell,
-                columnOf(field, sheet),
-                {borderColor: sheet.rule},
-              ]}>
-              {field === 'amount' && <PlaceRules ink={sheet.ink} />}
+      <View style={[StyleSheet.absoluteFill, styles.row]}>
+        <View style={styles.corner} />
+        {columns.map((field, at) => {
+          const cell = {line: from, field};
+          const style = [
+            styles.spare,
+            sheet.stacked ? styles.content : columnOf(field, sheet),
+            {borderColor: sheet.rule},
+          ];
+          const rules = field === 'amount' && <PlaceRules ink={sheet.ink} />;
+          return form.readOnly ? (
+            <View key={field} style={style}>
+              {rules}
             </View>
-          ))}
-        </View>
-      )}
-    </>
-  );
-  return form.readOnly ? (
-    <View>{ruling}</View>
-  ) : (
-    <Pressable
-      role="button"
-      aria-label={t('entry.addLine')}
-      onPress={() => form.moveTo(firstCell(form.state.draft, from))}>
-      {ruling}
-    </Pressable>
+          ) : (
+            <Touchable
+              key={field}
+              aria-label={
+                at ? cellName(t, cell, sheet.twoSided) : t('entry.addLine')
+              }
+              tabIndex={at ? -1 : 0}
+              onPress={() =>
+                at
+                  ? form.moveTo(cell, field === 'description')
+                  : form.moveTo(firstCell(form.state.draft, from))
+              }
+              style={style}>
+              {rules}
+              {at === 0 && (
+                <Text
+                  size="small"
+                  tone="muted"
+                  numberOfLines={1}
+                  style={styles.invitation}>
+                  {`+ ${t('entry.addLine')}`}
+                </Text>
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
   );
 });

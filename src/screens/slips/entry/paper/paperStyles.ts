@@ -34,6 +34,8 @@ export const usePaperStyles = themedStyles(({colors}) => ({
     paddingHorizontal: 8,
     paddingVertical: 2,
   },
+  spare: {borderLeftWidth: 1},
+  invitation: {paddingLeft: 8, paddingTop: 13},
   side: {justifyContent: 'center', paddingLeft: 8},
   active: {backgroundColor: colors.highlight},
   frame: {
