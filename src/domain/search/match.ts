@@ -1,3 +1,4 @@
+import {unfinished} from './kana';
 import {wordPattern} from './pattern';
 
 const LONGEST_QUERY = 120;
@@ -29,13 +30,20 @@ export function matcher(query: string): Matcher | null {
     return null;
   }
   const patterns = words.map(wordPattern);
-  const each = patterns.map(pattern => new RegExp(pattern));
+  const last = words[words.length - 1];
+  const ending = unfinished(last.slice(-1));
+  const each = [
+    ...patterns.slice(0, -1),
+    ending
+      ? wordPattern(last.slice(0, -1)) + ending
+      : patterns[words.length - 1],
+  ].map(pattern => new RegExp(pattern));
   const start = new RegExp(`[\\n ]${patterns[0]}`);
   const whole = new RegExp(`\\n${patterns.join(' ')}\\n`);
   return {
     matches:
       each.length === 1
-        ? key => each[0].test(key)
+        ? each[0].test.bind(each[0])
         : key => each.every(word => word.test(key)),
     closeness: key => (!start.test(key) ? 2 : whole.test(key) ? 0 : 1),
   };

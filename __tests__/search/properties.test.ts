@@ -1,0 +1,70 @@
+import fc from 'fast-check';
+import {toKatakana} from 'wanakana';
+import {searchAccounts} from '../../src/domain/chart/accountSearch';
+import {defaultChart} from '../../src/domain/chart/defaultChart';
+import {matcher, searchKey} from '../../src/domain/search/match';
+
+const RUNS = {seed: 1, numRuns: 150};
+
+/** Kana, Hepburn, Kunrei. */
+const SYLLABLES =
+  `あ a a,い i i,う u u,え e e,お o o,か ka ka,ぎ gi gi,こ ko ko,し shi si,じ ji zi,
+ず zu zu,ち chi ti,つ tsu tu,づ zu du,と to to,な na na,に ni ni,ふ fu hu,ぶ bu bu,ぱ pa pa,も mo mo,
+ゆ yu yu,り ri ri,わ wa wa,しゃ sha sya,しょ sho syo,ちゅ chu tyu,じょ jo zyo,きょ kyo kyo,にゅ nyu nyu,
+った tta tta,っし sshi ssi,っち tchi tti,っぷ ppu ppu,かん kan kann,ほん hon' honn`
+    .split(/,\s*/)
+    .map(row => row.split(' '));
+
+const words = fc
+  .array(fc.constantFrom(...SYLLABLES), {minLength: 1, maxLength: 6})
+  .map(parts => [0, 1, 2].map(at => parts.map(part => part[at]).join('')));
+
+const prefixes = text => [...text].map((_, at) => text.slice(0, at + 1));
+const fullWidth = text =>
+  text.replace(/[!-~]/g, each =>
+    String.fromCharCode(each.charCodeAt(0) + 0xfee0),
+  );
+
+test('a word is found at every keystroke, however it is spelled', () => {
+  fc.assert(
+    fc.property(words, fc.boolean(), ([kana, hepburn, kunrei], inKatakana) => {
+      const key = searchKey(inKatakana ? toKatakana(kana) : kana);
+      const spellings = [kana, toKatakana(kana), hepburn, kunrei];
+      const missed = [...spellings, fullWidth(hepburn.toUpperCase())]
+        .flatMap(prefixes)
+        .filter(typed => !matcher(typed).matches(key));
+      expect(missed).toEqual([]);
+    }),
+    RUNS,
+  );
+});
+
+test('any text finds itself, and no query throws', () => {
+  const signs = fc.constantFrom(..."\\^$.*+?()[]{}|-/'ーnaっ𠮷\ud842");
+  const texts = fc.oneof(
+    fc.string({unit: 'grapheme', maxLength: 20}),
+    fc.string({unit: signs}),
+    fc.string(),
+  );
+  fc.assert(
+    fc.property(texts, text => {
+      expect(matcher(text)?.matches(searchKey(text)) ?? true).toBe(true);
+    }),
+    {...RUNS, numRuns: 1000},
+  );
+});
+
+test.each(['corporation', 'sole'])(
+  'each %s account comes first for its own code, names and reading',
+  entity => {
+    const chart = defaultChart(entity);
+    for (const {code, name, reading, englishName} of chart) {
+      for (const typed of [code, name, reading, englishName]) {
+        expect([typed, searchAccounts(chart, typed)[0]?.code]).toEqual([
+          typed,
+          code,
+        ]);
+      }
+    }
+  },
+);
