@@ -24,7 +24,7 @@ test('a year of 10,000 slips comes back whole, with no value over 500 KB', async
   const app = await (await startApp({seed, today: BENCH_TODAY})).restart();
   const {months} = await wholeBooks(app);
   expect(Object.values(months).flat()).toHaveLength(10_000);
-  expect(JSON.stringify(months)).toBe(JSON.stringify(seed.months));
+  expect(months).toEqual(seed.months);
   expect(largest(app.keyValues)).toBeLessThan(500_000);
 });
 

@@ -2,6 +2,7 @@ import {monthOf, within, type Month, type Period} from './calendar';
 import type {Documents} from './documents';
 import {byId, memo} from './memo';
 import {compareSlips, type Slip, type SlipRef} from './slips/slip';
+import {merged} from './sorted';
 import type {MonthSummary} from './summary';
 
 /** Each month's slips in the books' order. */
@@ -39,6 +40,13 @@ export const storedMonths = (books: SlipsByMonth): readonly Month[] =>
 export const loadedMonths = (books: Pick<Books, 'months'>): readonly Month[] =>
   sortedKeys(books.months);
 
+/** As many as the two fiscal years in which a new date may fall. */
+const RECENT_MONTHS = 24;
+
+/** The latest of these months, newest first. They are in memory soon after start-up. */
+export const recent = (months: readonly Month[]): Month[] =>
+  months.slice(-RECENT_MONTHS).reverse();
+
 export const storedMonthsIn = (books: SlipsByMonth, period: Period): Month[] =>
   storedMonths(books).filter(
     month => month >= monthOf(period.from) && month <= monthOf(period.to),
@@ -74,13 +82,13 @@ export function slipsIn(books: SlipsByMonth, period: Period): Slip[] {
   );
 }
 
-/** Looks in the month of `date`, then in the loaded months in case it has moved. */
+/** Looks in the month of `date`, then in the recent months in memory in case it has moved. */
 export function findSlip(
   books: SlipsByMonth,
   {id, date}: SlipRef,
 ): Slip | undefined {
   let found = byId(slipsOf(books, monthOf(date))).get(id);
-  for (const month of loadedMonths(books)) {
+  for (const month of recent(loadedMonths(books))) {
     found ??= byId(books.months[month]).get(id);
   }
   return found;
@@ -98,15 +106,15 @@ export function withSlips(
   const ids = new Set(touched.map(slip => slip.id));
   const names = [...new Set(touched.map(slip => monthOf(slip.date)))];
   requireMonths(books, names);
-  const months: Record<Month, Slip[]> = {};
-  for (const month of names) {
-    months[month] = slipsOf(books, month).filter(slip => !ids.has(slip.id));
-  }
+  const months: Record<Month, Slip[]> = Object.fromEntries(
+    names.map(month => [month, []]),
+  );
   for (const slip of put) {
     months[monthOf(slip.date)].push(slip);
   }
   for (const month of names) {
-    months[month].sort(compareSlips);
+    const kept = slipsOf(books, month).filter(slip => !ids.has(slip.id));
+    months[month] = merged(kept, months[month], compareSlips);
   }
   return months;
 }

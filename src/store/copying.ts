@@ -1,6 +1,6 @@
 import {storedMonths} from '../domain/books';
 import {keepCopies} from '../domain/copying/copies';
-import {findDue, type Due} from '../domain/copying/due';
+import {findDue, monthsForDue, type Due} from '../domain/copying/due';
 import {SlipSearch, type Sought} from '../domain/copying/search';
 import {setFavourite, setSkip, type Skip} from '../domain/copying/shortcuts';
 import type {Steps} from '../domain/copying/steps';
@@ -66,10 +66,11 @@ export const searchSlips =
 /** Starts only after the screen has been drawn. Returns the way to stop it. */
 export const workOutDue =
   (watcher: Watcher<Due[]>): Thunk<() => void> =>
-  (_dispatch, getState) => {
+  (dispatch, getState) => {
+    const {today} = getState().status;
     function* steps(): Steps<Due[]> {
-      yield Promise.resolve();
-      return yield* findDue(selectBooks(getState()), getState().status.today);
+      yield dispatch(loadMonths(monthsForDue(today)));
+      return yield* findDue(selectBooks(getState()), today);
     }
     return runInSlices(steps(), watcher);
   };

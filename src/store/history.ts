@@ -1,35 +1,69 @@
+import {NO_SLIPS, recent, storedMonths, type Books} from '../domain/books';
 import {accountKey} from '../domain/chart/accountSearch';
-import {memo} from '../domain/memo';
+import {SLIPS_A_STEP, type Steps} from '../domain/copying/steps';
+import {byId, memo} from '../domain/memo';
+import {phraseKey} from '../domain/phrases';
+import {matcher} from '../domain/search/match';
 import {phraseWordings} from '../domain/suggestions/descriptions';
 import {History} from '../domain/suggestions/history';
+import {loadMonths} from './commit';
+import {runInSlices} from './inSlices';
 import {selectBooks, type Context, type Thunk} from './state';
 
-const PAUSE_MS = 30;
-/** What an entry form opened right after start-up waits for. */
-const MONTHS_AT_ONCE = 1;
+/** What a cell waits for when the history is behind. */
+const SLIPS_AT_ONCE = 100;
 
-const historyOf = memo((_context: Context) => new History());
+const slotOf = memo((_context: Context) => ({history: new History()}));
 
 export const currentHistory =
   (): Thunk<History> => (_dispatch, getState, context) => {
-    const history = historyOf(context);
-    history.follow(selectBooks(getState()), MONTHS_AT_ONCE);
+    const {history} = slotOf(context);
+    history.follow(selectBooks(getState()), SLIPS_AT_ONCE);
     return history;
   };
 
-/** Reads the history a month at a time after start-up, leaving the frames between to the user. */
+/** Works out ahead what the first keystroke would otherwise wait for. */
+function* prepareSearch({accounts, phrases}: Books): Steps {
+  for (const phrase of phrases) {
+    phraseKey(phrase);
+    yield;
+  }
+  phraseWordings(phrases);
+  yield;
+  accounts.forEach(account => accountKey(account));
+  yield;
+  // wanakana builds its tables on first use.
+  matcher('a');
+}
+
+/**
+ * Reads the recent months that start-up left on disk and learns them, newest
+ * first, leaving the frames between to the user. Returns the way to stop it.
+ */
 export const learnHistory =
-  (): Thunk<() => void> => (_dispatch, getState, context) => {
-    let timer = setTimeout(step, PAUSE_MS);
-    function step(): void {
-      const {books} = getState();
-      if (books && historyOf(context).follow(books, 1)) {
-        historyOf(context).likeliest();
-        phraseWordings(books.phrases);
-        books.accounts.forEach(account => accountKey(account));
-      } else if (books) {
-        timer = setTimeout(step, PAUSE_MS);
+  (done = () => {}): Thunk<() => void> =>
+  (dispatch, getState, context) => {
+    const books = () => selectBooks(getState());
+    // After a restore, starting again is quicker than forgetting.
+    const history = (slotOf(context).history = new History());
+    function* steps(): Steps {
+      // The first screen is drawn first.
+      yield Promise.resolve();
+      if (!getState().books) {
+        return;
+      }
+      yield* prepareSearch(books());
+      for (const month of recent(storedMonths(books()))) {
+        // A month that cannot be read says so where it is asked for.
+        yield dispatch(loadMonths([month])).catch(() => {});
+        // The first Save looks for its slip in every recent month.
+        byId(books().months[month] ?? NO_SLIPS);
+        while (!history.follow(books(), SLIPS_A_STEP)) {
+          yield;
+          history.likeliest();
+          yield;
+        }
       }
     }
-    return () => clearTimeout(timer);
+    return runInSlices(steps(), {done, failed: done});
   };

@@ -113,19 +113,20 @@ function dueAmong(
         );
 }
 
-/**
- * What is due in today's month, skipped or not, the nearest to today first.
- * The months that it reads are among those that start-up loads.
- */
+/** What `findDue` needs in memory: today's month, then those before it. */
+export const monthsForDue = (today: Day): Month[] =>
+  Array.from({length: MONTHS_OF_HISTORY + 1}, (_, back) =>
+    addMonths(monthOf(today), -back),
+  );
+
+/** What is due in today's month, skipped or not, the nearest to today first. */
 export function* findDue(
   books: Pick<Books, 'months' | 'shortcuts'>,
   today: Day,
 ): Steps<Due[]> {
-  const current = monthOf(today);
+  const [current, ...before] = monthsForDue(today);
   const slipsIn = (month: Month) => books.months[month] ?? NO_SLIPS;
-  const earlier = Array.from({length: MONTHS_OF_HISTORY}, (_, back) =>
-    addMonths(current, -1 - back),
-  ).filter(month => slipsIn(month).length);
+  const earlier = before.filter(month => slipsIn(month).length);
   const repeats = yield* repeatsIn(
     [current, ...earlier].reverse().map(slipsIn),
   );

@@ -14,7 +14,7 @@ function isLine(line: Slip['lines'][number] | null): boolean {
 
 /**
  * Whether a stored value has what the books are computed from. Written out
- * because start-up checks 20,000 slips without a JIT, where a schema is too slow.
+ * because thousands of slips are checked at once without a JIT, where a schema is too slow.
  */
 export function isSlipOf(month: Month, value: unknown): value is Slip {
   const slip = value as Slip | null;

@@ -15,9 +15,9 @@ import {
   SUB_FIELD,
   opposite,
   type Side,
-  type SlipLine,
   type SlipType,
 } from '../slips/slip';
+import type {Route} from './habits';
 import type {History} from './history';
 
 /** What suggestions for one line are made from. */
@@ -88,23 +88,26 @@ export function guessAccounts(situation: Situation, side: Side): Account[] {
     : books.phrases.filter(
         phrase => phrase.accountId && text.includes(phraseKey(phrase).trim()),
       );
-  const other = line[ACCOUNT_FIELD[opposite(side)]];
+  const facing = line[ACCOUNT_FIELD[opposite(side)]];
+  // Only between its sub-accounts can one account stand on both sides.
+  const clashes = ({id}: Account) =>
+    id === facing && !books.subAccounts.some(sub => sub.accountId === id);
   return accountsOf(situation, side, [
     ...own,
     ...byPhrase.map(phrase => phrase.accountId),
     ...shared,
-  ]).sort((a, b) => Number(a.id === other) - Number(b.id === other));
+  ]).sort((a, b) => Number(clashes(a)) - Number(clashes(b)));
 }
 
 function byWeight(
   history: History,
-  idOf: (type: SlipType, line: SlipLine) => string | null,
+  idOf: (route: Route) => string | null,
 ): string[] {
   const weights = new Map<string, number>();
-  for (const {type, line, weight} of history.likeliest()) {
-    const id = idOf(type, line);
+  for (const route of history.routes) {
+    const id = route.uses && idOf(route);
     if (id) {
-      weights.set(id, (weights.get(id) ?? 0) + weight);
+      weights.set(id, (weights.get(id) ?? 0) + route.weight);
     }
   }
   return [...weights].sort((a, b) => b[1] - a[1]).map(([id]) => id);
@@ -116,7 +119,7 @@ export function likelyAccounts(situation: Situation, side: Side): Account[] {
   const [own, facing] = [ACCOUNT_FIELD[side], ACCOUNT_FIELD[opposite(side)]];
   const paired =
     type === 'transfer' && line[facing]
-      ? byWeight(history, (_type, past) =>
+      ? byWeight(history, past =>
           past[facing] === line[facing] ? past[own] : null,
         )
       : [];
@@ -126,9 +129,7 @@ export function likelyAccounts(situation: Situation, side: Side): Account[] {
       .map(account => account.id),
     ...[
       ...paired,
-      ...byWeight(history, (other, past) =>
-        other === type ? past[own] : null,
-      ),
+      ...byWeight(history, past => (past.type === type ? past[own] : null)),
       ...STARTERS[`${type} ${side}`].split(' ').map(defaultAccountId),
     ].filter(id => id !== line[facing]),
   ]);
@@ -145,7 +146,7 @@ export function likelySubAccounts(
       .filter(sub => sub.accountId === accountId && !sub.hidden)
       .map(sub => [sub.id, sub]),
   );
-  const used = byWeight(history, (_type, past) =>
+  const used = byWeight(history, past =>
     past[ACCOUNT_FIELD[side]] === accountId ? past[SUB_FIELD[side]] : null,
   ).flatMap(id => all.get(id) ?? []);
   return {subs: [...new Set([...used, ...all.values()])], used: used.length};

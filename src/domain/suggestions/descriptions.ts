@@ -11,6 +11,10 @@ import {
   type SlipType,
 } from '../slips/slip';
 import {isSharedExpense, type Situation} from './accounts';
+import {latestOf} from './habits';
+
+/** Of each list of earlier lines, only the likeliest: this bounds the work of a keystroke. */
+const MOST_PAST = 5000;
 
 /** A phrase, or a line entered before. Either may bring accounts with it. */
 export type Wording =
@@ -76,12 +80,9 @@ export function wordingsFor({books, history, type, line}: Situation): Wordings {
       .map(each => each.id),
   );
   const shared: Wording[] = [];
-  for (const habit of history.likeliest()) {
-    const past = habit.line;
-    if (!past.description) {
-      continue;
-    }
-    const own = habit.type === type;
+  // Decided for each route, of which there are far fewer than habits.
+  const lists = history.routes.map(past => {
+    const own = past.type === type;
     const agrees = main
       ? past.debitAccountId === main || past.creditAccountId === main
       : own &&
@@ -89,17 +90,21 @@ export function wordingsFor({books, history, type, line}: Situation): Wordings {
           !line.creditAccountId ||
           past.creditAccountId === line.creditAccountId);
     if (agrees) {
-      (own ? found.past : shared).push(habit);
-    } else if (
-      !main &&
-      natural.has(past.debitAccountId) &&
-      isSharedExpense(books, type, habit.type, past.debitAccountId)
-    ) {
-      shared.push(habit);
-    } else if (own) {
-      found.rest.push(habit);
+      return own ? found.past : shared;
     }
-  }
+    const debit = past.debitAccountId;
+    return !main &&
+      natural.has(debit) &&
+      isSharedExpense(books, type, past.type, debit)
+      ? shared
+      : own && found.rest;
+  });
+  history.likeliest().forEach(habit => {
+    const list = lists[habit.route.index];
+    if (list && list.length < MOST_PAST) {
+      list.push(habit);
+    }
+  });
   found.past = found.past.concat(shared);
   for (const wording of phraseWordings(books.phrases)) {
     const {accountId} = wording.phrase;
@@ -172,10 +177,7 @@ export function lastAmount({history, line}: Situation): number | undefined {
   const same = habits.filter(
     habit => habit.line.debitAccountId === line.debitAccountId,
   );
-  return (same.length ? same : habits).reduce<
-    (typeof habits)[number] | undefined
-  >(
-    (latest, habit) => (latest && latest.date >= habit.date ? latest : habit),
-    undefined,
-  )?.line.amount;
+  return habits.length
+    ? latestOf(same.length ? same : habits).line.amount
+    : undefined;
 }

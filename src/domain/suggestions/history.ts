@@ -1,98 +1,69 @@
-import {NO_SLIPS, loadedMonths, type Books} from '../books';
+import {NO_SLIPS, loadedMonths, recent, type Books} from '../books';
+import type {Month} from '../calendar';
+import type {Side, Slip, SlipType} from '../slips/slip';
+import {merged} from '../sorted';
 import {
-  dayNumberOf,
-  monthNumberOf,
-  yearOf,
-  type Day,
-  type Month,
-} from '../calendar';
-import {searchKey} from '../search/match';
-import {
-  ACCOUNT_FIELD,
-  freeSides,
-  type Side,
-  type Slip,
-  type SlipLine,
-  type SlipType,
-} from '../slips/slip';
+  addUse,
+  likeliestFirst,
+  newHabit,
+  newRoute,
+  removeUse,
+  routeName,
+  type Habit,
+  type Route,
+  type Use,
+} from './habits';
 import {Votes} from './votes';
 
-/** Suggestions come from this many of the latest months that have slips. */
-const MONTHS_KEPT = 24;
-const HALF_LIFE_DAYS = 60;
-
-interface Use {
-  line: SlipLine;
-  date: Day;
+/** What has been learned of one month. */
+interface Lesson {
+  /** The month's slips when it was last compared with the books. */
+  slips: readonly Slip[];
+  /** Those of them still to be learned. */
+  waiting: Slip[];
 }
-
-/** One description with one pair of accounts on one type of slip, however often it was entered. */
-export interface Habit {
-  type: SlipType;
-  /** The latest use. */
-  line: SlipLine;
-  date: Day;
-  /** Grows with each use, and twice as much for one 60 days later. */
-  weight: number;
-  key: string;
-  uses: Use[];
-}
-
-const weightOn = (day: Day): number =>
-  2 **
-  (((yearOf(day) - 2025) * 372 + monthNumberOf(day) * 31 + dayNumberOf(day)) /
-    HALF_LIFE_DAYS);
-
-function countUse(habit: Habit, {line, date}: Use): void {
-  habit.weight += weightOn(date);
-  if (date >= habit.date) {
-    habit.line = line;
-    habit.date = date;
-  }
-}
-
-const isUseOf = (habit: Habit, type: SlipType, line: SlipLine): boolean =>
-  habit.type === type &&
-  habit.line.debitAccountId === line.debitAccountId &&
-  habit.line.creditAccountId === line.creditAccountId &&
-  habit.line.debitSubId === line.debitSubId &&
-  habit.line.creditSubId === line.creditSubId;
 
 /**
  * What this business has entered lately. It follows the books by their
  * differences, so a Save costs one slip's work and not two years'.
  */
 export class History {
-  private readonly months = new Map<Month, readonly Slip[]>();
+  /** Every route that has been seen, in use or no longer. */
+  readonly routes: Route[] = [];
+  private readonly routesByName = new Map<string, Route>();
+  private readonly lessons = new Map<Month, Lesson>();
   private readonly byDescription = new Map<string, Habit[]>();
   private readonly votes = new Votes();
+  /** In order, without those that have changed since and wait in `moved`. */
   private habits: Habit[] = [];
-  private sorted = true;
+  private readonly moved = new Set<Habit>();
 
-  /** Takes in every change, but at most `newMonths` months not yet read, latest first. True when none is left. */
-  follow(books: Pick<Books, 'months'>, newMonths = Infinity): boolean {
-    const wanted = loadedMonths(books).slice(-MONTHS_KEPT);
-    for (const month of [...this.months.keys()]) {
-      const kept = wanted.includes(month);
-      this.replace(month, kept ? books.months[month] : NO_SLIPS);
-      if (!kept) {
-        this.months.delete(month);
+  /** Forgets what has left the books and learns at most `most` slips, latest first. True when none is left. */
+  follow(books: Pick<Books, 'months'>, most = Infinity): boolean {
+    // A month stays once it is known: dropping one would hold up the first Save of the next.
+    const months = new Set([
+      ...recent(loadedMonths(books)),
+      ...this.lessons.keys(),
+    ]);
+    let left = most;
+    for (const month of months) {
+      const {waiting} = this.compare(month, books.months[month] ?? NO_SLIPS);
+      for (const slip of left > 0 ? waiting.splice(-left) : []) {
+        slip.lines.forEach(line => this.learn({slip, line}));
+        left--;
       }
     }
-    const unread = wanted.filter(month => !this.months.has(month)).reverse();
-    unread
-      .slice(0, newMonths)
-      .forEach(month => this.replace(month, books.months[month]));
-    return unread.length <= newMonths;
+    return [...this.lessons.values()].every(({waiting}) => !waiting.length);
   }
 
-  /** Most used and most recent first. */
+  /** Those with a description, most used and most recent first. */
   likeliest(): readonly Habit[] {
-    if (!this.sorted) {
-      this.habits = this.habits
-        .filter(habit => habit.uses.length)
-        .sort((a, b) => b.weight - a.weight);
-      this.sorted = true;
+    if (this.moved.size) {
+      const worded = [...this.moved].filter(
+        ({uses, line}) => uses.length && line.description,
+      );
+      this.habits = merged(this.habits, worded, likeliestFirst);
+      this.moved.clear();
     }
     return this.habits;
   }
@@ -107,74 +78,70 @@ export class History {
     side: Side,
     counts: (type: SlipType, accountId: string) => boolean,
   ): string[] {
-    const scores = this.votes.tally(description, voter => {
-      const [itsSide, type, accountId] = voter.split(' ');
-      return itsSide === side && counts(type as SlipType, accountId)
-        ? accountId
-        : undefined;
-    });
-    return [...scores]
-      .sort((a, b) => b[1] - a[1])
-      .map(([accountId]) => accountId);
+    return this.votes.tally(
+      description,
+      voter => voter.side === side && counts(voter.type, voter.accountId),
+    );
   }
 
-  private replace(month: Month, slips: readonly Slip[]): void {
-    const before = this.months.get(month) ?? NO_SLIPS;
-    this.months.set(month, slips);
-    if (before === slips) {
-      return;
+  private compare(month: Month, slips: readonly Slip[]): Lesson {
+    const before = this.lessons.get(month) ?? {slips: NO_SLIPS, waiting: []};
+    if (before.slips === slips) {
+      return before;
     }
     // By their lines, which stay the same when only a slip's status changes.
-    const had = new Set(before.map(slip => slip.lines));
-    const added = slips.filter(slip => !had.delete(slip.lines));
-    for (const {type, lines} of before.filter(slip => had.has(slip.lines))) {
-      lines.forEach(line => this.forget(type, line));
-    }
-    for (const {type, lines, date} of added) {
-      lines.forEach(line => this.learn(type, {line, date}));
-    }
-    this.sorted = false;
-  }
-
-  private learn(type: SlipType, use: Use): void {
-    const {line} = use;
-    const alike = this.byDescription.get(line.description) ?? [];
-    let habit = alike.find(each => isUseOf(each, type, line));
-    if (!habit) {
-      habit = {
-        type,
-        ...use,
-        weight: 0,
-        key: searchKey(line.description),
-        uses: [],
-      };
-      this.byDescription.set(line.description, [...alike, habit]);
-      this.habits.push(habit);
-      this.vote(habit, 1);
-    }
-    habit.uses.push(use);
-    countUse(habit, use);
-  }
-
-  private forget(type: SlipType, line: SlipLine): void {
-    const alike = this.byDescription.get(line.description) ?? [];
-    const habit = alike.find(each => isUseOf(each, type, line)) as Habit;
-    Object.assign(habit, {
-      uses: habit.uses.filter(use => use.line !== line),
-      weight: 0,
-      date: '',
-    });
-    habit.uses.forEach(use => countUse(habit, use));
-    if (habit.uses.length === 0) {
-      alike.splice(alike.indexOf(habit), 1);
-      this.vote(habit, -1);
-    }
-  }
-
-  private vote({type, line}: Habit, by: number): void {
-    const voters = freeSides(type).map(
-      side => `${side} ${type} ${line[ACCOUNT_FIELD[side]]}`,
+    const known = new Map(before.slips.map(slip => [slip.lines, slip]));
+    before.waiting.forEach(slip => known.delete(slip.lines));
+    const lesson = {
+      slips,
+      waiting: slips.filter(slip => !known.delete(slip.lines)),
+    };
+    known.forEach(slip =>
+      slip.lines.forEach(line => this.forget({slip, line})),
     );
-    this.votes.count(line.description, voters, by);
+    this.lessons.set(month, lesson);
+    return lesson;
+  }
+
+  private routeOf(use: Use): Route {
+    const name = routeName(use.slip.type, use.line);
+    let route = this.routesByName.get(name);
+    if (!route) {
+      route = newRoute(use, this.routes.length);
+      this.routes.push(route);
+      this.routesByName.set(name, route);
+    }
+    return route;
+  }
+
+  /** The habit that a use belongs to, taken out of the order since it is about to change. */
+  private habitOf(use: Use): Habit {
+    const route = this.routeOf(use);
+    const alike = this.byDescription.get(use.line.description) ?? [];
+    let habit = alike.find(each => each.route === route);
+    if (!habit) {
+      habit = newHabit(use, route);
+      alike.push(habit);
+      this.byDescription.set(use.line.description, alike);
+      this.votes.count(habit, 1);
+    } else if (use.line.description && !this.moved.has(habit)) {
+      this.habits.splice(this.habits.indexOf(habit), 1);
+    }
+    this.moved.add(habit);
+    return habit;
+  }
+
+  private learn(use: Use): void {
+    addUse(this.habitOf(use), use);
+  }
+
+  private forget(use: Use): void {
+    const habit = this.habitOf(use);
+    removeUse(habit, use.line);
+    if (habit.uses.length === 0) {
+      const alike = this.byDescription.get(use.line.description) as Habit[];
+      alike.splice(alike.indexOf(habit), 1);
+      this.votes.count(habit, -1);
+    }
   }
 }

@@ -1,62 +1,110 @@
-import {fold} from '../search/match';
+import {addTo} from '../copying/steps';
+import {hiragana} from '../search/kana';
+import {searchKey} from '../search/match';
+import {
+  ACCOUNT_FIELD,
+  freeSides,
+  type Side,
+  type SlipType,
+} from '../slips/slip';
+import {compareText} from '../text';
+import {memo} from '../memo';
+import type {Habit, Route} from './habits';
 
-/** The whole text counts for this many pairs, so that a known text outvotes its parts. */
-const WHOLE_TEXT = 3;
-
-/** Digits are dates, counts and serial numbers, and say nothing of the account. */
-function clues(description: string): Map<string, number> {
-  const text = `^${fold(description).replace(/[\d\s]+/g, '')}$`;
-  const found = new Map<string, number>();
-  for (let at = 0; text.length > 2 && at < text.length - 1; at++) {
-    found.set(text.slice(at, at + 2), 1);
-  }
-  return text.length > 2 ? found.set(text, WHOLE_TEXT) : found;
+/** An account on one side of one type of slip. */
+interface Voter {
+  type: SlipType;
+  side: Side;
+  accountId: string;
 }
 
-/** Learns which accounts go with which character pairs. */
-export class Votes {
-  private readonly counts = new Map<string, Map<string, number>>();
+type Scores = Map<string, number>;
 
-  /** `by` is 1 to learn and -1 to forget. */
-  count(description: string, voters: readonly string[], by: number): void {
-    for (const clue of clues(description).keys()) {
-      let counts = this.counts.get(clue);
+/** Digits are dates, counts and serial numbers, and say nothing of the account. */
+const wordsOf = (key: string): string =>
+  hiragana(key.replace(/\d+/g, '').trim().replace(/\s+/g, ' '));
+
+const stemOf = (words: string): string => words.replace(/ /g, '');
+
+function pairsOf(words: string): Set<string> {
+  const text = words && `^${words}$`;
+  const pairs = new Set<string>();
+  for (let at = 0; at < text.length - 1; at++) {
+    pairs.add(text.slice(at, at + 2));
+  }
+  return pairs;
+}
+
+const add = <Key>(totals: Map<Key, number>, key: Key, amount: number) =>
+  totals.set(key, (totals.get(key) ?? 0) + amount);
+
+/** Learns which accounts go with which texts and which character pairs. */
+export class Votes {
+  private readonly byPair = new Map<string, Map<Voter, number>>();
+  private readonly byStem = new Map<string, Habit[]>();
+  private readonly voters = new Map<string, Voter>();
+
+  /** One object for each voter, however many routes it is on. */
+  private readonly votersOf = memo((route: Route): Voter[] =>
+    freeSides(route.type).map(side => {
+      const voter = {
+        type: route.type,
+        side,
+        accountId: route[ACCOUNT_FIELD[side]],
+      };
+      const name = Object.values(voter).join();
+      this.voters.set(name, this.voters.get(name) ?? voter);
+      return this.voters.get(name) as Voter;
+    }),
+  );
+
+  /** `by` is 1 to learn a new habit and -1 to forget one, which by then weighs nothing. */
+  count(habit: Habit, by: 1 | -1): void {
+    const words = wordsOf(habit.key);
+    const voters = this.votersOf(habit.route);
+    if (words && by > 0) {
+      addTo(this.byStem, stemOf(words), habit);
+    }
+    for (const pair of pairsOf(words)) {
+      let counts = this.byPair.get(pair);
       if (!counts) {
-        this.counts.set(clue, (counts = new Map()));
+        this.byPair.set(pair, (counts = new Map()));
       }
       for (const voter of voters) {
-        counts.set(voter, (counts.get(voter) ?? 0) + by);
+        add(counts, voter, by);
       }
     }
   }
 
   /**
-   * Each clue shares one vote among the accounts seen with it, squared so that
-   * a clue that always meant one account outweighs several common ones.
-   * `accountOf` names the account that a voter stands for, or none to leave it out.
+   * Accounts that had this very text, by use and recency; then by character
+   * pairs. Each pair shares one vote among the accounts seen with it, squared
+   * so that one that always meant one account outweighs several common ones.
    */
-  tally(
-    description: string,
-    accountOf: (voter: string) => string | undefined,
-  ): Map<string, number> {
-    const scores = new Map<string, number>();
-    for (const [clue, weight] of clues(description)) {
-      const seen = new Map<string, number>();
+  tally(description: string, counts: (voter: Voter) => boolean): string[] {
+    const words = wordsOf(searchKey(description));
+    const same: Scores = new Map();
+    for (const {route, weight} of this.byStem.get(stemOf(words)) ?? []) {
+      for (const {accountId} of this.votersOf(route).filter(counts)) {
+        add(same, accountId, weight);
+      }
+    }
+    const similar: Scores = new Map();
+    for (const pair of pairsOf(words)) {
+      const seen: Scores = new Map();
       let total = 0;
-      this.counts.get(clue)?.forEach((count, voter) => {
-        const accountId = count > 0 && accountOf(voter);
-        if (accountId) {
-          seen.set(accountId, (seen.get(accountId) ?? 0) + count);
+      this.byPair.get(pair)?.forEach((count, voter) => {
+        if (count > 0 && counts(voter)) {
+          add(seen, voter.accountId, count);
           total += count;
         }
       });
-      seen.forEach((count, accountId) =>
-        scores.set(
-          accountId,
-          (scores.get(accountId) ?? 0) + weight * (count / total) ** 2,
-        ),
-      );
+      seen.forEach((count, id) => add(similar, id, (count / total) ** 2));
     }
-    return scores;
+    const lead = (scores: Scores, a: string, b: string) =>
+      (scores.get(b) ?? 0) - (scores.get(a) ?? 0);
+    return [...similar.keys()].sort(
+      (a, b) => lead(same, a, b) || lead(similar, a, b) || compareText(a, b),
+    );
   }
 }

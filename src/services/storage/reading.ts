@@ -26,6 +26,12 @@ import {
 } from './layout';
 import {corrupt, readValues} from './values';
 
+/**
+ * Start-up reads back to the previous fiscal year, but no further than this
+ * many slips once it has today's month. The rest follow the first screen.
+ */
+const SLIPS_AT_START = 1000;
+
 const read = (store: KeyValueStore, set: string, names: readonly string[]) =>
   readValues(
     store,
@@ -84,7 +90,7 @@ export async function readSettings<Settings>(
   }
 }
 
-/** Every document and summary, and the slips from the previous fiscal year on. */
+/** Every document and summary, and the latest slips. */
 export async function readBooks(
   store: KeyValueStore,
   set: string,
@@ -105,10 +111,14 @@ export async function readBooks(
   const first = monthOf(
     entryWindow(today, documents.business.fiscalStartMonth).from,
   );
-  const recent = stored.filter(month => month >= first);
+  let slips = 0;
+  const latest = [...stored].reverse().filter(month => {
+    slips += summaries[month].slips;
+    return month >= (slips > SLIPS_AT_START ? monthOf(today) : first);
+  });
   return {
     ...documents,
     summaries,
-    months: await readMonths(store, set, summaries, recent),
+    months: await readMonths(store, set, summaries, latest.reverse()),
   };
 }

@@ -1,3 +1,4 @@
+import {memo} from '../../domain/memo';
 import {Refusal, detailOf} from '../../domain/problem';
 import type {KeyValueStore} from './keyValueStore';
 
@@ -94,6 +95,20 @@ export async function readValues(
   });
 }
 
+const itemJson = memo((item: object) => JSON.stringify(item));
+
+/** A list's items are written out once each, so a Save does not pay for its whole month. */
+function jsonOf(value: unknown): string {
+  if (!Array.isArray(value) || typeof value[0] !== 'object') {
+    return JSON.stringify(value);
+  }
+  const items = value.map(itemJson);
+  // Brackets around the joined text would have it copied once more.
+  items[0] = `[${items[0]}`;
+  items[items.length - 1] += ']';
+  return items.join();
+}
+
 /** All of them or none. */
 export function writeValues(
   store: KeyValueStore,
@@ -101,7 +116,7 @@ export function writeValues(
 ): Promise<void> {
   const entries: Record<string, string> = {};
   for (const [key, value] of Object.entries(values)) {
-    const parts = split(JSON.stringify(value));
+    const parts = split(jsonOf(value));
     parts.forEach((part, at) => {
       entries[partKey(key, at)] = at ? part : `${parts.length}\n${part}`;
     });

@@ -1,0 +1,56 @@
+import {BENCH_TODAY, sampleBooks} from '../../bench/sampleBooks';
+import {loadedMonths} from '../../src/domain/books';
+import {findDue} from '../../src/domain/copying/due';
+import {finish} from '../../src/domain/copying/steps';
+import {workOutDue} from '../../src/store/copying';
+import {currentHistory, learnHistory} from '../../src/store/history';
+import {keyOf, payment, save, storeWith} from '../storage/support';
+import {memoryStore} from '../support/memoryStore';
+import {startApp} from '../support/testApp';
+
+const seed = sampleBooks(1);
+let stored;
+beforeAll(async () => {
+  stored = (await storeWith(seed)).values;
+});
+
+const busyApp = () =>
+  startApp({keyValues: memoryStore(new Map(stored)), today: BENCH_TODAY});
+const learned = app => new Promise(done => app.dispatch(learnHistory(done)));
+const usesIn = app =>
+  app.dispatch(currentHistory()).routes.reduce((n, {uses}) => n + uses, 0);
+const linesIn = months =>
+  Object.values(months).flatMap(slips => slips.flatMap(slip => slip.lines));
+
+test('busy books open on the latest month, and the rest follow with a Save among them', async () => {
+  const app = await busyApp();
+  expect(loadedMonths(app.books())).toEqual(['2027-03']);
+  const learning = learned(app);
+  await save(app, payment('2026-05-01', '途中で保存'));
+  await learning;
+  expect(loadedMonths(app.books())).toEqual(Object.keys(seed.months));
+  expect(usesIn(app)).toBe(linesIn(seed.months).length + 1);
+});
+
+test('what is due does not depend on which months have been read', async () => {
+  const app = await busyApp();
+  const today = '2027-04-01';
+  const next = await startApp({keyValues: app.keyValues, today});
+  const dues = await new Promise((done, failed) =>
+    next.dispatch(workOutDue({done, failed})),
+  );
+  expect(dues.length).toBeGreaterThan(90);
+  expect(dues).toEqual(finish(findDue({...seed.documents, ...seed}, today)));
+});
+
+test('a month that cannot be read keeps no other from being learned', async () => {
+  const app = await busyApp();
+  app.keyValues.values.set(keyOf(app.keyValues, 'slips/2026-10'), '1\n[');
+  await learned(app);
+  const others = {...seed.months, '2026-10': []};
+  expect(usesIn(app)).toBe(linesIn(others).length);
+});
+
+test('with no books there is nothing to learn', async () => {
+  await expect(learned(await startApp())).resolves.toBeUndefined();
+});

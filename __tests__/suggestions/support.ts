@@ -1,0 +1,31 @@
+import {findAccount} from '../../src/domain/chart/account';
+import {emptyLine, newDraft} from '../../src/domain/slips/draft';
+import {History} from '../../src/domain/suggestions/history';
+import {line, seedWith, slip, TODAY} from '../support/seeds';
+
+export const paid = (date, code, text, amount = 1000, more = {}) =>
+  slip('payment', date, [line(code, 111, amount, text, more)]);
+
+/** A line of a new slip, in a business that has entered these slips. */
+export function situationAfter(slips, type, fields = {}, documents = {}) {
+  const seed = seedWith(slips, {}, {phrases: [], ...documents});
+  const history = new History();
+  history.follow(seed);
+  const {preset} = newDraft(seed.documents, type, TODAY);
+  return {
+    books: seed.documents,
+    history,
+    type,
+    line: {...emptyLine(preset), ...fields},
+  };
+}
+
+export const codesOf = accounts => accounts.map(each => Number(each.code));
+
+export function hiding(situation, id) {
+  const hidden = {...findAccount(situation.books, id), hidden: true};
+  const accounts = situation.books.accounts.map(each =>
+    each.id === id ? hidden : each,
+  );
+  return {...situation, books: {...situation.books, accounts}};
+}

@@ -1,0 +1,102 @@
+import {dayNumberOf, monthNumberOf, yearOf, type Day} from '../calendar';
+import {searchKey} from '../search/match';
+import type {Sides} from '../slips/rules';
+import {
+  compareSlips,
+  type Slip,
+  type SlipLine,
+  type SlipType,
+} from '../slips/slip';
+
+const HALF_LIFE_DAYS = 64;
+
+/** One pair of accounts, with their sub-accounts, on one type of slip. */
+export interface Route extends Pick<SlipLine, keyof Sides> {
+  type: SlipType;
+  /** Its place in `History.routes`. */
+  index: number;
+  /** Of all its habits together. */
+  weight: number;
+  uses: number;
+}
+
+export interface Use {
+  slip: Slip;
+  line: SlipLine;
+}
+
+/** One description on one route, however often it was entered. Its own `slip` and `line` are the latest. */
+export interface Habit extends Use {
+  type: SlipType;
+  route: Route;
+  /** Grows with each use, and twice as much for one two months later. */
+  weight: number;
+  key: string;
+  uses: Use[];
+}
+
+/** Straight between its doublings, so that sums are exact and a use can be taken away again. */
+function weightOn(day: Day): number {
+  const days =
+    (yearOf(day) - 2025) * 372 + monthNumberOf(day) * 31 + dayNumberOf(day);
+  const doublings = Math.floor(days / HALF_LIFE_DAYS);
+  return 2 ** doublings * (days - (doublings - 1) * HALF_LIFE_DAYS);
+}
+
+export const routeName = (type: SlipType, sides: Sides): string =>
+  `${type} ${sides.debitAccountId} ${sides.debitSubId} ${sides.creditAccountId} ${sides.creditSubId}`;
+
+export const newRoute = ({slip, line}: Use, index: number): Route => ({
+  debitAccountId: line.debitAccountId,
+  debitSubId: line.debitSubId,
+  creditAccountId: line.creditAccountId,
+  creditSubId: line.creditSubId,
+  type: slip.type,
+  index,
+  weight: 0,
+  uses: 0,
+});
+
+export const newHabit = ({slip, line}: Use, route: Route): Habit => ({
+  slip,
+  line,
+  type: slip.type,
+  route,
+  weight: 0,
+  key: searchKey(line.description),
+  uses: [],
+});
+
+/** Negative when the first was entered later. */
+export const latestFirst = (a: Use, b: Use): number =>
+  compareSlips(b.slip, a.slip) || b.line.lineNo - a.line.lineNo;
+
+export const likeliestFirst = (a: Habit, b: Habit): number =>
+  b.weight - a.weight || latestFirst(a, b);
+
+export const latestOf = <Item extends Use>(uses: readonly Item[]): Item =>
+  uses.reduce((latest, use) => (latestFirst(use, latest) < 0 ? use : latest));
+
+function weigh(habit: Habit, {slip}: Use, by: 1 | -1): void {
+  const weight = by * weightOn(slip.date);
+  habit.weight += weight;
+  habit.route.weight += weight;
+  habit.route.uses += by;
+}
+
+export function addUse(habit: Habit, use: Use): void {
+  habit.uses.push(use);
+  weigh(habit, use, 1);
+  if (latestFirst(use, habit) < 0) {
+    habit.slip = use.slip;
+    habit.line = use.line;
+  }
+}
+
+export function removeUse(habit: Habit, line: SlipLine): void {
+  const at = habit.uses.findIndex(use => use.line === line);
+  weigh(habit, habit.uses.splice(at, 1)[0], -1);
+  if (habit.line === line && habit.uses.length) {
+    Object.assign(habit, latestOf(habit.uses));
+  }
+}
