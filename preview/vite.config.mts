@@ -79,6 +79,7 @@ export default defineConfig({
     outDir: '../dist/preview',
     emptyOutDir: true,
     reportCompressedSize: false,
+    license: {fileName: 'LICENSES.md'},
     rolldownOptions: {moduleTypes: {'.js': 'jsx'}},
   },
 });
