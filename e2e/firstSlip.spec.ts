@@ -96,10 +96,14 @@ test('a failed write keeps the form open and says so, and Save works once there 
     IDBObjectStore.prototype.put = () => {
       throw new DOMException('The disk is full', 'QuotaExceededError');
     };
-    return () => void (IDBObjectStore.prototype.put = put);
+    return () => {
+      IDBObjectStore.prototype.put = put;
+    };
   });
   await button(page, 'Save').click();
-  await expect(text(page, /^Not saved: the device’s storage refused/).first()).toBeVisible();
+  await expect(
+    text(page, /^Not saved: the device’s storage refused/).first(),
+  ).toBeVisible();
   await expectLine(page, {Description: '電池', Amount: '550'});
   await makeRoom.evaluate(call => call());
   await save(page);

@@ -51,7 +51,7 @@ export const en = {
   savePhrase: 'Save as phrase',
   phraseSaved: 'Saved as a phrase',
   guided: 'Guided',
-  guidedReminder: 'Your firm has questions for this account.',
+  guidedReminder: 'No. {{number}} saved without Guided answers.',
   answer: 'Answer',
   answersOutdated:
     'The Guided answers are out of date: the description has changed since.',
@@ -139,7 +139,7 @@ export const ja: typeof en = {
   savePhrase: '定型文に登録',
   phraseSaved: '定型文に登録しました',
   guided: 'ガイド',
-  guidedReminder: 'この科目には会計事務所からの質問があります。',
+  guidedReminder: 'No. {{number}} を保存（ガイドは未回答）',
   answer: '答える',
   answersOutdated: '摘要が書き換えられたため、ガイドの回答と一致していません。',
   includedTax: '内消費税({{rate}}%) {{tax}}',

@@ -58,7 +58,7 @@ export function useSaving(
         toast(
           unanswered
             ? {
-                text: `${saved} ${t('entry.guidedReminder')}`,
+                text: t('entry.guidedReminder', {number: slip.number}),
                 action: {
                   label: t('entry.answer'),
                   onPress: () =>

@@ -113,6 +113,7 @@ export function AmountPad({line}: {line: number}): ReactElement {
       ],
     ];
   }, [t]);
+  const above = fromAbove(form.state.draft, line, 'amount');
   const taxChips = (
     <ChoiceChips
       label={t('slip.taxCategory')}
@@ -136,7 +137,7 @@ export function AmountPad({line}: {line: number}): ReactElement {
       {layout === 'phone' ? (
         <Chips scroll>
           <Offers line={line} />
-          {fromAbove(form.state.draft, line, 'amount') && (
+          {above && (
             <Chip
               label={t('entry.sameAsAbove')}
               onPress={() => sameAsAbove(form)}
