@@ -41,13 +41,17 @@ export const monthValues = (months: Months): Record<string, unknown> =>
     ]),
   );
 
+/** The length of list from which compiling its schema saves time. */
+const WORTH_COMPILING = 500;
+
 /** A value that is gone is damage too, whatever default its schema has. */
 export function checked<T>(
   schema: z.ZodType<T>,
   value: unknown,
   name: string,
 ): T {
-  const result = schema.safeParse(value);
+  const long = Array.isArray(value) && value.length >= WORTH_COMPILING;
+  const result = (long ? z.compile(schema) : schema).safeParse(value);
   if (value === undefined || !result.success) {
     throw corrupt(name);
   }
