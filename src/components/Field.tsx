@@ -48,7 +48,7 @@ export function Input({
 }
 
 /** The box, not the input in it, shows the focus: it also holds icons and buttons. */
-function BoxedInput({
+export function BoxedInput({
   before,
   after,
   wrong,

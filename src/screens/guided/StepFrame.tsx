@@ -90,6 +90,6 @@ export function StepFrame({
 const useStyles = themedStyles(({colors}) => ({
   mark: {flex: 1, height: 3, backgroundColor: colors.border},
   reached: {backgroundColor: colors.accent},
-  words: {paddingVertical: 2},
+  words: {paddingTop: 5, paddingBottom: 2},
   body: {paddingHorizontal: 10, paddingBottom: 4, gap: 4},
 }));

@@ -1,13 +1,12 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Chip, Chips} from '../../components/Chip';
-import {Input} from '../../components/Field';
-import {Column, Row} from '../../components/layout';
+import {BoxedInput} from '../../components/Field';
+import {Column, Fill, Row} from '../../components/layout';
 import {offersFor} from '../../domain/guided/offers';
 import {promptOf, type Question} from '../../domain/guided/template';
 import {useWords} from '../../i18n/useWords';
-import {themedStyles} from '../../theme/styles';
 import {TOUCH} from '../../theme/theme';
 import {onKeys, useUpAndDown} from './keys';
 import {NumberPad} from './NumberPad';
@@ -37,7 +36,6 @@ export function TypedAnswer({
   ...exits
 }: Props): ReactElement {
   const {t, language} = useWords();
-  const styles = useStyles();
   const isNumber = question.kind === 'number';
   const [untouched, setUntouched] = useState(true);
   const [marked, setMarked] = useState(-1);
@@ -62,23 +60,24 @@ export function TypedAnswer({
     <View style={[styles.parts, !narrow && styles.beside]}>
       <Column gap={0} grow={!narrow}>
         <Row>
-          <Input
-            key={padPresses}
-            autoFocus
-            aria-label={promptOf(question, language)}
-            placeholder={t(isNumber ? 'guided.number' : hint)}
-            defaultValue={text}
-            selectTextOnFocus={isNumber && untouched}
-            showSoftInputOnFocus={!isNumber && wantsKeyboard}
-            autoCorrect={!isNumber}
-            returnKeyType={last ? 'done' : 'next'}
-            blurOnSubmit={false}
-            onTouchStart={() => setWantsKeyboard(true)}
-            onChangeText={type}
-            onSubmitEditing={take}
-            onKeyPress={onKeys(exits)}
-            style={styles.field}
-          />
+          <Fill>
+            <BoxedInput
+              key={padPresses}
+              autoFocus
+              aria-label={promptOf(question, language)}
+              placeholder={t(isNumber ? 'guided.number' : hint)}
+              defaultValue={text}
+              selectTextOnFocus={isNumber && untouched}
+              showSoftInputOnFocus={!isNumber && wantsKeyboard}
+              autoCorrect={!isNumber}
+              returnKeyType={last ? 'done' : 'next'}
+              blurOnSubmit={false}
+              onTouchStart={() => setWantsKeyboard(true)}
+              onChangeText={type}
+              onSubmitEditing={take}
+              onKeyPress={onKeys(exits)}
+            />
+          </Fill>
           <Button
             title={t(last ? 'guided.finish' : 'guided.next')}
             onPress={take}
@@ -117,18 +116,9 @@ export function TypedAnswer({
   );
 }
 
-const useStyles = themedStyles(({colors}) => ({
+const styles = StyleSheet.create({
   parts: {columnGap: 12, paddingTop: 2},
   beside: {flexDirection: 'row', alignItems: 'flex-start'},
-  field: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH,
-    paddingHorizontal: 12,
-    borderWidth: 1,
-    borderRadius: 8,
-    borderColor: colors.outline,
-  },
   /** Holds its height, so that the keypad below never moves under a finger. */
   line: {minHeight: TOUCH, justifyContent: 'center'},
-}));
+});
