@@ -23,3 +23,11 @@ body,
 #root {
   display: flex;
 }
+
+/* A tablet keeps the screen under another laid out; `display: none` would throw that work away. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none;
+  opacity: 0;
+}

@@ -4,7 +4,8 @@ import {Button} from './Button';
 import {Column} from './layout';
 import type {Attempt} from './useAttempt';
 
-interface Props extends Pick<Attempt, 'busy' | 'error'> {
+interface Props extends Pick<Attempt, 'error'> {
+  busy: boolean;
   title: string;
   onPress(): void;
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
-import {useTheme} from '../theme/styles';
+import {themedStyles} from '../theme/styles';
 import {FONTS, type Tone} from '../theme/theme';
 
 export interface Props extends TextProps {
@@ -24,7 +24,7 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const {colors} = useTheme();
+  const tones = useTones();
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
@@ -33,7 +33,7 @@ export function Text({
         styles[size],
         align && styles[align],
         grow && styles.grow,
-        {color: color ?? colors[tone]},
+        color ? {color} : tones[tone],
         style,
       ]}
       {...rest}
@@ -44,6 +44,16 @@ export function Text({
 export const Heading = (props: Props): ReactElement => (
   <Text role="heading" size="large" bold {...props} />
 );
+
+const useTones = themedStyles(({colors}) => ({
+  text: {color: colors.text},
+  muted: {color: colors.muted},
+  accent: {color: colors.accent},
+  success: {color: colors.success},
+  danger: {color: colors.danger},
+  warning: {color: colors.warning},
+  onPrimary: {color: colors.onPrimary},
+}));
 
 const styles = StyleSheet.create({
   regular: {fontFamily: FONTS.regular, includeFontPadding: false},

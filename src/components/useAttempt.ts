@@ -5,23 +5,20 @@ import {useToast} from './Toast';
 export interface Attempt {
   /** Runs the job unless one is running, so a double tap does it once. */
   run(job: () => unknown): Promise<void>;
-  busy: boolean;
   /** Why the last job failed, in words. */
   error: string | undefined;
 }
 
-/** For a form: the failure is the caller's to show beside what was typed. */
-export function useAttempt(): Attempt {
+/** For a job too quick for a spinner: it redraws its user only if it fails. */
+export function useQuickAttempt(): Attempt {
   const {explain} = useWords();
   const running = useRef(false);
-  const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<unknown>();
   const run = useCallback(async (job: () => unknown) => {
     if (running.current) {
       return;
     }
     running.current = true;
-    setBusy(true);
     setFailure(undefined);
     try {
       await job();
@@ -29,14 +26,28 @@ export function useAttempt(): Attempt {
       setFailure(error);
     } finally {
       running.current = false;
-      setBusy(false);
     }
   }, []);
-  return {
-    run,
-    busy,
-    error: failure === undefined ? undefined : explain(failure),
-  };
+  return {run, error: failure === undefined ? undefined : explain(failure)};
+}
+
+/** For a form: the failure is the caller's to show beside what was typed. */
+export function useAttempt(): Attempt & {busy: boolean} {
+  const {run: once, error} = useQuickAttempt();
+  const [busy, setBusy] = useState(false);
+  const run = useCallback(
+    (job: () => unknown) =>
+      once(async () => {
+        setBusy(true);
+        try {
+          await job();
+        } finally {
+          setBusy(false);
+        }
+      }),
+    [once],
+  );
+  return {run, busy, error};
 }
 
 /** For a one-tap action: a failure is shown as a toast. */

@@ -1,8 +1,8 @@
 import type {TFunction} from 'i18next';
-import {useMemo} from 'react';
+import {createContext, useContext, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Language} from '../domain/text';
-import {problemText} from '.';
+import {i18n, problemText} from '.';
 
 export interface Words {
   t: TFunction;
@@ -11,11 +11,29 @@ export interface Words {
   explain(cause: unknown): string;
 }
 
-export function useWords(): Words {
-  const {t, i18n} = useTranslation();
+export const WordsContext = createContext<Words | null>(null);
+
+export const useWords = (): Words => useContext(WordsContext) as Words;
+
+/** A text without values is looked up once: a slip asks for a hundred as it opens. */
+function remembering(translate: TFunction): TFunction {
+  const known = new Map<string, string>();
+  const lookUp = translate as (key: string, values?: object) => string;
+  return ((key, values) => {
+    const text = (!values && known.get(key)) || lookUp(key, values);
+    if (!values) {
+      known.set(key, text);
+    }
+    return text;
+  }) satisfies typeof lookUp as TFunction;
+}
+
+/** For the one provider. `useTranslation` in every component would cost each a copy of the instance. */
+export function useCurrentWords(): Words {
+  const {t: translate} = useTranslation(undefined, {i18n});
   const language = i18n.language as Language;
-  return useMemo(
-    () => ({t, language, explain: cause => problemText(t, cause)}),
-    [t, language],
-  );
+  return useMemo(() => {
+    const t = remembering(translate);
+    return {t, language, explain: cause => problemText(t, cause)};
+  }, [translate, language]);
 }

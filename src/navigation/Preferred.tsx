@@ -1,7 +1,7 @@
 import {useLayoutEffect, type ReactElement, type ReactNode} from 'react';
-import {I18nextProvider} from 'react-i18next';
 import {StatusBar, useColorScheme} from 'react-native';
 import {i18n} from '../i18n';
+import {WordsContext, useCurrentWords} from '../i18n/useWords';
 import {useAppSelector, useServices} from '../store/hooks';
 import {ThemeProvider} from '../theme/ThemeProvider';
 
@@ -9,6 +9,7 @@ import {ThemeProvider} from '../theme/ThemeProvider';
 export function Preferred({children}: {children: ReactNode}): ReactElement {
   const {deviceLanguage} = useServices();
   const {language, appearance} = useAppSelector(state => state.preferences);
+  const words = useCurrentWords();
   const scheme = useColorScheme();
   const dark = (appearance === 'device' ? scheme : appearance) === 'dark';
   useLayoutEffect(() => {
@@ -17,9 +18,9 @@ export function Preferred({children}: {children: ReactNode}): ReactElement {
     );
   }, [language, deviceLanguage]);
   return (
-    <I18nextProvider i18n={i18n}>
+    <WordsContext value={words}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <ThemeProvider dark={dark}>{children}</ThemeProvider>
-    </I18nextProvider>
+    </WordsContext>
   );
 }

@@ -38,7 +38,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Home: {screen: HomeTabs, options: bare},
 
-        Entry: EntryScreen,
+        Entry: {screen: EntryScreen, options: bare},
 
         Receipt: ReceiptScreen,
         Send: SendScreen,

@@ -5,6 +5,7 @@ import {
   type SubAccount,
 } from '../chart/account';
 import {searchAccounts} from '../chart/accountSearch';
+import {defaultAccountId} from '../chart/defaultChart';
 import {memo} from '../memo';
 import {fold, matcher, matching, search, searchKey} from '../search/match';
 import {ACCOUNT_FIELD, FIXED_SIDE, freeSides, type Side} from '../slips/slip';
@@ -66,6 +67,10 @@ export const NO_CHOICES: Choices = {chips: [], list: [], preferred: -1};
 
 /** The choices for what has been typed. The slow part is done once, on entering the cell. */
 export type Chooser = (typed: string) => Choices;
+
+/** Opening and closing inventory have the lowest codes among the expenses, and are used once a year. */
+const YEAR_END = ['611', '613'].map(defaultAccountId);
+const isYearEnd = (account: Account): boolean => YEAR_END.includes(account.id);
 
 const accountChoices = (
   accounts: readonly Account[],
@@ -148,6 +153,10 @@ function accountChooser(
     !line[ACCOUNT_FIELD[side]] &&
     side === freeSides(type)[0];
   const wordings = blank ? wordingsFor(situation) : undefined;
+  const listed = [
+    ...offered.filter(account => !isYearEnd(account)),
+    ...offered.filter(isYearEnd),
+  ];
   const first = side === 'debit' ? 'expense' : 'revenue';
   return typed => {
     const text = tidy(typed);
@@ -166,7 +175,7 @@ function accountChooser(
         list: [
           ...[...new Set([first, ...CATEGORIES])].flatMap(category =>
             accountChoices(
-              offered.filter(account => account.category === category),
+              listed.filter(account => account.category === category),
               side,
             ),
           ),

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
@@ -14,7 +14,7 @@ import {themedStyles} from '../../theme/styles';
 import {RADIUS} from '../../theme/theme';
 
 /** On Home, when there is work that no recent backup holds. */
-export function BackupReminder(): ReactElement | null {
+export const BackupReminder = memo(function Reminder(): ReactElement | null {
   const {t, language} = useWords();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -48,7 +48,7 @@ export function BackupReminder(): ReactElement | null {
       </Row>
     </View>
   ) : null;
-}
+});
 
 const useStyles = themedStyles(({colors}) => ({
   notice: {

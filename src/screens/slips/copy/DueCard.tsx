@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {memo, useMemo, useState, type ReactElement} from 'react';
 import {Menu} from '../../../components/Dialog';
 import {formatShortDay, monthOf, type Month} from '../../../domain/calendar';
 import {proposalOf, type Due} from '../../../domain/copying/due';
@@ -16,7 +16,7 @@ export interface DueHandlers {
   onSkip(skip: Skip): void;
 }
 
-export function DueCard({
+export const DueCard = memo(function Card({
   due,
   onStart,
   onSkip,
@@ -67,4 +67,4 @@ export function DueCard({
       )}
     </>
   );
-}
+});

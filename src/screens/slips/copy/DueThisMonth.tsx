@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {memo, useCallback, useState, type ReactElement} from 'react';
 import {useToast} from '../../../components/Toast';
 import {useReported} from '../../../components/useAttempt';
 import type {Books} from '../../../domain/books';
@@ -15,15 +15,15 @@ import {Shelf} from './Shelf';
 
 const FEW = 4;
 
-interface Props {
-  books: Books;
+interface Props extends Pick<Books, 'drafts' | 'shortcuts'> {
   /** From `useDue`. */
   found: readonly Due[];
   onStart(draft: Draft): void;
 }
 
-export function DueThisMonth({
-  books,
+export const DueThisMonth = memo(function Dues({
+  drafts,
+  shortcuts,
   found,
   onStart,
 }: Props): ReactElement | null {
@@ -32,21 +32,24 @@ export function DueThisMonth({
   const toast = useToast();
   const reported = useReported();
   const [all, setAll] = useState(false);
-  const dues = stillOffered(books, found);
-  const skips = skipsIn(books, monthOf(useToday()));
-  const skip = (skipped: Skip) =>
-    reported(async () => {
-      await dispatch(skipDue(skipped, true));
-      toast({
-        text: t(
-          skipped.month ? 'copy.due.skippedMonth' : 'copy.due.skippedForGood',
-        ),
-        action: {
-          label: t('common.undo'),
-          onPress: () => reported(() => dispatch(skipDue(skipped, false))),
-        },
-      });
-    });
+  const dues = stillOffered({drafts, shortcuts}, found);
+  const skips = skipsIn({shortcuts}, monthOf(useToday()));
+  const skip = useCallback(
+    (skipped: Skip) =>
+      reported(async () => {
+        await dispatch(skipDue(skipped, true));
+        toast({
+          text: t(
+            skipped.month ? 'copy.due.skippedMonth' : 'copy.due.skippedForGood',
+          ),
+          action: {
+            label: t('common.undo'),
+            onPress: () => reported(() => dispatch(skipDue(skipped, false))),
+          },
+        });
+      }),
+    [dispatch, reported, t, toast],
+  );
   return dues.length + skips.length === 0 && !all ? null : (
     <>
       <Shelf
@@ -70,4 +73,4 @@ export function DueThisMonth({
       )}
     </>
   );
-}
+});

@@ -17,7 +17,11 @@ export function useDue({summaries}: Books): readonly Due[] {
     () =>
       dispatch(
         workOutDue({
-          done: setDues,
+          // Most slips change nothing here, and then nothing is redrawn.
+          done: found =>
+            setDues(shown =>
+              JSON.stringify(shown) === JSON.stringify(found) ? shown : found,
+            ),
           failed: error => toast({text: explain(error), failed: true}),
         }),
       ),

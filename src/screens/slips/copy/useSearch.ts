@@ -7,6 +7,7 @@ import {useAppDispatch} from '../../../store/hooks';
 const PAGE = 100;
 const SCREENFUL = 15;
 const REDRAW_MS = 200;
+const NOTHING_YET: Found = {slips: [], repeats: [], done: false};
 
 export interface Search extends Found {
   /** How many rows to give the list. */
@@ -25,16 +26,12 @@ export function useSearch(
   only?: Sought['only'],
 ): Search {
   const dispatch = useAppDispatch();
-  const [found, setFound] = useState<Found>({
-    slips: [],
-    repeats: [],
-    done: false,
-  });
+  const [found, setFound] = useState(NOTHING_YET);
   const [pages, setPages] = useState({query, n: 1});
   const [attempt, setAttempt] = useState(0);
   useEffect(() => {
     if (query === null) {
-      return setFound({slips: [], repeats: [], done: false});
+      return setFound(NOTHING_YET);
     }
     let drawn = performance.now();
     let filled = false;

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {Button} from '../../../components/Button';
 import {Menu} from '../../../components/Dialog';
 import {Fill} from '../../../components/layout';
@@ -28,7 +28,7 @@ interface Props {
   show(params: EntryParams): void;
 }
 
-export function EntryFooter({
+export const EntryFooter = memo(function Buttons({
   saved,
   saving,
   autosave,
@@ -129,4 +129,4 @@ export function EntryFooter({
       )}
     </>
   );
-}
+});

@@ -14,6 +14,7 @@ import {
   useMonthsLoaded,
 } from '../../../store/hooks';
 import {selectBooks} from '../../../store/state';
+import {EntryHeader} from './EntryHeader';
 import type {EntryParams} from './params';
 import {SlipEditor} from './SlipEditor';
 
@@ -80,12 +81,15 @@ export function EntryScreen({
       show={show}
     />
   ) : (
-    <Screen>
-      {ready ? (
-        <EmptyState icon="file-hidden" text={t('entry.gone')} />
-      ) : (
-        <Pending {...loading} />
-      )}
-    </Screen>
+    <>
+      <EntryHeader title="" />
+      <Screen>
+        {ready ? (
+          <EmptyState icon="file-hidden" text={t('entry.gone')} />
+        ) : (
+          <Pending {...loading} />
+        )}
+      </Screen>
+    </>
   );
 }

@@ -1,13 +1,7 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useState,
-  type ReactElement,
-} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '../../../components/Button';
-import {Row} from '../../../components/layout';
-import {Screen, useHeader} from '../../../components/Screen';
+import {Screen} from '../../../components/Screen';
 import {draftOf, filledLines, type Draft} from '../../../domain/slips/draft';
 import {lockOf, type Slip, type SlipRef} from '../../../domain/slips/slip';
 import {useWords} from '../../../i18n/useWords';
@@ -17,6 +11,7 @@ import {refreshToday} from '../../../store/opening';
 import {themedStyles} from '../../../theme/styles';
 import {AddToChart} from './AddToChart';
 import {EntryFooter} from './EntryFooter';
+import {EntryHeader} from './EntryHeader';
 import {SlipFormContext} from './form/context';
 import {SlipForm} from './form/SlipForm';
 import {contentOf, useAutosave} from './form/useAutosave';
@@ -71,14 +66,17 @@ export function SlipEditor({first, saved, next, show}: Props): ReactElement {
   const saving = useSaving(form, autosave, next, show);
   useKeyCommands(form, saving.save);
 
-  // The paper is drawn first; the panel follows a frame later.
-  const whole = useDeferredValue(true, false);
   const [menu, setMenu] = useState(false);
   const [cramped, setCramped] = useState(false);
   const receipts = useReceiptPane(form, saved);
-  const headerRight = useCallback(
-    () => (
-      <Row gap={0}>
+  const title = t(`slip.title.${first.type}`);
+  const panel = !form.readOnly && <Panel />;
+  return (
+    <SlipFormContext value={form}>
+      <EntryHeader
+        title={
+          next?.length ? t('entry.withMore', {title, n: next.length}) : title
+        }>
         {receipts.button}
         <IconButton
           icon="dots-vertical"
@@ -86,19 +84,7 @@ export function SlipEditor({first, saved, next, show}: Props): ReactElement {
           label={t('entry.slipActions')}
           onPress={() => setMenu(true)}
         />
-      </Row>
-    ),
-    [receipts.button, t],
-  );
-  const title = t(`slip.title.${first.type}`);
-  useHeader(
-    next?.length ? t('entry.withMore', {title, n: next.length}) : title,
-    headerRight,
-  );
-
-  const panel = !form.readOnly && <Panel ready={whole} />;
-  return (
-    <SlipFormContext value={form}>
+      </EntryHeader>
       <Screen
         footer={
           <EntryFooter

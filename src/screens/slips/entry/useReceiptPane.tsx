@@ -1,6 +1,5 @@
 import {
   useCallback,
-  useMemo,
   useState,
   useSyncExternalStore,
   type ReactNode,
@@ -35,27 +34,23 @@ export function useReceiptPane(
     [form],
   );
   const linked = receiptIds.length > 0;
-  const button = useMemo(
-    () =>
-      linked ? (
-        <IconButton
-          icon={folded ? 'receipt-text-outline' : 'receipt-text'}
-          tone="onPrimary"
-          label={t(folded ? 'entry.showReceipt' : 'entry.hideReceipt')}
-          onPress={() => setFolded(!folded)}
-        />
-      ) : (
-        layout === 'phone' &&
-        !form.readOnly && (
-          <IconButton
-            icon="receipt-text-plus-outline"
-            tone="onPrimary"
-            label={t('receipts.link')}
-            onPress={() => setLinking(true)}
-          />
-        )
-      ),
-    [folded, form, layout, linked, t],
+  const button = linked ? (
+    <IconButton
+      icon={folded ? 'receipt-text-outline' : 'receipt-text'}
+      tone="onPrimary"
+      label={t(folded ? 'entry.showReceipt' : 'entry.hideReceipt')}
+      onPress={() => setFolded(!folded)}
+    />
+  ) : (
+    layout === 'phone' &&
+    !form.readOnly && (
+      <IconButton
+        icon="receipt-text-plus-outline"
+        tone="onPrimary"
+        label={t('receipts.link')}
+        onPress={() => setLinking(true)}
+      />
+    )
   );
   return {
     button,

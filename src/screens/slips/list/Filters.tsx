@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {ChoiceChips} from '../../../components/Chip';
 import {Row} from '../../../components/layout';
@@ -20,7 +20,11 @@ interface Props {
   hideMonth?: boolean;
 }
 
-export function Filters({filter, onChange, hideMonth}: Props): ReactElement {
+export const Filters = memo(function Bar({
+  filter,
+  onChange,
+  hideMonth,
+}: Props): ReactElement {
   const {t, language} = useWords();
   const styles = useStyles();
   const phone = useLayout() === 'phone';
@@ -54,7 +58,7 @@ export function Filters({filter, onChange, hideMonth}: Props): ReactElement {
       </View>
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles(({colors}) => ({
   bar: {

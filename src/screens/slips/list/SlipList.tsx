@@ -95,7 +95,7 @@ export function SlipList({
         scrollEnabled={scrollEnabled}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={12}
-        windowSize={5}
+        windowSize={3}
         onScrollBeginDrag={() => {
           // Not `keyboardDismissMode`, which in a browser also answers a scroll that typing caused.
           Keyboard.dismiss();

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {memo, useCallback, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Pending} from '../../../components/EmptyState';
 import {Column, Fill, ListCard, Row} from '../../../components/layout';
 import {Screen} from '../../../components/Screen';
+import type {Books} from '../../../domain/books';
 import {formatMonth} from '../../../domain/calendar';
 import {grouped} from '../../../domain/money';
 import type {Draft} from '../../../domain/slips/draft';
@@ -27,23 +28,30 @@ import {useListing} from './useListing';
 import {useShownBooks} from './useShownBooks';
 
 /** The overview stands beside the list in landscape, and otherwise scrolls away above it. */
-export function SlipsTab(): ReactElement {
+const Slips = memo(function Tab({books}: {books: Books}) {
   const {t, language} = useWords();
   const navigation = useNavigation();
   const wide = useLayout() === 'landscape';
-  const books = useShownBooks();
   const listing = useListing(books);
   const {slips, filter, setFilter, search, loading} = listing;
   const dues = useDue(books);
   const [selection, setSelection] = useState<Selection | null>(null);
-  const start = (draft: Draft) => navigation.navigate('Entry', {start: draft});
-  const select = () => setSelection(new Map());
+  const start = useCallback(
+    (draft: Draft) => navigation.navigate('Entry', {start: draft}),
+    [navigation],
+  );
+  const select = useCallback(() => setSelection(new Map()), []);
 
   const overview = (
     <>
       <TodayCard books={books} />
       <BackupReminder />
-      <DueThisMonth books={books} found={dues} onStart={start} />
+      <DueThisMonth
+        drafts={books.drafts}
+        shortcuts={books.shortcuts}
+        onStart={start}
+        found={dues}
+      />
       <Favourites books={books} onStart={start} />
     </>
   );
@@ -141,7 +149,10 @@ export function SlipsTab(): ReactElement {
       </Row>
     </Screen>
   );
-}
+});
+
+/** Leaving for a slip, and coming back with nothing saved, redraws nothing. */
+export const SlipsTab = (): ReactElement => <Slips books={useShownBooks()} />;
 
 const styles = StyleSheet.create({
   card: {flex: 1, marginHorizontal: 12, marginBottom: 12},

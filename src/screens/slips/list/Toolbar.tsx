@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {Button} from '../../../components/Button';
 import {SearchBox} from '../../../components/Field';
 import {Fill, Row} from '../../../components/layout';
@@ -16,7 +16,7 @@ interface Props {
   onCancel?(): void;
 }
 
-export function Toolbar({
+export const Toolbar = memo(function Tools({
   searchKey,
   onQuery,
   onStart,
@@ -53,4 +53,4 @@ export function Toolbar({
       {dialog === 'copy' && <CopyPastDialog onCopy={onStart} onClose={close} />}
     </Row>
   );
-}
+});

@@ -41,10 +41,12 @@ export function useListing(books: Books): Listing {
     const saved = savedBetween(seen.books, books);
     if (saved) {
       setJustSaved(saved);
-      setFilter({
-        month: monthOf(saved.date),
-        type: type === saved.type ? type : null,
-      });
+      if (monthOf(saved.date) !== month || (type && type !== saved.type)) {
+        setFilter({
+          month: monthOf(saved.date),
+          type: type === saved.type ? type : null,
+        });
+      }
       if (!isFoundBy(books, query, saved)) {
         setQuery('');
         setSearchKey(searchKey + 1);
@@ -72,17 +74,23 @@ export function useListing(books: Books): Listing {
     () => search.slips.slice(0, rows),
     [search.slips, rows],
   );
+  const setters = useMemo(
+    () => ({
+      setFilter(next: Filter) {
+        setJustSaved(undefined);
+        setFilter(next);
+      },
+      setQuery(next: string) {
+        setJustSaved(undefined);
+        setQuery(next);
+      },
+    }),
+    [],
+  );
   return {
     slips: searching ? found : ofMonth,
     filter,
-    setFilter(next) {
-      setJustSaved(undefined);
-      setFilter(next);
-    },
-    setQuery(next) {
-      setJustSaved(undefined);
-      setQuery(next);
-    },
+    ...setters,
     searchKey,
     search: searching ? search : null,
     loading,

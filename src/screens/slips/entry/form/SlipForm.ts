@@ -221,7 +221,7 @@ export class SlipForm {
       return undefined;
     }
     this.tried = true;
-    this.edit(draft => draft);
+    this.update({draft: this.settled()});
     const valid = await this.values.submit();
     if (!valid) {
       this.moveTo(this.state.problems[0]);

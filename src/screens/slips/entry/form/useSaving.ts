@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useToast} from '../../../../components/Toast';
-import {useAttempt} from '../../../../components/useAttempt';
+import {useQuickAttempt} from '../../../../components/useAttempt';
 import {newDraft} from '../../../../domain/slips/draft';
 import {refOf, type SlipRef} from '../../../../domain/slips/slip';
 import {useWords} from '../../../../i18n/useWords';
@@ -32,7 +32,7 @@ export function useSaving(
   const getBooks = useGetBooks();
   const toast = useToast();
   const templatesFor = useTemplatesFor();
-  const {run, error} = useAttempt();
+  const {run, error} = useQuickAttempt();
   const leave = useCallback(
     () =>
       next?.length
@@ -91,5 +91,5 @@ export function useSaving(
       leave,
     ],
   );
-  return {save, leave, error};
+  return useMemo(() => ({save, leave, error}), [save, leave, error]);
 }

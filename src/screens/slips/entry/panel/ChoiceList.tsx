@@ -1,80 +1,18 @@
 import {
   memo,
+  startTransition,
   useCallback,
   useEffect,
   useMemo,
   useRef,
-  type ReactElement,
+  useState,
 } from 'react';
-import {View, type FlatList} from 'react-native';
+import type {FlatList} from 'react-native';
 import DropDownPicker, {type ItemType} from 'react-native-dropdown-picker';
-import {Icon} from '../../../../components/Icon';
-import {Text} from '../../../../components/Text';
-import {Touchable} from '../../../../components/Touchable';
-import type {Choice} from '../../../../domain/entry/choices';
-import {useWords} from '../../../../i18n/useWords';
-import {useChart} from '../../../../store/hooks';
 import {themedStyles} from '../../../../theme/styles';
 import {TOUCH} from '../../../../theme/theme';
-import {useFormPart, useSlipForm} from '../form/context';
-import {choiceWords, groupName} from './choiceWords';
-
-/**
- * A row reads its own choice from the form, by position. A keystroke then
- * redraws the rows whose words changed, and not the list around them.
- */
-const ChoiceRow = memo(function Option({at}: {at: number}) {
-  const words = useWords();
-  const styles = useStyles();
-  const form = useSlipForm();
-  const chart = useChart();
-  const choice = useFormPart(
-    state => state.choices.list[at] as Choice | undefined,
-  );
-  const highlighted = useFormPart(
-    state => state.highlighted === state.choices.chips.length + at,
-  );
-  if (!choice) {
-    return <View style={styles.row} />;
-  }
-  const {label, detail, amount, icon} = choiceWords(words, chart, choice);
-  const starts = form.state.choices.list[at - 1]?.group !== choice.group;
-  return (
-    <Touchable
-      tabIndex={-1}
-      onPress={() => form.choose(choice)}
-      style={[
-        styles.row,
-        starts && styles.start,
-        highlighted && styles.highlighted,
-      ]}>
-      <Text
-        aria-hidden
-        size="small"
-        tone="muted"
-        numberOfLines={2}
-        style={styles.group}>
-        {starts ? groupName(words, choice.group) : ''}
-      </Text>
-      {icon && choice.group === 'add' && <Icon name={icon} size={18} />}
-      <Text
-        grow
-        numberOfLines={1}
-        tone={choice.group === 'add' ? 'accent' : 'text'}
-        bold={highlighted}>
-        {label}
-      </Text>
-      <Text
-        size="small"
-        tone="muted"
-        align="right"
-        numberOfLines={2}
-        style={styles.detail}>
-        {[detail, amount].filter(Boolean).join('\n')}
-      </Text>
-    </Touchable>
-  );
-});
+import {useSlipForm} from '../form/context';
+import {ChoiceRow} from './ChoiceRow';
 
 const renderRow = ({value}: {value?: number}) => (
   <ChoiceRow at={value as number} />
@@ -87,12 +25,47 @@ const layoutOf = (_items: unknown, index: number) => ({
 const ignore = () => {};
 const Nothing = () => null;
 
+/** More than the tallest panel shows. */
+const SCREENFUL = 14;
+const PAUSE_MS = 200;
+
+/**
+ * A new length redraws the whole list, so it waits for a pause in the typing
+ * unless rows would be missing. Until then a row past the end is hidden.
+ */
+function useRowCount(): number {
+  const form = useSlipForm();
+  const [count, setCount] = useState(form.state.choices.list.length);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const follow = () => {
+      const wanted = form.state.choices.list.length;
+      clearTimeout(timer);
+      if (count < Math.min(wanted, SCREENFUL)) {
+        setCount(wanted);
+      } else if (count !== wanted) {
+        timer = setTimeout(
+          () => startTransition(() => setCount(wanted)),
+          PAUSE_MS,
+        );
+      }
+    };
+    follow();
+    const stop = form.subscribe(follow);
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [form, count]);
+  return count;
+}
+
 /** The picker's open list. Its button and search box are not shown: the slip's cell is both. */
-export function ChoiceList(): ReactElement {
+export const ChoiceList = memo(function Open() {
   const styles = useStyles();
   const form = useSlipForm();
   const list = useRef<FlatList<ItemType<number>>>(null);
-  const count = useFormPart(state => state.choices.list.length);
+  const count = useRowCount();
   const items = useMemo(
     () => Array.from({length: count}, (_, value) => ({value})),
     [count],
@@ -148,7 +121,7 @@ export function ChoiceList(): ReactElement {
       dropDownContainerStyle={styles.list}
     />
   );
-}
+});
 
 const useStyles = themedStyles(({colors}) => ({
   hidden: {display: 'none'},
@@ -162,15 +135,4 @@ const useStyles = themedStyles(({colors}) => ({
     borderRadius: 0,
     backgroundColor: colors.card,
   },
-  row: {
-    height: TOUCH,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 12,
-  },
-  start: {borderTopWidth: 1, borderColor: colors.border},
-  highlighted: {backgroundColor: colors.accentTint},
-  group: {width: 68},
-  detail: {maxWidth: '34%'},
 }));

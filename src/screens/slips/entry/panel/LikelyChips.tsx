@@ -39,13 +39,18 @@ export const LikelyChips = memo(function Likely({
           )}
           <Chips scroll={compact}>
             {chips.map((choice, at) => {
-              const {label, icon} = choiceWords(words, chart, choice);
+              const {label} = choiceWords(words, chart, choice);
               return (
                 choice.group === group && (
                   <Chip
                     key={at}
                     label={label}
-                    icon={icon}
+                    // Without headings, the icon tells an entry from an account.
+                    icon={
+                      compact && choice.kind === 'wording'
+                        ? 'history'
+                        : undefined
+                    }
                     highlighted={choice === highlighted}
                     onPress={() => form.choose(choice)}
                   />

@@ -1,4 +1,4 @@
-import {memo, useState, type ReactElement} from 'react';
+import {memo, useDeferredValue, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Cell} from '../../../../domain/entry/cells';
 import {changeLine} from '../../../../domain/entry/edits';
@@ -40,10 +40,12 @@ function Helps({cell}: {cell: Cell}): ReactElement {
 }
 
 /** Under the slip, never over it: chips, a list, the keypad, the calendar or Guided. */
-export const Panel = memo(function Tray({ready}: {ready: boolean}) {
+export const Panel = memo(function Tray() {
   const styles = useStyles();
   const {layout, sideways} = useDesk();
   const cell = useFormPart(state => state.cell);
+  // The paper is drawn first, and the panel a frame later.
+  const ready = useDeferredValue(true, false);
   const guiding = useFormPart(state => state.guiding);
   return (
     <View

@@ -1,4 +1,3 @@
-import type {IconName} from '../../../../components/Icon';
 import {
   CATEGORIES,
   accountName,
@@ -19,7 +18,6 @@ export interface ChoiceWords {
   /** The account that a wording brings, or an account's code. */
   detail?: string;
   amount?: string;
-  icon?: IconName;
 }
 
 export function choiceWords(
@@ -46,20 +44,17 @@ export function choiceWords(
         label: textOf(wording),
         detail: postingName(chart, accountId, null, language),
         amount: wording.line && yen(wording.line.amount),
-        icon: wording.line ? 'history' : 'star-outline',
       };
     }
     case 'asDescription':
       return {
         label: t('entry.asDescription', {text: choice.text}),
-        icon: 'pencil-outline',
       };
     default:
       return {
         label: choice.text
           ? t(`entry.${choice.kind}Named`, {text: choice.text})
           : t('chart.newAccount'),
-        icon: 'plus',
       };
   }
 }
