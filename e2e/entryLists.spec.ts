@@ -1,4 +1,4 @@
-import {account, line, seedWith, slip} from '../__tests__/support/seeds';
+import {account, line, seedWith, slip, TODAY} from '../__tests__/support/seeds';
 import {newId} from '../src/domain/id';
 import {button, expect, field, test, text} from './support/app';
 import {
@@ -11,7 +11,8 @@ import {
   save,
   write,
 } from './support/entry';
-import {rows, startSlip} from './support/list';
+import {openRow, rows, startSlip} from './support/list';
+import {redrawnSinceLast, watchRedraws} from './support/redraws';
 
 test('@entry an account and a sub-account are added without leaving the slip', async ({
   openApp,
@@ -88,4 +89,29 @@ test('@entry a description never seen before suggests the account of similar lin
   );
   await keyIn(page, '', '', '7700');
   await expect(cell(page, 'Account')).toHaveText('Utilities');
+});
+
+test('@entry a keystroke in a pick-list redraws its own cell and the panel, and nothing else', async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    seed: seedWith([
+      slip('payment', TODAY, [
+        line(726, 111, 210, 'Bus'),
+        line(728, 111, 500, 'Tape'),
+      ]),
+    ]),
+    before: watchRedraws,
+  });
+  await openRow(page, 'Bus');
+  for (const name of ['Account', 'Description']) {
+    await write(page, name, 't');
+    await redrawnSinceLast(page);
+    await page.keyboard.type('ra');
+    const redrawn = await redrawnSinceLast(page);
+    expect(redrawn).toContain('panel');
+    expect(
+      redrawn.filter(part => part !== 'panel' && part !== 'line-1'),
+    ).toEqual([]);
+  }
 });

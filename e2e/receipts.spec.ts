@@ -1,3 +1,4 @@
+import {addMonths} from '../src/domain/calendar';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import type {Locator, Page} from '@playwright/test';
@@ -139,7 +140,13 @@ test('2,000 receipts draw only what is near, and older months load when asked fo
     receipts: [receipt()],
   });
   const unlinkedReceipts = Array.from({length: 2000}, receipt);
-  const page = await openApp({seed: seedWith([old], {}, {unlinkedReceipts})});
+  // Two years of later slips, which leave the old one on disk.
+  const later = Array.from({length: 24}, (_, back) =>
+    slip('payment', `${addMonths('2027-01', -back)}-01`, [line(728, 111, 100)]),
+  );
+  const page = await openApp({
+    seed: seedWith([old, ...later], {}, {unlinkedReceipts}),
+  });
   await tab(page, 'Receipts').click();
   await tiles(page).first().hover();
   expect(await tiles(page).count()).toBeLessThan(150);

@@ -21,9 +21,11 @@ interface Props {
   /** Keep it stable, so that a keystroke does not redraw the pad. */
   rows: readonly (readonly (string | Key)[])[];
   onKey(value: string): void;
+  /** Fills its parent however high that is. */
+  fill?: boolean;
 }
 
-export const Keypad = memo(function Pad({rows, onKey}: Props) {
+export const Keypad = memo(function Pad({rows, onKey, fill}: Props) {
   const {t} = useWords();
   const styles = useStyles();
   const backspace: Key = {
@@ -38,7 +40,10 @@ export const Keypad = memo(function Pad({rows, onKey}: Props) {
         ? {value: key}
         : key;
   return (
-    <View role="group" aria-label={t('common.keypad')} style={styles.pad}>
+    <View
+      role="group"
+      aria-label={t('common.keypad')}
+      style={[styles.pad, !fill && styles.capped]}>
       {rows.map((row, index) => (
         <View key={index} style={styles.row}>
           {row.map(keyOf).map(({value, label, icon, primary}) => {
@@ -75,7 +80,8 @@ export const Keypad = memo(function Pad({rows, onKey}: Props) {
 });
 
 const useStyles = themedStyles(({colors}) => ({
-  pad: {gap: 4, flexGrow: 1, maxHeight: 300},
+  pad: {gap: 4, flexGrow: 1},
+  capped: {maxHeight: 300},
   row: {flexDirection: 'row', gap: 4, flexGrow: 1},
   key: {
     flex: 1,

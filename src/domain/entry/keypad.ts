@@ -1,6 +1,7 @@
 import {grouped} from '../money';
 import {withTax, type TaxCategory} from '../tax';
 import {parseAmount} from '../typing/amount';
+import {narrow} from '../typing/width';
 
 const OPERATOR = /[-+−×÷*/]$/;
 
@@ -10,6 +11,9 @@ export function settledAmount(typed: string): string {
   return value ? grouped(value) : typed;
 }
 
+/** The keypad may go on from what a Japanese keyboard typed. */
+const plain = (typed: string): string => narrow(typed).replace(/円$/, '');
+
 /** `replacing` is the moment after entering the cell, when a digit starts afresh. */
 export function afterKey(
   typed: string,
@@ -17,13 +21,13 @@ export function afterKey(
   replacing: boolean,
 ): string {
   if (OPERATOR.test(key)) {
-    return typed && typed.replace(OPERATOR, '') + key;
+    return typed && plain(typed).replace(OPERATOR, '') + key;
   }
-  return regrouped((replacing ? '' : typed) + key);
+  return regrouped((replacing ? '' : plain(typed)) + key);
 }
 
 export const afterBackspace = (typed: string): string =>
-  regrouped(typed.slice(0, -1));
+  regrouped(narrow(typed).slice(0, -1));
 
 /** Keeps the number being keyed in groups of three. Decimals are left alone. */
 const regrouped = (typed: string): string =>

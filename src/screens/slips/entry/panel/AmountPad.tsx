@@ -152,7 +152,7 @@ export function AmountPad({line}: {line: number}): ReactElement {
         </View>
       )}
       <View style={[styles.keys, styles[layout]]}>
-        <Keypad rows={rows} onKey={onKey} />
+        <Keypad fill rows={rows} onKey={onKey} />
       </View>
     </View>
   );
@@ -171,6 +171,6 @@ const useStyles = themedStyles(() => ({
   // Held to the bottom at one size, so that no key moves under a finger when a warning appears.
   keys: {alignSelf: 'flex-end'},
   landscape: {width: 480, height: 188},
-  portrait: {width: 480, height: 288, maxHeight: '100%'},
+  portrait: {width: 500, height: 420, maxHeight: '100%'},
   phone: {width: '100%', height: 188},
 }));

@@ -49,6 +49,7 @@ export const Panel = memo(function Tray() {
   const guiding = useFormPart(state => state.guiding);
   return (
     <View
+      testID="panel"
       style={[
         styles.panel,
         layout === 'phone' && cell?.field !== 'amount' && styles.phone,

@@ -124,6 +124,7 @@ export const Line = memo(function Ruled({
   return (
     <View
       ref={view}
+      testID={`line-${index + 1}`}
       style={[
         styles.line,
         {borderColor: sheet.stacked ? sheet.ink : sheet.rule},

@@ -20,22 +20,22 @@ export function useReveal(): Revealing {
   return useMemo(() => {
     let target: View | null = null;
     let [top, height] = [0, 0];
-    const show = (y: number, size: number) => {
-      const wanted = Math.min(y, Math.max(top, y + size - height));
+    const show = (y: number, size: number, from: number) => {
+      const wanted = Math.min(y, Math.max(from, y + size - height));
       if (wanted !== top) {
         scroll.current?.scrollTo({y: wanted, animated: false});
       }
     };
-    const reveal = (view: View | null) => {
+    const reveal = (view: View | null, from = top) => {
       target = view;
       const paper = content.current;
       if (view && paper && height > 0) {
         view.measureLayout(paper, (_x, y, _width, size) =>
           size > height && pen.current
             ? pen.current.measureLayout(paper, (_left, cellY, _wide, own) =>
-                show(cellY, own + BELOW_CELL),
+                show(cellY, own + BELOW_CELL, from),
               )
-            : show(y, size),
+            : show(y, size, from),
         );
       }
     };
@@ -51,7 +51,8 @@ export function useReveal(): Revealing {
         },
         onLayout: event => {
           height = event.nativeEvent.layout.height;
-          reveal(target);
+          // In a window of another size, as much of the slip's head as fits.
+          reveal(target, 0);
         },
         onContentSizeChange: () => reveal(target),
       },

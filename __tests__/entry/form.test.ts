@@ -1,0 +1,239 @@
+import fc from 'fast-check';
+import {BAND, DATE_CELL, cellBeside} from '../../src/domain/entry/cells';
+import {
+  duplicateLine,
+  moveLine,
+  removeLine,
+} from '../../src/domain/entry/edits';
+import {newId} from '../../src/domain/id';
+import {filledLines} from '../../src/domain/slips/draft';
+import {SLIP_TYPES} from '../../src/domain/slips/slip';
+import {saveSlip} from '../../src/store/slips';
+import {account, line, seedWith, slip} from '../support/seeds';
+import {startApp} from '../support/testApp';
+import {keyIn, openForm, penOf} from './support';
+
+const shop = {
+  id: newId(),
+  accountId: account(311),
+  name: '青葉',
+  hidden: false,
+};
+const start = () =>
+  startApp({
+    seed: seedWith(
+      [
+        slip('payment', '2026-12-01', [
+          line(717, 111, 1080, 'お茶', {taxCategory: 'reduced8'}),
+        ]),
+        slip('purchase', '2026-12-02', [
+          line(612, 311, 8000, '豆', {creditSubId: shop.id}),
+        ]),
+      ],
+      {},
+      {subAccounts: [shop]},
+    ),
+  });
+const first = form => form.state.draft.lines[0];
+const chooseEntry = (form, text) => {
+  form.moveTo({line: 0, field: 'description'});
+  form.type(text);
+  form.choose(form.state.choices.list.find(({wording}) => wording?.line));
+};
+
+test.each([
+  ['payment', ['728', 'x', '5'], 'debitAccountId description amount'],
+  [
+    'receipt',
+    ['311', '', 'x', '5'],
+    'creditAccountId creditSubId description amount',
+  ],
+  ['sales', ['x', '5'], 'description amount'],
+  [
+    'transfer',
+    ['728', 'x', '121', '5'],
+    'debitAccountId description creditAccountId amount',
+  ],
+])(
+  'Enter visits only the cells that a %s slip needs',
+  async (type, texts, cells) => {
+    const form = openForm(await start(), type);
+    const visited = texts.map(text => {
+      const {field} = form.state.cell;
+      keyIn(form, text);
+      return field;
+    });
+    expect(visited.join(' ')).toBe(cells);
+    expect(form.state.cell.line).toBe(1);
+  },
+);
+
+test('Tab visits every cell from the date to the first spare line, and back', async () => {
+  const form = openForm(await start(), 'payment');
+  keyIn(form, '728');
+  const walk = (cell, by) =>
+    cell ? [cell, ...walk(cellBeside(form.state.draft, cell, by), by)] : [];
+  const cells = walk(DATE_CELL, 1);
+  expect(cells.map(cell => cell.line)).toEqual([
+    BAND,
+    BAND,
+    BAND,
+    0,
+    0,
+    0,
+    0,
+    0,
+    1,
+    1,
+    1,
+    1,
+    1,
+  ]);
+  expect(walk(cells.at(-1), -1)).toEqual(cells.reverse());
+});
+
+test('a past entry fills what is empty or only a default', async () => {
+  const app = await start();
+  const payment = openForm(app, 'payment');
+  chooseEntry(payment, 'お茶');
+  expect(first(payment)).toMatchObject({
+    debitAccountId: account(717),
+    taxCategory: 'reduced8',
+    amount: '',
+  });
+  const purchase = openForm(app, 'purchase');
+  chooseEntry(purchase, '豆');
+  expect(first(purchase)).toMatchObject({
+    creditAccountId: account(311),
+    creditSubId: shop.id,
+  });
+});
+
+test('a past entry never overwrites what the user chose', async () => {
+  const app = await start();
+  const payment = openForm(app, 'payment');
+  keyIn(payment, '725');
+  chooseEntry(payment, 'お茶');
+  expect(first(payment)).toMatchObject({
+    debitAccountId: account(725),
+    taxCategory: null,
+  });
+  const purchase = openForm(app, 'purchase');
+  purchase.moveTo({line: 0, field: 'creditAccountId'});
+  keyIn(purchase, '111');
+  chooseEntry(purchase, '豆');
+  expect(first(purchase)).toMatchObject({
+    creditAccountId: account(111),
+    creditSubId: null,
+  });
+});
+
+test('Save takes a half-typed account, and refuses one that matches nothing', async () => {
+  const form = openForm(await start(), 'payment');
+  form.moveTo({line: 0, field: 'description'});
+  keyIn(form, 'x');
+  form.moveTo({line: 0, field: 'amount'});
+  form.type('５００');
+  form.moveTo({line: 0, field: 'debitAccountId'});
+  form.type('qqq');
+  expect(await form.submit()).toBeUndefined();
+  expect(form.state.problems).toMatchObject([{code: 'entry.notInChart'}]);
+  form.type('しょうもう');
+  expect((await form.submit()).lines[0]).toMatchObject({
+    debitAccountId: account(728),
+    amount: '500',
+  });
+});
+
+test('text in the account box that is no account becomes the description', async () => {
+  const form = openForm(await start(), 'payment');
+  keyIn(form, '町内会の祭り協賛');
+  expect(first(form).description).toBe('町内会の祭り協賛');
+  expect(penOf(form)).toBe('1 debitAccountId');
+});
+
+test('after any run of edits, Save stores what the form shows or points at a problem', async () => {
+  const app = await start();
+  const row = fc.integer({min: 0, max: 6});
+  const action = fc.oneof(
+    fc
+      .constantFrom(
+        '728',
+        '121',
+        '311',
+        '青',
+        'お茶',
+        '1200',
+        '3+4',
+        '1/5',
+        '0',
+        ' ',
+      )
+      .map(text => form => keyIn(form, text)),
+    fc
+      .constantFrom(-1, 1)
+      .map(
+        by => form =>
+          form.moveTo(
+            cellBeside(form.state.draft, form.state.cell, by) ?? DATE_CELL,
+          ),
+      ),
+    fc.nat(20).map(n => form => {
+      const {chips, list} = form.state.choices;
+      const choice = [...chips, ...list].filter(each => each.group !== 'add')[
+        n
+      ];
+      return choice && form.choose(choice);
+    }),
+    row.map(at => form => {
+      form.moveTo({line: at, field: 'amount'});
+      form.type('900');
+    }),
+    row.map(at => form => form.edit(draft => removeLine(draft, at))),
+    row.map(at => form => form.edit(draft => duplicateLine(draft, at))),
+    fc.tuple(row, row).map(
+      ([from, to]) =>
+        form =>
+          form.edit(draft => moveLine(draft, from, to)),
+    ),
+  );
+  const outcomes = {saved: 0, refused: 0};
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...SLIP_TYPES),
+      fc.array(action, {maxLength: 14}),
+      async (type, actions) => {
+        const form = openForm(app, type);
+        actions.forEach(act => act(form));
+        const submitted = await form.submit();
+        const {draft, problems, cell} = form.state;
+        expect(new Set(draft.lines.map(({id}) => id)).size).toBe(7);
+        outcomes[submitted ? 'saved' : 'refused']++;
+        if (!submitted) {
+          expect(cell).toEqual({
+            line: problems[0].line,
+            field: problems[0].field,
+          });
+          return;
+        }
+        expect(submitted).toEqual(draft);
+        const stored = await app.dispatch(saveSlip(submitted));
+        expect(
+          stored.lines.map(each => [
+            each.id,
+            each.debitAccountId,
+            each.creditAccountId,
+          ]),
+        ).toEqual(
+          filledLines(draft).map(each => [
+            each.id,
+            each.debitAccountId,
+            each.creditAccountId,
+          ]),
+        );
+      },
+    ),
+    {seed: 3, numRuns: 400},
+  );
+  expect(Math.min(outcomes.saved, outcomes.refused)).toBeGreaterThan(20);
+});

@@ -1,0 +1,28 @@
+import {newDraft} from '../../src/domain/slips/draft';
+import {SlipForm} from '../../src/screens/slips/entry/form/SlipForm';
+import {currentHistory} from '../../src/store/history';
+import {TODAY} from '../support/seeds';
+
+export const openForm = (app, type, preset?) =>
+  new SlipForm(
+    newDraft(app.books(), type, TODAY, preset),
+    {
+      books: app.books,
+      history: () => app.dispatch(currentHistory()),
+      today: () => TODAY,
+      saved: () => undefined,
+    },
+    false,
+  );
+
+/** Types each text, with Enter after it. */
+export function keyIn(form, ...texts) {
+  for (const text of texts) {
+    if (text) {
+      form.type(text);
+    }
+    form.goOn();
+  }
+}
+
+export const penOf = ({state: {cell}}) => `${cell.line + 1} ${cell.field}`;
