@@ -35,8 +35,8 @@ const start = () =>
     ),
   });
 const first = form => form.state.draft.lines[0];
-const chooseEntry = (form, text) => {
-  form.moveTo({line: 0, field: 'description'});
+const chooseEntry = (form, text, at = 0) => {
+  form.moveTo({line: at, field: 'description'});
   form.type(text);
   form.choose(form.state.choices.list.find(({wording}) => wording?.line));
 };
@@ -126,6 +126,70 @@ test('a past entry never overwrites what the user chose', async () => {
     creditAccountId: account(111),
     creditSubId: null,
   });
+});
+
+describe('the fixed side', () => {
+  const [inShop, byPost] = ['店頭', '通販'].map(name => ({
+    id: newId(),
+    accountId: account(511),
+    name,
+    hidden: false,
+  }));
+  const sold = (words, sub) =>
+    slip('sales', '2026-12-01', [
+      line(111, 511, 900, words, {creditSubId: sub.id}),
+    ]);
+  const open = async () =>
+    openForm(
+      await startApp({
+        seed: seedWith(
+          [sold('ランチ', inShop), sold('豆の発送', byPost)],
+          {},
+          {subAccounts: [inShop, byPost]},
+        ),
+      }),
+      'sales',
+    );
+  const subsOf = form =>
+    filledLines(form.state.draft).map(each => each.creditSubId);
+
+  test('takes each past entry’s sub-account, and does not pass it to the next slip', async () => {
+    const form = await open();
+    chooseEntry(form, 'ランチ');
+    chooseEntry(form, '豆の', 1);
+    expect(subsOf(form)).toEqual([inShop.id, byPost.id]);
+    expect(form.choosing.presetAfter(form.state.draft).creditSubId).toBeNull();
+  });
+
+  test('stays as the user chose it, for the next slip too', async () => {
+    const form = await open();
+    form.moveTo({line: BAND, field: 'creditSubId'});
+    keyIn(form, '通販');
+    chooseEntry(form, 'ランチ');
+    expect(subsOf(form)).toEqual([byPost.id]);
+    expect(form.choosing.presetAfter(form.state.draft).creditSubId).toBe(
+      byPost.id,
+    );
+  });
+});
+
+test('an account without a reading is found by that of the default account in its name', async () => {
+  const seed = seedWith();
+  const own = {
+    ...seed.documents.accounts[0],
+    id: newId(),
+    code: '9001',
+    name: '海外買掛金',
+    reading: '',
+    englishName: '',
+    role: 'other' as const,
+  };
+  seed.documents.accounts.push(own);
+  const form = openForm(await startApp({seed}), 'payment');
+  form.type('kaikake');
+  expect(
+    form.state.choices.list.flatMap(each => each.account?.name ?? []),
+  ).toEqual(['買掛金', '海外買掛金']);
 });
 
 test('Save takes a half-typed account, and refuses one that matches nothing', async () => {

@@ -15,7 +15,7 @@ import {
   type Choices,
   type Chooser,
 } from '../../../../domain/entry/choices';
-import {withChoice} from '../../../../domain/entry/choosing';
+import {Choosing} from '../../../../domain/entry/choosing';
 import {changeLine, withLines} from '../../../../domain/entry/edits';
 import {settledAmount} from '../../../../domain/entry/keypad';
 import {problem} from '../../../../domain/problem';
@@ -64,10 +64,9 @@ export interface Surroundings {
 /** The slip being written, and where the pen is. It draws nothing and stores nothing. */
 export class SlipForm {
   state: FormState;
+  readonly choosing: Choosing;
   private readonly values: DraftValues;
   private readonly listeners = new Set<() => void>();
-  /** Lines whose accounts the user chose or saved, as against defaults. */
-  private readonly chosen: Set<string>;
   private chooser: Chooser = () => NO_CHOICES;
   private tried = false;
 
@@ -78,7 +77,7 @@ export class SlipForm {
   ) {
     const draft = withLines(first, first.lines);
     this.values = draftValues(draft, values => this.check(values));
-    this.chosen = new Set(first.lines.map(line => line.id));
+    this.choosing = new Choosing(around.books(), first);
     this.state = {
       draft,
       cell: null,
@@ -255,18 +254,7 @@ export class SlipForm {
   private withChoice(choice: Choice): Draft {
     const {draft, cell} = this.state;
     const {line} = cell as Cell;
-    const id = draft.lines[line]?.id;
-    const next = withChoice(
-      this.around.books(),
-      draft,
-      line,
-      choice,
-      !this.chosen.has(id),
-    );
-    if (choice.kind === 'account') {
-      this.chosen.add(id);
-    }
-    return next;
+    return this.choosing.apply(this.around.books(), draft, line, choice);
   }
 
   private settled(): Draft {

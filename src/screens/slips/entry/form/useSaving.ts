@@ -69,7 +69,12 @@ export function useSaving(
         );
         if (then === 'new') {
           show({
-            start: newDraft(getBooks(), draft.type, draft.date, draft.preset),
+            start: newDraft(
+              getBooks(),
+              draft.type,
+              draft.date,
+              form.choosing.presetAfter(draft),
+            ),
             next,
           });
         } else {

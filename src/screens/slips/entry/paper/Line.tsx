@@ -115,7 +115,9 @@ export const Line = memo(function Ruled({
         : (findSubAccount(chart, id)?.name ?? '');
     }
     if (field === 'taxCategory') {
-      return filled ? t(`slip.tax.${taxCategoryOf(chart, line)}`) : '';
+      const known =
+        line.taxCategory || (line.debitAccountId && line.creditAccountId);
+      return filled && known ? t(`slip.tax.${taxCategoryOf(chart, line)}`) : '';
     }
     // The input holds its own text, so a keystroke need not redraw the cell around it.
     return field === active ? '' : line[field as 'description' | 'amount'];
