@@ -31,3 +31,8 @@ body,
   pointer-events: none;
   opacity: 0;
 }
+
+/* Tabs that are not in view lie under the one that is, where the Tab key would still reach them. */
+#root [style*='z-index: -1'] {
+  content-visibility: hidden;
+}

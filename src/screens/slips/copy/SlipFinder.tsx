@@ -58,10 +58,12 @@ export function SlipFinder({
         autoFocus={!phone}
         label={t('copy.search.label')}
         placeholder={t('copy.search.hint')}
-        onChangeText={text => {
-          setChosen(undefined);
-          setQuery(text);
-        }}
+        onChangeText={text =>
+          startTransition(() => {
+            setChosen(undefined);
+            setQuery(text);
+          })
+        }
       />
       <SearchProblem search={search} />
       <Row gap={16} grow align="stretch">

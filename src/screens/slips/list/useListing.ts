@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {startTransition, useCallback, useMemo, useState} from 'react';
 import {NO_SLIPS, type Books} from '../../../domain/books';
 import {monthOf, monthPeriod} from '../../../domain/calendar';
 import {isFoundBy} from '../../../domain/copying/search';
@@ -81,8 +81,11 @@ export function useListing(books: Books): Listing {
         setFilter(next);
       },
       setQuery(next: string) {
-        setJustSaved(undefined);
-        setQuery(next);
+        // The box holds its own text, so the list may follow behind the typing.
+        startTransition(() => {
+          setJustSaved(undefined);
+          setQuery(next);
+        });
       },
     }),
     [],
