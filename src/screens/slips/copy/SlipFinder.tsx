@@ -1,4 +1,10 @@
-import {useCallback, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  startTransition,
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {FlatList, Keyboard, ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {ChoiceChips} from '../../../components/Chip';
