@@ -172,5 +172,5 @@ const useStyles = themedStyles(() => ({
   keys: {alignSelf: 'flex-end'},
   landscape: {width: 480, height: 188},
   portrait: {width: 500, height: 420, maxHeight: '100%'},
-  phone: {width: '100%', height: 188},
+  phone: {width: '100%', height: 252, minHeight: 188, flexShrink: 1},
 }));
