@@ -10,11 +10,11 @@ import {
 } from '../../../../domain/entry/cells';
 import {
   NO_CHOICES,
-  chooserFor,
   type Choice,
   type Choices,
   type Chooser,
 } from '../../../../domain/entry/choices';
+import {chooserFor} from '../../../../domain/entry/choosers';
 import {Choosing} from '../../../../domain/entry/choosing';
 import {changeLine, withLines} from '../../../../domain/entry/edits';
 import {settledAmount} from '../../../../domain/entry/keypad';
