@@ -7,6 +7,7 @@ import {
   type Month,
 } from '../calendar';
 import type {Chart} from '../chart/account';
+import {reworded} from '../guided/lineAnswers';
 import {newId} from '../id';
 import {Refusal, refuse} from '../problem';
 import {
@@ -32,7 +33,7 @@ import {movePeriodWords} from './periodWords';
 /** Every draft is rewritten whenever one is kept, so their number has a bound. */
 export const MOST_COPIES = 200;
 
-/** A copy whose period words have moved on by that many months. Guided answers stay as given. */
+/** A copy whose period words have moved on by that many months. */
 export function movedCopy(
   chart: Chart,
   source: Slip,
@@ -42,10 +43,9 @@ export function movedCopy(
   const copy = copyOf(chart, source, date);
   return {
     ...copy,
-    lines: copy.lines.map(line => ({
-      ...line,
-      description: movePeriodWords(line.description, source.date, months),
-    })),
+    lines: copy.lines.map(line =>
+      reworded(line, text => movePeriodWords(text, source.date, months)),
+    ),
   };
 }
 

@@ -7,19 +7,12 @@ import {
   monthsBetween,
   type Day,
 } from '../calendar';
-import type {Draft, DraftLine} from '../slips/draft';
+import {reworded} from '../guided/lineAnswers';
+import type {Draft} from '../slips/draft';
 import type {Slip} from '../slips/slip';
 import {movePeriodWords, periodWordsOf} from './periodWords';
 import {referencesOn, withoutReferences} from './references';
 import {lastingText} from './repeatKey';
-
-const withLines = (
-  draft: Draft,
-  change: (line: DraftLine, at: number) => Partial<DraftLine>,
-): Draft => ({
-  ...draft,
-  lines: draft.lines.map((line, at) => ({...line, ...change(line, at)})),
-});
 
 /** Where a line stood on the source: in the same place, unless its words say otherwise. */
 function sourceLine({lines}: Slip, description: string, at: number): number {
@@ -58,28 +51,35 @@ export function wordsOffer(
       ),
     ),
   );
-  const moved = draft.lines.map(({description}, at) => {
+  const moved = draft.lines.map((line, at) => {
+    const {description} = line;
     const words = periodWordsOf(description, dateAt(movedBy));
     // Lines for November and December become December and January: the first is then right.
     const done =
       periodWordsOf(description, draft.date) ===
       fresh[sourceLine(source, description, at)];
     return words && !done && stale.includes(words)
-      ? movePeriodWords(description, dateAt(movedBy), months - movedBy)
-      : description;
+      ? reworded(line, text =>
+          movePeriodWords(text, dateAt(movedBy), months - movedBy),
+        )
+      : line;
   });
   const first = draft.lines.findIndex(
-    (line, at) => line.description !== moved[at],
+    (line, at) => line.description !== moved[at].description,
   );
   return first < 0
     ? null
     : {
-        draft: withLines(draft, (_, at) => ({description: moved[at]})),
+        draft: {...draft, lines: moved},
         from: periodWordsOf(draft.lines[first].description, dateAt(movedBy)),
-        to: periodWordsOf(moved[first], draft.date),
+        to: periodWordsOf(moved[first].description, draft.date),
         months,
       };
 }
+
+/** How far a copy's words have moved already: a due slip, or a draft that is reopened, may be past the source's. */
+export const wordsMovedBy = (draft: Draft, source: Slip): number =>
+  wordsOffer(draft, source) ? 0 : monthsBetween(source.date, draft.date);
 
 /** The source's day in the copy's month, and that month's end if the source was at its own. */
 export function dayOffers(draft: Draft, source: Slip): Day[] {
@@ -99,7 +99,7 @@ export const onDay = (draft: Draft, date: Day): Draft => ({
 
 export const withoutAmounts = (draft: Draft): Draft | null =>
   draft.lines.some(line => line.amount)
-    ? withLines(draft, () => ({amount: ''}))
+    ? {...draft, lines: draft.lines.map(line => ({...line, amount: ''}))}
     : null;
 
 /** Takes out the invoice numbers that came with the source. */

@@ -1,3 +1,4 @@
+import {reworded} from '../guided/lineAnswers';
 import type {Draft} from '../slips/draft';
 
 /** An invoice or order number: "No322", "No. 12-A", "#1043", "№5". */
@@ -17,12 +18,13 @@ export const withoutReferences = (
   stale: readonly string[],
 ): Draft => ({
   ...draft,
-  lines: draft.lines.map(line => ({
-    ...line,
-    description: line.description
-      .replace(REFERENCE, (spaced, found) =>
-        stale.includes(found) ? ' ' : spaced,
-      )
-      .trim(),
-  })),
+  lines: draft.lines.map(line =>
+    reworded(line, text =>
+      text
+        .replace(REFERENCE, (spaced, found) =>
+          stale.includes(found) ? ' ' : spaced,
+        )
+        .trim(),
+    ),
+  ),
 });

@@ -86,6 +86,11 @@ export function answer(before: Interview, text: string): Interview {
   return toOpenOr(interview, reviewed || truncated ? 'review' : 'done');
 }
 
+/** Every question has its answer, and nothing would be cut. */
+export const isComplete = (interview: Interview): boolean =>
+  firstOpen(interview) < 0 &&
+  !compose(interview.template.pattern, answersOf(interview)).truncated;
+
 /** Accepts the listed answers. Every one is required. */
 export const finish = (interview: Interview): Interview =>
   toOpenOr(interview, 'done');

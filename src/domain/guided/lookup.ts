@@ -20,3 +20,6 @@ export const templateLookup = memo((templates: readonly Template[]) => {
     return fitting;
   };
 });
+
+export const fitsLine = ({accountId}: Template, line: LineAccounts): boolean =>
+  accountId === line.debitAccountId || accountId === line.creditAccountId;

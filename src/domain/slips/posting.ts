@@ -1,5 +1,6 @@
 import {findSlip, withSlips, type Books, type Change} from '../books';
 import type {Day} from '../calendar';
+import {answersOn} from '../guided/lineAnswers';
 import {byId, upsert, without} from '../memo';
 import {Refusal, refuse} from '../problem';
 import type {Receipt} from '../receipts/receipt';
@@ -65,7 +66,7 @@ export function post(
         amount: parseAmount(line.amount).value,
         taxCategory: taxCategoryOf(books, line),
         description: tidy(line.description),
-        guided: line.guided,
+        guided: answersOn(line),
       }) as SlipLine,
   );
   if (lines.length > MAX_LINES) {

@@ -24,7 +24,12 @@ export function ChooserStep({
   onCancel,
 }: Props): ReactElement {
   const {t, language} = useWords();
-  const [marked, setMarked] = useState(chosen ? templates.indexOf(chosen) : 0);
+  const [marked, setMarked] = useState(
+    Math.max(
+      0,
+      templates.findIndex(({id}) => id === chosen?.id),
+    ),
+  );
   const pick = (index: number) => onChoose(templates[index]);
   return (
     <StepFrame

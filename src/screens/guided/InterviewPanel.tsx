@@ -19,6 +19,9 @@ export interface InterviewProps {
   templates: readonly Template[];
   /** The line's answers, to start from. */
   previous?: GuidedAnswers;
+  /** An interview that was interrupted, to go on with. */
+  resumed?: Interview;
+  onProgress?(interview: Interview): void;
   onDone(description: string, guided: GuidedAnswers): void;
   onCancel(): void;
 }
@@ -28,6 +31,8 @@ const NARROW_BELOW = 560;
 /** Reads no books, so that the firm can try a template on any device. */
 export function InterviewPanel({
   recall,
+  resumed,
+  onProgress,
   onDone,
   onCancel,
   ...given
@@ -36,13 +41,17 @@ export function InterviewPanel({
   const styles = useStyles();
   // As they were at the start: a refresh must not disturb the interview.
   const [{templates, previous}] = useState(given);
-  const [interview, setInterview] = useState(() => {
+  const [interview, show] = useState(() => {
     const template = openingTemplate(templates, previous);
-    return template && begin(template, previous);
+    return resumed ?? (template && begin(template, previous));
   });
   const [choosing, setChoosing] = useState(!interview);
   const [narrow, setNarrow] = useState(useLayout() === 'phone');
 
+  const setInterview = (next: Interview) => {
+    show(next);
+    onProgress?.(next);
+  };
   const change = (next: Interview) => {
     if (next.step === 'done') {
       const {description, guided} = resultOf(next);
@@ -52,7 +61,7 @@ export function InterviewPanel({
     }
   };
   const choose = (template: Template) => {
-    if (template !== interview?.template) {
+    if (template.id !== interview?.template.id) {
       setInterview(begin(template, previous));
     }
     setChoosing(false);

@@ -8,6 +8,7 @@ import {
   onDay,
   referenceOffer,
   withoutAmounts,
+  wordsMovedBy,
   wordsOffer,
 } from '../../../domain/copying/help';
 import {filledLines, type Draft} from '../../../domain/slips/draft';
@@ -20,7 +21,10 @@ import {SourceChip} from './SourceChip';
 interface Props {
   /** The form as it stands, with `copiedFrom`. Its lines may include empty ones. */
   draft: Draft;
-  onChange(draft: Draft): void;
+  /** The change is given the form with what was still being typed, and its result is returned. */
+  onChange(change: (draft: Draft) => Draft): Draft;
+  /** An account is half typed. */
+  typing: boolean;
 }
 
 const contentOf = (draft: Draft): string =>
@@ -33,6 +37,7 @@ const contentOf = (draft: Draft): string =>
 function Offers({
   draft,
   source,
+  typing,
   onChange,
 }: Props & {source: Slip}): ReactElement {
   const {t, language} = useWords();
@@ -41,15 +46,21 @@ function Offers({
     after: string;
     movedBy: number;
   }>();
-  const [movedBy, setMovedBy] = useState(0);
-  const apply = (next: Draft, months = movedBy) => {
-    setLast({before: draft, after: contentOf(next), movedBy});
+  const [movedBy, setMovedBy] = useState(() => wordsMovedBy(draft, source));
+  const apply = (
+    change: (now: Draft) => Draft | null | undefined,
+    months = movedBy,
+  ) => {
+    let before = draft;
+    const after = onChange(now => {
+      before = now;
+      return change(now) ?? now;
+    });
+    setLast({before, after: contentOf(after), movedBy});
     setMovedBy(months);
-    onChange(next);
   };
   const words = wordsOffer(draft, source, movedBy);
   const reference = referenceOffer(draft, source);
-  const cleared = withoutAmounts(draft);
   return (
     <>
       {words && (
@@ -57,7 +68,9 @@ function Offers({
           urgent
           icon="calendar-arrow-right"
           label={t('copy.help.moveWords', {from: words.from, to: words.to})}
-          onPress={() => apply(words.draft, words.months)}
+          onPress={() =>
+            apply(now => wordsOffer(now, source, movedBy)?.draft, words.months)
+          }
         />
       )}
       {reference && (
@@ -65,7 +78,7 @@ function Offers({
           urgent
           icon="pound"
           label={t('copy.help.removeReference', {reference: reference.first})}
-          onPress={() => apply(reference.draft)}
+          onPress={() => apply(now => referenceOffer(now, source)?.draft)}
         />
       )}
       {dayOffers(draft, source).map(day => (
@@ -73,25 +86,25 @@ function Offers({
           key={day}
           icon="calendar-today"
           label={t('copy.help.useDay', {day: formatShortDay(day, language)})}
-          onPress={() => apply(onDay(draft, day))}
+          onPress={() => apply(now => onDay(now, day))}
         />
       ))}
-      {cleared && (
+      {withoutAmounts(draft) && (
         <Chip
           icon="eraser"
           label={t('copy.help.clearAmounts')}
-          onPress={() => apply(cleared)}
+          onPress={() => apply(withoutAmounts)}
         />
       )}
       {/* Only until something else changes, which it would take back too. */}
-      {last?.after === contentOf(draft) && (
+      {!typing && last?.after === contentOf(draft) && (
         <Chip
           icon="undo"
           label={t('common.undo')}
           onPress={() => {
             setLast(undefined);
             setMovedBy(last.movedBy);
-            onChange(last.before);
+            onChange(() => last.before);
           }}
         />
       )}

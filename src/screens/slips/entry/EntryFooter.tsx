@@ -55,6 +55,13 @@ export const EntryFooter = memo(function Buttons({
           onPress={navigation.goBack}
         />
         <Fill />
+        {reviewing && (
+          <Button
+            kind="outline"
+            title={t('entry.next')}
+            onPress={saving.leave}
+          />
+        )}
         <Button
           icon="content-copy"
           title={t('entry.copy')}

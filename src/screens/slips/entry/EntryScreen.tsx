@@ -1,5 +1,6 @@
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {useCallback, useMemo, type ReactElement} from 'react';
+import {Button} from '../../../components/Button';
 import {EmptyState, Pending} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {findSlip, type Books} from '../../../domain/books';
@@ -48,36 +49,39 @@ export function EntryScreen({
 }: StaticScreenProps<EntryParams>): ReactElement {
   const {t} = useWords();
   const navigation = useNavigation();
+  const {next} = params;
   const getBooks = useGetBooks();
   const place = useMemo(() => placeOf(getBooks(), params), [getBooks, params]);
   const loading = useMonthsLoaded(monthPeriod(monthOf(place.date)));
   const {ready} = loading;
-  const locked = useAppSelector(state => {
+  const lock = useAppSelector(state => {
     const slip = ready && findSlip(selectBooks(state), place);
-    return !!slip && !!lockOf(slip);
+    return (slip && lockOf(slip)) || null;
   });
   // Taken once, so that this form's own Save does not redraw it on its way out.
   const opened = useMemo(() => {
     const saved = ready ? findSlip(getBooks(), place) : undefined;
     return {
       saved,
-      locked,
+      lock,
       first: ready
         ? firstDraft(getBooks(), params, place.id, saved)
         : undefined,
     };
-  }, [getBooks, params, place, ready, locked]);
+  }, [getBooks, params, place, ready, lock]);
   const show = useCallback(
-    (other: EntryParams) => navigation.navigate('Entry', other),
-    [navigation],
+    // A copy made in the middle of a review does not end it.
+    (other: EntryParams) => navigation.navigate('Entry', {next, ...other}),
+    [navigation, next],
   );
 
   return opened.first ? (
     <SlipEditor
-      key={`${place.id}${locked}`}
+      key={`${place.id}${lock}`}
       first={opened.first}
       saved={opened.saved}
-      next={params.next}
+      next={next}
+      guide={params.guide}
       show={show}
     />
   ) : (
@@ -85,7 +89,14 @@ export function EntryScreen({
       <EntryHeader title="" />
       <Screen>
         {ready ? (
-          <EmptyState icon="file-hidden" text={t('entry.gone')} />
+          <EmptyState icon="file-hidden" text={t('entry.gone')}>
+            {!!next?.length && (
+              <Button
+                title={t('entry.next')}
+                onPress={() => show({open: next[0], next: next.slice(1)})}
+              />
+            )}
+          </EmptyState>
         ) : (
           <Pending {...loading} />
         )}

@@ -7,6 +7,7 @@ import {cashAfter, lookAlike} from '../../../domain/entry/warnings';
 import {byId} from '../../../domain/memo';
 import {yen} from '../../../domain/money';
 import {problem} from '../../../domain/problem';
+import {shownReceipts} from '../../../domain/receipts/gallery';
 import {lockOf, type Slip} from '../../../domain/slips/slip';
 import {useWords} from '../../../i18n/useWords';
 import {useAppDispatch, useBooksPart, useGetBooks} from '../../../store/hooks';
@@ -40,8 +41,16 @@ function LockNotice({saved}: {saved: Slip}): ReactElement {
 function CopyNotice(): ReactElement {
   const form = useSlipForm();
   const draft = useFormPart(state => state.draft);
+  const typing = useFormPart(state => state.query !== '');
   return (
-    <CopyHelp draft={draft} onChange={changed => form.edit(() => changed)} />
+    <CopyHelp
+      draft={draft}
+      typing={typing}
+      onChange={change => {
+        form.edit(change);
+        return form.state.draft;
+      }}
+    />
   );
 }
 
@@ -80,6 +89,17 @@ export function Warnings({
   const getBooks = useGetBooks();
   const draft = useFigures();
   const full = useFormPart(state => freeLineCount(state.draft) === 0);
+  const receiptIds = useFormPart(state => state.draft.receiptIds);
+  // Not watched, or this slip's own Save would seem to take them.
+  const taken = useMemo(
+    () =>
+      shownReceipts(
+        receiptIds,
+        saved?.receipts ?? [],
+        getBooks().unlinkedReceipts,
+      ).length < receiptIds.length,
+    [getBooks, receiptIds, saved],
+  );
   const [cash, twin] = useMemo(
     () =>
       [
@@ -91,6 +111,7 @@ export function Warnings({
   return (
     <>
       {saving.error && <Banner tone="danger" text={saving.error} />}
+      {taken && <Banner tone="warning" text={t('entry.receiptTaken')} />}
       {cash?.overdrawn && (
         <Banner
           tone="warning"

@@ -13,6 +13,7 @@ import {AddToChart} from './AddToChart';
 import {EntryFooter} from './EntryFooter';
 import {EntryHeader} from './EntryHeader';
 import {SlipFormContext} from './form/context';
+import {startGuided} from './form/guiding';
 import {SlipForm} from './form/SlipForm';
 import {contentOf, useAutosave} from './form/useAutosave';
 import {useKeyCommands} from './form/useKeyCommands';
@@ -22,6 +23,7 @@ import {Panel} from './panel/Panel';
 import {Paper} from './paper/Paper';
 import type {EntryParams} from './params';
 import {SlipMenu} from './SlipMenu';
+import {UnfinishedGuided} from './UnfinishedGuided';
 import {useDesk} from './useDesk';
 import {useReceiptPane} from './useReceiptPane';
 
@@ -32,29 +34,39 @@ interface Props {
   first: Draft;
   saved: Slip | undefined;
   next: SlipRef[] | undefined;
+  guide: number | undefined;
   /** Puts another slip in this one's place. */
   show(params: EntryParams): void;
 }
 
-export function SlipEditor({first, saved, next, show}: Props): ReactElement {
+export function SlipEditor({
+  first,
+  saved,
+  next,
+  guide,
+  show,
+}: Props): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
   const {layout, sideways} = useDesk();
   const dispatch = useAppDispatch();
   const getBooks = useGetBooks();
-  const [form] = useState(
-    () =>
-      new SlipForm(
-        first,
-        {
-          books: getBooks,
-          history: () => dispatch(currentHistory()),
-          today: () => dispatch(refreshToday()),
-          saved: () => saved,
-        },
-        !!saved && !!lockOf(saved),
-      ),
-  );
+  const [form] = useState(() => {
+    const made = new SlipForm(
+      first,
+      {
+        books: getBooks,
+        history: () => dispatch(currentHistory()),
+        today: () => dispatch(refreshToday()),
+        saved: () => saved,
+      },
+      !!saved && !!lockOf(saved),
+    );
+    if (guide !== undefined && !made.readOnly) {
+      startGuided(made, guide);
+    }
+    return made;
+  });
   const isWork = useCallback(
     (draft: Draft) =>
       saved
@@ -120,6 +132,7 @@ export function SlipEditor({first, saved, next, show}: Props): ReactElement {
         </View>
       </Screen>
       <AddToChart />
+      <UnfinishedGuided saving={saving} />
       <SlipMenu
         open={menu}
         saved={saved}

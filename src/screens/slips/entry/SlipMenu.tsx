@@ -82,7 +82,11 @@ export function SlipMenu({
           room > 0 && {
             icon: 'playlist-plus',
             label: t('entry.addPastLines'),
-            onPress: () => setPastLines(true),
+            onPress: () => {
+              // A half-typed account takes a line too.
+              form.edit(now => now);
+              setPastLines(true);
+            },
           },
         ...(saved ? actionsFor(saved) : []),
         !form.readOnly && {

@@ -13,4 +13,6 @@ export type EntryParams = (
 ) & {
   /** Drafts to review after this one: Save opens the next. */
   next?: SlipRef[];
+  /** The line on which Guided opens at once. */
+  guide?: number;
 };

@@ -5,8 +5,10 @@ import {
   type ReactNode,
 } from 'react';
 import {IconButton} from '../../../components/Button';
+import {shownReceipts} from '../../../domain/receipts/gallery';
 import {lockOf, type Slip} from '../../../domain/slips/slip';
 import {useWords} from '../../../i18n/useWords';
+import {useGetBooks} from '../../../store/hooks';
 import {ReceiptPane} from '../../receipts/ReceiptPane';
 import type {SlipForm} from './form/SlipForm';
 import {useDesk} from './useDesk';
@@ -19,6 +21,7 @@ export function useReceiptPane(
   saved: Slip | undefined,
 ): {pane: ReactNode; button: ReactNode} {
   const {t} = useWords();
+  const getBooks = useGetBooks();
   const {layout, sideways} = useDesk();
   const receiptIds = useSyncExternalStore(
     form.subscribe,
@@ -33,7 +36,9 @@ export function useReceiptPane(
     },
     [form],
   );
-  const linked = receiptIds.length > 0;
+  const own = saved?.receipts ?? NONE;
+  const linked =
+    shownReceipts(receiptIds, own, getBooks().unlinkedReceipts).length > 0;
   const button = linked ? (
     <IconButton
       icon={folded ? 'receipt-text-outline' : 'receipt-text'}
@@ -57,7 +62,7 @@ export function useReceiptPane(
     pane: (
       <ReceiptPane
         receiptIds={receiptIds}
-        own={saved?.receipts ?? NONE}
+        own={own}
         lock={saved ? lockOf(saved) : null}
         tall={layout === 'landscape' || sideways}
         invites={layout !== 'phone'}

@@ -18,6 +18,7 @@ import {chooserFor} from '../../../../domain/entry/choosers';
 import {Choosing} from '../../../../domain/entry/choosing';
 import {changeLine, withLines} from '../../../../domain/entry/edits';
 import {settledAmount} from '../../../../domain/entry/keypad';
+import {Unfinished} from '../../../../domain/guided/unfinished';
 import {problem} from '../../../../domain/problem';
 import {
   emptyLine,
@@ -65,6 +66,7 @@ export interface Surroundings {
 export class SlipForm {
   state: FormState;
   readonly choosing: Choosing;
+  readonly interviews = new Unfinished();
   private readonly values: DraftValues;
   private readonly listeners = new Set<() => void>();
   private chooser: Chooser = () => NO_CHOICES;

@@ -55,7 +55,10 @@ export function useKeyCommands(
     };
     return listening
       ? onKeyCommand(command =>
-          form.state.guiding ? undefined : commands[command](),
+          // Guided has the other keys.
+          form.state.guiding && command !== 'save' && command !== 'saveAndNew'
+            ? undefined
+            : commands[command](),
         )
       : undefined;
   }, [form, save, listening]);

@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useToast} from '../../../../components/Toast';
 import {useQuickAttempt} from '../../../../components/useAttempt';
+import {answerStateOf} from '../../../../domain/guided/lineAnswers';
 import {newDraft} from '../../../../domain/slips/draft';
 import {refOf, type SlipRef} from '../../../../domain/slips/slip';
 import {useWords} from '../../../../i18n/useWords';
@@ -9,6 +10,7 @@ import {useAppDispatch, useGetBooks} from '../../../../store/hooks';
 import {saveSlip} from '../../../../store/slips';
 import {useTemplatesFor} from '../../../guided/useTemplatesFor';
 import type {EntryParams} from '../params';
+import {settleGuided} from './guiding';
 import type {SlipForm} from './SlipForm';
 import type {Autosave} from './useAutosave';
 
@@ -16,6 +18,9 @@ export interface Saving {
   save(then: 'leave' | 'new'): void;
   /** To the next draft under review, or back to the list. */
   leave(): void;
+  /** A Save that waits for the user's word on a line's unfinished Guided answers. */
+  held: {line: number; then: 'leave' | 'new'} | null;
+  dismiss(): void;
   /** Why the last Save was not stored. */
   error: string | undefined;
 }
@@ -33,6 +38,7 @@ export function useSaving(
   const toast = useToast();
   const templatesFor = useTemplatesFor();
   const {run, error} = useQuickAttempt();
+  const [held, hold] = useState<Saving['held']>(null);
   const leave = useCallback(
     () =>
       next?.length
@@ -43,6 +49,11 @@ export function useSaving(
   const save = useCallback(
     (then: 'leave' | 'new') =>
       run(async () => {
+        const unfinished = settleGuided(form);
+        if (unfinished >= 0) {
+          hold({line: unfinished, then});
+          return;
+        }
         const draft = await form.submit();
         if (!draft) {
           return;
@@ -52,17 +63,23 @@ export function useSaving(
           title: t(`slip.title.${slip.type}`),
           number: slip.number,
         });
-        const unanswered = slip.lines.some(
-          line => !line.guided && templatesFor(line).length > 0,
+        const guide = slip.lines.findIndex(
+          line =>
+            answerStateOf(line) === 'unanswered' &&
+            templatesFor(line).length > 0,
         );
         toast(
-          unanswered
+          guide >= 0
             ? {
                 text: t('entry.guidedReminder', {number: slip.number}),
                 action: {
                   label: t('entry.answer'),
                   onPress: () =>
-                    navigation.navigate('Entry', {open: refOf(slip)}),
+                    navigation.navigate('Entry', {
+                      open: refOf(slip),
+                      guide,
+                      next,
+                    }),
                 },
               }
             : {text: saved},
@@ -96,5 +113,8 @@ export function useSaving(
       leave,
     ],
   );
-  return useMemo(() => ({save, leave, error}), [save, leave, error]);
+  return useMemo(
+    () => ({save, leave, held, dismiss: () => hold(null), error}),
+    [save, leave, held, error],
+  );
 }

@@ -17,17 +17,24 @@ function Interview({line}: {line: number}): ReactElement {
   const form = useSlipForm();
   const templatesFor = useTemplatesFor();
   const written = form.state.draft.lines[line];
+  const {interviews} = form;
   // As they were when it began: a new version must not disturb an interview.
   const [templates] = useState(() => templatesFor(written));
   return (
     <GuidedInterview
       templates={templates}
       previous={written.guided}
+      resumed={interviews.on(written)}
+      onProgress={interview => interviews.keep(written, interview)}
       onDone={(description, guided) => {
+        interviews.forget(written);
         form.edit(draft => changeLine(draft, line, {description, guided}));
         form.goOn();
       }}
-      onCancel={() => form.edit(draft => draft)}
+      onCancel={() => {
+        interviews.forget(written);
+        form.edit(draft => draft);
+      }}
     />
   );
 }
@@ -56,7 +63,9 @@ export const Panel = memo(function Tray() {
         cell?.field === 'date' && styles.tall,
         sideways && styles.beside,
       ]}>
-      {ready && cell && guiding && <Interview line={cell.line} />}
+      {ready && cell && guiding && (
+        <Interview key={cell.line} line={cell.line} />
+      )}
       {ready && cell && !guiding && (
         <>
           {/* On a phone the keypad's own row of chips takes the toolbar's place. */}

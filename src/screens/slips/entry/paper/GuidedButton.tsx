@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../../components/Chip';
 import {useWords} from '../../../../i18n/useWords';
 import {useSlipForm} from '../form/context';
+import {startGuided} from '../form/guiding';
 
 const ICONS = {
   unanswered: 'chat-question-outline',
@@ -19,13 +20,13 @@ export const GuidedButton = memo(function Guided({
 }) {
   const {t} = useWords();
   const form = useSlipForm();
-  const start = () => {
-    form.moveTo({line, field: 'description'});
-    form.update({guiding: true});
-  };
   return (
     <View style={styles.place}>
-      <Chip icon={ICONS[answers]} label={t('entry.guided')} onPress={start} />
+      <Chip
+        icon={ICONS[answers]}
+        label={t('entry.guided')}
+        onPress={() => startGuided(form, line)}
+      />
     </View>
   );
 });

@@ -18,7 +18,7 @@ import {
   findSubAccount,
 } from '../../../../domain/chart/account';
 import {isAccountField, sideOfField} from '../../../../domain/entry/cells';
-import {isOutdated} from '../../../../domain/guided/compose';
+import {answerStateOf} from '../../../../domain/guided/lineAnswers';
 import {isEmptyLine} from '../../../../domain/slips/draft';
 import {taxCategoryOf} from '../../../../domain/slips/draftCheck';
 import type {LineField, Sides} from '../../../../domain/slips/rules';
@@ -95,11 +95,7 @@ export const Line = memo(function Ruled({
     [penIsHere, active, problems.length, reveal],
   );
 
-  const answers = isOutdated(line)
-    ? 'outdated'
-    : line.guided
-      ? 'answered'
-      : 'unanswered';
+  const answers = filled ? answerStateOf(line) : 'unanswered';
   const guided = shown && !form.readOnly && templatesFor(line).length > 0;
   const guidedButton = useMemo(
     () => guided && <GuidedButton line={index} answers={answers} />,
