@@ -68,6 +68,7 @@ test('@entry changes to a saved slip wait beside it, and Delete can be undone', 
   await button(page, 'Undo').click();
   await openRow(page, 'Tape');
   await expectLine(page, {Amount: '900'});
+  await expect(page.getByText(/^Your unsaved changes are shown/)).toBeVisible();
   await button(page, 'Cancel').click();
   await page.getByRole('button', {name: /Discard the changes/}).click();
   await expect(rows(page)).toHaveText([/No\. 1Tape.*¥500Saved/]);

@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 import {
   ANSWERS,
   answeredLine,
+  asking,
   DESCRIPTION,
   meeting,
 } from '../__tests__/guided/samples';
@@ -14,7 +15,7 @@ import {
   tab,
   text,
 } from './support/app';
-import {cell, fillLine, save, write} from './support/entry';
+import {cell, expectLine, fillLine, save, write} from './support/entry';
 import {registerAndLink, signInAsStaff, test} from './support/firm';
 import {openRow, rows, startSlip} from './support/list';
 
@@ -143,4 +144,38 @@ test('@guided reopening starts from the answers, a cut is shown, and leaving cha
   await button(page, 'Guided').click();
   await button(page, 'Use this description').click();
   await expectDescription(page, DESCRIPTION);
+});
+
+test('@guided each line keeps its own interview, Save loses no answer, and the reminder leads back', async ({
+  openApp,
+  firm,
+}) => {
+  const rent = meeting({
+    id: account(9003),
+    accountId: account(737),
+    questions: [asking('Landlord')],
+    pattern: '{1}',
+  });
+  for (const template of [meeting(), rent]) {
+    await firm.staff.api.publishTemplate({...template, baseVersion: 0});
+  }
+  const page = await openApp({seed: seedWith()});
+  await registerAndLink(page, firm);
+  await startMeeting(page);
+  await page.keyboard.press('Enter');
+  await fillLine(page, {account: '737', amount: '5000'}, 2);
+  await save(page);
+  await button(page, 'Answer').click();
+  await expect(field(page, 'Where?')).toBeFocused();
+  await typeAnswers(page, ANSWERS.slice(0, 2));
+
+  await button(page, 'Guided').last().click();
+  await field(page, 'Landlord').fill('港ビル');
+  await page.keyboard.press('Control+s');
+  await button(page, 'Go on answering').click();
+  await expectLine(page, {Description: '港ビル'}, 2);
+  await panel(page).getByText(ANSWERS[2], {exact: true}).click();
+  await typeAnswers(page, ANSWERS.slice(3));
+  await save(page);
+  await expect(rows(page)).toContainText([DESCRIPTION]);
 });

@@ -3,7 +3,6 @@ import {
   copiesInto,
   lineFits,
   reversalOf,
-  reverses,
 } from '../../src/domain/copying/copies';
 import {
   dayOffers,
@@ -13,6 +12,7 @@ import {
 } from '../../src/domain/copying/help';
 import {favouritesOf} from '../../src/domain/copying/shortcuts';
 import {copyOf} from '../../src/domain/slips/draft';
+import {reverses} from '../../src/domain/slips/reversal';
 import {pinSlip, storeCopies} from '../../src/store/copying';
 import {saveSlip} from '../../src/store/slips';
 import {account, line, seedWith, slip, TODAY} from '../support/seeds';
@@ -175,4 +175,21 @@ test('a copy that came with its words moved offers to move them again with its d
     texts(wordsOffer(later, source, wordsMovedBy(copy, source)).draft),
   ).toEqual(['2月分 家賃']);
   expect(wordsMovedBy(copyOf(chart, source, TODAY), source)).toBe(0);
+});
+
+test('a hidden account goes on a reversal, which has to undo that account, but not on a copy', async () => {
+  const source = {...paid(TODAY, '家賃'), status: 'accepted'};
+  const seed = seedWith([source]);
+  seed.documents.accounts = chart.accounts.map(each => ({
+    ...each,
+    hidden: each.id === account(737),
+  }));
+  const app = await startApp({seed});
+  await expect(
+    app.dispatch(saveSlip(copyOf(chart, source, TODAY))),
+  ).rejects.toThrow(/hiddenAccount/);
+  const saved = await app.dispatch(
+    saveSlip(reversalOf(chart, source, TODAY, '取消')),
+  );
+  expect(saved.lines[0].creditAccountId).toBe(account(737));
 });

@@ -8,7 +8,10 @@ import {form, SUPPLIES} from './support';
 const [head, branch] = ['本店', '支店'].map(name =>
   newSubAccount(account(121), name),
 );
-const books = seedWith([], {}, {subAccounts: [head, branch]}).documents;
+const books = {
+  ...seedWith([], {}, {subAccounts: [head, branch]}).documents,
+  months: {},
+};
 
 const found = (draft, chart = books, saved) =>
   draftProblems(chart, draft, saved, TODAY).map(({line: at, field, code}) =>

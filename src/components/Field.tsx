@@ -1,4 +1,6 @@
 import {
+  useEffect,
+  useImperativeHandle,
   useRef,
   useState,
   type ReactElement,
@@ -28,14 +30,24 @@ export interface InputProps extends Omit<
 export function Input({
   style,
   defaultValue,
+  ref,
   ...rest
 }: InputProps): ReactElement {
   const {colors} = useTheme();
   const styles = useStyles();
   // React Native pushes a changed `defaultValue` into the field, as it would a `value`.
   const [first] = useState(defaultValue);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  // A dialog that closes as the input appears hands the focus back to its own button.
+  useEffect(() => {
+    if (rest.autoFocus) {
+      input.current?.focus();
+    }
+  }, [rest.autoFocus]);
   return (
     <TextInput
+      ref={input}
       autoCapitalize="none"
       autoComplete="off"
       maxFontSizeMultiplier={1.6}

@@ -13,12 +13,12 @@ import {Refusal, refuse} from '../problem';
 import {
   NO_SIDES,
   copyOf,
-  sidesOf,
   toDraftLine,
   type Draft,
   type DraftLine,
 } from '../slips/draft';
 import {dateProblem} from '../slips/draftCheck';
+import {swapped} from '../slips/reversal';
 import {descriptionProblem, fitsSide, type Sides} from '../slips/rules';
 import {
   ACCOUNT_FIELD,
@@ -87,13 +87,6 @@ export const copyLine = (line: SlipLine): DraftLine => ({
   id: newId(),
 });
 
-const swapped = (line: Sides): Sides => ({
-  debitAccountId: line.creditAccountId,
-  debitSubId: line.creditSubId,
-  creditAccountId: line.debitAccountId,
-  creditSubId: line.debitSubId,
-});
-
 /** A transfer that undoes the slip. `mark` opens each description that has room for it. */
 export function reversalOf(
   chart: Chart,
@@ -117,14 +110,3 @@ export function reversalOf(
     }),
   };
 }
-
-const sameSides = (a: Sides, b: Sides): boolean =>
-  JSON.stringify(sidesOf(a)) === JSON.stringify(sidesOf(b));
-
-/** Whether a draft made from this slip runs the other way. */
-export const reverses = (draft: Draft, source: Slip): boolean =>
-  draft.type === 'transfer' &&
-  !draft.lines.some(line => sameSides(line, source.lines[0])) &&
-  source.lines.some(old =>
-    draft.lines.some(line => sameSides(line, swapped(old))),
-  );

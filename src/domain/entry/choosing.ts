@@ -20,7 +20,7 @@ function withFixedSide(
     return draft;
   }
   const [account, sub] = [ACCOUNT_FIELD[side], SUB_FIELD[side]];
-  const hidden = hiddenProblems(chart, wording.line, undefined);
+  const hidden = hiddenProblems(chart, wording.line);
   return hidden[account] || hidden[sub]
     ? draft
     : setPosting(

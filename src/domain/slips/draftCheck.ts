@@ -12,6 +12,7 @@ import type {TaxCategory} from '../tax';
 import {parseAmount} from '../typing/amount';
 import {parseDate, typedDay} from '../typing/date';
 import {isEmptyLine, type Draft, type DraftLine} from './draft';
+import {reversedSides} from './reversal';
 import {
   NO_LINES,
   atLine,
@@ -44,11 +45,11 @@ export function taxCategoryOf(
   );
 }
 
-/** Hidden accounts may stay on the saved slip that had them, and go on no other. */
+/** Hidden accounts may stay on the saved slip that had them and go on its reversal, but on no other. */
 export function hiddenProblems(
   chart: Chart,
   line: Sides,
-  saved: Slip | undefined,
+  allowed: readonly Sides[] = [],
 ): Partial<Record<keyof Sides, Problem>> {
   const found: Partial<Record<keyof Sides, Problem>> = {};
   for (const side of SIDES) {
@@ -57,7 +58,7 @@ export function hiddenProblems(
       [SUB_FIELD[side], findSubAccount],
     ] as const) {
       const used = find(chart, line[field]);
-      if (used?.hidden && !saved?.lines.some(old => old[field] === used.id)) {
+      if (used?.hidden && !allowed.some(old => old[field] === used.id)) {
         found[field] = problem('slip.hiddenAccount', {name: used.name});
       }
     }
@@ -95,13 +96,14 @@ export function draftProblems(
 ): SlipProblem[] {
   const date = dateProblem(books, draft, today);
   const problems: SlipProblem[] = date ? [{...date, field: 'date'}] : [];
+  const allowed = saved?.lines ?? reversedSides(books, draft);
   let filled = 0;
   draft.lines.forEach((line, index) => {
     if (!isEmptyLine(line, draft.preset)) {
       filled++;
       problems.push(
         ...atLine(index, {
-          ...hiddenProblems(books, line, saved),
+          ...hiddenProblems(books, line, allowed),
           ...sidesProblems(books, draft.type, line),
           description: descriptionProblem(line.description),
           amount: parseAmount(line.amount).problem,

@@ -2,7 +2,6 @@ import {useState, type ReactElement} from 'react';
 import {Chip, Chips} from '../../../components/Chip';
 import {findSlip} from '../../../domain/books';
 import {formatShortDay} from '../../../domain/calendar';
-import {reverses} from '../../../domain/copying/copies';
 import {
   dayOffers,
   onDay,
@@ -12,6 +11,7 @@ import {
   wordsOffer,
 } from '../../../domain/copying/help';
 import {filledLines, type Draft} from '../../../domain/slips/draft';
+import {reverses} from '../../../domain/slips/reversal';
 import type {Slip, SlipRef} from '../../../domain/slips/slip';
 import {useWords} from '../../../i18n/useWords';
 import {useAppSelector, useMonthsLoaded} from '../../../store/hooks';

@@ -32,7 +32,7 @@ function Line({
   const {t, language} = useWords();
   const styles = useStyles();
   const chart = useChart();
-  const hidden = Object.keys(hiddenProblems(chart, line, undefined)).length > 0;
+  const hidden = Object.keys(hiddenProblems(chart, line)).length > 0;
   const content = (
     <>
       <Column gap={0} grow>

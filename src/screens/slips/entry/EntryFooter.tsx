@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useState, type ReactElement} from 'react';
+import {memo, useEffect, useState, type ReactElement} from 'react';
 import {Button} from '../../../components/Button';
 import {Menu} from '../../../components/Dialog';
 import {Fill} from '../../../components/layout';
@@ -18,6 +18,8 @@ import {contentOf, type Autosave} from './form/useAutosave';
 import type {Saving} from './form/useSaving';
 import type {EntryParams} from './params';
 
+const DOUBLE_TAP_MS = 400;
+
 interface Props {
   saved: Slip | undefined;
   saving: Saving;
@@ -25,6 +27,8 @@ interface Props {
   isWork(draft: Draft): boolean;
   /** More drafts wait after this one. */
   reviewing: boolean;
+  /** It has taken the place of another draft, under the finger that saved that one. */
+  followsOn: boolean;
   show(params: EntryParams): void;
 }
 
@@ -34,6 +38,7 @@ export const EntryFooter = memo(function Buttons({
   autosave,
   isWork,
   reviewing,
+  followsOn,
   show,
 }: Props): ReactElement {
   const {t} = useWords();
@@ -45,6 +50,13 @@ export const EntryFooter = memo(function Buttons({
   const form = useSlipForm();
   const [opened] = useState(() => contentOf(form.state.draft));
   const [asking, setAsking] = useState(false);
+  const [unseen, setUnseen] = useState(followsOn);
+  useEffect(() => {
+    if (unseen) {
+      const timer = setTimeout(() => setUnseen(false), DOUBLE_TAP_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [unseen]);
 
   if (saved && form.readOnly) {
     return (
@@ -55,13 +67,6 @@ export const EntryFooter = memo(function Buttons({
           onPress={navigation.goBack}
         />
         <Fill />
-        {reviewing && (
-          <Button
-            kind="outline"
-            title={t('entry.next')}
-            onPress={saving.leave}
-          />
-        )}
         <Button
           icon="content-copy"
           title={t('entry.copy')}
@@ -108,6 +113,7 @@ export const EntryFooter = memo(function Buttons({
         />
       )}
       <Button
+        disabled={unseen}
         wide={layout !== 'phone'}
         title={t('common.save')}
         onPress={() => saving.save('leave')}

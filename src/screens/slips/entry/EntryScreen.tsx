@@ -1,6 +1,5 @@
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {useCallback, useMemo, type ReactElement} from 'react';
-import {Button} from '../../../components/Button';
 import {EmptyState, Pending} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {findSlip, type Books} from '../../../domain/books';
@@ -49,7 +48,6 @@ export function EntryScreen({
 }: StaticScreenProps<EntryParams>): ReactElement {
   const {t} = useWords();
   const navigation = useNavigation();
-  const {next} = params;
   const getBooks = useGetBooks();
   const place = useMemo(() => placeOf(getBooks(), params), [getBooks, params]);
   const loading = useMonthsLoaded(monthPeriod(monthOf(place.date)));
@@ -70,9 +68,8 @@ export function EntryScreen({
     };
   }, [getBooks, params, place, ready, lock]);
   const show = useCallback(
-    // A copy made in the middle of a review does not end it.
-    (other: EntryParams) => navigation.navigate('Entry', {next, ...other}),
-    [navigation, next],
+    (other: EntryParams) => navigation.navigate('Entry', other),
+    [navigation],
   );
 
   return opened.first ? (
@@ -80,7 +77,7 @@ export function EntryScreen({
       key={`${place.id}${lock}`}
       first={opened.first}
       saved={opened.saved}
-      next={next}
+      next={params.next}
       guide={params.guide}
       show={show}
     />
@@ -89,14 +86,7 @@ export function EntryScreen({
       <EntryHeader title="" />
       <Screen>
         {ready ? (
-          <EmptyState icon="file-hidden" text={t('entry.gone')}>
-            {!!next?.length && (
-              <Button
-                title={t('entry.next')}
-                onPress={() => show({open: next[0], next: next.slice(1)})}
-              />
-            )}
-          </EmptyState>
+          <EmptyState icon="file-hidden" text={t('entry.gone')} />
         ) : (
           <Pending {...loading} />
         )}

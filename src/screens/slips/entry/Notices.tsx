@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {Banner} from '../../../components/Banner';
 import {useReported} from '../../../components/useAttempt';
 import {accountName} from '../../../domain/chart/account';
@@ -54,7 +54,7 @@ function CopyNotice(): ReactElement {
   );
 }
 
-/** Above the slip: why it is read-only, what the firm said, or what a copy can do. */
+/** Above the slip: why it is read-only, what the firm said, that it differs from the books, or what a copy can do. */
 export function Notices({
   saved,
 }: {
@@ -62,16 +62,27 @@ export function Notices({
 }): ReactElement | null {
   const {t} = useWords();
   const form = useSlipForm();
+  const getBooks = useGetBooks();
+  const [resumed] = useState(() =>
+    byId(getBooks().drafts).has(form.state.draft.id),
+  );
   if (saved && form.readOnly) {
     return <LockNotice saved={saved} />;
   }
-  if (saved?.status === 'returned') {
+  if (saved) {
     return (
-      <Banner
-        tone="warning"
-        icon="undo-variant"
-        text={t('entry.returned', {note: saved.returnNote ?? ''})}
-      />
+      <>
+        {saved.status === 'returned' && (
+          <Banner
+            tone="warning"
+            icon="undo-variant"
+            text={t('entry.returned', {note: saved.returnNote ?? ''})}
+          />
+        )}
+        {resumed && (
+          <Banner icon="file-clock-outline" text={t('entry.changesResumed')} />
+        )}
+      </>
     );
   }
   return form.state.draft.copiedFrom ? <CopyNotice /> : null;

@@ -105,6 +105,7 @@ export function SlipEditor({
             autosave={autosave}
             isWork={isWork}
             reviewing={!!next?.length}
+            followsOn={!!next}
             show={show}
           />
         }>

@@ -137,6 +137,7 @@ export const Line = memo(function Ruled({
                 field={field}
                 text={shown ? textOf(field) : ''}
                 active={field === active}
+                marked={penIsHere && !active && field === 'description'}
                 wrong={problems.some(problem => problem.field === field)}>
                 {field === 'description' && guidedButton}
               </LineCell>

@@ -17,6 +17,8 @@ interface Props {
   field: LineField;
   text: string;
   active: boolean;
+  /** Guided is writing it. */
+  marked: boolean;
   wrong: boolean;
   /** After the text, in the same cell. */
   children?: ReactNode;
@@ -30,6 +32,7 @@ export const LineCell = memo(function Box({
   field,
   text,
   active,
+  marked,
   wrong,
   children,
 }: Props) {
@@ -70,7 +73,7 @@ export const LineCell = memo(function Box({
         columnOf(field, sheet),
         {borderColor: sheet.rule},
         sheet.stacked && styles.stackedCell,
-        active && styles.active,
+        (active || marked) && styles.active,
       ]}>
       {field === 'amount' && <PlaceRules ink={sheet.ink} />}
       {side && text ? (
@@ -107,7 +110,7 @@ export const LineCell = memo(function Box({
         )}
       </View>
       {children}
-      {(active || wrong) && (
+      {(active || marked || wrong) && (
         <View style={[styles.frame, wrong && styles.wrongFrame]} />
       )}
     </View>

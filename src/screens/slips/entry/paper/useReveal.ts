@@ -22,9 +22,8 @@ export function useReveal(): Revealing {
     let [top, height] = [0, 0];
     const show = (y: number, size: number, from: number) => {
       const wanted = Math.min(y, Math.max(from, y + size - height));
-      if (wanted !== top) {
-        scroll.current?.scrollTo({y: wanted, animated: false});
-      }
+      // Even if it seems to be there: `top` lags behind the last scroll.
+      scroll.current?.scrollTo({y: wanted, animated: false});
     };
     const reveal = (view: View | null, from = top) => {
       target = view;
