@@ -162,3 +162,15 @@ test('@copy Reverse drafts a transfer with the sides swapped', async ({
   ]);
   await expect(todayTotal(page, 'cashIn')).toContainText('¥3,700');
 });
+
+test('@copy a copied cash sale stays a draft when its amount is cleared', async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    seed: seedWith([slip('sales', TODAY, [line(111, 511, 9000)])]),
+  });
+  await copyPast(page);
+  await button(page, 'Clear amounts').click();
+  await button(page, 'Back').click();
+  await expect(rows(page)).toHaveText([/Sales.*Draft/, /¥9,000Saved/]);
+});

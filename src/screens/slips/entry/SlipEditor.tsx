@@ -71,7 +71,9 @@ export function SlipEditor({
     (draft: Draft) =>
       saved
         ? contentOf(draft) !== contentOf(draftOf(getBooks(), saved))
-        : filledLines(draft).length + draft.receiptIds.length > 0,
+        : // A copied cash sale with its amount cleared is blank, and still waits to be entered.
+          !!draft.copiedFrom ||
+          filledLines(draft).length + draft.receiptIds.length > 0,
     [getBooks, saved],
   );
   const autosave = useAutosave(form, isWork);

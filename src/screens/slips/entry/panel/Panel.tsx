@@ -53,7 +53,11 @@ export const Panel = memo(function Tray() {
   const cell = useFormPart(state => state.cell);
   // The paper is drawn first, and the panel a frame later.
   const ready = useDeferredValue(true, false);
-  const guiding = useFormPart(state => state.guiding);
+  // Each start of Guided is drawn anew, for its own line and with the focus.
+  const interview = useFormPart(state =>
+    state.guiding ? state.revision : undefined,
+  );
+  const guiding = interview !== undefined;
   return (
     <View
       testID="panel"
@@ -64,7 +68,7 @@ export const Panel = memo(function Tray() {
         sideways && styles.beside,
       ]}>
       {ready && cell && guiding && (
-        <Interview key={cell.line} line={cell.line} />
+        <Interview key={interview} line={cell.line} />
       )}
       {ready && cell && !guiding && (
         <>
