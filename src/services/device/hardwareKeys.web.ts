@@ -20,11 +20,13 @@ function commandOf(event: KeyboardEvent): KeyCommand | undefined {
 export const onKeyCommand: OnKeyCommand = listener => {
   const handle = (event: KeyboardEvent) => {
     const command = commandOf(event);
+    // A shortcut held down would save one draft of a review after another.
+    const held = event.repeat && (event.ctrlKey || event.metaKey);
     if (
       command &&
       !event.isComposing &&
       !document.querySelector('[aria-modal="true"]') &&
-      listener(command) !== false
+      (held || listener(command) !== false)
     ) {
       // Or the input would take Ctrl+Enter for an Enter as well.
       event.preventDefault();
