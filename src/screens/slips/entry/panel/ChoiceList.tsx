@@ -26,8 +26,8 @@ const ignore = () => {};
 const Nothing = () => null;
 
 /** More than the tallest panel shows. */
-const SCREENFUL = 14;
-const PAUSE_MS = 200;
+const SCREENFUL = 15;
+const PAUSE_MS = 500;
 
 /**
  * A new length redraws the whole list, so it waits for a pause in the typing
@@ -41,7 +41,7 @@ function useRowCount(): number {
     const follow = () => {
       const wanted = form.state.choices.list.length;
       clearTimeout(timer);
-      if (count < Math.min(wanted, SCREENFUL)) {
+      if (count < Math.min(wanted, form.state.highlighted + SCREENFUL)) {
         setCount(wanted);
       } else if (count !== wanted) {
         timer = setTimeout(

@@ -71,11 +71,33 @@ function SavePhrase({line}: {line: number}): ReactElement | null {
   );
 }
 
+/** The same from cell to cell, so moving on does not redraw it. */
+const Onward = memo(function Buttons({typed}: {typed: boolean}) {
+  const {t} = useWords();
+  const form = useSlipForm();
+  const keyboard = useFormPart(state => state.keyboard);
+  return (
+    <>
+      {typed && (
+        <IconButton
+          icon={keyboard ? 'keyboard-close' : 'keyboard-outline'}
+          label={t(keyboard ? 'entry.hideKeyboard' : 'entry.showKeyboard')}
+          onPress={() => form.update({keyboard: !keyboard})}
+        />
+      )}
+      <Button
+        kind="clear"
+        title={t('entry.next')}
+        onPress={() => form.goOn()}
+      />
+    </>
+  );
+});
+
 /** Names the active cell, and holds what can be done to it. */
 export const Toolbar = memo(function Tools({cell}: {cell: Cell}) {
   const {t} = useWords();
   const form = useSlipForm();
-  const keyboard = useFormPart(state => state.keyboard);
   const {draft} = form.state;
   const {line, field} = cell;
   return (
@@ -92,20 +114,7 @@ export const Toolbar = memo(function Tools({cell}: {cell: Cell}) {
           onPress={() => sameAsAbove(form)}
         />
       )}
-      {field !== 'amount' && field !== 'taxCategory' && (
-        <IconButton
-          icon={keyboard ? 'keyboard-close' : 'keyboard-outline'}
-          label={t(keyboard ? 'entry.hideKeyboard' : 'entry.showKeyboard')}
-          onPress={() => form.update({keyboard: !keyboard})}
-        />
-      )}
-      {field !== 'amount' && (
-        <Button
-          kind="clear"
-          title={t('entry.next')}
-          onPress={() => form.goOn()}
-        />
-      )}
+      {field !== 'amount' && <Onward typed={field !== 'taxCategory'} />}
     </Row>
   );
 });

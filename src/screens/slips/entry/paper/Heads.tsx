@@ -17,11 +17,7 @@ export const Heads = memo(function ColumnNames() {
       {sheet.fields.map(field => (
         <View
           key={field}
-          style={[
-            styles.head,
-            columnOf(field, sheet),
-            {borderColor: sheet.rule},
-          ]}>
+          style={[styles.head, columnOf(field, sheet), sheet.rule]}>
           <Text
             size="small"
             bold

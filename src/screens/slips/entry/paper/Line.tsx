@@ -125,7 +125,7 @@ export const Line = memo(function Ruled({
       testID={`line-${index + 1}`}
       style={[
         styles.line,
-        {borderColor: sheet.stacked ? sheet.ink : sheet.rule},
+        sheet.stacked ? {borderColor: sheet.ink} : sheet.rule,
       ]}>
       <View style={styles.row}>
         <LineNumber index={index} filled={filled} />

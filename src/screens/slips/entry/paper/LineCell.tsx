@@ -71,7 +71,7 @@ export const LineCell = memo(function Box({
       style={[
         styles.cell,
         columnOf(field, sheet),
-        {borderColor: sheet.rule},
+        sheet.rule,
         sheet.stacked && styles.stackedCell,
         (active || marked) && styles.active,
       ]}>

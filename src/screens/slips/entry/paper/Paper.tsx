@@ -1,5 +1,5 @@
 import {memo, useMemo} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import styled from 'styled-components/native';
 import {
   fieldsOf,
@@ -48,7 +48,7 @@ export const Paper = memo(function Slipsheet({saved, cramped, save}: Props) {
   const sheet = useMemo<Sheet>(
     () => ({
       ink,
-      rule: `${ink}55`,
+      ...StyleSheet.create({rule: {borderColor: `${ink}55`}}),
       fields: fieldsOf(twoSided ? SIDES : freeSides(type)),
       twoSided,
       stacked,

@@ -28,7 +28,7 @@ export const SpareLines = memo(function Spare({from}: {from: number}) {
   return (
     <View>
       {Array.from({length: count}, (_, at) => (
-        <View key={at} style={[styles.line, {borderColor: sheet.rule}]}>
+        <View key={at} style={[styles.line, sheet.rule]}>
           <View style={styles.number}>
             <Text size="small" color={sheet.ink}>
               {from + at + 1}
@@ -43,7 +43,7 @@ export const SpareLines = memo(function Spare({from}: {from: number}) {
           const style = [
             styles.spare,
             sheet.stacked ? styles.content : columnOf(field, sheet),
-            {borderColor: sheet.rule},
+            sheet.rule,
           ];
           const rules = field === 'amount' && <PlaceRules ink={sheet.ink} />;
           return form.readOnly ? (

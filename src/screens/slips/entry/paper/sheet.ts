@@ -1,5 +1,5 @@
 import {createContext, useContext, type RefObject} from 'react';
-import type {View} from 'react-native';
+import type {View, ViewStyle} from 'react-native';
 import type {TFunction} from 'i18next';
 import {
   BAND,
@@ -13,7 +13,7 @@ import type {LineField} from '../../../../domain/slips/rules';
 export interface Sheet {
   ink: string;
   /** The ink, thinned for the rules between cells. */
-  rule: string;
+  rule: ViewStyle;
   /** Left to right. */
   fields: readonly LineField[];
   /** Both sides are in the lines, so accounts are named by their side. */
