@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Badge, StatusBadge, TypeBadge} from '../../../components/Badge';
 import {Icon} from '../../../components/Icon';
@@ -38,7 +38,7 @@ interface Props {
 }
 
 /** What a row shows: columns on a tablet, two lines on a phone. */
-export function SlipRow({item, edited}: Props): ReactElement {
+export const SlipRow = memo(function Summary({item, edited}: Props) {
   const words = useWords();
   const {t, language} = words;
   const chart = useChart();
@@ -107,7 +107,7 @@ export function SlipRow({item, edited}: Props): ReactElement {
       </View>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   date: {minWidth: 68},
