@@ -1,4 +1,5 @@
 import {
+  startTransition,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -157,7 +158,8 @@ export function SearchBox({
   const [filled, setFilled] = useState(!!rest.defaultValue);
   const change = (text: string) => {
     setFilled(text !== '');
-    onChangeText(text);
+    // The box holds its own text, so the results may follow behind the typing.
+    startTransition(() => onChangeText(text));
   };
   const clear = () => {
     input.current?.clear();

@@ -91,12 +91,6 @@ export function dayOffers(draft: Draft, source: Slip): Day[] {
   return [...new Set(days)].filter(day => day !== draft.date);
 }
 
-export const onDay = (draft: Draft, date: Day): Draft => ({
-  ...draft,
-  date,
-  typedDate: undefined,
-});
-
 export const withoutAmounts = (draft: Draft): Draft | null =>
   draft.lines.some(line => line.amount)
     ? {...draft, lines: draft.lines.map(line => ({...line, amount: ''}))}

@@ -1,5 +1,5 @@
 import type {Chart} from '../chart/account';
-import {filledLines, newDraft, type Draft} from '../slips/draft';
+import {filledLines, newDraft, sameSides, type Draft} from '../slips/draft';
 import {hiddenProblems} from '../slips/draftCheck';
 import type {Sides} from '../slips/rules';
 import {ACCOUNT_FIELD, FIXED_SIDE, SUB_FIELD} from '../slips/slip';
@@ -44,11 +44,7 @@ export class Choosing {
   ) {
     const usual = newDraft(chart, first.type, first.date).preset;
     this.lines = new Set(first.lines.map(line => line.id));
-    this.fixedSide =
-      first.lines.length > 0 ||
-      (Object.keys(usual) as (keyof Sides)[]).some(
-        field => usual[field] !== first.preset[field],
-      );
+    this.fixedSide = first.lines.length > 0 || !sameSides(usual, first.preset);
   }
 
   /** The slip after a choice made on one of its lines, or in its band. */

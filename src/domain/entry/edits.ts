@@ -1,4 +1,3 @@
-import type {Day} from '../calendar';
 import type {Chart} from '../chart/account';
 import {newId} from '../id';
 import {
@@ -17,6 +16,7 @@ import {
   type Side,
 } from '../slips/slip';
 import {
+  accountIdOf,
   broughtBy,
   mainAccountId,
   textOf,
@@ -146,16 +146,9 @@ export function withWording(
   // Another account's tax category would be a wrong one.
   if (
     wording.line &&
-    mainAccountId(chart, wording.type, wording.line) ===
-      mainAccountId(chart, draft.type, line)
+    accountIdOf(chart, wording) === mainAccountId(chart, draft.type, line)
   ) {
     line.taxCategory ??= wording.line.taxCategory;
   }
   return changeLine(draft, at, line);
 }
-
-export const withDate = (draft: Draft, date: Day): Draft => ({
-  ...draft,
-  date,
-  typedDate: undefined,
-});

@@ -1,8 +1,8 @@
 import {matcher, matching} from '../search/match';
 import type {Situation} from '../suggestions/accounts';
 import {
+  accountIdOf,
   isCurrent,
-  mainAccountId,
   textOf,
   type Wording,
   type Wordings,
@@ -22,10 +22,7 @@ function wordingChoices(
   const choices: Choice[] = [];
   for (const [group, wordings] of lists) {
     for (const wording of wordings) {
-      const about = wording.line
-        ? mainAccountId(books, wording.type, wording.line)
-        : wording.phrase.accountId;
-      const name = `${about}${textOf(wording)}`;
+      const name = `${accountIdOf(books, wording)}${textOf(wording)}`;
       if (!seen.has(name) && isCurrent(books, wording)) {
         seen.add(name);
         choices.push({kind: 'wording', wording, group});

@@ -131,6 +131,15 @@ export const sidesOf = (line: Sides): Sides => ({
   creditSubId: line.creditSubId,
 });
 
+export const sameSides = (a: Sides, b: Sides): boolean =>
+  JSON.stringify(sidesOf(a)) === JSON.stringify(sidesOf(b));
+
+export const withDate = (draft: Draft, date: Day): Draft => ({
+  ...draft,
+  date,
+  typedDate: undefined,
+});
+
 export const toDraftLine = (line: SlipLine): DraftLine => ({
   ...sidesOf(line),
   id: line.id,

@@ -1,7 +1,7 @@
 import type {Books} from '../books';
 import {monthOf} from '../calendar';
 import {byId} from '../memo';
-import {sidesOf, type Draft} from './draft';
+import {sameSides, type Draft} from './draft';
 import type {Sides} from './rules';
 import type {Slip} from './slip';
 
@@ -11,9 +11,6 @@ export const swapped = (line: Sides): Sides => ({
   creditAccountId: line.debitAccountId,
   creditSubId: line.debitSubId,
 });
-
-const sameSides = (a: Sides, b: Sides): boolean =>
-  JSON.stringify(sidesOf(a)) === JSON.stringify(sidesOf(b));
 
 /** Whether a draft made from this slip runs the other way. */
 export const reverses = (draft: Draft, source: Slip): boolean =>

@@ -45,6 +45,11 @@ export function mainAccountId(
   return credit?.category === 'revenue' ? credit.id : line.debitAccountId;
 }
 
+export const accountIdOf = (chart: Chart, wording: Wording): string | null =>
+  wording.line
+    ? mainAccountId(chart, wording.type, wording.line)
+    : wording.phrase.accountId;
+
 /** Lists in the order in which they are offered. */
 export interface Wordings {
   accountPhrases: Wording[];

@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Column} from '../../components/layout';
 import {Screen} from '../../components/Screen';
+import {ShowMore} from '../../components/ShowMore';
 import {useToast} from '../../components/Toast';
 import {useAttempt} from '../../components/useAttempt';
 import {formatMonth} from '../../domain/calendar';
@@ -48,9 +47,8 @@ export function ReceiptsTab(): ReactElement {
   const more =
     earlier.length > 0 ? (
       <Column pad={12}>
-        {error && <Banner tone="danger" text={error} />}
-        <Button
-          kind="clear"
+        <ShowMore
+          error={error}
           title={t('receipts.earlier')}
           busy={busy}
           onPress={() => run(() => dispatch(loadMonths(earlier)))}

@@ -1,5 +1,4 @@
 import {
-  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
@@ -40,8 +39,7 @@ export function SearchList<Item extends {id: string}>({
 }: Props<Item>): ReactElement {
   const {t} = useWords();
   const list = useRef<FlatList<Item>>(null);
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
+  const [query, setQuery] = useState('');
   const items = useMemo(() => find(query), [find, query]);
   useEffect(() => {
     list.current?.scrollToOffset({offset: 0, animated: false});
@@ -50,7 +48,7 @@ export function SearchList<Item extends {id: string}>({
     <Column grow gap={12} pad={pad} style={styles.column}>
       <Row>
         <Fill>
-          <SearchBox label={label} onChangeText={setTyped} />
+          <SearchBox label={label} onChangeText={setQuery} />
         </Fill>
         {onAdd && (
           <Button icon="plus" title={t('common.add')} onPress={onAdd} />

@@ -28,7 +28,6 @@ export const onKeyCommand: OnKeyCommand = listener => {
       !document.querySelector('[aria-modal="true"]') &&
       (held || listener(command) !== false)
     ) {
-      // Or the input would take Ctrl+Enter for an Enter as well.
       event.preventDefault();
     }
   };

@@ -4,13 +4,12 @@ import {findSlip} from '../../../domain/books';
 import {formatShortDay} from '../../../domain/calendar';
 import {
   dayOffers,
-  onDay,
   referenceOffer,
   withoutAmounts,
   wordsMovedBy,
   wordsOffer,
 } from '../../../domain/copying/help';
-import {filledLines, type Draft} from '../../../domain/slips/draft';
+import {filledLines, withDate, type Draft} from '../../../domain/slips/draft';
 import {reverses} from '../../../domain/slips/reversal';
 import type {Slip, SlipRef} from '../../../domain/slips/slip';
 import {useWords} from '../../../i18n/useWords';
@@ -86,7 +85,7 @@ function Offers({
           key={day}
           icon="calendar-today"
           label={t('copy.help.useDay', {day: formatShortDay(day, language)})}
-          onPress={() => apply(now => onDay(now, day))}
+          onPress={() => apply(now => withDate(now, day))}
         />
       ))}
       {withoutAmounts(draft) && (

@@ -1,10 +1,4 @@
-import {
-  startTransition,
-  useCallback,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useCallback, useState, type ReactElement, type ReactNode} from 'react';
 import {FlatList, Keyboard, ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {ChoiceChips} from '../../../components/Chip';
@@ -64,12 +58,10 @@ export function SlipFinder({
         autoFocus={!phone}
         label={t('copy.search.label')}
         placeholder={t('copy.search.hint')}
-        onChangeText={text =>
-          startTransition(() => {
-            setChosen(undefined);
-            setQuery(text);
-          })
-        }
+        onChangeText={text => {
+          setChosen(undefined);
+          setQuery(text);
+        }}
       />
       <SearchProblem search={search} />
       <Row gap={16} grow align="stretch">

@@ -6,13 +6,13 @@ import {Fill} from '../../../components/layout';
 import {Text} from '../../../components/Text';
 import {useReported} from '../../../components/useAttempt';
 import {byId} from '../../../domain/memo';
-import {copyOf, type Draft} from '../../../domain/slips/draft';
+import type {Draft} from '../../../domain/slips/draft';
 import type {Slip} from '../../../domain/slips/slip';
 import {useWords} from '../../../i18n/useWords';
 import {useAppDispatch, useGetBooks} from '../../../store/hooks';
-import {refreshToday} from '../../../store/opening';
 import {discardDraft, keepDraft} from '../../../store/slips';
 import {useLayout} from '../../../theme/styles';
+import {useCopy} from '../copy/useSlipActions';
 import {useSlipForm} from './form/context';
 import {contentOf, type Autosave} from './form/useAutosave';
 import type {Saving} from './form/useSaving';
@@ -45,6 +45,7 @@ export const EntryFooter = memo(function Buttons({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const getBooks = useGetBooks();
+  const copy = useCopy();
   const reported = useReported();
   const layout = useLayout();
   const form = useSlipForm();
@@ -70,9 +71,7 @@ export const EntryFooter = memo(function Buttons({
         <Button
           icon="content-copy"
           title={t('entry.copy')}
-          onPress={() =>
-            show({start: copyOf(getBooks(), saved, dispatch(refreshToday()))})
-          }
+          onPress={() => show({start: copy(saved)})}
         />
       </>
     );

@@ -1,4 +1,4 @@
-import {startTransition, useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {NO_SLIPS, type Books} from '../../../domain/books';
 import {monthOf, monthPeriod} from '../../../domain/calendar';
 import {isFoundBy} from '../../../domain/copying/search';
@@ -81,11 +81,8 @@ export function useListing(books: Books): Listing {
         setFilter(next);
       },
       setQuery(next: string) {
-        // The box holds its own text, so the list may follow behind the typing.
-        startTransition(() => {
-          setJustSaved(undefined);
-          setQuery(next);
-        });
+        setJustSaved(undefined);
+        setQuery(next);
       },
     }),
     [],

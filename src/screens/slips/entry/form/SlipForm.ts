@@ -27,7 +27,7 @@ import {
 } from '../../../../domain/slips/draft';
 import {draftProblems} from '../../../../domain/slips/draftCheck';
 import type {SlipProblem} from '../../../../domain/slips/rules';
-import type {Slip} from '../../../../domain/slips/slip';
+import {ACCOUNT_FIELD, type Slip} from '../../../../domain/slips/slip';
 import type {Situation} from '../../../../domain/suggestions/accounts';
 import type {History} from '../../../../domain/suggestions/history';
 import {parseDate} from '../../../../domain/typing/date';
@@ -189,7 +189,7 @@ export class SlipForm {
     const field = wrote
       ? 'description'
       : choice.kind === 'account'
-        ? (`${choice.side}AccountId` as const)
+        ? ACCOUNT_FIELD[choice.side]
         : cell.field;
     this.enterNext(draft, {line: cell.line, field});
   };

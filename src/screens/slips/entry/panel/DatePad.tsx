@@ -11,7 +11,7 @@ import {
   monthOf,
   type Day,
 } from '../../../../domain/calendar';
-import {withDate} from '../../../../domain/entry/edits';
+import {withDate} from '../../../../domain/slips/draft';
 import {useWords} from '../../../../i18n/useWords';
 import {useToday} from '../../../../store/hooks';
 import {useFormPart, useSlipForm} from '../form/context';

@@ -38,13 +38,12 @@ export const LikelyChips = memo(function Likely({
             </Text>
           )}
           <Chips scroll={compact}>
-            {chips.map((choice, at) => {
-              const {label} = choiceWords(words, chart, choice);
-              return (
+            {chips.map(
+              (choice, at) =>
                 choice.group === group && (
                   <Chip
                     key={at}
-                    label={label}
+                    label={choiceWords(words, chart, choice).label}
                     // Without headings, the icon tells an entry from an account.
                     icon={
                       compact && choice.kind === 'wording'
@@ -54,9 +53,8 @@ export const LikelyChips = memo(function Likely({
                     highlighted={choice === highlighted}
                     onPress={() => form.choose(choice)}
                   />
-                )
-              );
-            })}
+                ),
+            )}
           </Chips>
         </Column>
       ))}

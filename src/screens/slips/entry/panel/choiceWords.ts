@@ -7,10 +7,7 @@ import {
 } from '../../../../domain/chart/account';
 import type {Choice, Group} from '../../../../domain/entry/choices';
 import {yen} from '../../../../domain/money';
-import {
-  mainAccountId,
-  textOf,
-} from '../../../../domain/suggestions/descriptions';
+import {accountIdOf, textOf} from '../../../../domain/suggestions/descriptions';
 import type {Words} from '../../../../i18n/useWords';
 
 export interface ChoiceWords {
@@ -37,12 +34,9 @@ export function choiceWords(
       return {label: t(`slip.tax.${choice.category}`)};
     case 'wording': {
       const {wording} = choice;
-      const accountId = wording.line
-        ? mainAccountId(chart, wording.type, wording.line)
-        : wording.phrase.accountId;
       return {
         label: textOf(wording),
-        detail: postingName(chart, accountId, null, language),
+        detail: postingName(chart, accountIdOf(chart, wording), null, language),
         amount: wording.line && yen(wording.line.amount),
       };
     }

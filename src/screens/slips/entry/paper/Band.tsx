@@ -12,7 +12,7 @@ import {
   sideOfField,
   type Cell,
 } from '../../../../domain/entry/cells';
-import {withDate} from '../../../../domain/entry/edits';
+import {withDate} from '../../../../domain/slips/draft';
 import {numberFor} from '../../../../domain/slips/numbering';
 import {
   ACCOUNT_FIELD,

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Menu} from '../../../../components/Dialog';
 import {useToast} from '../../../../components/Toast';
-import {firstCell} from '../../../../domain/entry/cells';
+import {firstCell, linesInUse} from '../../../../domain/entry/cells';
 import {
   duplicateLine,
   freeLineCount,
@@ -9,11 +9,7 @@ import {
   moveLine,
   removeLine,
 } from '../../../../domain/entry/edits';
-import {
-  emptyLine,
-  isEmptyLine,
-  type Draft,
-} from '../../../../domain/slips/draft';
+import {emptyLine, type Draft} from '../../../../domain/slips/draft';
 import {useWords} from '../../../../i18n/useWords';
 import {useSlipForm} from '../form/context';
 
@@ -29,9 +25,7 @@ export function LineMenu({
   const form = useSlipForm();
   const {draft} = form.state;
   const room = freeLineCount(draft) > 0;
-  const hasBelow = draft.lines
-    .slice(line + 1)
-    .some(each => !isEmptyLine(each, draft.preset));
+  const hasBelow = linesInUse(draft) > line + 1;
   const follow = (to: number, change: (now: Draft) => Draft) => () =>
     form.edit(change, {line: to, field: 'amount'});
   const blank = emptyLine(draft.preset);
