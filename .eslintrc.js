@@ -10,6 +10,24 @@ const layers = {
   navigation: ['screens', 'store', 'components', 'domain', 'theme', 'i18n'],
 };
 
+/** What each top-level folder may import, beside itself. */
+const roots = {
+  src: [],
+  server: ['src'],
+  support: ['src', 'server'],
+  preview: ['src', 'support'],
+  cli: ['src', 'server', 'support', 'preview'],
+  scripts: ['src', 'server', 'support', 'preview'],
+  bench: ['src', 'server', 'support', 'preview'],
+  e2e: ['src', 'server', 'support', 'preview'],
+  __tests__: ['src', 'server', 'support', 'preview', 'cli', 'scripts', 'bench'],
+};
+
+const climbing = {
+  group: ['../../*'],
+  message: 'Use @/ for src, or ~/ for the project.',
+};
+
 const zones = [
   ...Object.entries(layers).map(([layer, allowed]) => ({
     target: `./src/${layer}`,
@@ -17,7 +35,12 @@ const zones = [
     except: [layer, ...allowed].map(name => `./${name}`),
   })),
   {target: './server', from: './src', except: ['./domain']},
-  {target: './src', from: ['./server', './preview', './scripts', './cli']},
+  ...Object.entries(roots).map(([root, allowed]) => ({
+    target: `./${root}`,
+    from: Object.keys(roots)
+      .filter(other => other !== root && !allowed.includes(other))
+      .map(other => `./${other}`),
+  })),
 ];
 
 module.exports = {
@@ -25,10 +48,14 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import', 'i18next'],
   ignorePatterns: ['dist', 'data', 'test-results', 'playwright-report'],
-  settings: {'import/ignore': ['node_modules']},
+  settings: {
+    'import/ignore': ['node_modules'],
+    'import/resolver': {typescript: {project: __dirname}},
+  },
   rules: {
     'import/no-restricted-paths': ['error', {zones}],
     'import/no-cycle': ['error', {ignoreExternal: true}],
+    'no-restricted-imports': ['error', {patterns: [climbing]}],
     'no-void': ['warn', {allowAsStatement: true}],
   },
   overrides: [
@@ -38,7 +65,12 @@ module.exports = {
       rules: {
         'no-restricted-imports': [
           'error',
-          {patterns: ['react', 'react-*', '@react-*', '@reduxjs/*', 'node:*']},
+          {
+            patterns: [
+              climbing,
+              {group: ['react', 'react-*', '@react-*', '@reduxjs/*', 'node:*']},
+            ],
+          },
         ],
       },
     },
@@ -68,7 +100,14 @@ module.exports = {
       },
     },
     {
-      files: ['server/**', 'cli/**', 'scripts/**', 'bench/**', '__tests__/**'],
+      files: [
+        'server/**',
+        'cli/**',
+        'scripts/**',
+        'bench/**',
+        'support/**',
+        '__tests__/**',
+      ],
       env: {node: true},
     },
     {files: ['**/*.web.*', 'preview/**', 'e2e/**'], env: {browser: true}},

@@ -17,6 +17,8 @@ const transformIgnorePatterns = [
   `node_modules/(?!(${publishedAsModules.join('|')})/)`,
 ];
 
+const aliases = {'^@/(.+)': '<rootDir>/src/$1', '^~/(.+)': '<rootDir>/$1'};
+
 module.exports = {
   testTimeout: 60000,
   projects: [
@@ -25,8 +27,11 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['/__tests__/native/'],
-      // fontkit's Unicode tables as the app gets them: Node's copy needs `import.meta`.
-      moduleNameMapper: {'^#binary-trie$': './binaryTrie.browser.js'},
+      moduleNameMapper: {
+        ...aliases,
+        // fontkit's Unicode tables as the app gets them: Node's copy needs `import.meta`.
+        '^#binary-trie$': './binaryTrie.browser.js',
+      },
       transform: {
         '\\.[jt]sx?$': [
           'babel-jest',
@@ -46,6 +51,7 @@ module.exports = {
       displayName: 'native',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/__tests__/native/**/*.test.{ts,tsx}'],
+      moduleNameMapper: aliases,
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transformIgnorePatterns,

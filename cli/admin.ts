@@ -9,11 +9,11 @@ import {
   listLogins,
   removeStaff,
   resetPassword,
-} from '../server/admin';
-import {openContext, type Context} from '../server/context';
-import {SQLITE_FILE} from '../server/db/open';
-import type {Login} from '../src/domain/api/auth';
-import type {OwnFirm} from '../src/domain/api/firm';
+} from '~/server/admin';
+import {openContext, type Context} from '~/server/context';
+import {SQLITE_FILE} from '~/server/db/open';
+import type {Login} from '@/domain/api/auth';
+import type {OwnFirm} from '@/domain/api/firm';
 import {DATABASE_HELP, dataOption, dataOptions} from './options';
 
 function printFirm({id, name, inviteCode}: OwnFirm): void {

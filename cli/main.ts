@@ -1,7 +1,7 @@
 import {Command} from 'commander';
-import {version} from '../package.json';
-import {messageOf} from '../server/http/errors';
-import {detailOf, Refusal} from '../src/domain/problem';
+import {version} from '~/package.json';
+import {messageOf} from '~/server/http/errors';
+import {detailOf, Refusal} from '@/domain/problem';
 import {adminCommand} from './admin';
 import {previewCommand} from './preview';
 import {serveCommand} from './serve';

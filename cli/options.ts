@@ -1,5 +1,5 @@
 import {InvalidArgumentError, Option} from 'commander';
-import type {DataOptions} from '../server/context';
+import type {DataOptions} from '~/server/context';
 
 export const wholeNumber = (min: number, max: number) => (typed: string) => {
   const text = typed.normalize('NFKC').trim();

@@ -3,14 +3,14 @@ import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {Command} from 'commander';
 import * as z from 'zod';
-import {buildPreview} from '../preview/build';
-import type {PreviewConfig} from '../preview/seed';
-import {servePreview} from '../preview/serve';
-import {seedOf} from '../scripts/cases/caseBooks';
-import {faultOf, readCaseFile} from '../scripts/cases/caseFile';
-import {seedDemoFirm} from '../server/demo';
-import {startServer} from '../server/start';
-import {daySchema} from '../src/domain/calendar';
+import {buildPreview} from '~/preview/build';
+import type {PreviewConfig} from '~/preview/config';
+import {servePreview} from '~/preview/serve';
+import {seedOf} from '~/support/cases/caseBooks';
+import {faultOf, readCaseFile} from '~/support/cases/caseFile';
+import {seedDemoFirm} from '~/server/demo';
+import {startServer} from '~/server/start';
+import {daySchema} from '@/domain/calendar';
 import {portOption} from './options';
 
 /** Both cli/ and dist/ stand directly in the package. */

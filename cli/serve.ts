@@ -1,8 +1,8 @@
 import {resolve} from 'node:path';
 import {Command, Option} from 'commander';
-import {listFirms} from '../server/admin';
-import {startServer} from '../server/start';
-import {MAX_STORAGE_BYTES} from '../src/domain/api/limits';
+import {listFirms} from '~/server/admin';
+import {startServer} from '~/server/start';
+import {MAX_STORAGE_BYTES} from '@/domain/api/limits';
 import {
   DATABASE_HELP,
   dataOption,

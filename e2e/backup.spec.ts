@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
-import {line, seedWith, slip} from '../__tests__/support/seeds';
+import {line, seedWith, slip} from '~/support/books/seeds';
 import {button, expect, expectAccessible, tab, test, text} from './support/app';
 import {restoreFrom} from './support/backup';
 import {rowAction, rows} from './support/list';

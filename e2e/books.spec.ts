@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
-import {pdfPages} from '../__tests__/reports/pdfPages';
-import {line, seedWith, slip, TODAY} from '../__tests__/support/seeds';
-import {BENCH_TODAY, sampleBooks} from '../bench/sampleBooks';
+import {pdfPages} from '~/support/programs/pdfPages';
+import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
+import {BENCH_TODAY, sampleBooks} from '~/support/books/sampleBooks';
 import {
   button,
   expect,

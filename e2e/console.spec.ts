@@ -1,9 +1,9 @@
 import type {Page} from '@playwright/test';
-import {meeting} from '../__tests__/guided/samples';
-import {PASSWORD} from '../__tests__/support/testServer';
-import {formatInviteCode} from '../src/domain/api/inviteCode';
-import {defaultChart} from '../src/domain/chart/defaultChart';
-import {newId} from '../src/domain/id';
+import {meeting} from '~/support/books/guidedSamples';
+import {PASSWORD} from '~/support/standIns/testServer';
+import {formatInviteCode} from '@/domain/api/inviteCode';
+import {defaultChart} from '@/domain/chart/defaultChart';
+import {newId} from '@/domain/id';
 import {
   button,
   expect,

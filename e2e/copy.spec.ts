@@ -1,5 +1,5 @@
-import {rents, shopping} from '../__tests__/copying/samples';
-import {line, seedWith, slip, TODAY} from '../__tests__/support/seeds';
+import {rents, shopping} from '~/support/books/copySamples';
+import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
 import {
   button,
   expect,

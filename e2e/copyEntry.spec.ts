@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
-import {rents, shopping} from '../__tests__/copying/samples';
-import {account, line, seedWith, slip, TODAY} from '../__tests__/support/seeds';
+import {rents, shopping} from '~/support/books/copySamples';
+import {account, line, seedWith, slip, TODAY} from '~/support/books/seeds';
 import {button, expect, field, test, text} from './support/app';
 import {write} from './support/entry';
 import {

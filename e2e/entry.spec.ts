@@ -1,4 +1,4 @@
-import {line, seedWith, slip, TODAY} from '../__tests__/support/seeds';
+import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
 import {button, expect, field, test, text} from './support/app';
 import {
   cell,

@@ -1,5 +1,5 @@
-import {account, line, seedWith, slip, TODAY} from '../__tests__/support/seeds';
-import {newId} from '../src/domain/id';
+import {account, line, seedWith, slip, TODAY} from '~/support/books/seeds';
+import {newId} from '@/domain/id';
 import {button, expect, field, test, text} from './support/app';
 import {
   cell,

@@ -1,4 +1,4 @@
-import {line, seedWith, slip, TODAY} from '../__tests__/support/seeds';
+import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
 import {button, expect, expectAccessible, SIZES, test} from './support/app';
 import {rows} from './support/list';
 

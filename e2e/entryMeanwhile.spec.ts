@@ -1,5 +1,5 @@
-import {shopping} from '../__tests__/copying/samples';
-import {seedWith, TODAY} from '../__tests__/support/seeds';
+import {shopping} from '~/support/books/copySamples';
+import {seedWith, TODAY} from '~/support/books/seeds';
 import {button, expect, SIZES, tab, text} from './support/app';
 import {fillLine, save} from './support/entry';
 import {registerAndLink, test} from './support/firm';

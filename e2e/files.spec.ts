@@ -1,14 +1,14 @@
 import {buildSync} from 'esbuild';
 import fc from 'fast-check';
-import {fakeDevice} from '../__tests__/support/fakeDevice';
-import {fileCalls, outcomesOf} from '../__tests__/support/fileCalls';
+import {fakeDevice} from '~/support/standIns/fakeDevice';
+import {fileCalls, outcomesOf} from '~/support/standIns/fileCalls';
 import {expect, test} from './support/app';
 
 test('the browser’s files behave as the tablet’s do', async ({openApp}) => {
   const page = await openApp();
   const {outputFiles} = buildSync({
     stdin: {
-      contents: `export {files} from '../src/services/device/files.web'`,
+      contents: `export {files} from '@/services/device/files.web'`,
       resolveDir: __dirname,
     },
     bundle: true,

@@ -1,4 +1,4 @@
-import {seedWith} from '../__tests__/support/seeds';
+import {seedWith} from '~/support/books/seeds';
 import {
   button,
   expect,

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {readFileSync} from 'node:fs';
-import {pdfPages, textsOf} from '../__tests__/reports/pdfPages';
+import {pdfPages, textsOf} from '~/support/programs/pdfPages';
 import {expect, field, tab, text} from './support/app';
 import {restoreFrom} from './support/backup';
 import {figure} from './support/books';

@@ -5,8 +5,8 @@ import {
   asking,
   DESCRIPTION,
   meeting,
-} from '../__tests__/guided/samples';
-import {account, seedWith, slip, TODAY} from '../__tests__/support/seeds';
+} from '~/support/books/guidedSamples';
+import {account, seedWith, slip, TODAY} from '~/support/books/seeds';
 import {
   button,
   expect,

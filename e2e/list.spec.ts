@@ -1,4 +1,4 @@
-import {line, seedWith, slip, TODAY, typedIn} from '../__tests__/support/seeds';
+import {line, seedWith, slip, TODAY, typedIn} from '~/support/books/seeds';
 import {
   button,
   expect,

@@ -1,11 +1,11 @@
-import {addMonths} from '../src/domain/calendar';
+import {addMonths} from '@/domain/calendar';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import type {Locator, Page} from '@playwright/test';
-import {line, seedWith, slip, TODAY} from '../__tests__/support/seeds';
-import {newId} from '../src/domain/id';
+import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
+import {newId} from '@/domain/id';
 import {button, expect, expectAccessible, tab, test, text} from './support/app';
-import {launchOptions} from './support/chromium';
+import {launchOptions} from '~/support/programs/chromium';
 import {cell, fillLine, save} from './support/entry';
 import {openRow} from './support/list';
 import {drag, importScans, pdf, photo, pinchOpen} from './support/receipts';

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {line, seedWith, slip, TODAY} from '../__tests__/support/seeds';
+import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
 import {
   button,
   expect,

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
-import {line, seedWith, slip, TODAY} from '../__tests__/support/seeds';
-import {newId} from '../src/domain/id';
+import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
+import {newId} from '@/domain/id';
 import {
   button,
   expect,

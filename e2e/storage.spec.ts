@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
-import {backUp} from '../__tests__/support/backups';
-import {line, seedWith, slip, TODAY} from '../__tests__/support/seeds';
-import {startApp} from '../__tests__/support/testApp';
+import {backUp} from '~/support/standIns/backups';
+import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {button, expect, expectAccessible, test, text} from './support/app';
 import {restoreFrom} from './support/backup';
 import {rowAction, rows} from './support/list';

@@ -1,11 +1,12 @@
 import {createElement} from 'react';
 import {createRoot} from 'react-dom/client';
-import App from '../App';
-import type {Day} from '../src/domain/calendar';
-import {i18n} from '../src/i18n';
-import {keepStorageApart} from '../src/services/device/storageName.web';
-import {realServices} from '../src/services/realServices';
-import {plant, type PreviewConfig} from './seed';
+import App from '~/App';
+import type {Day} from '@/domain/calendar';
+import {i18n} from '@/i18n';
+import {keepStorageApart} from '@/services/device/storageName.web';
+import {realServices} from '@/services/realServices';
+import type {PreviewConfig} from './config';
+import {plant} from '~/support/books/plant';
 
 /** The real time of day, on another day. */
 const clockOn = (day: Day) => (): Date =>

@@ -1,6 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import fastify from 'fastify';
-import type {PreviewConfig} from './seed';
+import type {PreviewConfig} from './config';
 
 export interface Page {
   address: string;

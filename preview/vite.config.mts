@@ -1,4 +1,5 @@
 import {transformAsync} from '@babel/core';
+import path from 'node:path';
 import {defineConfig, type Plugin} from 'vite';
 
 /** Without Babel's worklets plugin, pinch and pan silently do nothing. */
@@ -36,9 +37,9 @@ const requiredImages: Plugin = {
       const imports: string[] = [];
       const body = code.replace(
         /require\((['"][^'"]+\.png['"])\)/g,
-        (_call, path) => {
+        (_call, file) => {
           const name = `requiredImage${imports.length}`;
-          imports.push(`import ${name} from ${path};`);
+          imports.push(`import ${name} from ${file};`);
           return name;
         },
       );
@@ -59,6 +60,7 @@ const preloadedChunks: Plugin = {
       })),
 };
 
+const ROOT = path.dirname(import.meta.dirname);
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
 export default defineConfig({
@@ -68,7 +70,11 @@ export default defineConfig({
   plugins: [worklets, requiredImages, preloadedChunks],
   define: {__DEV__: 'false', global: 'globalThis'},
   resolve: {
-    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+    alias: [
+      {find: /^react-native$/, replacement: 'react-native-web'},
+      {find: /^@\//, replacement: `${ROOT}/src/`},
+      {find: /^~\//, replacement: `${ROOT}/`},
+    ],
     extensions: [
       ...EXTENSIONS.map(extension => `.web${extension}`),
       ...EXTENSIONS,

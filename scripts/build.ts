@@ -1,5 +1,5 @@
-import {buildPreview} from '../preview/build';
-import {buildCli} from './buildCli';
+import {buildPreview} from '~/preview/build';
+import {buildCli} from '~/support/programs/buildCli';
 
 // Builds what an installed package runs. It hangs on `prepare`, the one script
 // that npm runs for both `npm pack` and a git URL. npm also runs that when a

@@ -2,7 +2,7 @@
 import {execFileSync} from 'node:child_process';
 import {existsSync, mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {join} from 'node:path';
-import {devDependencies} from '../package.json';
+import {devDependencies} from '~/package.json';
 import {gapsIn} from './native/hermesGaps';
 
 const PLATFORMS = ['ios', 'android'] as const;

@@ -3,8 +3,8 @@ import {execFileSync, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {createServer, type AddressInfo} from 'node:net';
 import {chromium, expect} from '@playwright/test';
-import {launchOptions} from '../e2e/support/chromium';
-import {apiAt} from './faults/serverProcess';
+import {launchOptions} from '~/support/programs/chromium';
+import {apiAt} from '~/support/programs/serverProcess';
 
 // Uses an installed command as its users would: checkInstalled.ts COMMAND FOLDER
 const [command, cwd] = process.argv.slice(2);

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
-import {detailOf} from '../src/domain/problem';
-import {seedOf} from './cases/caseBooks';
-import {describeReplay, replayDue} from './dueScore';
+import {detailOf} from '@/domain/problem';
+import {seedOf} from '~/support/cases/caseBooks';
+import {describeReplay, replayDue} from '~/support/books/dueScore';
 
 const USAGE = 'Usage: npm run due-replay -- BOOKS_CASE.json';
 

@@ -1,8 +1,8 @@
-import {cleanEmail, type Login} from '../src/domain/api/auth';
-import type {OwnFirm} from '../src/domain/api/firm';
-import {cleanInviteCode} from '../src/domain/api/inviteCode';
-import {newId} from '../src/domain/id';
-import {lengthOf, NAME_LIMIT, tidy} from '../src/domain/text';
+import {cleanEmail, type Login} from '@/domain/api/auth';
+import type {OwnFirm} from '@/domain/api/firm';
+import {cleanInviteCode} from '@/domain/api/inviteCode';
+import {newId} from '@/domain/id';
+import {lengthOf, NAME_LIMIT, tidy} from '@/domain/text';
 import {randomInviteCode, randomPassword} from './auth/secrets';
 import {createUser, findUser, setPassword} from './auth/users';
 import type {Context} from './context';

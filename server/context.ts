@@ -1,6 +1,6 @@
 import {mkdir} from 'node:fs/promises';
 import {join} from 'node:path';
-import {MAX_STORAGE_BYTES} from '../src/domain/api/limits';
+import {MAX_STORAGE_BYTES} from '@/domain/api/limits';
 import {createPasswords, type Passwords} from './auth/passwords';
 import {openDb} from './db/open';
 import type {Db} from './db/tables';

@@ -1,11 +1,11 @@
-import {syncWithFirm} from '../../src/store/firmSync';
-import {signIn} from '../../src/store/session';
-import {saveSlip} from '../../src/store/slips';
+import {syncWithFirm} from '@/store/firmSync';
+import {signIn} from '@/store/session';
+import {saveSlip} from '@/store/slips';
 import {ADDRESS, linkedApp, payment} from '../sending/support';
 import {save} from '../storage/support';
-import {backUp, restore} from '../support/backups';
-import {seedWith, typedIn} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {backUp, restore} from '~/support/standIns/backups';
+import {seedWith, typedIn} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 
 test('a new tablet gets what was sent after the backup from the firm, and can back that up', async () => {
   const lost = await linkedApp(seedWith([payment('before')]));

@@ -1,14 +1,20 @@
 import {execFileSync} from 'node:child_process';
 import {createHash} from 'node:crypto';
-import {DOCUMENT_NAMES} from '../../src/domain/documents';
-import {CHUNK} from '../../src/services/backup/job';
-import {makeBackup, saveBackup, selectLastBackup} from '../../src/store/backup';
-import {examineBackup} from '../../src/store/backupRestore';
-import {deleteReceipt} from '../../src/store/receipts';
+import {DOCUMENT_NAMES} from '@/domain/documents';
+import {CHUNK} from '@/services/backup/job';
+import {makeBackup, saveBackup, selectLastBackup} from '@/store/backup';
+import {examineBackup} from '@/store/backupRestore';
+import {deleteReceipt} from '@/store/receipts';
 import {keyOf, payment, save} from '../storage/support';
-import {addPhoto, backUp, pick, restore, wholeBooks} from '../support/backups';
-import {TODAY} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {
+  addPhoto,
+  backUp,
+  pick,
+  restore,
+  wholeBooks,
+} from '~/support/standIns/backups';
+import {TODAY} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {entriesOf, everything, plain, withText, workingApp} from './support';
 
 let app, linked, unlinked;

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import {gzipSync} from 'node:zlib';
-import {toHeader} from '../../src/domain/backup/tar';
-import {clearAway} from '../../src/store/backup';
-import {examineBackup} from '../../src/store/backupRestore';
+import {toHeader} from '@/domain/backup/tar';
+import {clearAway} from '@/store/backup';
+import {examineBackup} from '@/store/backupRestore';
 import {settled} from '../storage/support';
-import {backUp, pick, restore} from '../support/backups';
+import {backUp, pick, restore} from '~/support/standIns/backups';
 import {
   edited,
   entriesOf,

@@ -1,14 +1,14 @@
-import {newSubAccount} from '../../src/domain/chart/editing';
-import {selectBackupDue} from '../../src/store/backup';
-import {reminderPutOff} from '../../src/store/backupSlice';
-import {saveSubAccount} from '../../src/store/chart';
-import {refreshToday, replaceBooks} from '../../src/store/opening';
-import {saveOpeningBalance, savePhraseList} from '../../src/store/settings';
-import {deleteSlip} from '../../src/store/slips';
+import {newSubAccount} from '@/domain/chart/editing';
+import {selectBackupDue} from '@/store/backup';
+import {reminderPutOff} from '@/store/backupSlice';
+import {saveSubAccount} from '@/store/chart';
+import {refreshToday, replaceBooks} from '@/store/opening';
+import {saveOpeningBalance, savePhraseList} from '@/store/settings';
+import {deleteSlip} from '@/store/slips';
 import {payment, save, settled} from '../storage/support';
-import {addPhoto, backUp, restore} from '../support/backups';
-import {account, seedWith, TODAY} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {addPhoto, backUp, restore} from '~/support/standIns/backups';
+import {account, seedWith, TODAY} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 
 let app, time;
 beforeEach(async () => {

@@ -1,10 +1,16 @@
-import {examineBackup} from '../../src/store/backupRestore';
-import {deleteReceipt} from '../../src/store/receipts';
-import {saveBusiness} from '../../src/store/settings';
+import {examineBackup} from '@/store/backupRestore';
+import {deleteReceipt} from '@/store/receipts';
+import {saveBusiness} from '@/store/settings';
 import {keyOf, payment, save, settled, threeSlips} from '../storage/support';
-import {addPhoto, backUp, pick, restore, wholeBooks} from '../support/backups';
-import {seedWith, TODAY} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {
+  addPhoto,
+  backUp,
+  pick,
+  restore,
+  wholeBooks,
+} from '~/support/standIns/backups';
+import {seedWith, TODAY} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {everything, plain, withText, workingApp} from './support';
 
 let app, linked, unlinked, file;

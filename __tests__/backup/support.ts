@@ -5,12 +5,12 @@ import {
   fromHeader,
   paddingAfter,
   toHeader,
-} from '../../src/domain/backup/tar';
-import {keepDraft, saveSlip} from '../../src/store/slips';
+} from '@/domain/backup/tar';
+import {keepDraft, saveSlip} from '@/store/slips';
 import {payment, settled, threeSlips} from '../storage/support';
-import {addPhoto} from '../support/backups';
-import {TODAY, typedIn} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {addPhoto} from '~/support/standIns/backups';
+import {TODAY, typedIn} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 
 /** Four slips over seven years, a draft, a linked receipt and an unlinked one. */
 export async function workingApp() {

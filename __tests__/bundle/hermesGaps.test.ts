@@ -1,5 +1,5 @@
 import {transformSync} from '@babel/core';
-import {gapsIn} from '../../scripts/native/hermesGaps';
+import {gapsIn} from '~/scripts/native/hermesGaps';
 
 function gaps(source, sourceFileName = 'src/sample.ts') {
   const options = {configFile: false, sourceMaps: true, sourceFileName};

@@ -2,9 +2,9 @@ import {spawnSync} from 'node:child_process';
 import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import sample from '../../cases/books/fields-left-out.json';
-import {seedOf} from '../../scripts/cases/caseBooks';
-import {account} from '../support/seeds';
+import sample from '~/cases/books/fields-left-out.json';
+import {seedOf} from '~/support/cases/caseBooks';
+import {account} from '~/support/books/seeds';
 
 const folder = mkdtempSync(join(tmpdir(), 'cases-'));
 afterAll(() => rmSync(folder, {recursive: true}));

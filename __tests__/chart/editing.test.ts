@@ -1,12 +1,12 @@
-import {accountName, findAccount} from '../../src/domain/chart/account';
+import {accountName, findAccount} from '@/domain/chart/account';
 import {
   MAX_ACCOUNTS,
   newAccount,
   newSubAccount,
   putAccount,
   putSubAccount,
-} from '../../src/domain/chart/editing';
-import {account, seedWith} from '../support/seeds';
+} from '@/domain/chart/editing';
+import {account, seedWith} from '~/support/books/seeds';
 
 const chart = seedWith().documents;
 const put = (to, each) => ({...to, accounts: putAccount(to, each)});

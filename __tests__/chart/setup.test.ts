@@ -1,9 +1,9 @@
-import {ENTITY_TYPES} from '../../src/domain/business';
-import {findAccount} from '../../src/domain/chart/account';
-import {defaultChart} from '../../src/domain/chart/defaultChart';
-import {nameKey, ROLES_BY_CATEGORY} from '../../src/domain/chart/editing';
-import {documentsSchema} from '../../src/domain/documents';
-import {account, seedWith} from '../support/seeds';
+import {ENTITY_TYPES} from '@/domain/business';
+import {findAccount} from '@/domain/chart/account';
+import {defaultChart} from '@/domain/chart/defaultChart';
+import {nameKey, ROLES_BY_CATEGORY} from '@/domain/chart/editing';
+import {documentsSchema} from '@/domain/documents';
+import {account, seedWith} from '~/support/books/seeds';
 
 describe.each(ENTITY_TYPES)('a new %s', entityType => {
   const books = seedWith([], {entityType}).documents;

@@ -1,22 +1,18 @@
-import {balanceAfter} from '../../src/domain/balances';
-import {
-  copiesInto,
-  lineFits,
-  reversalOf,
-} from '../../src/domain/copying/copies';
+import {balanceAfter} from '@/domain/balances';
+import {copiesInto, lineFits, reversalOf} from '@/domain/copying/copies';
 import {
   dayOffers,
   referenceOffer,
   wordsMovedBy,
   wordsOffer,
-} from '../../src/domain/copying/help';
-import {favouritesOf} from '../../src/domain/copying/shortcuts';
-import {copyOf} from '../../src/domain/slips/draft';
-import {reverses} from '../../src/domain/slips/reversal';
-import {pinSlip, storeCopies} from '../../src/store/copying';
-import {saveSlip} from '../../src/store/slips';
-import {account, line, seedWith, slip, TODAY} from '../support/seeds';
-import {startApp} from '../support/testApp';
+} from '@/domain/copying/help';
+import {favouritesOf} from '@/domain/copying/shortcuts';
+import {copyOf} from '@/domain/slips/draft';
+import {reverses} from '@/domain/slips/reversal';
+import {pinSlip, storeCopies} from '@/store/copying';
+import {saveSlip} from '@/store/slips';
+import {account, line, seedWith, slip, TODAY} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 
 const chart = seedWith().documents;
 const paid = (date, ...texts) =>

@@ -1,15 +1,10 @@
-import {sampleBooks} from '../../bench/sampleBooks';
-import {replayDue, totalsOf} from '../../scripts/dueScore';
-import {
-  addDays,
-  addMonths,
-  dayIn,
-  monthNumberOf,
-} from '../../src/domain/calendar';
-import {findDue, proposalOf, stillOffered} from '../../src/domain/copying/due';
-import {setSkip} from '../../src/domain/copying/shortcuts';
-import {finish} from '../../src/domain/copying/steps';
-import {line, seedWith, slip, TODAY} from '../support/seeds';
+import {sampleBooks} from '~/support/books/sampleBooks';
+import {replayDue, totalsOf} from '~/support/books/dueScore';
+import {addDays, addMonths, dayIn, monthNumberOf} from '@/domain/calendar';
+import {findDue, proposalOf, stillOffered} from '@/domain/copying/due';
+import {setSkip} from '@/domain/copying/shortcuts';
+import {finish} from '@/domain/copying/steps';
+import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
 
 const AUTUMN = ['2026-10', '2026-11', '2026-12'];
 const bank = (date, debit, amount, text, more?) =>

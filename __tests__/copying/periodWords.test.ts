@@ -1,11 +1,6 @@
 import fc from 'fast-check';
-import {
-  addMonths,
-  daysIn,
-  monthNumberOf,
-  yearOf,
-} from '../../src/domain/calendar';
-import {movePeriodWords} from '../../src/domain/copying/periodWords';
+import {addMonths, daysIn, monthNumberOf, yearOf} from '@/domain/calendar';
+import {movePeriodWords} from '@/domain/copying/periodWords';
 
 const DECEMBER = '2026-12-25';
 

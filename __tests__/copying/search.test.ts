@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import {loadedMonths} from '../../src/domain/books';
-import {isFoundBy} from '../../src/domain/copying/search';
-import {newId} from '../../src/domain/id';
-import {matcher, searchKey} from '../../src/domain/search/match';
-import {searchSlips} from '../../src/store/copying';
-import {account, line, seedWith, slip} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {loadedMonths} from '@/domain/books';
+import {isFoundBy} from '@/domain/copying/search';
+import {newId} from '@/domain/id';
+import {matcher, searchKey} from '@/domain/search/match';
+import {searchSlips} from '@/store/copying';
+import {account, line, seedWith, slip} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 
 const branch = {
   id: newId(),

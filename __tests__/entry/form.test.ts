@@ -1,16 +1,12 @@
 import fc from 'fast-check';
-import {BAND, DATE_CELL, cellBeside} from '../../src/domain/entry/cells';
-import {
-  duplicateLine,
-  moveLine,
-  removeLine,
-} from '../../src/domain/entry/edits';
-import {newId} from '../../src/domain/id';
-import {filledLines} from '../../src/domain/slips/draft';
-import {SLIP_TYPES} from '../../src/domain/slips/slip';
-import {saveSlip} from '../../src/store/slips';
-import {account, line, seedWith, slip} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {BAND, DATE_CELL, cellBeside} from '@/domain/entry/cells';
+import {duplicateLine, moveLine, removeLine} from '@/domain/entry/edits';
+import {newId} from '@/domain/id';
+import {filledLines} from '@/domain/slips/draft';
+import {SLIP_TYPES} from '@/domain/slips/slip';
+import {saveSlip} from '@/store/slips';
+import {account, line, seedWith, slip} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {keyIn, openForm, penOf} from './support';
 
 const shop = {

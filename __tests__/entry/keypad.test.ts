@@ -4,8 +4,8 @@ import {
   afterKey,
   settledAmount,
   taxAdded,
-} from '../../src/domain/entry/keypad';
-import {parseAmount} from '../../src/domain/typing/amount';
+} from '@/domain/entry/keypad';
+import {parseAmount} from '@/domain/typing/amount';
 
 const keyed = (keys, start = '') =>
   keys

@@ -1,7 +1,7 @@
-import {newDraft} from '../../src/domain/slips/draft';
-import {SlipForm} from '../../src/screens/slips/entry/form/SlipForm';
-import {currentHistory} from '../../src/store/history';
-import {TODAY} from '../support/seeds';
+import {newDraft} from '@/domain/slips/draft';
+import {SlipForm} from '@/screens/slips/entry/form/SlipForm';
+import {currentHistory} from '@/store/history';
+import {TODAY} from '~/support/books/seeds';
 
 export const openForm = (app, type, preset?) =>
   new SlipForm(

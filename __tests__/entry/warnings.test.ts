@@ -1,7 +1,7 @@
-import {cashAfter, lookAlike} from '../../src/domain/entry/warnings';
-import {draftOf} from '../../src/domain/slips/draft';
-import {account, line, seedWith, slip, typedIn} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {cashAfter, lookAlike} from '@/domain/entry/warnings';
+import {draftOf} from '@/domain/slips/draft';
+import {account, line, seedWith, slip, typedIn} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 
 const paid = (date, amount, code = 726, from = 111) =>
   slip(from === 111 ? 'payment' : 'transfer', date, [line(code, from, amount)]);

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
-import {compose, fill, isOutdated} from '../../src/domain/guided/compose';
-import {lengthOf, tidy} from '../../src/domain/text';
-import {ANSWERS, answeredLine, DESCRIPTION, meeting} from './samples';
+import {compose, fill, isOutdated} from '@/domain/guided/compose';
+import {lengthOf, tidy} from '@/domain/text';
+import {
+  ANSWERS,
+  answeredLine,
+  DESCRIPTION,
+  meeting,
+} from '~/support/books/guidedSamples';
 
 test('what is kept and what is lost make up the whole, and the kept part fits', () => {
   const answers = fc.array(fc.string({unit: 'grapheme', maxLength: 40}), {

@@ -1,7 +1,12 @@
-import {earlierAnswers} from '../../src/domain/guided/earlierAnswers';
-import {offersFor} from '../../src/domain/guided/offers';
-import {account, seedWith, slip} from '../support/seeds';
-import {ANSWERS, answeredLine, asking, meeting} from './samples';
+import {earlierAnswers} from '@/domain/guided/earlierAnswers';
+import {offersFor} from '@/domain/guided/offers';
+import {account, seedWith, slip} from '~/support/books/seeds';
+import {
+  ANSWERS,
+  answeredLine,
+  asking,
+  meeting,
+} from '~/support/books/guidedSamples';
 
 const template = meeting();
 const met = (date, place, guest, using = template) =>

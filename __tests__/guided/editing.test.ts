@@ -1,22 +1,19 @@
 import fc from 'fast-check';
-import {publicationSchema} from '../../src/domain/api/firm';
-import {fill} from '../../src/domain/guided/compose';
-import {
-  estimatedLength,
-  withPlaceholder,
-} from '../../src/domain/guided/pattern';
-import {starters} from '../../src/domain/guided/starters';
-import {templateProblems} from '../../src/domain/guided/template';
+import {publicationSchema} from '@/domain/api/firm';
+import {fill} from '@/domain/guided/compose';
+import {estimatedLength, withPlaceholder} from '@/domain/guided/pattern';
+import {starters} from '@/domain/guided/starters';
+import {templateProblems} from '@/domain/guided/template';
 import {
   changeQuestion,
-  contentOf,
+  templateFromDraft,
   draftProblems,
   moveQuestion,
   removeQuestion,
   templateDraft,
-} from '../../src/domain/guided/templateDraft';
-import {i18n, problemText} from '../../src/i18n';
-import {asking, meeting} from './samples';
+} from '@/domain/guided/templateDraft';
+import {i18n, problemText} from '@/i18n';
+import {asking, meeting} from '~/support/books/guidedSamples';
 
 const draftOf = (pattern, prompts = ['A', 'B', 'C']) =>
   templateDraft(
@@ -101,7 +98,7 @@ test('wide placeholders, blank lines and repeated choices publish as the clean f
   const draft = draftOf(' ｛１｝ ', ['区分']);
   const choices = '片道\r\n\n 往復\t片道\n';
   expect(
-    contentOf(
+    templateFromDraft(
       changeQuestion(draft, draft.questions[0].key, {kind: 'choice', choices}),
     ),
   ).toMatchObject({pattern: '{1}', questions: [{choices: ['片道', '往復']}]});
@@ -127,7 +124,11 @@ test('whatever the editor lets through, the server’s schema accepts', () => {
           kind: 'choice',
           choices,
         });
-        const sent = {...contentOf(draft), id: draft.id, baseVersion: 1};
+        const sent = {
+          ...templateFromDraft(draft),
+          id: draft.id,
+          baseVersion: 1,
+        };
         expect(draftProblems(draft).length === 0).toBe(
           publicationSchema.safeParse(sent).success && choices !== '',
         );

@@ -1,21 +1,22 @@
-import {answer, begin, resultOf} from '../../src/domain/guided/interview';
-import {templateLookup} from '../../src/domain/guided/lookup';
-import {starters} from '../../src/domain/guided/starters';
+import {answer, begin, resultOf} from '@/domain/guided/interview';
+import {templateLookup} from '@/domain/guided/lookup';
+import {starters} from '@/domain/guided/starters';
+import {asNewTemplate, templateDraft} from '@/domain/guided/templateDraft';
+import {linkToFirm} from '@/store/firmLink';
+import {syncWithFirm} from '@/store/firmSync';
+import {register} from '@/store/session';
+import {saveSlip} from '@/store/slips';
+import {settingsSchema} from '@/store/state';
+import {selectTemplates} from '@/store/templates';
+import {adoptStarters, publishDraft} from '@/store/templatesPublishing';
+import {line, seedWith, slip, TODAY, typedIn} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {
-  asNewTemplate,
-  templateDraft,
-} from '../../src/domain/guided/templateDraft';
-import {linkToFirm} from '../../src/store/firmLink';
-import {syncWithFirm} from '../../src/store/firmSync';
-import {register} from '../../src/store/session';
-import {saveSlip} from '../../src/store/slips';
-import {settingsSchema} from '../../src/store/state';
-import {selectTemplates} from '../../src/store/templates';
-import {adoptStarters, publishDraft} from '../../src/store/templatesPublishing';
-import {line, seedWith, slip, TODAY, typedIn} from '../support/seeds';
-import {startApp} from '../support/testApp';
-import {newEmail, PASSWORD, startTestServer} from '../support/testServer';
-import {ANSWERS, DESCRIPTION, meeting} from './samples';
+  newEmail,
+  PASSWORD,
+  startTestServer,
+} from '~/support/standIns/testServer';
+import {ANSWERS, DESCRIPTION, meeting} from '~/support/books/guidedSamples';
 
 let server;
 let firm;

@@ -1,4 +1,4 @@
-import {longestAnswer, parseAnswer} from '../../src/domain/guided/answers';
+import {longestAnswer, parseAnswer} from '@/domain/guided/answers';
 import {
   answer,
   back,
@@ -8,10 +8,15 @@ import {
   openingTemplate,
   resultOf,
   typeAnswer,
-} from '../../src/domain/guided/interview';
-import {guidedAnswersSchema} from '../../src/domain/guided/template';
-import {account} from '../support/seeds';
-import {ANSWERS, asking, DESCRIPTION, meeting} from './samples';
+} from '@/domain/guided/interview';
+import {guidedAnswersSchema} from '@/domain/guided/template';
+import {account} from '~/support/books/seeds';
+import {
+  ANSWERS,
+  asking,
+  DESCRIPTION,
+  meeting,
+} from '~/support/books/guidedSamples';
 
 const template = meeting();
 const previous = {template, answers: ANSWERS};

@@ -1,18 +1,21 @@
-import {movedCopy} from '../../src/domain/copying/copies';
-import {referenceOffer, wordsOffer} from '../../src/domain/copying/help';
-import {changeLine, moveLine} from '../../src/domain/entry/edits';
-import {begin} from '../../src/domain/guided/interview';
-import {answerStateOf} from '../../src/domain/guided/lineAnswers';
-import {copyOf} from '../../src/domain/slips/draft';
-import {
-  settleGuided,
-  startGuided,
-} from '../../src/screens/slips/entry/form/guiding';
-import {saveSlip} from '../../src/store/slips';
+import {movedCopy} from '@/domain/copying/copies';
+import {referenceOffer, wordsOffer} from '@/domain/copying/help';
+import {changeLine, moveLine} from '@/domain/entry/edits';
+import {begin} from '@/domain/guided/interview';
+import {answerStateOf} from '@/domain/guided/lineAnswers';
+import {copyOf} from '@/domain/slips/draft';
+import {settleGuided, startGuided} from '@/screens/slips/entry/form/guiding';
+import {saveSlip} from '@/store/slips';
 import {keyIn, openForm} from '../entry/support';
-import {account, seedWith, slip, TODAY} from '../support/seeds';
-import {startApp} from '../support/testApp';
-import {ANSWERS, answeredLine, asking, DESCRIPTION, meeting} from './samples';
+import {account, seedWith, slip, TODAY} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
+import {
+  ANSWERS,
+  answeredLine,
+  asking,
+  DESCRIPTION,
+  meeting,
+} from '~/support/books/guidedSamples';
 
 const chart = seedWith().documents;
 

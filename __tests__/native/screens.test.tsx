@@ -4,14 +4,14 @@ import {
   render,
   screen,
 } from '@testing-library/react-native';
-import App from '../../App';
-import {plant} from '../../preview/seed';
-import {fakeDevice} from '../support/fakeDevice';
-import {memoryStore} from '../support/memoryStore';
-import {line, seedWith, slip, TODAY} from '../support/seeds';
+import App from '~/App';
+import {plant} from '~/support/books/plant';
+import {fakeDevice} from '~/support/standIns/fakeDevice';
+import {memoryStore} from '~/support/standIns/memoryStore';
+import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
 
-jest.mock('../../src/services/realServices', () => ({}));
-jest.mock('../../src/services/device/hardwareKeys', () => ({
+jest.mock('@/services/realServices', () => ({}));
+jest.mock('@/services/device/hardwareKeys', () => ({
   onKeyCommand: () => () => {},
 }));
 jest.mock('react-native-pdf', () => 'Pdf');

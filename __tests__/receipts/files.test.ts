@@ -1,15 +1,12 @@
 import {createHash} from 'node:crypto';
 import fc from 'fast-check';
-import {kindOf} from '../../src/domain/receipts/fileKind';
-import {scaledDown} from '../../src/domain/receipts/imageSize';
-import {
-  MAX_RECEIPT_BYTES,
-  receiptSchema,
-} from '../../src/domain/receipts/receipt';
-import {safeFileName} from '../../src/services/device/fileName';
-import {takeIn} from '../../src/services/receipts/receiptFiles';
-import {thumbnailUri} from '../../src/services/receipts/thumbnails';
-import {fakeDevice} from '../support/fakeDevice';
+import {kindOf} from '@/domain/receipts/fileKind';
+import {scaledDown} from '@/domain/receipts/imageSize';
+import {MAX_RECEIPT_BYTES, receiptSchema} from '@/domain/receipts/receipt';
+import {safeFileName} from '@/services/device/fileName';
+import {takeIn} from '@/services/receipts/receiptFiles';
+import {thumbnailUri} from '@/services/receipts/thumbnails';
+import {fakeDevice} from '~/support/standIns/fakeDevice';
 import {jpegOf, SAMPLES} from './samples';
 
 let device;
@@ -20,7 +17,7 @@ beforeEach(() => {
 async function take(bytes, more = {}) {
   device.fake.picks.push([{name: 'scan.jpg', bytes, ...more}]);
   const origin = {source: 'scan', capturedAt: '2027-01-06T01:00:00.000Z'};
-  return takeIn(device, await device.documents.pickFile(), origin);
+  return takeIn(device, await device.fileDialogs.pickFile(), origin);
 }
 
 async function expectRefused(taking, code) {

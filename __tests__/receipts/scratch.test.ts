@@ -1,5 +1,5 @@
-import {clearScratch} from '../../src/store/scratch';
-import {startApp} from '../support/testApp';
+import {clearScratch} from '@/store/scratch';
+import {startApp} from '~/support/standIns/testApp';
 
 async function leftAfterStart(services = {}) {
   const {dispatch, device} = await startApp(services);

@@ -3,18 +3,18 @@ import {
   shelvesOf,
   shownReceipts,
   stateOf,
-} from '../../src/domain/receipts/gallery';
-import {loadMonths} from '../../src/store/commit';
+} from '@/domain/receipts/gallery';
+import {loadMonths} from '@/store/commit';
 import {
   deleteReceipt,
   dropReceipt,
   importScans,
   keepReceipt,
   stageReceipt,
-} from '../../src/store/receipts';
-import {deleteSlip, keepDraft, saveSlip} from '../../src/store/slips';
-import {line, seedWith, slip, TODAY, typedIn} from '../support/seeds';
-import {startApp} from '../support/testApp';
+} from '@/store/receipts';
+import {deleteSlip, keepDraft, saveSlip} from '@/store/slips';
+import {line, seedWith, slip, TODAY, typedIn} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {SAMPLES} from './samples';
 
 let app;
@@ -26,7 +26,7 @@ async function picked(files) {
   app.device.fake.picks.push(
     Object.entries(files).map(([name, bytes]) => ({name, bytes})),
   );
-  return app.device.documents.pickScans();
+  return app.device.fileDialogs.pickScans();
 }
 const importing = async files => app.dispatch(importScans(await picked(files)));
 const one = async () => (await importing({'a.jpg': SAMPLES.jpeg})).added[0];

@@ -1,9 +1,5 @@
 import fc from 'fast-check';
-import {
-  FITTED,
-  keptInFrame,
-  zoomedAt,
-} from '../../src/components/viewers/zoomGeometry';
+import {FITTED, keptInFrame, zoomedAt} from '@/components/viewers/zoomGeometry';
 
 test('the point under the fingers stays under them', () => {
   const place = fc.integer({min: -500, max: 500});

@@ -1,23 +1,17 @@
 import fc from 'fast-check';
-import {
-  addDays,
-  dayIn,
-  daysIn,
-  monthOf,
-  monthPeriod,
-} from '../../src/domain/calendar';
+import {addDays, dayIn, daysIn, monthOf, monthPeriod} from '@/domain/calendar';
 import {
   daily,
   expenseComposition,
   monthlySales,
-} from '../../src/domain/reports/graphFigures';
-import {journal} from '../../src/domain/reports/journal';
-import {ledger, ledgerAccounts} from '../../src/domain/reports/ledger';
-import {revenueAndExpense} from '../../src/domain/reports/revenueAndExpense';
-import {SLIP_TYPES} from '../../src/domain/slips/slip';
-import {readBooks} from '../../src/store/reports';
-import {account, line, seedWith, slip} from '../support/seeds';
-import {startApp} from '../support/testApp';
+} from '@/domain/reports/graphFigures';
+import {journal} from '@/domain/reports/journal';
+import {ledger, ledgerAccounts} from '@/domain/reports/ledger';
+import {revenueAndExpense} from '@/domain/reports/revenueAndExpense';
+import {SLIP_TYPES} from '@/domain/slips/slip';
+import {readBooks} from '@/store/reports';
+import {account, line, seedWith, slip} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 
 const EXPENSES = [612, 712, 722, 724, 725, 726, 727, 728, 732, 737];
 const CODES = [111, 111, 111, 112, 121, 151, 511, 511, ...EXPENSES];

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import {ticksFor} from '../../src/domain/reports/barGeometry';
-import {chartShapes} from '../../src/domain/reports/chartShapes';
-import {roughWidth, SERIES} from '../../src/domain/reports/drawing';
-import {wrapText} from '../../src/services/documents/wrapText';
-import {lightTheme} from '../../src/theme/theme';
+import {ticksFor} from '@/domain/reports/barGeometry';
+import {graphShapes} from '@/domain/reports/graphShapes';
+import {roughWidth, SERIES} from '@/domain/reports/drawing';
+import {wrapText} from '@/services/reports/wrapText';
+import {lightTheme} from '@/theme/theme';
 
 const RUNS = {seed: 6, numRuns: 100};
 const amount = fc.oneof(
@@ -11,7 +11,7 @@ const amount = fc.oneof(
   fc.integer({min: 1, max: 999_999_999_999}),
 );
 const shapesOf = (chart, width = 800) =>
-  chartShapes(chart, {x: 0, y: 0, width, height: 300}, 12, lightTheme.colors);
+  graphShapes(chart, {x: 0, y: 0, width, height: 300}, 12, lightTheme.colors);
 
 /** The shoelace formula. */
 function areaOf({points}) {

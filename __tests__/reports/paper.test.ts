@@ -1,10 +1,7 @@
-import {makePaper} from '../../src/services/documents/paper';
-import {
-  MAX_PRINTED_PAGES,
-  printHtml,
-} from '../../src/services/documents/printHtml';
-import {line, slip} from '../support/seeds';
-import {pdfPages, textsOf} from './pdfPages';
+import {makePaper} from '@/services/reports/paper';
+import {MAX_PRINTED_PAGES, printHtml} from '@/services/reports/printHtml';
+import {line, slip} from '~/support/books/seeds';
+import {pdfPages, textsOf} from '~/support/programs/pdfPages';
 import {CASH_BOOK, JANUARY, reportOn} from './support';
 
 const AWKWARD = ['髙橋商店 ㈱ ｶﾌｪ 𠮷', '<b>A&B</b>', '(a\\) Tj =1+1'];
@@ -137,7 +134,7 @@ test('a failed print leaves the PDF to save', async () => {
   const {paper, device} = await paperOf(reportOn([], CASH_BOOK));
   device.fake.failNext('printer.print', new Error('No printer'));
   await expect(paper.print()).rejects.toThrow('No printer');
-  expect(await device.documents.save(paper.file)).toBe('done');
+  expect(await device.fileDialogs.save(paper.file)).toBe('done');
   expect(device.fake.saved[0].name).toBe(
     'Cash book (Cash) 1 Jan 2027 – 31 Jan 2027.pdf',
   );

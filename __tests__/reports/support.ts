@@ -1,14 +1,14 @@
-import {monthPeriod} from '../../src/domain/calendar';
-import type {Choice} from '../../src/domain/reports/report';
-import type {Slip} from '../../src/domain/slips/slip';
-import type {Language} from '../../src/domain/text';
-import {i18n} from '../../src/i18n';
-import {buildReport} from '../../src/services/documents/buildReport';
-import {account, seedWith} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {monthPeriod} from '@/domain/calendar';
+import type {ReportRequest} from '@/domain/reports/report';
+import type {Slip} from '@/domain/slips/slip';
+import type {Language} from '@/domain/text';
+import {i18n} from '@/i18n';
+import {buildReport} from '@/services/reports/buildReport';
+import {account, seedWith} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 
 export const JANUARY = monthPeriod('2027-01');
-export const CASH_BOOK: Choice = {
+export const CASH_BOOK: ReportRequest = {
   kind: 'cash',
   accountId: account(111),
   period: JANUARY,
@@ -16,7 +16,7 @@ export const CASH_BOOK: Choice = {
 
 export async function reportOn(
   slips: Slip[],
-  choice: Choice,
+  choice: ReportRequest,
   language: Language = 'en',
   name = '喫茶みどり',
 ) {

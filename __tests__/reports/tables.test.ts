@@ -1,10 +1,7 @@
-import {rowsOf} from '../../src/domain/reports/report';
-import {
-  ROWS_ON_SCREEN,
-  screenHtml,
-} from '../../src/services/documents/screenHtml';
-import {darkTheme} from '../../src/theme/theme';
-import {line, slip} from '../support/seeds';
+import {rowsOf} from '@/domain/reports/report';
+import {ROWS_ON_SCREEN, screenHtml} from '@/services/reports/screenHtml';
+import {darkTheme} from '@/theme/theme';
+import {line, slip} from '~/support/books/seeds';
 import {CASH_BOOK, JANUARY, reportOn} from './support';
 
 const slips = () => [

@@ -1,9 +1,4 @@
-import {
-  matcher,
-  matching,
-  search,
-  searchKey,
-} from '../../src/domain/search/match';
+import {matcher, matching, search, searchKey} from '@/domain/search/match';
 
 const finds = (query, ...fields) =>
   matcher(query).matches(searchKey(...fields));

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {toKatakana} from 'wanakana';
-import {searchAccounts} from '../../src/domain/chart/accountSearch';
-import {defaultChart} from '../../src/domain/chart/defaultChart';
-import {matcher, searchKey} from '../../src/domain/search/match';
+import {searchAccounts} from '@/domain/chart/accountSearch';
+import {defaultChart} from '@/domain/chart/defaultChart';
+import {matcher, searchKey} from '@/domain/search/match';
 
 const RUNS = {seed: 1, numRuns: 150};
 

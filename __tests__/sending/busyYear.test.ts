@@ -1,7 +1,7 @@
-import {sampleBooks} from '../../bench/sampleBooks';
-import {toSentSlip} from '../../src/domain/api/batchRules';
-import {unsentCount} from '../../src/domain/books';
-import {startTestServer} from '../support/testServer';
+import {sampleBooks} from '~/support/books/sampleBooks';
+import {toSentSlip} from '@/domain/api/batchRules';
+import {unsentCount} from '@/domain/books';
+import {startTestServer} from '~/support/standIns/testServer';
 import {linkedApp} from './support';
 
 test('a busy year is split, sent to the real server, read back whole and accepted', async () => {

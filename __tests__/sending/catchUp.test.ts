@@ -1,13 +1,13 @@
-import {newAccount, newSubAccount} from '../../src/domain/chart/editing';
-import {postingName} from '../../src/domain/chart/account';
-import {saveAccount, saveSubAccount} from '../../src/store/chart';
-import {linkToFirm} from '../../src/store/firmLink';
-import {replaceBooks} from '../../src/store/opening';
-import {register} from '../../src/store/session';
-import {keepDraft, saveSlip} from '../../src/store/slips';
-import {createFakeFirm} from '../../src/services/firmApi/fake/createFakeFirm';
-import {seedWith, typedIn} from '../support/seeds';
-import {withActors} from '../support/testServer';
+import {newAccount, newSubAccount} from '@/domain/chart/editing';
+import {postingName} from '@/domain/chart/account';
+import {saveAccount, saveSubAccount} from '@/store/chart';
+import {linkToFirm} from '@/store/firmLink';
+import {replaceBooks} from '@/store/opening';
+import {register} from '@/store/session';
+import {keepDraft, saveSlip} from '@/store/slips';
+import {createFakeFirm} from '@/services/firmApi/fake/createFakeFirm';
+import {seedWith, typedIn} from '~/support/books/seeds';
+import {withActors} from '~/support/standIns/testServer';
 import {ADDRESS, linkedApp, payment} from './support';
 
 const oneSlip = () => linkedApp(seedWith([payment('a')]));

@@ -1,8 +1,8 @@
-import {newAccount} from '../../src/domain/chart/editing';
-import {saveAccount} from '../../src/store/chart';
-import {saveBusiness} from '../../src/store/settings';
+import {newAccount} from '@/domain/chart/editing';
+import {saveAccount} from '@/store/chart';
+import {saveBusiness} from '@/store/settings';
 import {backendOn, BACKENDS} from '../server/support/backends';
-import {seedWith} from '../support/seeds';
+import {seedWith} from '~/support/books/seeds';
 import {linkedApp} from './support';
 
 describe.each(BACKENDS)('on %s', backend => {

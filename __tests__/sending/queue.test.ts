@@ -1,12 +1,12 @@
-import {KEPT_BATCHES} from '../../src/domain/sending/history';
-import {leftOut, sendableIn} from '../../src/domain/sending/unsent';
-import {draftOf, newDraft} from '../../src/domain/slips/draft';
-import {lockOf} from '../../src/domain/slips/slip';
-import {followFirm} from '../../src/store/firmSync';
-import {cancelBatch, sendPeriod} from '../../src/store/sending/queue';
-import {signIn} from '../../src/store/session';
-import {deleteSlip, keepDraft} from '../../src/store/slips';
-import {seedWith, TODAY} from '../support/seeds';
+import {KEPT_BATCHES} from '@/domain/sending/batchLog';
+import {leftOut, sendableIn} from '@/domain/sending/unsent';
+import {draftOf, newDraft} from '@/domain/slips/draft';
+import {lockOf} from '@/domain/slips/slip';
+import {followFirm} from '@/store/firmSync';
+import {cancelBatch, sendPeriod} from '@/store/sending/queue';
+import {signIn} from '@/store/session';
+import {deleteSlip, keepDraft} from '@/store/slips';
+import {seedWith, TODAY} from '~/support/books/seeds';
 import {ADDRESS, linkedApp, payment, refusal, YEAR} from './support';
 
 const twoSlips = () =>

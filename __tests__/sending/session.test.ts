@@ -1,15 +1,10 @@
-import {inviteCodeProblem} from '../../src/domain/sending/link';
-import {linkToFirm} from '../../src/store/firmLink';
-import {selectIsStaff} from '../../src/store/role';
-import {
-  dropStrayToken,
-  firmApi,
-  signIn,
-  signOut,
-} from '../../src/store/session';
-import {signedIn} from '../../src/store/sessionSlice';
-import {seedWith} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {inviteCodeProblem} from '@/domain/sending/link';
+import {linkToFirm} from '@/store/firmLink';
+import {selectIsStaff} from '@/store/role';
+import {dropStrayToken, firmApi, signIn, signOut} from '@/store/session';
+import {signedIn} from '@/store/sessionSlice';
+import {seedWith} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {ADDRESS, linkedApp, payment, refusal} from './support';
 
 const tokenOf = app => app.fake.token.split(' ').at(-1);

@@ -1,5 +1,5 @@
-import {simulateSending} from '../../scripts/faults/sending';
-import {FAULTS} from '../../scripts/faults/sendingFaults';
+import {simulateSending} from '~/scripts/faults/sending';
+import {FAULTS} from '~/scripts/faults/sendingFaults';
 
 test('every slip reaches the real server exactly once, whatever fails', async () => {
   const counts = await simulateSending({schedules: 40});

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {describeApi} from '../../server/http/openApi';
-import {newEmail, PASSWORD} from '../support/testServer';
+import {describeApi} from '~/server/http/openApi';
+import {newEmail, PASSWORD} from '~/support/standIns/testServer';
 import {backendOn, ENGINES, request} from './support/backends';
 import {
   sampleAccount,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {parseAddress} from '../../src/domain/api/address';
+import {parseAddress} from '@/domain/api/address';
 
 const read = (typed, options) => {
   const {value, problem} = parseAddress(typed, options);

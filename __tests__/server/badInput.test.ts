@@ -2,9 +2,9 @@ import {readdir, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {Readable} from 'node:stream';
 import fc from 'fast-check';
-import {MAX_BATCH_BYTES, MAX_BATCH_SLIPS} from '../../src/domain/api/limits';
-import {mediaKey} from '../../src/domain/api/media';
-import {MAX_RECEIPT_BYTES} from '../../src/domain/receipts/receipt';
+import {MAX_BATCH_BYTES, MAX_BATCH_SLIPS} from '@/domain/api/limits';
+import {mediaKey} from '@/domain/api/media';
+import {MAX_RECEIPT_BYTES} from '@/domain/receipts/receipt';
 import {backendOn, ENGINES, outcome, request} from './support/backends';
 import {
   sampleAccount,

@@ -3,8 +3,8 @@ import {readdir, readFile} from 'node:fs/promises';
 import {request} from 'node:http';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {apiAt, openCommand, populate} from '../../scripts/faults/serverProcess';
-import {mediaKey} from '../../src/domain/api/media';
+import {apiAt, openCommand, populate} from '~/support/programs/serverProcess';
+import {mediaKey} from '@/domain/api/media';
 import {outcome} from './support/backends';
 import {sampleFile} from './support/samples';
 

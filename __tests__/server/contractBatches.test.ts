@@ -1,10 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {allPages} from '../../src/domain/api/paging';
-import {
-  defaultAccountId,
-  defaultChart,
-} from '../../src/domain/chart/defaultChart';
-import {MAX_AMOUNT} from '../../src/domain/money';
+import {allPages} from '@/domain/api/paging';
+import {defaultAccountId, defaultChart} from '@/domain/chart/defaultChart';
+import {MAX_AMOUNT} from '@/domain/money';
 import {backendOn, BACKENDS, outcome} from './support/backends';
 import {
   sampleAccount,

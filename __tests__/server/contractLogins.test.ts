@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {allPages} from '../../src/domain/api/paging';
-import {newEmail, PASSWORD, signIn} from '../support/testServer';
+import {allPages} from '@/domain/api/paging';
+import {newEmail, PASSWORD, signIn} from '~/support/standIns/testServer';
 import {backendOn, BACKENDS, outcome} from './support/backends';
 import {sampleAccount, sampleBatch} from './support/samples';
 

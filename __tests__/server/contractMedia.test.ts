@@ -1,5 +1,5 @@
-import {mediaKey} from '../../src/domain/api/media';
-import {MAX_RECEIPT_BYTES} from '../../src/domain/receipts/receipt';
+import {mediaKey} from '@/domain/api/media';
+import {MAX_RECEIPT_BYTES} from '@/domain/receipts/receipt';
 import {backendOn, BACKENDS, outcome} from './support/backends';
 import {sampleFile, sha256Of} from './support/samples';
 

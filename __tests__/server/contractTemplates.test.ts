@@ -1,4 +1,4 @@
-import {defaultAccountId} from '../../src/domain/chart/defaultChart';
+import {defaultAccountId} from '@/domain/chart/defaultChart';
 import {backendOn, BACKENDS, outcome} from './support/backends';
 import {sampleAccount, samplePublication} from './support/samples';
 

@@ -3,7 +3,7 @@ import {cpSync, mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import Sqlite from 'better-sqlite3';
-import {signIn, startTestServer} from '../support/testServer';
+import {signIn, startTestServer} from '~/support/standIns/testServer';
 import {outcome} from './support/backends';
 import {sha256Of} from './support/samples';
 

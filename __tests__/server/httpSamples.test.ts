@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
-import environments from '../../http/http-client.env.json';
+import environments from '~/http/http-client.env.json';
 import {backendOn} from './support/backends';
 
 const server = backendOn('SQLite');

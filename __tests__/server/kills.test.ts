@@ -1,4 +1,4 @@
-import {killServers} from '../../scripts/faults/serverKills';
+import {killServers} from '~/scripts/faults/serverKills';
 import {CLUSTER_URL, ENGINES} from './support/backends';
 
 test.each(ENGINES)(

@@ -1,7 +1,7 @@
-import committed from '../../docs/openapi.json';
-import {describeApi} from '../../server/http/openApi';
-import {API_STATUS} from '../../src/domain/api/errors';
-import {en} from '../../src/i18n/api';
+import committed from '~/docs/openapi.json';
+import {describeApi} from '~/server/http/openApi';
+import {API_STATUS} from '@/domain/api/errors';
+import {en} from '@/i18n/api';
 
 test('docs/openapi.json is current (npm run openapi)', async () => {
   expect(committed).toEqual(await describeApi());

@@ -1,8 +1,8 @@
 import {readdir, utimes, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {sql} from 'kysely';
-import {listFirms} from '../../server/admin';
-import {seedDemoFirm} from '../../server/demo';
+import {listFirms} from '~/server/admin';
+import {seedDemoFirm} from '~/server/demo';
 import {backendOn, ENGINES, outcome, request} from './support/backends';
 
 describe.each(ENGINES)('starting on %s', engine => {

@@ -1,7 +1,11 @@
-import {resetPassword} from '../../server/admin';
-import {SESSION_MS} from '../../server/auth/sessions';
-import {WINDOW_MS} from '../../server/auth/throttle';
-import {newEmail, PASSWORD, startTestServer} from '../support/testServer';
+import {resetPassword} from '~/server/admin';
+import {SESSION_MS} from '~/server/auth/sessions';
+import {WINDOW_MS} from '~/server/auth/throttle';
+import {
+  newEmail,
+  PASSWORD,
+  startTestServer,
+} from '~/support/standIns/testServer';
 import {backendOn, ENGINES, outcome, request} from './support/backends';
 
 const times = (count, work) =>

@@ -1,9 +1,9 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {createFirmApi} from '../../src/services/firmApi/createFirmApi';
-import {createFakeFirm} from '../../src/services/firmApi/fake/createFakeFirm';
-import {withActors} from '../support/testServer';
+import {createFirmApi} from '@/services/firmApi/createFirmApi';
+import {createFakeFirm} from '@/services/firmApi/fake/createFakeFirm';
+import {withActors} from '~/support/standIns/testServer';
 import {outcome} from './support/backends';
 import {sampleBatch} from './support/samples';
 

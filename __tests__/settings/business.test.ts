@@ -1,10 +1,10 @@
-import {newId} from '../../src/domain/id';
-import {moneyBalances} from '../../src/domain/settings/openingBalances';
-import {saveBusiness, saveOpeningBalance} from '../../src/store/settings';
-import {deleteSlip} from '../../src/store/slips';
+import {newId} from '@/domain/id';
+import {moneyBalances} from '@/domain/settings/openingBalances';
+import {saveBusiness, saveOpeningBalance} from '@/store/settings';
+import {deleteSlip} from '@/store/slips';
 import {payment, save} from '../storage/support';
-import {account, seedWith, TODAY} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {account, seedWith, TODAY} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 
 let app;
 beforeEach(async () => {

@@ -1,13 +1,9 @@
 import fc from 'fast-check';
-import {finderBy} from '../../src/domain/settings/listing';
-import {readPhraseList} from '../../src/domain/settings/phraseList';
-import {
-  deletePhrase,
-  savePhrase,
-  savePhraseList,
-} from '../../src/store/settings';
-import {account, seedWith} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {finderBy} from '@/domain/settings/listing';
+import {readPhraseList} from '@/domain/settings/phraseList';
+import {deletePhrase, savePhrase, savePhraseList} from '@/store/settings';
+import {account, seedWith} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 
 const LIST = ['コピー用紙', '㈱みどり ①', 'Tea, 2 cups'];
 

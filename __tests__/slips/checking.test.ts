@@ -1,8 +1,8 @@
-import {newAccount, newSubAccount} from '../../src/domain/chart/editing';
-import {copyOf, draftOf, draftTotal} from '../../src/domain/slips/draft';
-import {draftProblems, taxCategoryOf} from '../../src/domain/slips/draftCheck';
-import {waysToPay} from '../../src/domain/slips/paidFrom';
-import {account, line, seedWith, slip, TODAY} from '../support/seeds';
+import {newAccount, newSubAccount} from '@/domain/chart/editing';
+import {copyOf, draftOf, draftTotal} from '@/domain/slips/draft';
+import {draftProblems, taxCategoryOf} from '@/domain/slips/draftCheck';
+import {waysToPay} from '@/domain/slips/paidFrom';
+import {account, line, seedWith, slip, TODAY} from '~/support/books/seeds';
 import {form, SUPPLIES} from './support';
 
 const [head, branch] = ['本店', '支店'].map(name =>

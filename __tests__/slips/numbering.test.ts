@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import {draftOf} from '../../src/domain/slips/draft';
-import {deleteSlip, saveSlip, undoDelete} from '../../src/store/slips';
-import {seedWith} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {draftOf} from '@/domain/slips/draft';
+import {deleteSlip, saveSlip, undoDelete} from '@/store/slips';
+import {seedWith} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {form, slipsOn} from './support';
 
 /** The edges of the two fiscal years that an April start leaves open. */

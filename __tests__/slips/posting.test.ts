@@ -1,18 +1,13 @@
-import {findSlip, unsentCount} from '../../src/domain/books';
-import {balanceAfter} from '../../src/domain/balances';
-import {copyOf, draftOf} from '../../src/domain/slips/draft';
-import {numberFor} from '../../src/domain/slips/numbering';
-import {loadMonths} from '../../src/store/commit';
-import {
-  deleteSlip,
-  keepDraft,
-  saveSlip,
-  undoDelete,
-} from '../../src/store/slips';
+import {findSlip, unsentCount} from '@/domain/books';
+import {balanceAfter} from '@/domain/balances';
+import {copyOf, draftOf} from '@/domain/slips/draft';
+import {numberFor} from '@/domain/slips/numbering';
+import {loadMonths} from '@/store/commit';
+import {deleteSlip, keepDraft, saveSlip, undoDelete} from '@/store/slips';
 import {payment} from '../storage/support';
-import {addPhoto} from '../support/backups';
-import {account, seedWith, TODAY} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {addPhoto} from '~/support/standIns/backups';
+import {account, seedWith, TODAY} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {form, slipsOn, SUPPLIES} from './support';
 
 let app;

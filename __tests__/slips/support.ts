@@ -1,5 +1,5 @@
-import {emptyLine, newDraft} from '../../src/domain/slips/draft';
-import {account, TODAY} from '../support/seeds';
+import {emptyLine, newDraft} from '@/domain/slips/draft';
+import {account, TODAY} from '~/support/books/seeds';
 
 /** A new form with these cells filled in; `debit` and `credit` are account codes. */
 export function form(chart, type, rows, date = TODAY) {

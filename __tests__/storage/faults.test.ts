@@ -1,4 +1,4 @@
-import {fillDisk, killApp} from '../../scripts/faults/storageFaults';
+import {fillDisk, killApp} from '~/scripts/faults/storageFaults';
 
 test.each([
   ['a kill', killApp],

@@ -1,17 +1,17 @@
-import {DOCUMENT_NAMES} from '../../src/domain/documents';
-import {createStore} from '../../src/store/createStore';
-import {loadMonths} from '../../src/store/commit';
+import {DOCUMENT_NAMES} from '@/domain/documents';
+import {createStore} from '@/store/createStore';
+import {loadMonths} from '@/store/commit';
 import {
   SLOW_READ_MS,
   openBooks,
   resetSettings,
   setUpBusiness,
-} from '../../src/store/opening';
-import {preferencesChanged} from '../../src/store/preferencesSlice';
-import {savePhraseList} from '../../src/store/settings';
-import {memoryStore} from '../support/memoryStore';
-import {seedWith, TODAY} from '../support/seeds';
-import {startApp} from '../support/testApp';
+} from '@/store/opening';
+import {preferencesChanged} from '@/store/preferencesSlice';
+import {savePhraseList} from '@/store/settings';
+import {memoryStore} from '~/support/standIns/memoryStore';
+import {seedWith, TODAY} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {
   keyOf,
   payment,

@@ -1,9 +1,9 @@
 // Opens the stored values on standard input at the given instant, saves a slip
 // for today if there were none, and prints the outcome.
 import {readFileSync} from 'node:fs';
-import {memoryStore} from '../support/memoryStore';
-import {seedWith} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {memoryStore} from '~/support/standIns/memoryStore';
+import {seedWith} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {payment, save} from './support';
 
 async function main() {

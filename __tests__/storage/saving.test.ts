@@ -1,14 +1,14 @@
 import {execFileSync} from 'node:child_process';
 import {join} from 'node:path';
-import {withSlips} from '../../src/domain/books';
-import {commit} from '../../src/store/commit';
-import {replaceBooks, setUpBusiness} from '../../src/store/opening';
-import {preferencesChanged} from '../../src/store/preferencesSlice';
-import {savePhraseList} from '../../src/store/settings';
-import {deleteSlip, saveSlip} from '../../src/store/slips';
-import {wholeBooks} from '../support/backups';
-import {seedWith, TODAY, typedIn} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {withSlips} from '@/domain/books';
+import {commit} from '@/store/commit';
+import {replaceBooks, setUpBusiness} from '@/store/opening';
+import {preferencesChanged} from '@/store/preferencesSlice';
+import {savePhraseList} from '@/store/settings';
+import {deleteSlip, saveSlip} from '@/store/slips';
+import {wholeBooks} from '~/support/standIns/backups';
+import {seedWith, TODAY, typedIn} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {payment, save, settled, threeSlips, watch} from './support';
 
 let app;

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import {BENCH_TODAY, sampleBooks} from '../../bench/sampleBooks';
-import {readValues, writeValues} from '../../src/services/storage/values';
-import {deleteSlip} from '../../src/store/slips';
-import {wholeBooks} from '../support/backups';
-import {memoryStore} from '../support/memoryStore';
-import {line, seedWith, slip, TODAY} from '../support/seeds';
-import {startApp} from '../support/testApp';
+import {BENCH_TODAY, sampleBooks} from '~/support/books/sampleBooks';
+import {readValues, writeValues} from '@/services/storage/values';
+import {deleteSlip} from '@/store/slips';
+import {wholeBooks} from '~/support/standIns/backups';
+import {memoryStore} from '~/support/standIns/memoryStore';
+import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
+import {startApp} from '~/support/standIns/testApp';
 import {payment, save} from './support';
 
 const largest = store =>

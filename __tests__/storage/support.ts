@@ -1,7 +1,7 @@
-import {saveSlip} from '../../src/store/slips';
-import {line, seedWith, slip, typedIn} from '../support/seeds';
-import {memoryStore} from '../support/memoryStore';
-import {startApp} from '../support/testApp';
+import {saveSlip} from '@/store/slips';
+import {line, seedWith, slip, typedIn} from '~/support/books/seeds';
+import {memoryStore} from '~/support/standIns/memoryStore';
+import {startApp} from '~/support/standIns/testApp';
 
 export const payment = (date, description = '') =>
   slip('payment', date, [line(728, 111, 3000, description)]);

@@ -1,10 +1,10 @@
-import {newId} from '../../src/domain/id';
+import {newId} from '@/domain/id';
 import {
   guessAccounts,
   likelyAccounts,
   likelySubAccounts,
-} from '../../src/domain/suggestions/accounts';
-import {account, line, slip} from '../support/seeds';
+} from '@/domain/suggestions/accounts';
+import {account, line, slip} from '~/support/books/seeds';
 import {codesOf, hiding, paid, situationAfter} from './support';
 
 const PAST = () => [

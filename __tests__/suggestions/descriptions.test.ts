@@ -1,12 +1,12 @@
-import {newId} from '../../src/domain/id';
+import {newId} from '@/domain/id';
 import {
   broughtBy,
   isCurrent,
   lastAmount,
   textOf,
   wordingsFor,
-} from '../../src/domain/suggestions/descriptions';
-import {account, line, slip} from '../support/seeds';
+} from '@/domain/suggestions/descriptions';
+import {account, line, slip} from '~/support/books/seeds';
 import {hiding, paid, situationAfter} from './support';
 
 const phrases = [

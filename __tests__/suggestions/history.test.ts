@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import {withSlips} from '../../src/domain/books';
-import {merged} from '../../src/domain/sorted';
-import {History} from '../../src/domain/suggestions/history';
-import {line, seedWith, slip} from '../support/seeds';
+import {withSlips} from '@/domain/books';
+import {merged} from '@/domain/sorted';
+import {History} from '@/domain/suggestions/history';
+import {line, seedWith, slip} from '~/support/books/seeds';
 import {paid} from './support';
 
 const TEXTS = ['', '電車代', '電車代 1', '電池', 'コピー代', 'ｺﾋﾟｰ代'];

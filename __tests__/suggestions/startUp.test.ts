@@ -1,12 +1,12 @@
-import {BENCH_TODAY, sampleBooks} from '../../bench/sampleBooks';
-import {loadedMonths} from '../../src/domain/books';
-import {findDue} from '../../src/domain/copying/due';
-import {finish} from '../../src/domain/copying/steps';
-import {workOutDue} from '../../src/store/copying';
-import {currentHistory, learnHistory} from '../../src/store/history';
+import {BENCH_TODAY, sampleBooks} from '~/support/books/sampleBooks';
+import {loadedMonths} from '@/domain/books';
+import {findDue} from '@/domain/copying/due';
+import {finish} from '@/domain/copying/steps';
+import {workOutDue} from '@/store/copying';
+import {currentHistory, learnHistory} from '@/store/history';
 import {keyOf, payment, save, storeWith} from '../storage/support';
-import {memoryStore} from '../support/memoryStore';
-import {startApp} from '../support/testApp';
+import {memoryStore} from '~/support/standIns/memoryStore';
+import {startApp} from '~/support/standIns/testApp';
 
 const seed = sampleBooks(1);
 let stored;

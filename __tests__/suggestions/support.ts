@@ -1,7 +1,7 @@
-import {findAccount} from '../../src/domain/chart/account';
-import {emptyLine, newDraft} from '../../src/domain/slips/draft';
-import {History} from '../../src/domain/suggestions/history';
-import {line, seedWith, slip, TODAY} from '../support/seeds';
+import {findAccount} from '@/domain/chart/account';
+import {emptyLine, newDraft} from '@/domain/slips/draft';
+import {History} from '@/domain/suggestions/history';
+import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
 
 export const paid = (date, code, text, amount = 1000, more = {}) =>
   slip('payment', date, [line(code, 111, amount, text, more)]);

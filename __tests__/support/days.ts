@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import type {Day} from '../../src/domain/calendar';
+import type {Day} from '@/domain/calendar';
 
 /** By `Date` alone, as a second opinion on the calendar module. */
 export const shifted = (day: Day, days: number): Day =>

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {MAX_AMOUNT} from '../../src/domain/money';
-import {parseAmount, parseBalance} from '../../src/domain/typing/amount';
+import {MAX_AMOUNT} from '@/domain/money';
+import {parseAmount, parseBalance} from '@/domain/typing/amount';
 import {outcome, widen} from './support';
 
 const amount = typed => outcome(parseAmount(typed));

@@ -11,12 +11,8 @@ import {
   toDay,
   weekdayOf,
   within,
-} from '../../src/domain/calendar';
-import {
-  entryWindow,
-  fiscalPeriod,
-  fiscalYearOf,
-} from '../../src/domain/fiscalYear';
+} from '@/domain/calendar';
+import {entryWindow, fiscalPeriod, fiscalYearOf} from '@/domain/fiscalYear';
 import {anyDay, shifted} from '../support/days';
 
 test('days and months are counted as Date counts them', () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import {parseDate, typedDay} from '../../src/domain/typing/date';
+import {parseDate, typedDay} from '@/domain/typing/date';
 import {anyDay, shifted} from '../support/days';
-import {TODAY} from '../support/seeds';
+import {TODAY} from '~/support/books/seeds';
 import {outcome, widen} from './support';
 
 const date = (typed, today = TODAY) => outcome(parseDate(typed, today));

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {grouped, MAX_AMOUNT, yen} from '../../src/domain/money';
-import {includedTax, taxByCategory, withTax} from '../../src/domain/tax';
+import {grouped, MAX_AMOUNT, yen} from '@/domain/money';
+import {includedTax, taxByCategory, withTax} from '@/domain/tax';
 
 const amounts = fc.oneof(
   fc.integer({min: 1, max: 5000}),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {newId} from '../../src/domain/id';
-import {cut, lengthOf, tidy} from '../../src/domain/text';
+import {newId} from '@/domain/id';
+import {cut, lengthOf, tidy} from '@/domain/text';
 
 test.each([
   ['か\u3099す代', 'がす代'],

@@ -1,5 +1,5 @@
-import {ON_SERIES, SERIES} from '../../src/domain/reports/drawing';
-import {darkTheme, lightTheme} from '../../src/theme/theme';
+import {ON_SERIES, SERIES} from '@/domain/reports/drawing';
+import {darkTheme, lightTheme} from '@/theme/theme';
 
 /** WCAG 2's relative luminance. */
 function luminance(colour) {

@@ -1,5 +1,5 @@
 import {readdirSync, readFileSync} from 'node:fs';
-import * as areas from '../../src/i18n/areas';
+import * as areas from '@/i18n/areas';
 
 const flat = (value, key) =>
   typeof value === 'string'

@@ -1,6 +1,6 @@
 import {readdirSync} from 'node:fs';
-import {Refusal} from '../../src/domain/problem';
-import {i18n, problemText} from '../../src/i18n';
+import {Refusal} from '@/domain/problem';
+import {i18n, problemText} from '@/i18n';
 import {AREAS, source, textsIn} from './support';
 
 const [en, ja] = ['en', 'ja'].map(textsIn);

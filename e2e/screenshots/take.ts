@@ -1,8 +1,8 @@
 import type {Page} from '@playwright/test';
 import {execFileSync} from 'node:child_process';
 import path from 'node:path';
-import {line, seedWith, slip} from '../../__tests__/support/seeds';
-import {dayIn} from '../../src/domain/calendar';
+import {line, seedWith, slip} from '~/support/books/seeds';
+import {dayIn} from '@/domain/calendar';
 import {button, expect, field, tab, text} from '../support/app';
 import {cafeMonth, tillReceipt} from '../support/cafe';
 import {save} from '../support/entry';

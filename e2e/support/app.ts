@@ -7,9 +7,9 @@ import {
   type Page,
 } from '@playwright/test';
 import path from 'node:path';
-import {TODAY} from '../../__tests__/support/seeds';
-import type {PreviewConfig} from '../../preview/seed';
-import {servePreview} from '../../preview/serve';
+import {TODAY} from '~/support/books/seeds';
+import type {PreviewConfig} from '~/preview/config';
+import {servePreview} from '~/preview/serve';
 
 export {expect};
 

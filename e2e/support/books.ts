@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {readFileSync} from 'node:fs';
-import {pdfPages, textsOf} from '../../__tests__/reports/pdfPages';
+import {pdfPages, textsOf} from '~/support/programs/pdfPages';
 import {button, expect, tab} from './app';
 
 /** Opens the Books tab on a book, for the month of today until a period is chosen. */

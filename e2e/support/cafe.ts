@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import type {SlipType} from '../../src/domain/slips/slip';
+import type {SlipType} from '@/domain/slips/slip';
 import type {Scan} from './receipts';
 
 /** A one-line slip: accounts by code, and a day of the month. */

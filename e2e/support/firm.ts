@@ -3,7 +3,7 @@ import {
   newEmail,
   PASSWORD,
   startTestServer,
-} from '../../__tests__/support/testServer';
+} from '~/support/standIns/testServer';
 import {test as base, button, expect, field, tab, text} from './app';
 
 type Server = Awaited<ReturnType<typeof startTestServer>>;

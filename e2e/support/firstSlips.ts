@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {SLIP_TYPES} from '../../src/domain/slips/slip';
+import {SLIP_TYPES} from '@/domain/slips/slip';
 import {button, expect, field, tab, text} from './app';
 import {cafeMonth, tillReceipt} from './cafe';
 import {save} from './entry';

@@ -1,6 +1,6 @@
 import path from 'node:path';
-import {buildPreview} from '../../preview/build';
-import {ensureChromium} from './chromium';
+import {buildPreview} from '~/preview/build';
+import {ensureChromium} from '~/support/programs/chromium';
 
 export default async function globalSetup() {
   ensureChromium();

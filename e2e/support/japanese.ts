@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {FIXED_SIDE} from '../../src/domain/slips/slip';
+import {FIXED_SIDE} from '@/domain/slips/slip';
 import {button, field} from './app';
 import type {Entry} from './cafe';
 import type {Firm} from './firm';

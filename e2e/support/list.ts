@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
-import type {DayTotals} from '../../src/domain/balances';
-import type {SlipType} from '../../src/domain/slips/slip';
-import {en, ja} from '../../src/i18n/slip';
+import type {DayTotals} from '@/domain/balances';
+import type {SlipType} from '@/domain/slips/slip';
+import {en, ja} from '@/i18n/slip';
 import {button} from './app';
 
 /** The rows on the Slips tab, drafts first; with `words`, those that show them. */

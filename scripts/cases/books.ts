@@ -1,21 +1,16 @@
 import * as z from 'zod';
-import {startApp} from '../../__tests__/support/testApp';
-import type {Books} from '../../src/domain/books';
-import {
-  daySchema,
-  monthOf,
-  monthSchema,
-  type Period,
-} from '../../src/domain/calendar';
+import {startApp} from '~/support/standIns/testApp';
+import type {Books} from '@/domain/books';
+import {daySchema, monthOf, monthSchema, type Period} from '@/domain/calendar';
 import {
   daily,
   expenseComposition,
   monthlySales,
-} from '../../src/domain/reports/graphFigures';
-import {ledger} from '../../src/domain/reports/ledger';
-import {revenueAndExpense} from '../../src/domain/reports/revenueAndExpense';
-import {readBooks} from '../../src/store/reports';
-import {seedOf} from './caseBooks';
+} from '@/domain/reports/graphFigures';
+import {ledger} from '@/domain/reports/ledger';
+import {revenueAndExpense} from '@/domain/reports/revenueAndExpense';
+import {readBooks} from '@/store/reports';
+import {seedOf} from '~/support/cases/caseBooks';
 import type {Kind} from './kind';
 
 type Given = Period & {accountId: string; month: string};

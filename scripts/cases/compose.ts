@@ -1,4 +1,4 @@
-import {compose as composeText} from '../../src/domain/guided/compose';
+import {compose as composeText} from '@/domain/guided/compose';
 import type {Kind} from './kind';
 
 export const compose: Kind<{

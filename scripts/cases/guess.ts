@@ -1,11 +1,11 @@
 import path from 'node:path';
-import {loadedMonths, type Months} from '../../src/domain/books';
-import {emptyLine, newDraft} from '../../src/domain/slips/draft';
-import {ACCOUNT_FIELD, freeSides} from '../../src/domain/slips/slip';
-import {likelyAccounts} from '../../src/domain/suggestions/accounts';
-import {History} from '../../src/domain/suggestions/history';
-import {seedOf} from './caseBooks';
-import {readCaseFile} from './caseFile';
+import {loadedMonths, type Months} from '@/domain/books';
+import {emptyLine, newDraft} from '@/domain/slips/draft';
+import {ACCOUNT_FIELD, freeSides} from '@/domain/slips/slip';
+import {likelyAccounts} from '@/domain/suggestions/accounts';
+import {History} from '@/domain/suggestions/history';
+import {seedOf} from '~/support/cases/caseBooks';
+import {readCaseFile} from '~/support/cases/caseFile';
 import type {Kind} from './kind';
 
 interface GuessCase {

@@ -1,7 +1,7 @@
 import {readdirSync, statSync} from 'node:fs';
 import path from 'node:path';
-import {detailOf} from '../../src/domain/problem';
-import {faultOf, readCaseFile} from './caseFile';
+import {detailOf} from '@/domain/problem';
+import {faultOf, readCaseFile} from '~/support/cases/caseFile';
 import {checker, type Kind} from './kind';
 import * as kinds from './kinds';
 

@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import {ENTITY_TYPES, type EntityType} from '../../src/domain/business';
-import {daySchema} from '../../src/domain/calendar';
-import {searchAccounts} from '../../src/domain/chart/accountSearch';
-import {defaultChart} from '../../src/domain/chart/defaultChart';
-import {includedTax, type TaxCategory} from '../../src/domain/tax';
-import {parseAmount} from '../../src/domain/typing/amount';
-import {parseDate} from '../../src/domain/typing/date';
+import {ENTITY_TYPES, type EntityType} from '@/domain/business';
+import {daySchema} from '@/domain/calendar';
+import {searchAccounts} from '@/domain/chart/accountSearch';
+import {defaultChart} from '@/domain/chart/defaultChart';
+import {includedTax, type TaxCategory} from '@/domain/tax';
+import {parseAmount} from '@/domain/typing/amount';
+import {parseDate} from '@/domain/typing/date';
 import type {Kind} from './kind';
 
 export const amount: Kind<{rows: {typed: string; amount: number | null}[]}> = (

@@ -1,23 +1,18 @@
-import type {TestApp} from '../../__tests__/support/testApp';
-import {account, TODAY} from '../../__tests__/support/seeds';
-import {monthOf, monthPeriod} from '../../src/domain/calendar';
-import {documentsSchema} from '../../src/domain/documents';
-import {batchesThatAre} from '../../src/domain/sending/history';
-import {unsentPeriod} from '../../src/domain/sending/unsent';
-import {
-  draftOf,
-  emptyLine,
-  newDraft,
-  type Draft,
-} from '../../src/domain/slips/draft';
-import {lockOf} from '../../src/domain/slips/slip';
-import type {FirmApi} from '../../src/services/firmApi/firmApi';
-import {replaceBooks} from '../../src/store/opening';
-import {keepReceipt} from '../../src/store/receipts';
-import {cancelBatch, sendPeriod} from '../../src/store/sending/queue';
-import {deleteSlip, saveSlip} from '../../src/store/slips';
+import type {TestApp} from '~/support/standIns/testApp';
+import {account, TODAY} from '~/support/books/seeds';
+import {monthOf, monthPeriod} from '@/domain/calendar';
+import {documentsSchema} from '@/domain/documents';
+import {batchesThatAre} from '@/domain/sending/batchLog';
+import {unsentPeriod} from '@/domain/sending/unsent';
+import {draftOf, emptyLine, newDraft, type Draft} from '@/domain/slips/draft';
+import {lockOf} from '@/domain/slips/slip';
+import type {FirmApi} from '@/services/firmApi/firmApi';
+import {replaceBooks} from '@/store/opening';
+import {keepReceipt} from '@/store/receipts';
+import {cancelBatch, sendPeriod} from '@/store/sending/queue';
+import {deleteSlip, saveSlip} from '@/store/slips';
 import {slipsOf, type Diary} from './sendingChecks';
-import {sampleFile} from './serverSamples';
+import {sampleFile} from '~/support/books/serverSamples';
 
 /** In three months of two fiscal years. */
 const DAYS = ['2026-03-30', '2026-12-01', '2026-12-24', TODAY];

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
-import type {TestApp} from '../../__tests__/support/testApp';
-import type {BatchDetail, SentSlip} from '../../src/domain/api/batch';
-import {allPages} from '../../src/domain/api/paging';
-import {fiscalYearOf} from '../../src/domain/fiscalYear';
-import {findBatch} from '../../src/domain/sending/history';
-import type {Slip} from '../../src/domain/slips/slip';
-import type {FirmApi} from '../../src/services/firmApi/firmApi';
-import {sha256Of} from './serverSamples';
+import type {TestApp} from '~/support/standIns/testApp';
+import type {BatchDetail, SentSlip} from '@/domain/api/batch';
+import {allPages} from '@/domain/api/paging';
+import {fiscalYearOf} from '@/domain/fiscalYear';
+import {findBatch} from '@/domain/sending/batchLog';
+import type {Slip} from '@/domain/slips/slip';
+import type {FirmApi} from '@/services/firmApi/firmApi';
+import {sha256Of} from '~/support/books/serverSamples';
 
 /** What the user did, recorded apart from the app. Every Save has a description of its own: 1, 2, 3… */
 export interface Diary {

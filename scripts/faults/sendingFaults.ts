@@ -1,5 +1,5 @@
-import {problem} from '../../src/domain/problem';
-import {FirmApiError, type FirmApi} from '../../src/services/firmApi/firmApi';
+import {problem} from '@/domain/problem';
+import {FirmApiError, type FirmApi} from '@/services/firmApi/firmApi';
 
 export const FAULTS = [
   'requestLost',

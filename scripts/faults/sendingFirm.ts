@@ -1,9 +1,9 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {createFirm, createStaff} from '../../server/admin';
-import {startServer} from '../../server/start';
-import {createFirmApi} from '../../src/services/firmApi/createFirmApi';
+import {createFirm, createStaff} from '~/server/admin';
+import {startServer} from '~/server/start';
+import {createFirmApi} from '@/services/firmApi/createFirmApi';
 
 export const PASSWORD = 'correct horse';
 

@@ -5,10 +5,10 @@ import {readdir, readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {Client} from 'pg';
-import {SQLITE_FILE} from '../../server/db/open';
+import {SQLITE_FILE} from '~/server/db/open';
 import {scratchDatabase} from './serverDatabase';
-import {openCommand, populate} from './serverProcess';
-import {sha256Of} from './serverSamples';
+import {openCommand, populate} from '~/support/programs/serverProcess';
+import {sha256Of} from '~/support/books/serverSamples';
 import {createTraffic} from './serverTraffic';
 
 /** Ends at that many writes to a file or folder. */

@@ -4,13 +4,18 @@ import {
   batchContentSchema,
   type ServerStatus,
   type Submission,
-} from '../../src/domain/api/batch';
-import {imageKeysOf} from '../../src/domain/api/batchRules';
-import {splitMediaKey} from '../../src/domain/api/media';
-import {allPages} from '../../src/domain/api/paging';
-import {FirmApiError, type FirmApi} from '../../src/services/firmApi/firmApi';
-import {apiAt} from './serverProcess';
-import {sampleBatch, sampleFile, sampleSlips, sha256Of} from './serverSamples';
+} from '@/domain/api/batch';
+import {imageKeysOf} from '@/domain/api/batchRules';
+import {splitMediaKey} from '@/domain/api/media';
+import {allPages} from '@/domain/api/paging';
+import {FirmApiError, type FirmApi} from '@/services/firmApi/firmApi';
+import {apiAt} from '~/support/programs/serverProcess';
+import {
+  sampleBatch,
+  sampleFile,
+  sampleSlips,
+  sha256Of,
+} from '~/support/books/serverSamples';
 
 interface Client {
   token: string;

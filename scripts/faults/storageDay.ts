@@ -1,23 +1,17 @@
 import assert from 'node:assert/strict';
-import {addPhoto, backUp, restore} from '../../__tests__/support/backups';
-import {
-  line,
-  seedWith,
-  slip,
-  TODAY,
-  typedIn,
-} from '../../__tests__/support/seeds';
-import {startApp, type TestApp} from '../../__tests__/support/testApp';
-import {seededRandom} from '../../bench/sampleBooks';
-import {findSlip} from '../../src/domain/books';
-import {fiscalYearOf} from '../../src/domain/fiscalYear';
-import {draftOf, type Draft} from '../../src/domain/slips/draft';
-import type {Slip, SlipType} from '../../src/domain/slips/slip';
-import {setUpBusiness} from '../../src/store/opening';
-import {preferencesChanged} from '../../src/store/preferencesSlice';
-import {deleteReceipt} from '../../src/store/receipts';
-import {savePhraseList} from '../../src/store/settings';
-import {deleteSlip, keepDraft, saveSlip} from '../../src/store/slips';
+import {addPhoto, backUp, restore} from '~/support/standIns/backups';
+import {line, seedWith, slip, TODAY, typedIn} from '~/support/books/seeds';
+import {startApp, type TestApp} from '~/support/standIns/testApp';
+import {seededRandom} from '~/support/books/sampleBooks';
+import {findSlip} from '@/domain/books';
+import {fiscalYearOf} from '@/domain/fiscalYear';
+import {draftOf, type Draft} from '@/domain/slips/draft';
+import type {Slip, SlipType} from '@/domain/slips/slip';
+import {setUpBusiness} from '@/store/opening';
+import {preferencesChanged} from '@/store/preferencesSlice';
+import {deleteReceipt} from '@/store/receipts';
+import {savePhraseList} from '@/store/settings';
+import {deleteSlip, keepDraft, saveSlip} from '@/store/slips';
 
 /** What is kept away from the device, and so outlives any fault. */
 export interface Desk {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {Refusal} from '../../src/domain/problem';
+import {Refusal} from '@/domain/problem';
 import {planDay, type Desk, type Step} from './storageDay';
 import {boot, footprint, isWrite, needsSpace, storedOn} from './storageTablet';
 

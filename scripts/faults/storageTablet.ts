@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import {wholeBooks} from '../../__tests__/support/backups';
-import {fakeDevice} from '../../__tests__/support/fakeDevice';
-import {memoryStore} from '../../__tests__/support/memoryStore';
-import {startApp, type TestApp} from '../../__tests__/support/testApp';
-import type {Receipt} from '../../src/domain/receipts/receipt';
+import {wholeBooks} from '~/support/standIns/backups';
+import {fakeDevice} from '~/support/standIns/fakeDevice';
+import {memoryStore} from '~/support/standIns/memoryStore';
+import {startApp, type TestApp} from '~/support/standIns/testApp';
+import type {Receipt} from '@/domain/receipts/receipt';
 
 /** Calls that need space, and those that only move or free it. */
 const GROWING =

@@ -1,8 +1,5 @@
 import {createHash, randomBytes, randomInt} from 'node:crypto';
-import {
-  INVITE_ALPHABET,
-  INVITE_CODE_LENGTH,
-} from '../../src/domain/api/inviteCode';
+import {INVITE_ALPHABET, INVITE_CODE_LENGTH} from '@/domain/api/inviteCode';
 
 const legible = (length: number): string =>
   Array.from(

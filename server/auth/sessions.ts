@@ -1,5 +1,5 @@
-import type {Profile} from '../../src/domain/api/auth';
-import {Refusal} from '../../src/domain/problem';
+import type {Profile} from '@/domain/api/auth';
+import {Refusal} from '@/domain/problem';
 import type {Context} from '../context';
 import {digest, randomToken} from './secrets';
 

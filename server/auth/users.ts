@@ -7,10 +7,10 @@ import {
   type PasswordChange,
   type Registration,
   type Session,
-} from '../../src/domain/api/auth';
-import {refuse} from '../../src/domain/api/errors';
-import {newId} from '../../src/domain/id';
-import {Refusal} from '../../src/domain/problem';
+} from '@/domain/api/auth';
+import {refuse} from '@/domain/api/errors';
+import {newId} from '@/domain/id';
+import {Refusal} from '@/domain/problem';
 import type {Context} from '../context';
 import type {Tables} from '../db/tables';
 import {firmWithCode} from '../firms/firms';

@@ -1,12 +1,12 @@
-import type {Profile} from '../../src/domain/api/auth';
-import type {BatchSummary} from '../../src/domain/api/batch';
-import {cleanNote, noteProblem} from '../../src/domain/api/batchRules';
-import {refuse} from '../../src/domain/api/errors';
-import {Refusal} from '../../src/domain/problem';
+import type {Profile} from '@/domain/api/auth';
+import type {BatchSummary} from '@/domain/api/batch';
+import {cleanNote, noteProblem} from '@/domain/api/batchRules';
+import {refuse} from '@/domain/api/errors';
+import {Refusal} from '@/domain/problem';
 import {timestamp, type Context} from '../context';
 import {inChunks} from '../db/queries';
 import {lockBusiness} from '../firms/businesses';
-import {contentOf, findBatch} from './read';
+import {readBatchContent, findBatch} from './read';
 
 /** The first decision wins. A note makes it a return, which frees the slips to be sent again. */
 const decide = (
@@ -30,7 +30,7 @@ const decide = (
       .returningAll()
       .executeTakeFirstOrThrow(() => new Refusal('api.alreadyDecided'));
     if (note !== null) {
-      const {slips} = await contentOf(tx, seq);
+      const {slips} = await readBatchContent(tx, seq);
       for (const ids of inChunks(slips.map(slip => slip.id))) {
         await tx
           .deleteFrom('heldSlips')

@@ -1,14 +1,14 @@
-import {linkedFirmOf, type Profile} from '../../src/domain/api/auth';
+import {linkedFirmOf, type Profile} from '@/domain/api/auth';
 import type {
   BatchContent,
   BatchDetail,
   BatchSummary,
   InboxQuery,
   SentBatch,
-} from '../../src/domain/api/batch';
-import {MAX_BATCH_SLIPS} from '../../src/domain/api/limits';
-import type {Page} from '../../src/domain/api/paging';
-import {Refusal} from '../../src/domain/problem';
+} from '@/domain/api/batch';
+import {MAX_BATCH_SLIPS} from '@/domain/api/limits';
+import type {Page} from '@/domain/api/paging';
+import {Refusal} from '@/domain/problem';
 import type {Context} from '../context';
 import {toPage, type Paging} from '../db/queries';
 import type {Db} from '../db/tables';
@@ -26,7 +26,10 @@ export const findBatch = (db: Db, caller: Profile, id: string) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('api.notFound'));
 
-export async function contentOf(db: Db, seq: number): Promise<BatchContent> {
+export async function readBatchContent(
+  db: Db,
+  seq: number,
+): Promise<BatchContent> {
   const {content} = await db
     .selectFrom('batchContents')
     .select('content')
@@ -41,7 +44,7 @@ export async function readBatch(
   id: string,
 ): Promise<BatchDetail> {
   const batch = await findBatch(db, caller, id);
-  return {...batch, ...(await contentOf(db, batch.seq))};
+  return {...batch, ...(await readBatchContent(db, batch.seq))};
 }
 
 export async function newestBatches(

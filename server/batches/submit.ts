@@ -1,9 +1,5 @@
-import {checkOwnBooks, type Profile} from '../../src/domain/api/auth';
-import type {
-  BatchSummary,
-  SentSlip,
-  Submission,
-} from '../../src/domain/api/batch';
+import {checkOwnBooks, type Profile} from '@/domain/api/auth';
+import type {BatchSummary, SentSlip, Submission} from '@/domain/api/batch';
 import {
   aboutSlip,
   countsOf,
@@ -12,16 +8,16 @@ import {
   missingImageProblem,
   sameSlips,
   submissionProblem,
-} from '../../src/domain/api/batchRules';
-import {refuse} from '../../src/domain/api/errors';
-import {Refusal} from '../../src/domain/problem';
+} from '@/domain/api/batchRules';
+import {refuse} from '@/domain/api/errors';
+import {Refusal} from '@/domain/problem';
 import {timestamp, type Context} from '../context';
 import {inChunks} from '../db/queries';
 import type {Db} from '../db/tables';
 import {chargeStorage, lockBusiness} from '../firms/businesses';
 import {noteAccounts} from '../firms/clientAccounts';
 import {missingMedia} from '../media/media';
-import {contentOf} from './read';
+import {readBatchContent} from './read';
 
 const ownBatch = (tx: Db, businessId: string, id: string) =>
   tx
@@ -67,7 +63,7 @@ export async function submitBatch(
     // refusal to mean that the firm does not have the batch.
     const stored = await ownBatch(tx, businessId, id);
     if (stored) {
-      if (!sameSlips((await contentOf(tx, stored.seq)).slips, slips)) {
+      if (!sameSlips((await readBatchContent(tx, stored.seq)).slips, slips)) {
         throw new Refusal('api.batchChanged');
       }
       return stored;

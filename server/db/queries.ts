@@ -1,4 +1,4 @@
-import type {Page} from '../../src/domain/api/paging';
+import type {Page} from '@/domain/api/paging';
 
 /** Both engines cap the parameters of one statement. */
 export function* inChunks<Item>(items: readonly Item[]): Generator<Item[]> {

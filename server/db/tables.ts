@@ -1,7 +1,7 @@
 import type {Generated, Kysely} from 'kysely';
-import type {UserRole} from '../../src/domain/api/auth';
-import type {ServerStatus} from '../../src/domain/api/batch';
-import type {EntityType} from '../../src/domain/business';
+import type {UserRole} from '@/domain/api/auth';
+import type {ServerStatus} from '@/domain/api/batch';
+import type {EntityType} from '@/domain/business';
 
 /** `seq` is the order of arrival, and the cursor of paged lists. */
 interface Ordered {

@@ -1,4 +1,4 @@
-import {Refusal} from '../../src/domain/problem';
+import {Refusal} from '@/domain/problem';
 import type {Context} from '../context';
 import type {Db} from '../db/tables';
 

@@ -1,9 +1,9 @@
-import {addedAccounts, type ClientAccount} from '../../src/domain/api/firm';
-import {MAX_ACCOUNTS} from '../../src/domain/api/limits';
-import type {Page} from '../../src/domain/api/paging';
-import type {Account} from '../../src/domain/chart/account';
-import {byId} from '../../src/domain/memo';
-import {Refusal} from '../../src/domain/problem';
+import {addedAccounts, type ClientAccount} from '@/domain/api/firm';
+import {MAX_ACCOUNTS} from '@/domain/api/limits';
+import type {Page} from '@/domain/api/paging';
+import type {Account} from '@/domain/chart/account';
+import {byId} from '@/domain/memo';
+import {Refusal} from '@/domain/problem';
 import type {Context} from '../context';
 import {inChunks, toPage, type Paging} from '../db/queries';
 import type {Db} from '../db/tables';

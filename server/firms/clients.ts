@@ -1,6 +1,6 @@
-import type {Client} from '../../src/domain/api/firm';
-import type {Page} from '../../src/domain/api/paging';
-import {Refusal} from '../../src/domain/problem';
+import type {Client} from '@/domain/api/firm';
+import type {Page} from '@/domain/api/paging';
+import {Refusal} from '@/domain/problem';
 import {randomPassword} from '../auth/secrets';
 import {setPassword} from '../auth/users';
 import type {Context} from '../context';

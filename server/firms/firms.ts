@@ -1,5 +1,5 @@
-import type {Firm, OwnFirm} from '../../src/domain/api/firm';
-import {Refusal} from '../../src/domain/problem';
+import type {Firm, OwnFirm} from '@/domain/api/firm';
+import {Refusal} from '@/domain/problem';
 import {randomInviteCode} from '../auth/secrets';
 import type {Context} from '../context';
 

@@ -1,6 +1,6 @@
-import {checkOwnBooks} from '../../src/domain/api/auth';
-import type {Firm, Link} from '../../src/domain/api/firm';
-import {Refusal} from '../../src/domain/problem';
+import {checkOwnBooks} from '@/domain/api/auth';
+import type {Firm, Link} from '@/domain/api/firm';
+import {Refusal} from '@/domain/problem';
 import type {Caller} from '../auth/sessions';
 import {inviteQuotas, throttled} from '../auth/throttle';
 import {timestamp, type Context} from '../context';

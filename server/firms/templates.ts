@@ -1,11 +1,11 @@
-import {linkedFirmOf, type Profile} from '../../src/domain/api/auth';
-import {isDefaultAccount, type Publication} from '../../src/domain/api/firm';
+import {linkedFirmOf, type Profile} from '@/domain/api/auth';
+import {isDefaultAccount, type Publication} from '@/domain/api/firm';
 import {
   checkWithdrawal,
   published,
   type StoredTemplate,
-} from '../../src/domain/api/publishing';
-import type {Template} from '../../src/domain/guided/template';
+} from '@/domain/api/publishing';
+import type {Template} from '@/domain/guided/template';
 import {timestamp, type Context} from '../context';
 import type {Db} from '../db/tables';
 import {accountsOfClients} from './clientAccounts';

@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 import Fastify, {type FastifyInstance} from 'fastify';
 import {serializerCompiler} from 'fastify-type-provider-zod';
-import {MAX_BODY_BYTES} from '../../src/domain/api/limits';
+import {MAX_BODY_BYTES} from '@/domain/api/limits';
 import type {Context} from '../context';
 import {authRoutes} from '../routes/auth';
 import {batchRoutes} from '../routes/batches';

@@ -1,6 +1,6 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import {statusOf, type ErrorBody} from '../../src/domain/api/errors';
-import {problem, Refusal, type Problem} from '../../src/domain/problem';
+import {statusOf, type ErrorBody} from '@/domain/api/errors';
+import {problem, Refusal, type Problem} from '@/domain/problem';
 
 /** `api.slipAlreadySent` reads "Slip already sent (slipNumber: 3, …)". */
 export function messageOf({code, values = {}}: Problem): string {

@@ -1,7 +1,7 @@
 import {isUtf8} from 'node:buffer';
 import type {FastifyInstance} from 'fastify';
-import {MAX_BODY_NODES} from '../../src/domain/api/limits';
-import {Refusal} from '../../src/domain/problem';
+import {MAX_BODY_NODES} from '@/domain/api/limits';
+import {Refusal} from '@/domain/problem';
 
 /** Parsing 32 MiB of `[{},{},…]` would stall the server for seconds; counting takes none. */
 function hasTooManyNodes(body: Buffer): boolean {

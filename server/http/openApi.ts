@@ -5,14 +5,14 @@ import {
   createJsonSchemaTransformObject,
 } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import {profileSchema} from '../../src/domain/api/auth';
-import {batchSummarySchema, sentSlipSchema} from '../../src/domain/api/batch';
-import {errorSchema} from '../../src/domain/api/errors';
-import {MEDIA_TYPES} from '../../src/domain/api/mediaRules';
-import {daySchema} from '../../src/domain/calendar';
-import {accountSchema, subAccountSchema} from '../../src/domain/chart/account';
-import {templateSchema} from '../../src/domain/guided/template';
-import {idSchema} from '../../src/domain/id';
+import {profileSchema} from '@/domain/api/auth';
+import {batchSummarySchema, sentSlipSchema} from '@/domain/api/batch';
+import {errorSchema} from '@/domain/api/errors';
+import {MEDIA_TYPES} from '@/domain/api/mediaRules';
+import {daySchema} from '@/domain/calendar';
+import {accountSchema, subAccountSchema} from '@/domain/chart/account';
+import {templateSchema} from '@/domain/guided/template';
+import {idSchema} from '@/domain/id';
 import type {Context} from '../context';
 import {addRoutes} from './app';
 

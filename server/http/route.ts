@@ -1,10 +1,10 @@
 import type {FastifyInstance, FastifySchema} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import type {UserRole} from '../../src/domain/api/auth';
-import {errorSchema} from '../../src/domain/api/errors';
-import {idSchema} from '../../src/domain/id';
-import {Refusal} from '../../src/domain/problem';
+import type {UserRole} from '@/domain/api/auth';
+import {errorSchema} from '@/domain/api/errors';
+import {idSchema} from '@/domain/id';
+import {Refusal} from '@/domain/problem';
 import {callerOf, type Caller} from '../auth/sessions';
 import type {Context} from '../context';
 

@@ -1,6 +1,6 @@
 import type {FastifySchemaCompiler} from 'fastify';
 import * as z from 'zod';
-import {Refusal} from '../../src/domain/problem';
+import {Refusal} from '@/domain/problem';
 
 // Without this, zod lists every fault of a junk body, which takes seconds and gigabytes.
 const FIRST_FAULT = {abortEarly: true} as z.core.ParseContext<z.core.$ZodIssue>;

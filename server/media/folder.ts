@@ -9,7 +9,7 @@ import {
   writeFile,
 } from 'node:fs/promises';
 import {dirname, join} from 'node:path';
-import {splitMediaKey} from '../../src/domain/api/media';
+import {splitMediaKey} from '@/domain/api/media';
 
 export type MediaFolder = Awaited<ReturnType<typeof openMediaFolder>>;
 

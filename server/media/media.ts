@@ -1,14 +1,10 @@
 import {createHash} from 'node:crypto';
-import {
-  checkOwnBooks,
-  linkedFirmOf,
-  type Profile,
-} from '../../src/domain/api/auth';
-import {refuse} from '../../src/domain/api/errors';
-import {splitMediaKey, type StoredMedia} from '../../src/domain/api/media';
-import {sizeProblem, uploadProblem} from '../../src/domain/api/mediaRules';
-import {Refusal} from '../../src/domain/problem';
-import {HEAD_BYTES} from '../../src/domain/receipts/fileKind';
+import {checkOwnBooks, linkedFirmOf, type Profile} from '@/domain/api/auth';
+import {refuse} from '@/domain/api/errors';
+import {splitMediaKey, type StoredMedia} from '@/domain/api/media';
+import {sizeProblem, uploadProblem} from '@/domain/api/mediaRules';
+import {Refusal} from '@/domain/problem';
+import {HEAD_BYTES} from '@/domain/receipts/fileKind';
 import type {Context} from '../context';
 import {inChunks} from '../db/queries';
 import {chargeStorage, lockBusiness} from '../firms/businesses';

@@ -4,7 +4,7 @@ import {
   profileSchema,
   registrationSchema,
   sessionSchema,
-} from '../../src/domain/api/auth';
+} from '@/domain/api/auth';
 import {endSession} from '../auth/sessions';
 import {changePassword, logIn, register} from '../auth/users';
 import {NO_CONTENT, route, type Routes} from '../http/route';

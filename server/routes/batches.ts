@@ -6,9 +6,9 @@ import {
   returnSchema,
   sentBatchSchema,
   submissionSchema,
-} from '../../src/domain/api/batch';
-import {MAX_BATCH_BYTES} from '../../src/domain/api/limits';
-import {pageQuerySchema, pageSchema} from '../../src/domain/api/paging';
+} from '@/domain/api/batch';
+import {MAX_BATCH_BYTES} from '@/domain/api/limits';
+import {pageQuerySchema, pageSchema} from '@/domain/api/paging';
 import {acceptBatch, returnBatch} from '../batches/decide';
 import {
   newestBatches,

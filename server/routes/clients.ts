@@ -1,10 +1,10 @@
-import {linkedFirmOf} from '../../src/domain/api/auth';
+import {linkedFirmOf} from '@/domain/api/auth';
 import {
   clientAccountSchema,
   clientSchema,
   newPasswordSchema,
-} from '../../src/domain/api/firm';
-import {pageQuerySchema, pageSchema} from '../../src/domain/api/paging';
+} from '@/domain/api/firm';
+import {pageQuerySchema, pageSchema} from '@/domain/api/paging';
 import {listClientAccounts} from '../firms/clientAccounts';
 import {listClients, resetClientPassword, unlinkClient} from '../firms/clients';
 import {idParams, NO_CONTENT, route, type Routes} from '../http/route';

@@ -1,13 +1,13 @@
 import * as z from 'zod';
-import {linkedFirmOf} from '../../src/domain/api/auth';
+import {linkedFirmOf} from '@/domain/api/auth';
 import {
   firmSchema,
   linkSchema,
   ownFirmSchema,
   publicationSchema,
-} from '../../src/domain/api/firm';
-import {templateSchema} from '../../src/domain/guided/template';
-import {idSchema} from '../../src/domain/id';
+} from '@/domain/api/firm';
+import {templateSchema} from '@/domain/guided/template';
+import {idSchema} from '@/domain/id';
 import {changeInviteCode, ownFirm} from '../firms/firms';
 import {link} from '../firms/link';
 import {

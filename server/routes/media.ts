@@ -1,12 +1,12 @@
 import type {IncomingMessage} from 'node:http';
 import * as z from 'zod';
-import {refuse} from '../../src/domain/api/errors';
+import {refuse} from '@/domain/api/errors';
 import {
   mediaKeySchema,
   mediaKeysSchema,
   storedMediaSchema,
-} from '../../src/domain/api/media';
-import {sizeProblem} from '../../src/domain/api/mediaRules';
+} from '@/domain/api/media';
+import {sizeProblem} from '@/domain/api/mediaRules';
 import {route, type Routes} from '../http/route';
 import {missingMedia, readMedia, storeMedia} from '../media/media';
 

@@ -5,10 +5,10 @@ import {
   type Account,
   type Category,
   type Role,
-} from '../domain/chart/account';
-import {ROLES_BY_CATEGORY, newAccount} from '../domain/chart/editing';
-import {TAX_CATEGORIES} from '../domain/tax';
-import {useWords} from '../i18n/useWords';
+} from '@/domain/chart/account';
+import {ROLES_BY_CATEGORY, newAccount} from '@/domain/chart/editing';
+import {TAX_CATEGORIES} from '@/domain/tax';
+import {useWords} from '@/i18n/useWords';
 import {ChoiceChips} from './Chip';
 import {ErrorText, Field} from './Field';
 import {FormDialog} from './FormDialog';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {SlipStatus, SlipType} from '../domain/slips/slip';
-import {useWords} from '../i18n/useWords';
-import {useTheme} from '../theme/styles';
+import type {SlipStatus, SlipType} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useTheme} from '@/theme/styles';
 import {Text} from './Text';
 
 export type BadgeTone = 'muted' | 'accent' | 'success' | 'warning' | 'danger';

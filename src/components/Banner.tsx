@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useTheme} from '../theme/styles';
+import {useTheme} from '@/theme/styles';
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Row} from './layout';

@@ -1,8 +1,8 @@
 import {Button as ElementsButton} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useTheme} from '../theme/styles';
-import {TOUCH, type Tone} from '../theme/theme';
+import {useTheme} from '@/theme/styles';
+import {TOUCH, type Tone} from '@/theme/theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';

@@ -1,7 +1,7 @@
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
-import {themedStyles} from '../theme/styles';
-import {TOUCH} from '../theme/theme';
+import {themedStyles} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 import {Icon, type IconName} from './Icon';
 import {Column} from './layout';
 import {Text} from './Text';

@@ -9,10 +9,10 @@ import {
   monthOf,
   weekdayOf,
   type Day,
-} from '../domain/calendar';
-import {useWords} from '../i18n/useWords';
-import {themedStyles} from '../theme/styles';
-import {TOUCH} from '../theme/theme';
+} from '@/domain/calendar';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 import {Column, Row} from './layout';
 import {Stepper} from './MonthStepper';
 import {Text} from './Text';

@@ -9,9 +9,9 @@ import {
 } from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useWords} from '../i18n/useWords';
-import {themedStyles} from '../theme/styles';
-import {RADIUS} from '../theme/theme';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
+import {RADIUS} from '@/theme/theme';
 import {Button, IconButton} from './Button';
 import type {IconName} from './Icon';
 import {Row} from './layout';

@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import type {Problem} from '../domain/problem';
-import {useWords} from '../i18n/useWords';
-import {useTheme} from '../theme/styles';
+import type {Problem} from '@/domain/problem';
+import {useWords} from '@/i18n/useWords';
+import {useTheme} from '@/theme/styles';
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Column} from './layout';

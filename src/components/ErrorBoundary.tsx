@@ -1,6 +1,6 @@
 import {Component, type ReactElement, type ReactNode} from 'react';
-import {detailOf} from '../domain/problem';
-import {useWords} from '../i18n/useWords';
+import {detailOf} from '@/domain/problem';
+import {useWords} from '@/i18n/useWords';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {Screen} from './Screen';

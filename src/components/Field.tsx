@@ -9,9 +9,9 @@ import {
   type Ref,
 } from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
-import {useWords} from '../i18n/useWords';
-import {themedStyles, useTheme} from '../theme/styles';
-import {FONTS, TOUCH} from '../theme/theme';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles, useTheme} from '@/theme/styles';
+import {FONTS, TOUCH} from '@/theme/theme';
 import {IconButton} from './Button';
 import {Icon} from './Icon';
 import {Column, Row} from './layout';

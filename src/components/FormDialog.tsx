@@ -1,5 +1,5 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {useWords} from '../i18n/useWords';
+import {useWords} from '@/i18n/useWords';
 import {Button} from './Button';
 import {Confirm, Dialog} from './Dialog';
 import {useAttempt} from './useAttempt';

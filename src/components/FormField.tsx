@@ -5,8 +5,8 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
-import type {Problem} from '../domain/problem';
-import {useWords} from '../i18n/useWords';
+import type {Problem} from '@/domain/problem';
+import {useWords} from '@/i18n/useWords';
 import {Field} from './Field';
 
 interface Props<Form extends FieldValues> extends ComponentProps<typeof Field> {

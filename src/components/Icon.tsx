@@ -1,7 +1,7 @@
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/static';
 import type {ComponentProps, ReactElement} from 'react';
-import {useTheme} from '../theme/styles';
-import type {Tone} from '../theme/theme';
+import {useTheme} from '@/theme/styles';
+import type {Tone} from '@/theme/theme';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
 

@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {useWords} from '../i18n/useWords';
-import {themedStyles} from '../theme/styles';
-import {TOUCH} from '../theme/theme';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {themedStyles} from '../theme/styles';
+import {themedStyles} from '@/theme/styles';
 import {Icon, type IconName} from './Icon';
 import {Column} from './layout';
 import {Text} from './Text';

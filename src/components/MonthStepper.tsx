@@ -7,9 +7,9 @@ import {
   toMonth,
   yearOf,
   type Month,
-} from '../domain/calendar';
-import {useWords} from '../i18n/useWords';
-import {TOUCH} from '../theme/theme';
+} from '@/domain/calendar';
+import {useWords} from '@/i18n/useWords';
+import {TOUCH} from '@/theme/theme';
 import {IconButton} from './Button';
 import {ChoiceChips} from './Chip';
 import {Dialog} from './Dialog';

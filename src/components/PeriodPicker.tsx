@@ -7,11 +7,11 @@ import {
   monthPeriod,
   type Day,
   type Period,
-} from '../domain/calendar';
-import {fiscalPeriod, fiscalYearOf} from '../domain/fiscalYear';
-import {problem} from '../domain/problem';
-import {parseDate, typedDay} from '../domain/typing/date';
-import {useWords} from '../i18n/useWords';
+} from '@/domain/calendar';
+import {fiscalPeriod, fiscalYearOf} from '@/domain/fiscalYear';
+import {problem} from '@/domain/problem';
+import {parseDate, typedDay} from '@/domain/typing/date';
+import {useWords} from '@/i18n/useWords';
 import {Button, IconButton} from './Button';
 import {Chip, Chips} from './Chip';
 import {DayCalendar} from './DayCalendar';

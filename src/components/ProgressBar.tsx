@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Bar} from 'react-native-progress';
-import {useTheme} from '../theme/styles';
+import {useTheme} from '@/theme/styles';
 
 interface Props {
   /** From 0 to 1. */

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {SafeAreaView, type Edge} from 'react-native-safe-area-context';
-import {themedStyles} from '../theme/styles';
+import {themedStyles} from '@/theme/styles';
 
 /** The blue header of a pushed screen. Keep `right` stable with `useCallback`. */
 export function useHeader(title: string, right?: () => ReactNode): void {

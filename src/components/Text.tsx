@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
-import {themedStyles} from '../theme/styles';
-import {FONTS, type Tone} from '../theme/theme';
+import {themedStyles} from '@/theme/styles';
+import {FONTS, type Tone} from '@/theme/theme';
 
 export interface Props extends TextProps {
   size?: 'small' | 'body' | 'large' | 'title';

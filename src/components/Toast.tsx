@@ -8,8 +8,8 @@ import {
 } from 'react';
 import {Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {themedStyles, useLayout} from '../theme/styles';
-import {darkTheme, TOUCH} from '../theme/theme';
+import {themedStyles, useLayout} from '@/theme/styles';
+import {darkTheme, TOUCH} from '@/theme/theme';
 import type {Action} from './Banner';
 import {Icon} from './Icon';
 import {Text} from './Text';

@@ -1,6 +1,6 @@
 import {useRef, type ReactElement} from 'react';
 import {ScrollView} from 'react-native';
-import {themedStyles} from '../theme/styles';
+import {themedStyles} from '@/theme/styles';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import styled from 'styled-components/native';
-import {RADIUS} from '../theme/theme';
+import {RADIUS} from '@/theme/theme';
 
 interface Props extends ViewProps {
   gap?: number;

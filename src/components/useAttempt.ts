@@ -1,5 +1,5 @@
 import {useCallback, useRef, useState} from 'react';
-import {useWords} from '../i18n/useWords';
+import {useWords} from '@/i18n/useWords';
 import {useToast} from './Toast';
 
 export interface Attempt {

@@ -4,7 +4,7 @@ import {accountSchema, subAccountSchema} from './chart/account';
 import {NO_SHORTCUTS, shortcutsSchema} from './copying/shortcuts';
 import {phraseSchema} from './phrases';
 import {receiptSchema} from './receipts/receipt';
-import {historySchema, NO_HISTORY, recoverySchema} from './sending/batch';
+import {batchLogSchema, NO_BATCHES, recoverySchema} from './sending/batch';
 import {firmLinkSchema, NO_LINK} from './sending/link';
 import {draftSchema} from './slips/draft';
 
@@ -12,7 +12,7 @@ import {draftSchema} from './slips/draft';
 export const documentsSchema = z.object({
   business: businessSchema,
   firmLink: firmLinkSchema,
-  history: historySchema,
+  history: batchLogSchema,
   recovery: recoverySchema.nullable(),
   accounts: z.array(accountSchema),
   subAccounts: z.array(subAccountSchema),
@@ -31,7 +31,7 @@ export const DOCUMENT_NAMES = documentsSchema.keyof().options;
 /** What a new business starts with, beside itself and its chart. */
 export const emptyDocuments = (): Omit<Documents, 'business' | 'accounts'> => ({
   firmLink: NO_LINK,
-  history: NO_HISTORY,
+  history: NO_BATCHES,
   recovery: null,
   subAccounts: [],
   openingBalances: [],

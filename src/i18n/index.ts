@@ -1,13 +1,13 @@
 import {createInstance, type TFunction} from 'i18next';
-import {problemOf, type Problem} from '../domain/problem';
-import type {Language} from '../domain/text';
+import {problemOf, type Problem} from '@/domain/problem';
+import type {Language} from '@/domain/text';
 import * as areas from './areas';
 
-type Wording = {[Area in keyof typeof areas]: (typeof areas)[Area]['en']};
+type Translations = {[Area in keyof typeof areas]: (typeof areas)[Area]['en']};
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: {translation: Wording};
+    resources: {translation: Translations};
   }
 }
 
@@ -17,7 +17,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
 };
 
-const wordingIn = (language: Language) => ({
+const translationsIn = (language: Language) => ({
   translation: Object.fromEntries(
     Object.entries(areas).map(([name, area]) => [name, area[language]]),
   ),
@@ -28,7 +28,7 @@ export const i18n = createInstance();
 void i18n.init({
   lng: 'en',
   initAsync: false,
-  resources: {en: wordingIn('en'), ja: wordingIn('ja')},
+  resources: {en: translationsIn('en'), ja: translationsIn('ja')},
   // React Native shows text as text; documents escape for themselves.
   interpolation: {escapeValue: false},
 });

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import {createContext, useContext, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Language} from '../domain/text';
+import type {Language} from '@/domain/text';
 import {i18n, problemText} from '.';
 
 export interface Words {

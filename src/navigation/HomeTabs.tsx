@@ -1,16 +1,16 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ComponentType, ReactElement} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Icon, type IconName} from '../components/Icon';
-import {useWords} from '../i18n/useWords';
-import {BooksTab} from '../screens/books/BooksTab';
-import {FirmTab} from '../screens/firm/FirmTab';
-import {GraphsTab} from '../screens/graphs/GraphsTab';
-import {TopBar} from '../screens/home/TopBar';
-import {ReceiptsTab} from '../screens/receipts/ReceiptsTab';
-import {SlipsTab} from '../screens/slips/list/SlipsTab';
-import {useLayout, useTheme} from '../theme/styles';
-import {FONTS} from '../theme/theme';
+import {Icon, type IconName} from '@/components/Icon';
+import {useWords} from '@/i18n/useWords';
+import {BooksTab} from '@/screens/books/BooksTab';
+import {FirmTab} from '@/screens/firm/FirmTab';
+import {GraphsTab} from '@/screens/graphs/GraphsTab';
+import {TopBar} from '@/screens/home/TopBar';
+import {ReceiptsTab} from '@/screens/receipts/ReceiptsTab';
+import {SlipsTab} from '@/screens/slips/list/SlipsTab';
+import {useLayout, useTheme} from '@/theme/styles';
+import {FONTS} from '@/theme/theme';
 
 const TABS = {
   slips: ['file-document-edit-outline', SlipsTab],

@@ -1,9 +1,9 @@
 import {useLayoutEffect, type ReactElement, type ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
-import {i18n} from '../i18n';
-import {WordsContext, useCurrentWords} from '../i18n/useWords';
-import {useAppSelector, useServices} from '../store/hooks';
-import {ThemeProvider} from '../theme/ThemeProvider';
+import {i18n} from '@/i18n';
+import {WordsContext, useCurrentWords} from '@/i18n/useWords';
+import {useAppSelector, useServices} from '@/store/hooks';
+import {ThemeProvider} from '@/theme/ThemeProvider';
 
 /** The language and the mode: the user's choice, or else the device's. */
 export function Preferred({children}: {children: ReactNode}): ReactElement {

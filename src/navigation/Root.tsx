@@ -5,17 +5,17 @@ import {
 } from '@react-navigation/native';
 import {useEffect, useMemo, type ReactElement} from 'react';
 import {AppState} from 'react-native';
-import {Pending} from '../components/EmptyState';
-import {Screen} from '../components/Screen';
-import {useWords} from '../i18n/useWords';
-import {useSignInPrompt} from '../screens/auth/useSignInPrompt';
-import {RecoveryScreen} from '../screens/setup/RecoveryScreen';
-import {startBackgroundWork} from '../store/background';
-import {syncWithFirm} from '../store/firmSync';
-import {useAppDispatch, useAppSelector} from '../store/hooks';
-import {openBooks} from '../store/opening';
-import {clearScratch} from '../store/scratch';
-import {useTheme} from '../theme/styles';
+import {Pending} from '@/components/EmptyState';
+import {Screen} from '@/components/Screen';
+import {useWords} from '@/i18n/useWords';
+import {useSignInPrompt} from '@/screens/auth/useSignInPrompt';
+import {RecoveryScreen} from '@/screens/setup/RecoveryScreen';
+import {startBackgroundWork} from '@/store/background';
+import {syncWithFirm} from '@/store/firmSync';
+import {useAppDispatch, useAppSelector} from '@/store/hooks';
+import {openBooks} from '@/store/opening';
+import {clearScratch} from '@/store/scratch';
+import {useTheme} from '@/theme/styles';
 import {RootStack} from './routes';
 
 const Navigation = createStaticNavigation(RootStack);

@@ -1,8 +1,8 @@
 import type {NativeStackNavigationOptions} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {IconButton} from '../components/Button';
-import {useWords} from '../i18n/useWords';
-import {FONTS, lightTheme} from '../theme/theme';
+import {IconButton} from '@/components/Button';
+import {useWords} from '@/i18n/useWords';
+import {FONTS, lightTheme} from '@/theme/theme';
 
 function BackButton({onPress}: {onPress(): void}): ReactElement {
   const {t} = useWords();

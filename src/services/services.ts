@@ -1,4 +1,4 @@
-import type {Language} from '../domain/text';
+import type {Language} from '@/domain/text';
 import type {Device} from './device/types';
 import type {FirmApi, FirmApiOptions} from './firmApi/firmApi';
 import type {KeyValueStore} from './storage/keyValueStore';

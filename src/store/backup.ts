@@ -1,12 +1,12 @@
-import {outlineOf, type Outline} from '../domain/backup/contents';
-import {isBackupDue} from '../domain/backup/reminder';
-import {localDay, type Month} from '../domain/calendar';
-import {newId} from '../domain/id';
-import {problemOf} from '../domain/problem';
-import {cut} from '../domain/text';
-import type {Job} from '../services/backup/job';
-import {writeBackup, type Holdings} from '../services/backup/writeBackup';
-import {TEMP_FOLDER, type Outcome} from '../services/device/types';
+import {outlineOf, type Outline} from '@/domain/backup/contents';
+import {isBackupDue} from '@/domain/backup/reminder';
+import {localDay, type Month} from '@/domain/calendar';
+import {newId} from '@/domain/id';
+import {problemOf} from '@/domain/problem';
+import {cut} from '@/domain/text';
+import type {Job} from '@/services/backup/job';
+import {writeBackup, type Holdings} from '@/services/backup/writeBackup';
+import {TEMP_FOLDER, type Outcome} from '@/services/device/types';
 import {backupNoted} from './backupSlice';
 import {selectBooks, type State, type Thunk} from './state';
 
@@ -90,7 +90,7 @@ export const saveBackup =
   ({folder, createdAt, outline}: MadeBackup): Thunk<Promise<Outcome>> =>
   async (dispatch, _getState, {device}) => {
     const day = localDay(new Date(createdAt));
-    const outcome = await device.documents.save({
+    const outcome = await device.fileDialogs.save({
       path: fileIn(folder),
       name: `${cut(outline.name, 40).kept}_backup_${day}.tar`,
       mime: 'application/x-tar',

@@ -1,14 +1,14 @@
-import {keepingNumbers} from '../domain/backup/contents';
-import {countersAfter} from '../domain/slips/numbering';
-import {reached, stretchOf, type Job} from '../services/backup/job';
-import {ReceiptSwap} from '../services/backup/receiptSwap';
+import {keepingNumbers} from '@/domain/backup/contents';
+import {countersAfter} from '@/domain/slips/numbering';
+import {reached, stretchOf, type Job} from '@/services/backup/job';
+import {ReceiptSwap} from '@/services/backup/receiptSwap';
 import {
   stageBackup,
   stagedSlips,
   type StagedBackup,
-} from '../services/backup/stageBackup';
-import type {PickedFile} from '../services/device/types';
-import type {MonthsWriter} from '../services/storage/bookStorage';
+} from '@/services/backup/stageBackup';
+import type {PickedFile} from '@/services/device/types';
+import type {MonthsWriter} from '@/services/storage/bookStorage';
 import {clearAway, inScratchFolder} from './backup';
 import {backupNoted, editNoted} from './backupSlice';
 import {replaceBooks} from './opening';

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as z from 'zod';
-import {daySchema, type Day} from '../domain/calendar';
+import {daySchema, type Day} from '@/domain/calendar';
 
 export const backupStateSchema = z.object({
   /** The latest backup that this device made or was restored from. */

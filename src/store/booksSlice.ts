@@ -1,6 +1,6 @@
 import {createAction, type UnknownAction} from '@reduxjs/toolkit';
-import type {Books, Change, Months} from '../domain/books';
-import {summarise} from '../domain/summary';
+import type {Books, Change, Months} from '@/domain/books';
+import {summarise} from '@/domain/summary';
 
 export const booksOpened = createAction<Books | null>('books/opened');
 export const monthsLoaded = createAction<Months>('books/monthsLoaded');

@@ -1,6 +1,6 @@
-import type {Account, SubAccount} from '../domain/chart/account';
-import {putAccount, putSubAccount} from '../domain/chart/editing';
-import {addPhrases} from '../domain/phrases';
+import type {Account, SubAccount} from '@/domain/chart/account';
+import {putAccount, putSubAccount} from '@/domain/chart/editing';
+import {addPhrases} from '@/domain/phrases';
 import {edit} from './edit';
 
 export const saveAccount = (account: Account) =>

@@ -3,9 +3,9 @@ import {
   unloaded,
   type Books,
   type Change,
-} from '../domain/books';
-import type {Month} from '../domain/calendar';
-import {Refusal} from '../domain/problem';
+} from '@/domain/books';
+import type {Month} from '@/domain/calendar';
+import {Refusal} from '@/domain/problem';
 import {changeStored, monthsLoaded} from './booksSlice';
 import {selectBooks, type State, type Thunk} from './state';
 

@@ -1,9 +1,9 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore, type PersistConfig} from 'redux-persist';
-import {localDay} from '../domain/calendar';
-import {problemOf} from '../domain/problem';
-import type {Services} from '../services/services';
-import {BookStorage} from '../services/storage/bookStorage';
+import {localDay} from '@/domain/calendar';
+import {problemOf} from '@/domain/problem';
+import type {Services} from '@/services/services';
+import {BookStorage} from '@/services/storage/bookStorage';
 import {
   rootReducer,
   settingsSchema,

@@ -1,4 +1,4 @@
-import type {Books, Change} from '../domain/books';
+import type {Books, Change} from '@/domain/books';
 import {editNoted} from './backupSlice';
 import {commit} from './commit';
 import type {Thunk} from './state';

@@ -1,5 +1,5 @@
-import {cleanInviteCode} from '../domain/api/inviteCode';
-import {awaitingLink} from '../domain/sending/link';
+import {cleanInviteCode} from '@/domain/api/inviteCode';
+import {awaitingLink} from '@/domain/sending/link';
 import {commit} from './commit';
 import {firmChanged} from './firmSlice';
 import {syncWithFirm} from './firmSync';

@@ -1,12 +1,12 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
-import type {Problem} from '../domain/problem';
+import type {Problem} from '@/domain/problem';
 import {booksOpened} from './booksSlice';
 import {sessionExpired, signedIn, signedOut} from './sessionSlice';
 
 /** How dealings with the firm's server stand. None of it is stored. */
 export interface FirmState {
   /** Rises when the books or the login change, which voids work begun before. */
-  era: number;
+  generation: number;
   /** A 401 has not been answered with the sign-in form yet. */
   asksSignIn: boolean;
   /** Batches that these books lack are being brought in, so nothing may be queued. */
@@ -22,7 +22,7 @@ export interface FirmState {
 }
 
 const initialState: FirmState = {
-  era: 0,
+  generation: 0,
   asksSignIn: false,
   catchingUp: false,
   problem: null,
@@ -42,10 +42,13 @@ export const firmSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(sessionExpired, firm => ({...firm, asksSignIn: true}))
-      .addMatcher(isAnyOf(booksOpened, signedIn, signedOut), ({era}) => ({
-        ...initialState,
-        era: era + 1,
-      })),
+      .addMatcher(
+        isAnyOf(booksOpened, signedIn, signedOut),
+        ({generation}) => ({
+          ...initialState,
+          generation: generation + 1,
+        }),
+      ),
 });
 
 export const {firmChanged} = firmSlice.actions;

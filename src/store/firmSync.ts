@@ -1,5 +1,5 @@
-import {memo} from '../domain/memo';
-import {problemOf} from '../domain/problem';
+import {memo} from '@/domain/memo';
+import {problemOf} from '@/domain/problem';
 import {firmChanged, type FirmState} from './firmSlice';
 import {checkLink} from './sending/checkLink';
 import {readAnswers} from './sending/readAnswers';
@@ -48,7 +48,7 @@ const runRound = (): Thunk => async (dispatch, getState, context) => {
   if (!canSync(getState())) {
     return;
   }
-  const {era} = getState().firm;
+  const {generation} = getState().firm;
   let outcome: Pick<FirmState, 'problem' | 'waiting'> = {
     problem: null,
     waiting: false,
@@ -68,7 +68,7 @@ const runRound = (): Thunk => async (dispatch, getState, context) => {
       );
     }
   }
-  if (getState().firm.era === era) {
+  if (getState().firm.generation === generation) {
     dispatch(firmChanged({...outcome, catchingUp: false, transfer: null}));
   }
 };
@@ -79,10 +79,13 @@ const runRound = (): Thunk => async (dispatch, getState, context) => {
  */
 export const syncWithFirm = (): Thunk => (dispatch, _getState, context) => {
   const runner = runnerOf(context);
-  runner.next ??= runner.last = runner.last.then(() => {
-    runner.next = undefined;
-    return dispatch(runRound());
-  });
+  if (!runner.next) {
+    runner.last = runner.last.then(() => {
+      runner.next = undefined;
+      return dispatch(runRound());
+    });
+    runner.next = runner.last;
+  }
   return runner.next;
 };
 

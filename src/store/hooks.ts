@@ -1,10 +1,10 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
-import {storedMonthsIn, unloaded, type Books} from '../domain/books';
-import type {Day, Period} from '../domain/calendar';
-import type {Chart} from '../domain/chart/account';
-import {problemOf, type Problem} from '../domain/problem';
-import type {Services} from '../services/services';
+import {storedMonthsIn, unloaded, type Books} from '@/domain/books';
+import type {Day, Period} from '@/domain/calendar';
+import type {Chart} from '@/domain/chart/account';
+import {problemOf, type Problem} from '@/domain/problem';
+import type {Services} from '@/services/services';
 import {loadMonths} from './commit';
 import {selectBooks, type Dispatch, type State} from './state';
 

@@ -1,4 +1,4 @@
-import type {Steps} from '../domain/copying/steps';
+import type {Steps} from '@/domain/copying/steps';
 
 /** With the step that overruns it, this leaves half of a frame for drawing. */
 const SLICE_MS = 6;

@@ -1,7 +1,7 @@
-import {localDay, type Day} from '../domain/calendar';
-import type {Documents} from '../domain/documents';
-import {Refusal, problem, problemOf, type Problem} from '../domain/problem';
-import type {MonthsWriter} from '../services/storage/bookStorage';
+import {localDay, type Day} from '@/domain/calendar';
+import type {Documents} from '@/domain/documents';
+import {Refusal, problem, problemOf, type Problem} from '@/domain/problem';
+import type {MonthsWriter} from '@/services/storage/bookStorage';
 import {booksOpened} from './booksSlice';
 import {settingsSchema, type Thunk} from './state';
 import {statusChanged} from './statusSlice';

@@ -1,9 +1,9 @@
-import {problemOf, type Problem} from '../domain/problem';
-import {withoutReceipt, withReceipt} from '../domain/receipts/gallery';
-import {shownName} from '../domain/receipts/importRules';
-import type {Receipt} from '../domain/receipts/receipt';
-import type {PickedFile} from '../services/device/types';
-import {removeFiles, takeIn} from '../services/receipts/receiptFiles';
+import {problemOf, type Problem} from '@/domain/problem';
+import {withoutReceipt, withReceipt} from '@/domain/receipts/gallery';
+import {shownName} from '@/domain/receipts/importRules';
+import type {Receipt} from '@/domain/receipts/receipt';
+import type {PickedFile} from '@/services/device/types';
+import {removeFiles, takeIn} from '@/services/receipts/receiptFiles';
 import {commit} from './commit';
 import type {Thunk} from './state';
 

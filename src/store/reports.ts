@@ -1,5 +1,5 @@
-import {MonthsNotLoaded, type Books} from '../domain/books';
-import type {Month} from '../domain/calendar';
+import {MonthsNotLoaded, type Books} from '@/domain/books';
+import type {Month} from '@/domain/calendar';
 import {loadMonths} from './commit';
 import {selectBooks, type Thunk} from './state';
 

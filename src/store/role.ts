@@ -1,4 +1,4 @@
-import type {Profile} from '../domain/api/auth';
+import type {Profile} from '@/domain/api/auth';
 import type {State} from './state';
 
 /** Null when signed out. */

@@ -1,5 +1,5 @@
-import {memo} from '../domain/memo';
-import {TEMP_FOLDER} from '../services/device/types';
+import {memo} from '@/domain/memo';
+import {TEMP_FOLDER} from '@/services/device/types';
 import type {Context, Thunk} from './state';
 
 // Once for a store: Android can mount the app again while an import or a backup runs.

@@ -1,7 +1,7 @@
-import type {Login, Registration, Session} from '../domain/api/auth';
-import {Refusal} from '../domain/problem';
-import {isForOtherBooks} from '../domain/sending/link';
-import type {FirmApi} from '../services/firmApi/firmApi';
+import type {Login, Registration, Session} from '@/domain/api/auth';
+import {Refusal} from '@/domain/problem';
+import {isForOtherBooks} from '@/domain/sending/link';
+import type {FirmApi} from '@/services/firmApi/firmApi';
 import {sessionExpired, signedIn, signedOut} from './sessionSlice';
 import {holderOf, keepToken, readToken} from './sessionToken';
 import type {Thunk} from './state';

@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
-import {problemOf, type Problem} from '../domain/problem';
-import type {FirmApi} from '../services/firmApi/firmApi';
+import {problemOf, type Problem} from '@/domain/problem';
+import type {FirmApi} from '@/services/firmApi/firmApi';
 import {useAppDispatch, useAppSelector} from './hooks';
 import {firmApi} from './session';
 
@@ -26,7 +26,7 @@ type Load<Data> = (api: FirmApi) => Promise<Data>;
 /** Reads from the server, and again after a new sign-in. Keep `load` stable with `useCallback`. */
 export function useRemote<Data>(load: Load<Data>): Remote<Data> {
   const getApi = useGetFirmApi();
-  const era = useAppSelector(state => state.firm.era);
+  const generation = useAppSelector(state => state.firm.generation);
   const [attempt, setAttempt] = useState(0);
   const [read, setRead] = useState<{load: Load<Data>; data: Data}>();
   const [problem, setProblem] = useState<Problem | null>(null);
@@ -45,7 +45,7 @@ export function useRemote<Data>(load: Load<Data>): Remote<Data> {
     return () => {
       wanted = false;
     };
-  }, [load, getApi, era, attempt]);
+  }, [load, getApi, generation, attempt]);
   return {
     data: read?.load === load ? read.data : undefined,
     problem,

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as z from 'zod';
-import {profileSchema, type Profile} from '../domain/api/auth';
+import {profileSchema, type Profile} from '@/domain/api/auth';
 
 /** The address and email outlive a sign-out, to fill the form. The token is in the keychain. */
 export const storedSessionSchema = z.object({

@@ -1,4 +1,4 @@
-import type {Keychain} from '../services/device/types';
+import type {Keychain} from '@/services/device/types';
 import type {StoredSession} from './sessionSlice';
 
 type Holder = Pick<StoredSession, 'address' | 'profile'>;

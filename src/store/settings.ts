@@ -1,16 +1,13 @@
-import type {OpeningBalance} from '../domain/business';
-import {without} from '../domain/memo';
-import {addPhrases, type Phrase} from '../domain/phrases';
-import {
-  changeBusiness,
-  type BusinessDetails,
-} from '../domain/settings/business';
-import {putOpeningBalance} from '../domain/settings/openingBalances';
+import type {OpeningBalance} from '@/domain/business';
+import {without} from '@/domain/memo';
+import {addPhrases, type Phrase} from '@/domain/phrases';
+import {changeBusiness, type BusinessDetails} from '@/domain/settings/business';
+import {putOpeningBalance} from '@/domain/settings/openingBalances';
 import {
   putPhrase,
   readPhraseList,
   reinstatePhrase,
-} from '../domain/settings/phraseList';
+} from '@/domain/settings/phraseList';
 import {edit} from './edit';
 import type {Thunk} from './state';
 

@@ -1,8 +1,8 @@
-import {findSlip} from '../domain/books';
-import {byId} from '../domain/memo';
-import type {Draft} from '../domain/slips/draft';
-import * as posting from '../domain/slips/posting';
-import type {Slip, SlipRef} from '../domain/slips/slip';
+import {findSlip} from '@/domain/books';
+import {byId} from '@/domain/memo';
+import type {Draft} from '@/domain/slips/draft';
+import * as posting from '@/domain/slips/posting';
+import type {Slip, SlipRef} from '@/domain/slips/slip';
 import {commit} from './commit';
 import {noteEdit} from './edit';
 import {refreshToday} from './opening';

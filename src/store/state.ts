@@ -5,10 +5,10 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import * as z from 'zod';
-import type {Books} from '../domain/books';
-import {Refusal} from '../domain/problem';
-import type {Services} from '../services/services';
-import type {BookStorage} from '../services/storage/bookStorage';
+import type {Books} from '@/domain/books';
+import {Refusal} from '@/domain/problem';
+import type {Services} from '@/services/services';
+import type {BookStorage} from '@/services/storage/bookStorage';
 import {backupSlice, backupStateSchema} from './backupSlice';
 import {booksReducer} from './booksSlice';
 import {firmSlice} from './firmSlice';

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {Day} from '../domain/calendar';
-import type {Problem} from '../domain/problem';
+import type {Day} from '@/domain/calendar';
+import type {Problem} from '@/domain/problem';
 
 export interface Status {
   today: Day;

@@ -2,11 +2,14 @@ import {
   missingStarters,
   starterId,
   type Starter,
-} from '../domain/guided/starters';
-import type {Template} from '../domain/guided/template';
-import {contentOf, type TemplateDraft} from '../domain/guided/templateDraft';
-import {Refusal} from '../domain/problem';
-import type {FirmApi} from '../services/firmApi/firmApi';
+} from '@/domain/guided/starters';
+import type {Template} from '@/domain/guided/template';
+import {
+  templateFromDraft,
+  type TemplateDraft,
+} from '@/domain/guided/templateDraft';
+import {Refusal} from '@/domain/problem';
+import type {FirmApi} from '@/services/firmApi/firmApi';
 
 const isConflict = (error: unknown): boolean =>
   error instanceof Refusal && error.code === 'api.templateConflict';
@@ -20,7 +23,7 @@ export async function publishDraft(
 ): Promise<Outcome> {
   const {id, baseVersion} = draft;
   try {
-    const publication = {...contentOf(draft), id, baseVersion};
+    const publication = {...templateFromDraft(draft), id, baseVersion};
     return {published: await api.publishTemplate(publication)};
   } catch (error) {
     if (!isConflict(error)) {

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as z from 'zod';
-import {templateSchema, type Template} from '../domain/guided/template';
+import {templateSchema, type Template} from '@/domain/guided/template';
 
 /** Only a cache: one that cannot be read is dropped, and must not keep the books shut. */
 export const cachedTemplatesSchema = z

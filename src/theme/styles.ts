@@ -1,6 +1,6 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import {memo} from '../domain/memo';
+import {memo} from '@/domain/memo';
 import type {Theme} from './theme';
 
 export {useTheme};

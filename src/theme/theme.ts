@@ -1,4 +1,4 @@
-import type {SlipType} from '../domain/slips/slip';
+import type {SlipType} from '@/domain/slips/slip';
 
 /** A slip's band carries white text, and is the same in both modes. */
 const BANDS: Record<SlipType, string> = {

@@ -2,9 +2,9 @@ import ImageEditor from '@react-native-community/image-editor';
 import {Image} from 'react-native';
 import {launchCamera} from 'react-native-image-picker';
 import {request} from 'react-native-permissions';
-import {camera} from '../../../src/services/device/camera';
-import {files} from '../../../src/services/device/files';
-import {images} from '../../../src/services/device/images';
+import {camera} from '@/services/device/camera';
+import {files} from '@/services/device/files';
+import {images} from '@/services/device/images';
 import {cached, onPlatforms} from './onPlatforms';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./nativeFs'));

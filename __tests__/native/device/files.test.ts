@@ -1,10 +1,10 @@
 import {readFileSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
 import fc from 'fast-check';
-import {files} from '../../../src/services/device/files';
-import {fonts} from '../../../src/services/device/fonts';
-import {fakeDevice} from '../../support/fakeDevice';
-import {fileCalls, outcomesOf} from '../../support/fileCalls';
+import {files} from '@/services/device/files';
+import {fonts} from '@/services/device/fonts';
+import {fakeDevice} from '~/support/standIns/fakeDevice';
+import {fileCalls, outcomesOf} from '~/support/standIns/fileCalls';
 import {state} from './nativeFs';
 import {onPlatforms} from './onPlatforms';
 

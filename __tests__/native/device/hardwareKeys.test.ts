@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {DeviceEventEmitter, NativeModules} from 'react-native';
-import {onKeyCommand} from '../../../src/services/device/hardwareKeys';
+import {onKeyCommand} from '@/services/device/hardwareKeys';
 
 test('keys are heard until the listener stops', () => {
   NativeModules.KeyCommands = {addListener() {}, removeListeners() {}};

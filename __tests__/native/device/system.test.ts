@@ -1,9 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as Keychain from 'react-native-keychain';
 import RNPrint from 'react-native-print';
-import {keychain} from '../../../src/services/device/keychain';
-import {network} from '../../../src/services/device/network';
-import {printer} from '../../../src/services/device/printer';
+import {keychain} from '@/services/device/keychain';
+import {network} from '@/services/device/network';
+import {printer} from '@/services/device/printer';
 
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

@@ -1,7 +1,7 @@
 import {act, render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
-import {HtmlView} from '../../../src/components/viewers/HtmlView';
-import {PdfView} from '../../../src/components/viewers/PdfView';
+import {HtmlView} from '@/components/viewers/HtmlView';
+import {PdfView} from '@/components/viewers/PdfView';
 
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));

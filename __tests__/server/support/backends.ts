@@ -1,6 +1,6 @@
-import {scratchDatabase} from '../../../scripts/faults/serverDatabase';
-import {createFakeFirm} from '../../../src/services/firmApi/fake/createFakeFirm';
-import {startTestServer, withActors} from '../../support/testServer';
+import {scratchDatabase} from '~/scripts/faults/serverDatabase';
+import {createFakeFirm} from '@/services/firmApi/fake/createFakeFirm';
+import {startTestServer, withActors} from '~/support/standIns/testServer';
 
 export const CLUSTER_URL = process.env.TEST_DATABASE_URL;
 

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {defaultAccountId} from '../../../src/domain/chart/defaultChart';
+import {defaultAccountId} from '@/domain/chart/defaultChart';
 
-export * from '../../../scripts/faults/serverSamples';
+export * from '~/support/books/serverSamples';
 
 export const samplePublication = (changes = {}) => ({
   id: randomUUID(),

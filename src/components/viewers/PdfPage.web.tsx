@@ -1,6 +1,6 @@
 import type {PDFDocumentProxy, RenderTask} from 'pdfjs-dist';
 import {useEffect, useRef, useState} from 'react';
-import {scaledDown} from '../../domain/receipts/imageSize';
+import {scaledDown} from '@/domain/receipts/imageSize';
 
 const MAX_CANVAS_PIXELS = 16_000_000;
 const A4 = 210 / 297;

@@ -1,9 +1,9 @@
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {isPdf} from '../../domain/receipts/importRules';
-import {useWords} from '../../i18n/useWords';
-import {themedStyles} from '../../theme/styles';
-import {TOUCH} from '../../theme/theme';
+import {isPdf} from '@/domain/receipts/importRules';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 import {IconButton} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {Fill, Row} from '../layout';

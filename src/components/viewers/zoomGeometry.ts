@@ -1,4 +1,4 @@
-import type {Size} from '../../domain/receipts/imageSize';
+import type {Size} from '@/domain/receipts/imageSize';
 import {clampZoom} from './types';
 
 /** How far the image's centre stands from the frame's, in points. */

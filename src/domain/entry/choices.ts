@@ -27,16 +27,16 @@ type Offer =
   | {kind: 'newAccount'; side: Side; text: string}
   | {kind: 'newSub'; side: Side; text: string};
 
-export type Choice = Offer & {group: Group};
+export type PickItem = Offer & {group: Group};
 
-export interface Choices {
-  chips: Choice[];
-  list: Choice[];
+export interface PickItems {
+  chips: PickItem[];
+  list: PickItem[];
   /** What Enter takes, counted through the chips and then the list; -1 for nothing. */
   preferred: number;
 }
 
-export const NO_CHOICES: Choices = {chips: [], list: [], preferred: -1};
+export const NO_ITEMS: PickItems = {chips: [], list: [], preferred: -1};
 
 /** The choices for what has been typed. The slow part is done once, on entering the cell. */
-export type Chooser = (typed: string) => Choices;
+export type Chooser = (typed: string) => PickItems;

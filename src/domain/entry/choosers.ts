@@ -18,8 +18,8 @@ import {isAccountField, sideOfField, type Cell} from './cells';
 import {
   CHIPS,
   LISTED,
-  NO_CHOICES,
-  type Choice,
+  NO_ITEMS,
+  type PickItem,
   type Chooser,
   type Group,
 } from './choices';
@@ -33,7 +33,7 @@ const accountChoices = (
   accounts: readonly Account[],
   side: Side,
   group?: Group,
-): Choice[] =>
+): PickItem[] =>
   accounts.map(account => ({
     kind: 'account',
     side,
@@ -92,7 +92,7 @@ function accountChooser(
         preferred: guessed ? 0 : -1,
       };
     }
-    const list: Choice[] = [
+    const list: PickItem[] = [
       ...accountChoices(
         searchAccounts(ranked, text).slice(0, LISTED),
         side,
@@ -120,7 +120,7 @@ const subEntry = memo((sub: SubAccount) => ({sub, key: searchKey(sub.name)}));
 function subChooser(situation: Situation, side: Side): Chooser {
   const {subs, used} = likelySubAccounts(situation, side);
   const entries = subs.map(subEntry);
-  const choice = (sub: SubAccount | null, group: Group): Choice => ({
+  const choice = (sub: SubAccount | null, group: Group): PickItem => ({
     kind: 'sub',
     side,
     sub,
@@ -200,7 +200,7 @@ export function chooserFor(
   }
   if (field === 'taxCategory') {
     return () => ({
-      ...NO_CHOICES,
+      ...NO_ITEMS,
       chips: TAX_CATEGORIES.map(category => ({
         kind: 'tax',
         category,
@@ -210,5 +210,5 @@ export function chooserFor(
   }
   return field === 'description'
     ? descriptionChooser(situation)
-    : () => NO_CHOICES;
+    : () => NO_ITEMS;
 }

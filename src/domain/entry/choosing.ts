@@ -5,7 +5,7 @@ import type {Sides} from '../slips/rules';
 import {ACCOUNT_FIELD, FIXED_SIDE, SUB_FIELD} from '../slips/slip';
 import type {Wording} from '../suggestions/descriptions';
 import {BAND} from './cells';
-import type {Choice} from './choices';
+import type {PickItem} from './choices';
 import {changeLine, setPosting, withWording} from './edits';
 
 /** A past entry's own till or kind of sale: for the whole slip, unless other lines are written already. */
@@ -48,7 +48,7 @@ export class Choosing {
   }
 
   /** The slip after a choice made on one of its lines, or in its band. */
-  apply(chart: Chart, draft: Draft, at: number, choice: Choice): Draft {
+  apply(chart: Chart, draft: Draft, at: number, choice: PickItem): Draft {
     const line = draft.lines[at] ?? draft.preset;
     if ('side' in choice && choice.side === FIXED_SIDE[draft.type]?.side) {
       this.fixedSide = true;

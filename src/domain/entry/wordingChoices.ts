@@ -7,7 +7,7 @@ import {
   type Wording,
   type Wordings,
 } from '../suggestions/descriptions';
-import {CHIPS, LISTED, type Choice, type Group} from './choices';
+import {CHIPS, LISTED, type PickItem, type Group} from './choices';
 
 const FEW_CHIPS = 6;
 const LISTED_UNSEARCHED = 300;
@@ -16,10 +16,10 @@ const LISTED_UNSEARCHED = 300;
 function wordingChoices(
   situation: Situation,
   lists: [Group, readonly Wording[]][],
-): Choice[] {
+): PickItem[] {
   const {books} = situation;
   const seen = new Set<string>();
-  const choices: Choice[] = [];
+  const choices: PickItem[] = [];
   for (const [group, wordings] of lists) {
     for (const wording of wordings) {
       const name = `${accountIdOf(books, wording)}${textOf(wording)}`;
@@ -37,7 +37,7 @@ export function searchWordings(
   wordings: Wordings,
   typed: string,
   order: (keyof Wordings)[],
-): Choice[] {
+): PickItem[] {
   const found = matcher(typed);
   return wordingChoices(
     situation,
@@ -52,7 +52,7 @@ export function searchWordings(
 export const usualWordings = (
   situation: Situation,
   {past, accountPhrases}: Wordings,
-): Choice[] =>
+): PickItem[] =>
   wordingChoices(situation, [
     ['usual', past.slice(0, CHIPS * 3)],
     ['usual', accountPhrases.slice(0, Math.max(0, FEW_CHIPS - past.length))],

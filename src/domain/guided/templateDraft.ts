@@ -67,7 +67,7 @@ const choicesIn = (typed: string): string[] => [
   ),
 ];
 
-export const contentOf = (draft: TemplateDraft): TemplateContent => ({
+export const templateFromDraft = (draft: TemplateDraft): TemplateContent => ({
   accountId: draft.accountId,
   name: tidy(draft.name),
   englishName: tidy(draft.englishName) || undefined,
@@ -81,14 +81,14 @@ export const contentOf = (draft: TemplateDraft): TemplateContent => ({
 });
 
 export const sameContent = (a: TemplateDraft, b: TemplateDraft): boolean =>
-  JSON.stringify(contentOf(a)) === JSON.stringify(contentOf(b));
+  JSON.stringify(templateFromDraft(a)) === JSON.stringify(templateFromDraft(b));
 
 export const accountProblems = ({accountId}: TemplateDraft): Problem[] =>
   accountId ? [] : [problem('template.accountMissing')];
 
 export const draftProblems = (draft: TemplateDraft): Problem[] => [
   ...accountProblems(draft),
-  ...templateProblems(contentOf(draft)),
+  ...templateProblems(templateFromDraft(draft)),
 ];
 
 export const addQuestion = (draft: TemplateDraft): TemplateDraft => ({

@@ -10,7 +10,7 @@ import {
   type Palette,
   type Shape,
 } from './drawing';
-import type {BarChart} from './report';
+import type {BarGraph} from './report';
 
 /** Round amounts from zero to the first that is not under `most`. */
 export function ticksFor(most: number): number[] {
@@ -48,7 +48,7 @@ function legend(
 
 /** Values stand level above their bars, upright where that is too wide, and only in the table where neither fits. */
 export function barShapes(
-  {labels, series}: BarChart,
+  {labels, series}: BarGraph,
   frame: Frame,
   size: number,
   palette: Palette,

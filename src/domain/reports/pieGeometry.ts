@@ -9,7 +9,7 @@ import {
   type Palette,
   type Shape,
 } from './drawing';
-import type {PieChart} from './report';
+import type {PieGraph} from './report';
 
 const HOLE = 0.52;
 /** Sides to a whole circle: enough to look round on paper. */
@@ -17,7 +17,7 @@ const SIDES = 240;
 
 /** Clockwise from the top. Each slice with room for it carries the number of its row in the table. */
 export function pieShapes(
-  {values, centre}: PieChart,
+  {values, centre}: PieGraph,
   frame: Frame,
   size: number,
   palette: Palette,

@@ -19,7 +19,7 @@ export const GRAPH_KINDS = [
 export type GraphKind = (typeof GRAPH_KINDS)[number];
 
 /** What the user asked to see. */
-export type Choice = {period: Period} & (
+export type ReportRequest = {period: Period} & (
   | {kind: LedgerRole; accountId: string}
   | {kind: Exclude<BookKind, LedgerRole> | GraphKind}
 );
@@ -60,20 +60,20 @@ export const rowsOf = (table: Table, from = 0, count = table.length): Row[] =>
     table.row(from + index),
   );
 
-export interface BarChart {
+export interface BarGraph {
   kind: 'bars';
   labels: string[];
   series: {name: string; values: number[]}[];
 }
 
-export interface PieChart {
+export interface PieGraph {
   kind: 'pie';
   values: number[];
   /** The lines in its middle. */
   centre: [string, string];
 }
 
-export type Chart = BarChart | PieChart;
+export type Graph = BarGraph | PieGraph;
 
 /** The part of a report that depends on its kind. */
 export interface Content {
@@ -81,7 +81,7 @@ export interface Content {
   table: Table;
   /** The figures that a reader looks for first. */
   headline?: {label: string; value: string}[];
-  chart?: Chart;
+  chart?: Graph;
   notes: string[];
   /** Nothing happened in the period. */
   empty: boolean;

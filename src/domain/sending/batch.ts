@@ -33,15 +33,15 @@ const batchSchema = batchSummarySchema
   });
 export type Batch = z.infer<typeof batchSchema>;
 
-export const historySchema = z.object({
+export const batchLogSchema = z.object({
   /** Oldest first. */
   batches: z.array(batchSchema),
   /** Batches that arrived up to this time are known to these books, even when no longer listed. */
   knownUpTo: z.iso.datetime().nullable(),
 });
-export type History = z.infer<typeof historySchema>;
+export type BatchLog = z.infer<typeof batchLogSchema>;
 
-export const NO_HISTORY: History = {batches: [], knownUpTo: null};
+export const NO_BATCHES: BatchLog = {batches: [], knownUpTo: null};
 
 /** What catching up did to the books, kept until the user has read it. */
 export const recoverySchema = z.object({

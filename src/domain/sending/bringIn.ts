@@ -11,12 +11,16 @@ import {countersAfter} from '../slips/numbering';
 import {lockOf, slipLineSchema, type Slip} from '../slips/slip';
 import {compareText} from '../text';
 import {fromSummary, NO_RECOVERY} from './batch';
-import {withBatch} from './history';
+import {withBatch} from './batchLog';
 import {asAnswered} from './queue';
 import {unsentMonths} from './unsent';
 
 /** Parsing puts the fields in one order. */
-const contentOf = ({date, lines, receipts = []}: Slip | SentSlip): string =>
+const slipFingerprint = ({
+  date,
+  lines,
+  receipts = [],
+}: Slip | SentSlip): string =>
   JSON.stringify([
     date,
     lines.map(line => slipLineSchema.parse(line)),
@@ -27,7 +31,8 @@ const contentOf = ({date, lines, receipts = []}: Slip | SentSlip): string =>
 const isLaterWork = (own: Slip, sent: SentSlip): boolean =>
   (own.status === 'saved'
     ? own.updatedAt >= sent.updatedAt
-    : own.updatedAt > sent.updatedAt) && contentOf(own) !== contentOf(sent);
+    : own.updatedAt > sent.updatedAt) &&
+  slipFingerprint(own) !== slipFingerprint(sent);
 
 /**
  * Under an id of its own, since these books may have the original on another

@@ -8,7 +8,7 @@ import {without} from '../memo';
 import {Refusal, type Problem} from '../problem';
 import type {Slip} from '../slips/slip';
 import {fromSummary, periodOf, type Batch} from './batch';
-import {findBatch, isOpen, withBatch} from './history';
+import {findBatch, isOpen, withBatch} from './batchLog';
 import {sendableIn} from './unsent';
 
 /** Far below the server's limit: a POST has 15 s, and this much needs 2 Mbit/s. */

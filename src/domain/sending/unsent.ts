@@ -10,7 +10,7 @@ import {
 import {byId} from '../memo';
 import {sum} from '../money';
 import {isUnsent, type Slip} from '../slips/slip';
-import {batchesThatAre} from './history';
+import {batchesThatAre} from './batchLog';
 
 /** Oldest first. */
 export const unsentMonths = (books: Books): Month[] =>

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {Dialog} from '../../components/Dialog';
-import {useToast} from '../../components/Toast';
-import {useAttempt} from '../../components/useAttempt';
-import {useWords} from '../../i18n/useWords';
-import {useGetFirmApi} from '../../store/sessionHooks';
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {useToast} from '@/components/Toast';
+import {useAttempt} from '@/components/useAttempt';
+import {useWords} from '@/i18n/useWords';
+import {useGetFirmApi} from '@/store/sessionHooks';
 import {PasswordField} from './PasswordField';
 
 const FIELDS = ['currentPassword', 'newPassword'] as const;

@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import type {Control, FieldValues, Path} from 'react-hook-form';
-import {IconButton} from '../../components/Button';
-import {FormField} from '../../components/FormField';
-import {passwordProblem} from '../../domain/api/auth';
-import {MIN_PASSWORD_LENGTH} from '../../domain/api/limits';
-import {problem} from '../../domain/problem';
-import {useWords} from '../../i18n/useWords';
+import {IconButton} from '@/components/Button';
+import {FormField} from '@/components/FormField';
+import {passwordProblem} from '@/domain/api/auth';
+import {MIN_PASSWORD_LENGTH} from '@/domain/api/limits';
+import {problem} from '@/domain/problem';
+import {useWords} from '@/i18n/useWords';
 
 const missing = (typed: string) =>
   typed ? undefined : problem('auth.passwordMissing');

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {Confirm} from '../../components/Dialog';
-import {ListCard} from '../../components/layout';
-import {ListRow} from '../../components/ListRow';
-import {useWords} from '../../i18n/useWords';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {signOut} from '../../store/session';
+import {Confirm} from '@/components/Dialog';
+import {ListCard} from '@/components/layout';
+import {ListRow} from '@/components/ListRow';
+import {useWords} from '@/i18n/useWords';
+import {useAppDispatch, useAppSelector} from '@/store/hooks';
+import {signOut} from '@/store/session';
 import {PasswordDialog} from './PasswordDialog';
 
 /** Who is signed in, for either role, with sign-out and the password. */

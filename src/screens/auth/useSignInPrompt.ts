@@ -4,8 +4,8 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import {useEffect} from 'react';
-import {firmChanged} from '../../store/firmSlice';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {firmChanged} from '@/store/firmSlice';
+import {useAppDispatch, useAppSelector} from '@/store/hooks';
 
 /**
  * After a 401, lays the sign-in form over the stack, but not before a slip

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ListRow} from '../../components/ListRow';
-import {RowsCard} from '../../components/RowsCard';
-import {useWords} from '../../i18n/useWords';
-import {selectLastBackup} from '../../store/backup';
-import {useAppSelector} from '../../store/hooks';
+import {ListRow} from '@/components/ListRow';
+import {RowsCard} from '@/components/RowsCard';
+import {useWords} from '@/i18n/useWords';
+import {selectLastBackup} from '@/store/backup';
+import {useAppSelector} from '@/store/hooks';
 import {formatInstant} from './OutlineCard';
 import {useRestore} from './useRestore';
 

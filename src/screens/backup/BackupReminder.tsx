@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Icon} from '../../components/Icon';
-import {Row} from '../../components/layout';
-import {Text} from '../../components/Text';
-import {formatDay, localDay} from '../../domain/calendar';
-import {useWords} from '../../i18n/useWords';
-import {selectBackupDue, selectLastBackup} from '../../store/backup';
-import {reminderPutOff} from '../../store/backupSlice';
-import {useAppDispatch, useAppSelector, useToday} from '../../store/hooks';
-import {themedStyles} from '../../theme/styles';
-import {RADIUS} from '../../theme/theme';
+import {Button} from '@/components/Button';
+import {Icon} from '@/components/Icon';
+import {Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {formatDay, localDay} from '@/domain/calendar';
+import {useWords} from '@/i18n/useWords';
+import {selectBackupDue, selectLastBackup} from '@/store/backup';
+import {reminderPutOff} from '@/store/backupSlice';
+import {useAppDispatch, useAppSelector, useToday} from '@/store/hooks';
+import {themedStyles} from '@/theme/styles';
+import {RADIUS} from '@/theme/theme';
 
 /** On Home, when there is work that no recent backup holds. */
 export const BackupReminder = memo(function Reminder(): ReactElement | null {

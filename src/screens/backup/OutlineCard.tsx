@@ -1,14 +1,14 @@
 import moment from 'moment';
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
-import {Card, Column} from '../../components/layout';
-import {Text} from '../../components/Text';
-import type {Outline} from '../../domain/backup/contents';
-import {formatDay, formatMonth, localDay} from '../../domain/calendar';
-import {grouped} from '../../domain/money';
-import type {Language} from '../../domain/text';
-import {useWords} from '../../i18n/useWords';
-import type {Holdings} from '../../services/backup/writeBackup';
+import {Banner} from '@/components/Banner';
+import {Card, Column} from '@/components/layout';
+import {Text} from '@/components/Text';
+import type {Outline} from '@/domain/backup/contents';
+import {formatDay, formatMonth, localDay} from '@/domain/calendar';
+import {grouped} from '@/domain/money';
+import type {Language} from '@/domain/text';
+import {useWords} from '@/i18n/useWords';
+import type {Holdings} from '@/services/backup/writeBackup';
 
 export const formatInstant = (at: string, language: Language): string =>
   `${formatDay(localDay(new Date(at)), language)} ${moment(at).format('H:mm')}`;

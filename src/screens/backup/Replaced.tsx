@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
-import {outlineOf, type Outline} from '../../domain/backup/contents';
-import {useWords} from '../../i18n/useWords';
-import {useAppSelector} from '../../store/hooks';
+import {Banner} from '@/components/Banner';
+import {outlineOf, type Outline} from '@/domain/backup/contents';
+import {useWords} from '@/i18n/useWords';
+import {useAppSelector} from '@/store/hooks';
 import {OutlineCard} from './OutlineCard';
 
 /** What restoring these books would take the place of; nothing on a new device. */

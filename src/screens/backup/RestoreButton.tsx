@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {useWords} from '../../i18n/useWords';
+import {Button} from '@/components/Button';
+import {useWords} from '@/i18n/useWords';
 
 /** Starts `useRestore`, on Setup and on the recovery screen. */
 export function RestoreButton({onPress}: {onPress(): void}): ReactElement {

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {Column, Row} from '../../components/layout';
-import {ProgressBar} from '../../components/ProgressBar';
-import {Text} from '../../components/Text';
-import {useWords} from '../../i18n/useWords';
+import {Column, Row} from '@/components/layout';
+import {ProgressBar} from '@/components/ProgressBar';
+import {Text} from '@/components/Text';
+import {useWords} from '@/i18n/useWords';
 
 export function Working({
   label,

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {useReported} from '../../components/useAttempt';
-import type {PickedFile} from '../../services/device/types';
-import {useServices} from '../../store/hooks';
+import {useReported} from '@/components/useAttempt';
+import type {PickedFile} from '@/services/device/types';
+import {useServices} from '@/store/hooks';
 import {RestoreDialog} from './RestoreDialog';
 
 /** `start` asks for a file; render `dialog` for all that follows. */
@@ -11,7 +11,7 @@ export function useRestore(): {start(): void; dialog: ReactElement | null} {
   const [file, setFile] = useState<PickedFile | null>(null);
   return {
     start: () =>
-      reported(async () => setFile(await device.documents.pickFile())),
+      reported(async () => setFile(await device.fileDialogs.pickFile())),
     dialog: file && <RestoreDialog file={file} onClose={() => setFile(null)} />,
   };
 }

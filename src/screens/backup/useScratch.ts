@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
-import {problemOf, type Problem} from '../../domain/problem';
-import type {Job} from '../../services/backup/job';
-import {clearAway} from '../../store/backup';
-import {useAppDispatch} from '../../store/hooks';
-import type {Thunk} from '../../store/state';
+import {problemOf, type Problem} from '@/domain/problem';
+import type {Job} from '@/services/backup/job';
+import {clearAway} from '@/store/backup';
+import {useAppDispatch} from '@/store/hooks';
+import type {Thunk} from '@/store/state';
 
 /** Whole percents, so that the bar is redrawn a hundred times at most. */
 export const toPercent = (fraction: number): number =>

@@ -1,12 +1,12 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {Pending} from '../../components/EmptyState';
-import {Fill} from '../../components/layout';
-import {HtmlView} from '../../components/viewers/HtmlView';
-import type {Choice, Report} from '../../domain/reports/report';
-import {useWords} from '../../i18n/useWords';
-import {ROWS_ON_SCREEN, screenHtml} from '../../services/documents/screenHtml';
-import {useTheme} from '../../theme/styles';
+import {Pending} from '@/components/EmptyState';
+import {Fill} from '@/components/layout';
+import {HtmlView} from '@/components/viewers/HtmlView';
+import type {ReportRequest, Report} from '@/domain/reports/report';
+import {useWords} from '@/i18n/useWords';
+import {ROWS_ON_SCREEN, screenHtml} from '@/services/reports/screenHtml';
+import {useTheme} from '@/theme/styles';
 import {Headline} from './Headline';
 import {lastStart, RowPager} from './RowPager';
 import {useReport} from './useReport';
@@ -14,7 +14,7 @@ import {useReport} from './useReport';
 /** A phone on its side has room for the rows alone, which hold the same figures. */
 const SHORT_WINDOW = 500;
 
-function Book({report, choice}: {report: Report; choice: Choice}) {
+function Book({report, choice}: {report: Report; choice: ReportRequest}) {
   const {t} = useWords();
   const {colors} = useTheme();
   const {height} = useWindowDimensions();
@@ -43,7 +43,7 @@ function Book({report, choice}: {report: Report; choice: Choice}) {
   );
 }
 
-export function BookView({choice}: {choice: Choice}): ReactElement {
+export function BookView({choice}: {choice: ReportRequest}): ReactElement {
   const {report, problem, retry} = useReport(choice);
   return report ? (
     <Book report={report} choice={choice} />

@@ -1,23 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {ChoiceChips} from '../../components/Chip';
-import {EmptyState} from '../../components/EmptyState';
-import {Column, ListCard} from '../../components/layout';
-import {PeriodPicker} from '../../components/PeriodPicker';
-import {Screen} from '../../components/Screen';
-import {TopTabs} from '../../components/TopTabs';
-import {monthOf, monthPeriod, type Period} from '../../domain/calendar';
-import {accountName} from '../../domain/chart/account';
-import {isLedger, ledgerAccounts} from '../../domain/reports/ledger';
+import {Button} from '@/components/Button';
+import {ChoiceChips} from '@/components/Chip';
+import {EmptyState} from '@/components/EmptyState';
+import {Column, ListCard} from '@/components/layout';
+import {PeriodPicker} from '@/components/PeriodPicker';
+import {Screen} from '@/components/Screen';
+import {TopTabs} from '@/components/TopTabs';
+import {monthOf, monthPeriod, type Period} from '@/domain/calendar';
+import {accountName} from '@/domain/chart/account';
+import {isLedger, ledgerAccounts} from '@/domain/reports/ledger';
 import {
   BOOK_KINDS,
   type BookKind,
-  type Choice,
-} from '../../domain/reports/report';
-import {useWords} from '../../i18n/useWords';
-import {useBooksPart, useChart, useToday} from '../../store/hooks';
+  type ReportRequest,
+} from '@/domain/reports/report';
+import {useWords} from '@/i18n/useWords';
+import {useBooksPart, useChart, useToday} from '@/store/hooks';
 import {BookView} from './BookView';
 import {ReportBar} from './ReportBar';
 
@@ -41,7 +41,7 @@ export function BooksTab(): ReactElement {
   const account =
     accounts.find(({id}) => id === chosenIds[kind]) ?? accounts[0];
   const accountId: string | undefined = account?.id;
-  const choice = useMemo((): Choice | null => {
+  const choice = useMemo((): ReportRequest | null => {
     if (!isLedger(kind)) {
       return {kind, period};
     }

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Text} from '../../components/Text';
-import type {Report} from '../../domain/reports/report';
-import {themedStyles, useLayout} from '../../theme/styles';
+import {Text} from '@/components/Text';
+import type {Report} from '@/domain/reports/report';
+import {themedStyles, useLayout} from '@/theme/styles';
 
 /** A book's main figures, in view wherever it is scrolled to. The last is the one that matters most. */
 export function Headline({

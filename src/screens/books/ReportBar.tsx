@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {Button} from '../../components/Button';
-import {Row} from '../../components/layout';
-import type {Choice} from '../../domain/reports/report';
-import {useWords} from '../../i18n/useWords';
+import {Button} from '@/components/Button';
+import {Row} from '@/components/layout';
+import type {ReportRequest} from '@/domain/reports/report';
+import {useWords} from '@/i18n/useWords';
 
 interface Props {
   /** Null when there is nothing to put on paper. */
-  choice: Choice | null;
+  choice: ReportRequest | null;
   /** The control that sets the period. */
   children: ReactNode;
 }

@@ -1,33 +1,33 @@
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {Pending} from '../../components/EmptyState';
-import {Column} from '../../components/layout';
-import {ProgressBar} from '../../components/ProgressBar';
-import {Screen, useHeader} from '../../components/Screen';
-import {Text} from '../../components/Text';
-import {useToast} from '../../components/Toast';
-import {useAttempt} from '../../components/useAttempt';
-import {ReceiptView} from '../../components/viewers/ReceiptView';
-import type {Choice} from '../../domain/reports/report';
-import {useWords} from '../../i18n/useWords';
-import type {Paper} from '../../services/documents/paper';
-import {useServices} from '../../store/hooks';
-import {useLayout} from '../../theme/styles';
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {Pending} from '@/components/EmptyState';
+import {Column} from '@/components/layout';
+import {ProgressBar} from '@/components/ProgressBar';
+import {Screen, useHeader} from '@/components/Screen';
+import {Text} from '@/components/Text';
+import {useToast} from '@/components/Toast';
+import {useAttempt} from '@/components/useAttempt';
+import {ReceiptView} from '@/components/viewers/ReceiptView';
+import type {ReportRequest} from '@/domain/reports/report';
+import {useWords} from '@/i18n/useWords';
+import type {Paper} from '@/services/reports/paper';
+import {useServices} from '@/store/hooks';
+import {useLayout} from '@/theme/styles';
 import {usePaper} from './usePaper';
 
 function Ready({paper}: {paper: Paper}): ReactElement {
   const {t} = useWords();
   const toast = useToast();
-  const {documents} = useServices().device;
+  const {fileDialogs} = useServices().device;
   const icons = useLayout() !== 'phone';
   // Apart, since a print dialog that never answers must not hold the PDF back.
   const printing = useAttempt();
   const handing = useAttempt();
   const save = async () => {
-    if ((await documents.save(paper.file)) === 'done') {
+    if ((await fileDialogs.save(paper.file)) === 'done') {
       toast({text: t('books.pdfSaved')});
     }
   };
@@ -48,7 +48,7 @@ function Ready({paper}: {paper: Paper}): ReactElement {
             kind="outline"
             icon={icons ? 'share-variant' : undefined}
             title={t('books.sendPdf')}
-            onPress={() => handing.run(() => documents.share(paper.file))}
+            onPress={() => handing.run(() => fileDialogs.share(paper.file))}
           />
           <Button
             grow
@@ -74,7 +74,7 @@ function Ready({paper}: {paper: Paper}): ReactElement {
 /** Share: the pages as they will come out, with Print and Save PDF. */
 export function ReportPreviewScreen({
   route,
-}: StaticScreenProps<{choice: Choice}>): ReactElement {
+}: StaticScreenProps<{choice: ReportRequest}>): ReactElement {
   const {t} = useWords();
   const navigation = useNavigation();
   const {paper, done, problem, retry} = usePaper(route.params.choice);

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {IconButton} from '../../components/Button';
-import {Row} from '../../components/layout';
-import {Text} from '../../components/Text';
-import {grouped} from '../../domain/money';
-import {useWords} from '../../i18n/useWords';
-import {ROWS_ON_SCREEN} from '../../services/documents/screenHtml';
-import {themedStyles} from '../../theme/styles';
+import {IconButton} from '@/components/Button';
+import {Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {grouped} from '@/domain/money';
+import {useWords} from '@/i18n/useWords';
+import {ROWS_ON_SCREEN} from '@/services/reports/screenHtml';
+import {themedStyles} from '@/theme/styles';
 
 /** Where the last stretch of a book with this many rows starts. */
 export const lastStart = (total: number): number =>

@@ -1,11 +1,11 @@
 import {useEffect, useState} from 'react';
-import {problemOf, type Problem} from '../../domain/problem';
-import type {Choice} from '../../domain/reports/report';
-import {useWords} from '../../i18n/useWords';
-import {buildReport} from '../../services/documents/buildReport';
-import {makePaper, type Paper} from '../../services/documents/paper';
-import {useAppDispatch, useServices} from '../../store/hooks';
-import {readBooks} from '../../store/reports';
+import {problemOf, type Problem} from '@/domain/problem';
+import type {ReportRequest} from '@/domain/reports/report';
+import {useWords} from '@/i18n/useWords';
+import {buildReport} from '@/services/reports/buildReport';
+import {makePaper, type Paper} from '@/services/reports/paper';
+import {useAppDispatch, useServices} from '@/store/hooks';
+import {readBooks} from '@/store/reports';
 
 interface Making {
   /** From 0 to 1. */
@@ -15,7 +15,7 @@ interface Making {
 }
 
 /** Makes the PDF once, from the books as they are now. Leaving stops the work and removes the file. */
-export function usePaper(choice: Choice): Making & {retry(): void} {
+export function usePaper(choice: ReportRequest): Making & {retry(): void} {
   const words = useWords();
   const dispatch = useAppDispatch();
   const {device} = useServices();

@@ -1,15 +1,15 @@
 import {useMemo} from 'react';
-import {monthEnd, dayIn} from '../../domain/calendar';
-import type {Choice, Report} from '../../domain/reports/report';
-import {useWords} from '../../i18n/useWords';
-import {buildReport} from '../../services/documents/buildReport';
-import {useMonthsLoaded, useToday, type Loading} from '../../store/hooks';
-import {tryReading} from '../../store/reports';
+import {monthEnd, dayIn} from '@/domain/calendar';
+import type {ReportRequest, Report} from '@/domain/reports/report';
+import {useWords} from '@/i18n/useWords';
+import {buildReport} from '@/services/reports/buildReport';
+import {useMonthsLoaded, useToday, type Loading} from '@/store/hooks';
+import {tryReading} from '@/store/reports';
 import {useShownBooks} from '../slips/list/useShownBooks';
 
 /** No report while its months load. Keep `choice` stable with `useMemo`. */
 export function useReport(
-  choice: Choice,
+  choice: ReportRequest,
 ): {report: Report | undefined} & Omit<Loading, 'ready'> {
   const words = useWords();
   const today = useToday();

@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {FlatList, View} from 'react-native';
-import {Banner} from '../../components/Banner';
-import {Column} from '../../components/layout';
-import {useWords} from '../../i18n/useWords';
-import type {Remote} from '../../store/sessionHooks';
-import {themedStyles} from '../../theme/styles';
-import {RADIUS} from '../../theme/theme';
+import {Banner} from '@/components/Banner';
+import {Column} from '@/components/layout';
+import {useWords} from '@/i18n/useWords';
+import type {Remote} from '@/store/sessionHooks';
+import {themedStyles} from '@/theme/styles';
+import {RADIUS} from '@/theme/theme';
 import {listPage} from '../firm/listPage';
 
 interface Props<Item> {

@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
-import {Confirm, Menu, type MenuItem} from '../../components/Dialog';
-import {useToast} from '../../components/Toast';
-import {useReported} from '../../components/useAttempt';
-import type {FirmApi} from '../../services/firmApi/firmApi';
-import {useGetFirmApi} from '../../store/sessionHooks';
+import {Confirm, Menu, type MenuItem} from '@/components/Dialog';
+import {useToast} from '@/components/Toast';
+import {useReported} from '@/components/useAttempt';
+import type {FirmApi} from '@/services/firmApi/firmApi';
+import {useGetFirmApi} from '@/store/sessionHooks';
 
 type Labelled = Pick<MenuItem, 'icon' | 'label'>;
 type Opener = Labelled & {dialog(close: () => void): ReactElement};

@@ -1,21 +1,21 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
-import {IconButton} from '../../components/Button';
-import {Column, Row} from '../../components/layout';
-import {Screen} from '../../components/Screen';
-import {ShowMore} from '../../components/ShowMore';
-import {Heading, Text} from '../../components/Text';
-import {useAttempt} from '../../components/useAttempt';
-import type {Batch} from '../../domain/sending/batch';
-import {useWords} from '../../i18n/useWords';
-import {syncWithFirm} from '../../store/firmSync';
-import {useAppDispatch, useBooksPart} from '../../store/hooks';
+import {IconButton} from '@/components/Button';
+import {Column, Row} from '@/components/layout';
+import {Screen} from '@/components/Screen';
+import {ShowMore} from '@/components/ShowMore';
+import {Heading, Text} from '@/components/Text';
+import {useAttempt} from '@/components/useAttempt';
+import type {Batch} from '@/domain/sending/batch';
+import {useWords} from '@/i18n/useWords';
+import {syncWithFirm} from '@/store/firmSync';
+import {useAppDispatch, useBooksPart} from '@/store/hooks';
 import {BatchCard} from './BatchCard';
 import {LinkCard} from './LinkCard';
 import {listPage} from './listPage';
 import {SyncBanner} from './SyncBanner';
-import {useHistory} from './useHistory';
+import {useBatchLog} from './useBatchLog';
 
 const renderBatch = ({item}: {item: Batch}) => <BatchCard batch={item} />;
 
@@ -23,7 +23,7 @@ export function FirmTab(): ReactElement {
   const {t} = useWords();
   const dispatch = useAppDispatch();
   const linked = useBooksPart('business').linkStatus === 'linked';
-  const {batches, hasEarlier, showEarlier, busy, error} = useHistory();
+  const {batches, hasEarlier, showEarlier, busy, error} = useBatchLog();
   const pull = useAttempt();
   const refresh = () => pull.run(() => dispatch(syncWithFirm()));
   useFocusEffect(

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {FormField} from '../../components/FormField';
-import {useAttempt} from '../../components/useAttempt';
-import {inviteCodeProblem} from '../../domain/sending/link';
-import {useWords} from '../../i18n/useWords';
-import {linkToFirm} from '../../store/firmLink';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {FormField} from '@/components/FormField';
+import {useAttempt} from '@/components/useAttempt';
+import {inviteCodeProblem} from '@/domain/sending/link';
+import {useWords} from '@/i18n/useWords';
+import {linkToFirm} from '@/store/firmLink';
+import {useAppDispatch, useAppSelector} from '@/store/hooks';
 import {useOtherLogin} from './useOtherLogin';
 
 export function InviteCodeForm(): ReactElement {

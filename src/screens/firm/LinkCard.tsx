@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Badge} from '../../components/Badge';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {Icon} from '../../components/Icon';
-import {Card, Row} from '../../components/layout';
-import {Heading, Text} from '../../components/Text';
-import {formatInviteCode} from '../../domain/api/inviteCode';
-import {useWords} from '../../i18n/useWords';
-import {useAppSelector, useBooksPart} from '../../store/hooks';
-import {selectProfile} from '../../store/role';
+import {Badge} from '@/components/Badge';
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {Icon} from '@/components/Icon';
+import {Card, Row} from '@/components/layout';
+import {Heading, Text} from '@/components/Text';
+import {formatInviteCode} from '@/domain/api/inviteCode';
+import {useWords} from '@/i18n/useWords';
+import {useAppSelector, useBooksPart} from '@/store/hooks';
+import {selectProfile} from '@/store/role';
 import {InviteCodeForm} from './InviteCodeForm';
 import {SendRow} from './SendRow';
 

@@ -1,14 +1,14 @@
 import {useState, type ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {Dialog} from '../../components/Dialog';
-import {Column} from '../../components/layout';
-import {Heading, Text} from '../../components/Text';
-import {useReported} from '../../components/useAttempt';
-import {formatDay} from '../../domain/calendar';
-import {useWords} from '../../i18n/useWords';
-import {useAppDispatch, useAppSelector, useBooksPart} from '../../store/hooks';
-import {dismissRecovery} from '../../store/sending/queue';
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {Column} from '@/components/layout';
+import {Heading, Text} from '@/components/Text';
+import {useReported} from '@/components/useAttempt';
+import {formatDay} from '@/domain/calendar';
+import {useWords} from '@/i18n/useWords';
+import {useAppDispatch, useAppSelector, useBooksPart} from '@/store/hooks';
+import {dismissRecovery} from '@/store/sending/queue';
 import {markText} from './batchWords';
 
 function Section({

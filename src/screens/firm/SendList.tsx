@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {FlatList, View} from 'react-native';
-import {EmptyState} from '../../components/EmptyState';
-import {Row} from '../../components/layout';
-import {Touchable} from '../../components/Touchable';
-import {refOf, type Slip} from '../../domain/slips/slip';
-import {useWords} from '../../i18n/useWords';
-import {themedStyles} from '../../theme/styles';
+import {EmptyState} from '@/components/EmptyState';
+import {Row} from '@/components/layout';
+import {Touchable} from '@/components/Touchable';
+import {refOf, type Slip} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
 import {Thumbnail} from '../receipts/Thumbnail';
 import {ReturnNotes} from '../slips/list/ReturnNotes';
 import {SlipRow} from '../slips/list/SlipRow';

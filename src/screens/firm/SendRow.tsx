@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {Row} from '../../components/layout';
-import {Text} from '../../components/Text';
-import {grouped} from '../../domain/money';
-import {sendableCount} from '../../domain/sending/unsent';
-import {useWords} from '../../i18n/useWords';
+import {Button} from '@/components/Button';
+import {Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {grouped} from '@/domain/money';
+import {sendableCount} from '@/domain/sending/unsent';
+import {useWords} from '@/i18n/useWords';
 import {useShownBooks} from '../slips/list/useShownBooks';
 
 export function SendRow(): ReactElement {

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
-import {Card} from '../../components/layout';
-import {Text} from '../../components/Text';
-import {useWords} from '../../i18n/useWords';
-import {syncWithFirm} from '../../store/firmSync';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectProfile} from '../../store/role';
+import {Banner} from '@/components/Banner';
+import {Card} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {useWords} from '@/i18n/useWords';
+import {syncWithFirm} from '@/store/firmSync';
+import {useAppDispatch, useAppSelector} from '@/store/hooks';
+import {selectProfile} from '@/store/role';
 import {TransferBar} from './TransferBar';
 import {useOtherLogin} from './useOtherLogin';
 

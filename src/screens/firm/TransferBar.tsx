@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {Column} from '../../components/layout';
-import {ProgressBar} from '../../components/ProgressBar';
-import {Text} from '../../components/Text';
-import {useWords} from '../../i18n/useWords';
-import {useAppSelector} from '../../store/hooks';
+import {Column} from '@/components/layout';
+import {ProgressBar} from '@/components/ProgressBar';
+import {Text} from '@/components/Text';
+import {useWords} from '@/i18n/useWords';
+import {useAppSelector} from '@/store/hooks';
 
 /** The only part of the tab that redraws as bytes move. */
 export function TransferBar(): ReactElement | null {

@@ -1,9 +1,9 @@
-import type {BadgeTone} from '../../components/Badge';
-import type {SlipMark} from '../../domain/api/batch';
-import {formatDay, localDay} from '../../domain/calendar';
-import {grouped, yen} from '../../domain/money';
-import type {Batch} from '../../domain/sending/batch';
-import type {Words} from '../../i18n/useWords';
+import type {BadgeTone} from '@/components/Badge';
+import type {SlipMark} from '@/domain/api/batch';
+import {formatDay, localDay} from '@/domain/calendar';
+import {grouped, yen} from '@/domain/money';
+import type {Batch} from '@/domain/sending/batch';
+import type {Words} from '@/i18n/useWords';
 
 export const BATCH_TONES: Record<Batch['status'], BadgeTone> = {
   queued: 'warning',

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import type {Action} from '../../components/Banner';
-import type {Problem} from '../../domain/problem';
-import {useWords} from '../../i18n/useWords';
+import type {Action} from '@/components/Banner';
+import type {Problem} from '@/domain/problem';
+import {useWords} from '@/i18n/useWords';
 
 const WRONG_LOGIN = ['api.otherBooks', 'api.booksTaken'];
 

@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {ChartView} from '../../components/charts/ChartView';
-import {ValueTable} from '../../components/charts/ValueTable';
-import {EmptyState, Pending} from '../../components/EmptyState';
-import {Card, Column} from '../../components/layout';
-import {Heading, Text} from '../../components/Text';
-import type {Choice, GraphKind} from '../../domain/reports/report';
-import {useWords} from '../../i18n/useWords';
-import {useLayout} from '../../theme/styles';
+import {GraphView} from '@/components/graphs/GraphView';
+import {ValueTable} from '@/components/graphs/ValueTable';
+import {EmptyState, Pending} from '@/components/EmptyState';
+import {Card, Column} from '@/components/layout';
+import {Heading, Text} from '@/components/Text';
+import type {ReportRequest, GraphKind} from '@/domain/reports/report';
+import {useWords} from '@/i18n/useWords';
+import {useLayout} from '@/theme/styles';
 import {useReport} from '../books/useReport';
 
 export function GraphCard({
   choice,
 }: {
-  choice: Choice & {kind: GraphKind};
+  choice: ReportRequest & {kind: GraphKind};
 }): ReactElement {
   const {t} = useWords();
   const layout = useLayout();
@@ -40,7 +40,7 @@ export function GraphCard({
         ) : (
           <Column gap={16} style={beside && styles.beside}>
             <View style={beside && styles.half}>
-              <ChartView
+              <GraphView
                 chart={chart}
                 label={t('graphs.picture', {title, period})}
                 height={layout === 'phone' ? 300 : 400}

@@ -1,13 +1,13 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {MonthStepper, Stepper} from '../../components/MonthStepper';
-import {PeriodPicker} from '../../components/PeriodPicker';
-import {Screen} from '../../components/Screen';
-import {TopTabs} from '../../components/TopTabs';
-import {monthOf, monthPeriod, type Period} from '../../domain/calendar';
-import {fiscalPeriod, fiscalYearOf} from '../../domain/fiscalYear';
-import {GRAPH_KINDS, type GraphKind} from '../../domain/reports/report';
-import {useWords} from '../../i18n/useWords';
-import {useBooksPart, useToday} from '../../store/hooks';
+import {MonthStepper, Stepper} from '@/components/MonthStepper';
+import {PeriodPicker} from '@/components/PeriodPicker';
+import {Screen} from '@/components/Screen';
+import {TopTabs} from '@/components/TopTabs';
+import {monthOf, monthPeriod, type Period} from '@/domain/calendar';
+import {fiscalPeriod, fiscalYearOf} from '@/domain/fiscalYear';
+import {GRAPH_KINDS, type GraphKind} from '@/domain/reports/report';
+import {useWords} from '@/i18n/useWords';
+import {useBooksPart, useToday} from '@/store/hooks';
 import {ReportBar} from '../books/ReportBar';
 import {GraphCard} from './GraphCard';
 

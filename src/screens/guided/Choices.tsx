@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {Chip, Chips} from '../../components/Chip';
+import {Chip, Chips} from '@/components/Chip';
 import {KeyCatcher} from './KeyCatcher';
 import type {Exits} from './StepFrame';
 

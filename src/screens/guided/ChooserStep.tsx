@@ -1,10 +1,6 @@
 import {useState, type ReactElement} from 'react';
-import {
-  promptOf,
-  templateName,
-  type Template,
-} from '../../domain/guided/template';
-import {useWords} from '../../i18n/useWords';
+import {promptOf, templateName, type Template} from '@/domain/guided/template';
+import {useWords} from '@/i18n/useWords';
 import {KeyCatcher} from './KeyCatcher';
 import {StepFrame} from './StepFrame';
 import {Tiles} from './Tiles';

@@ -1,6 +1,6 @@
 import {useCallback, type ReactElement} from 'react';
-import {earlierAnswers} from '../../domain/guided/earlierAnswers';
-import {useGetBooks} from '../../store/hooks';
+import {earlierAnswers} from '@/domain/guided/earlierAnswers';
+import {useGetBooks} from '@/store/hooks';
 import {InterviewPanel, type InterviewProps} from './InterviewPanel';
 import type {Recall} from './QuestionStep';
 

@@ -6,10 +6,10 @@ import {
   openingTemplate,
   resultOf,
   type Interview,
-} from '../../domain/guided/interview';
-import type {GuidedAnswers, Template} from '../../domain/guided/template';
-import {useWords} from '../../i18n/useWords';
-import {themedStyles, useLayout} from '../../theme/styles';
+} from '@/domain/guided/interview';
+import type {GuidedAnswers, Template} from '@/domain/guided/template';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles, useLayout} from '@/theme/styles';
 import {ChooserStep} from './ChooserStep';
 import {QuestionStep, type Recall} from './QuestionStep';
 import {ReviewStep} from './ReviewStep';

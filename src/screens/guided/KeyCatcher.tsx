@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Input} from '../../components/Field';
-import {narrow} from '../../domain/typing/width';
-import {useWords} from '../../i18n/useWords';
+import {Input} from '@/components/Field';
+import {narrow} from '@/domain/typing/width';
+import {useWords} from '@/i18n/useWords';
 import {onKeys, useUpAndDown} from './keys';
 import type {Exits} from './StepFrame';
 

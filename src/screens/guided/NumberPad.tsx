@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {BACKSPACE, Keypad} from '../../components/Keypad';
+import {BACKSPACE, Keypad} from '@/components/Keypad';
 
 const BESIDE = [
   ['7', '8', '9', BACKSPACE],

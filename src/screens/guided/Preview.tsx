@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {Row} from '../../components/layout';
-import {Text} from '../../components/Text';
-import {compose, fill, piecesOf} from '../../domain/guided/compose';
-import {answersOf, type Interview} from '../../domain/guided/interview';
-import {DESCRIPTION_LIMIT, lengthOf} from '../../domain/text';
-import {useWords} from '../../i18n/useWords';
-import {themedStyles} from '../../theme/styles';
+import {Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {compose, fill, piecesOf} from '@/domain/guided/compose';
+import {answersOf, type Interview} from '@/domain/guided/interview';
+import {DESCRIPTION_LIMIT, lengthOf} from '@/domain/text';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
 
 const BLANK = '＿＿';
 

@@ -1,13 +1,9 @@
 import {useState, type ReactElement} from 'react';
-import {ErrorText} from '../../components/Field';
-import {answer, answersOf, typeAnswer} from '../../domain/guided/interview';
-import {
-  promptOf,
-  templateName,
-  type Template,
-} from '../../domain/guided/template';
-import {tidy} from '../../domain/text';
-import {useWords} from '../../i18n/useWords';
+import {ErrorText} from '@/components/Field';
+import {answer, answersOf, typeAnswer} from '@/domain/guided/interview';
+import {promptOf, templateName, type Template} from '@/domain/guided/template';
+import {tidy} from '@/domain/text';
+import {useWords} from '@/i18n/useWords';
 import {Choices} from './Choices';
 import {Preview} from './Preview';
 import {StepFrame, type StepProps} from './StepFrame';

@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
-import {IconButton} from '../../components/Button';
-import {Column, Row} from '../../components/layout';
-import {Text} from '../../components/Text';
-import type {Interview} from '../../domain/guided/interview';
-import {useWords} from '../../i18n/useWords';
-import {themedStyles, useLayout} from '../../theme/styles';
+import {IconButton} from '@/components/Button';
+import {Column, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import type {Interview} from '@/domain/guided/interview';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles, useLayout} from '@/theme/styles';
 
 export interface Exits {
   /** Absent at the first step. */

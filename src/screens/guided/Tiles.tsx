@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {Row} from '../../components/layout';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {themedStyles} from '../../theme/styles';
-import {TOUCH} from '../../theme/theme';
+import {Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {themedStyles} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 
 interface Props {
   tiles: readonly {title: string; detail: string; wrong?: boolean}[];

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import type {TextInputKeyPressEvent} from 'react-native';
-import {onKeyCommand} from '../../services/device/hardwareKeys';
+import {onKeyCommand} from '@/services/device/hardwareKeys';
 import type {Exits} from './StepFrame';
 
 /**

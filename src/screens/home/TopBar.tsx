@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {Banner} from '../../components/Banner';
-import {IconButton} from '../../components/Button';
-import {Row} from '../../components/layout';
-import {Heading} from '../../components/Text';
-import {useWords} from '../../i18n/useWords';
-import {useAppSelector, useBooksPart} from '../../store/hooks';
-import {themedStyles} from '../../theme/styles';
+import {Banner} from '@/components/Banner';
+import {IconButton} from '@/components/Button';
+import {Row} from '@/components/layout';
+import {Heading} from '@/components/Text';
+import {useWords} from '@/i18n/useWords';
+import {useAppSelector, useBooksPart} from '@/store/hooks';
+import {themedStyles} from '@/theme/styles';
 import {RecoveryBanner} from '../firm/RecoveryBanner';
 
 export function TopBar(): ReactElement {

@@ -1,11 +1,11 @@
 import {useRef, useState, type ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {Column, Row} from '../../components/layout';
-import {useAttempt} from '../../components/useAttempt';
-import type {Receipt} from '../../domain/receipts/receipt';
-import {useWords} from '../../i18n/useWords';
-import {useAppDispatch, useServices} from '../../store/hooks';
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {Column, Row} from '@/components/layout';
+import {useAttempt} from '@/components/useAttempt';
+import type {Receipt} from '@/domain/receipts/receipt';
+import {useWords} from '@/i18n/useWords';
+import {useAppDispatch, useServices} from '@/store/hooks';
 import {
   dropReceipt,
   importScans,
@@ -13,8 +13,8 @@ import {
   stageReceipt,
   type Imported,
   type Progress,
-} from '../../store/receipts';
-import {useLayout} from '../../theme/styles';
+} from '@/store/receipts';
+import {useLayout} from '@/theme/styles';
 import {ConfirmPhoto} from './ConfirmPhoto';
 import {RefusedFiles} from './RefusedFiles';
 
@@ -26,7 +26,7 @@ export function AddReceipts({
 }): ReactElement {
   const {t} = useWords();
   const dispatch = useAppDispatch();
-  const {camera, documents, settings} = useServices().device;
+  const {camera, fileDialogs, settings} = useServices().device;
   const phone = useLayout() === 'phone';
   const {run, busy, error} = useAttempt();
   const [noCamera, setNoCamera] = useState<'denied' | 'unavailable'>();
@@ -70,7 +70,7 @@ export function AddReceipts({
 
   const pick = () =>
     run(async () => {
-      const files = await documents.pickScans();
+      const files = await fileDialogs.pickScans();
       const imported = await dispatch(importScans(files, setProgress));
       setProgress(undefined);
       if (imported.refused.length > 0) {

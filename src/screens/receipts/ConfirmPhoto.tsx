@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {Dialog} from '../../components/Dialog';
-import {useAttempt} from '../../components/useAttempt';
-import type {Receipt} from '../../domain/receipts/receipt';
-import {useWords} from '../../i18n/useWords';
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {useAttempt} from '@/components/useAttempt';
+import type {Receipt} from '@/domain/receipts/receipt';
+import {useWords} from '@/i18n/useWords';
 import {StoredReceipt} from './StoredReceipt';
 
 interface Props {

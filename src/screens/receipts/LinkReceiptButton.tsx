@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {useWords} from '../../i18n/useWords';
-import {themedStyles} from '../../theme/styles';
-import {RADIUS, TOUCH} from '../../theme/theme';
+import {Icon} from '@/components/Icon';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
+import {RADIUS, TOUCH} from '@/theme/theme';
 
 interface Props {
   tall: boolean;

@@ -1,10 +1,10 @@
 import {useCallback, useMemo, type ReactElement} from 'react';
-import {Dialog} from '../../components/Dialog';
-import {EmptyState} from '../../components/EmptyState';
-import {unlinkedIn} from '../../domain/receipts/gallery';
-import type {Receipt} from '../../domain/receipts/receipt';
-import {useWords} from '../../i18n/useWords';
-import {useBooksPart} from '../../store/hooks';
+import {Dialog} from '@/components/Dialog';
+import {EmptyState} from '@/components/EmptyState';
+import {unlinkedIn} from '@/domain/receipts/gallery';
+import type {Receipt} from '@/domain/receipts/receipt';
+import {useWords} from '@/i18n/useWords';
+import {useBooksPart} from '@/store/hooks';
 import {AddReceipts} from './AddReceipts';
 import {ReceiptGrid} from './ReceiptGrid';
 

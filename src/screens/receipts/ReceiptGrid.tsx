@@ -1,9 +1,9 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {Fill} from '../../components/layout';
-import {Heading} from '../../components/Text';
-import type {Filed} from '../../domain/receipts/gallery';
-import type {Receipt} from '../../domain/receipts/receipt';
+import {Fill} from '@/components/layout';
+import {Heading} from '@/components/Text';
+import type {Filed} from '@/domain/receipts/gallery';
+import type {Receipt} from '@/domain/receipts/receipt';
 import {ReceiptTile} from './ReceiptTile';
 
 const GAP = 10;

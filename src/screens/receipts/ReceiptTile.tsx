@@ -1,14 +1,14 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {Badge} from '../../components/Badge';
-import {Fill} from '../../components/layout';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {stateOf, type Filed} from '../../domain/receipts/gallery';
-import type {Receipt} from '../../domain/receipts/receipt';
-import {useWords} from '../../i18n/useWords';
-import {themedStyles} from '../../theme/styles';
-import {RADIUS} from '../../theme/theme';
+import {Badge} from '@/components/Badge';
+import {Fill} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {stateOf, type Filed} from '@/domain/receipts/gallery';
+import type {Receipt} from '@/domain/receipts/receipt';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
+import {RADIUS} from '@/theme/theme';
 import {captionOf} from './captionOf';
 import {Thumbnail} from './Thumbnail';
 

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {Dialog} from '../../components/Dialog';
-import {Column} from '../../components/layout';
-import {Text} from '../../components/Text';
-import {useWords} from '../../i18n/useWords';
-import type {Imported} from '../../store/receipts';
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {Column} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {useWords} from '@/i18n/useWords';
+import type {Imported} from '@/store/receipts';
 
 export function RefusedFiles({
   added,

@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Pending} from '../../components/EmptyState';
-import {Fill, Row} from '../../components/layout';
-import {ReceiptView} from '../../components/viewers/ReceiptView';
-import {problem} from '../../domain/problem';
-import type {Receipt} from '../../domain/receipts/receipt';
-import {useWords} from '../../i18n/useWords';
+import {Pending} from '@/components/EmptyState';
+import {Fill, Row} from '@/components/layout';
+import {ReceiptView} from '@/components/viewers/ReceiptView';
+import {problem} from '@/domain/problem';
+import type {Receipt} from '@/domain/receipts/receipt';
+import {useWords} from '@/i18n/useWords';
 import {useReceiptUri} from './useReceiptUri';
 
 interface Props {

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
-import {isPdf} from '../../domain/receipts/importRules';
-import type {Receipt} from '../../domain/receipts/receipt';
-import {themedStyles} from '../../theme/styles';
+import {Icon} from '@/components/Icon';
+import {Text} from '@/components/Text';
+import {isPdf} from '@/domain/receipts/importRules';
+import type {Receipt} from '@/domain/receipts/receipt';
+import {themedStyles} from '@/theme/styles';
 import {useReceiptUri} from './useReceiptUri';
 
 /** Fills its parent, which carries the accessible name. */

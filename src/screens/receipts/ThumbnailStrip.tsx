@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import type {Receipt} from '../../domain/receipts/receipt';
-import {useWords} from '../../i18n/useWords';
-import {themedStyles} from '../../theme/styles';
+import {Icon} from '@/components/Icon';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import type {Receipt} from '@/domain/receipts/receipt';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
 import {Thumbnail} from './Thumbnail';
 
 interface Props {

@@ -1,6 +1,6 @@
-import {formatDay, formatShortDay, localDay} from '../../domain/calendar';
-import type {Filed} from '../../domain/receipts/gallery';
-import type {Words} from '../../i18n/useWords';
+import {formatDay, formatShortDay, localDay} from '@/domain/calendar';
+import type {Filed} from '@/domain/receipts/gallery';
+import type {Words} from '@/i18n/useWords';
 
 /** Its slip, or else the day on which it was added. */
 export function captionOf(

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
-import {isPdf} from '../../domain/receipts/importRules';
-import type {Receipt} from '../../domain/receipts/receipt';
-import {thumbnailUri} from '../../services/receipts/thumbnails';
-import {useServices} from '../../store/hooks';
+import {isPdf} from '@/domain/receipts/importRules';
+import type {Receipt} from '@/domain/receipts/receipt';
+import {thumbnailUri} from '@/services/receipts/thumbnails';
+import {useServices} from '@/store/hooks';
 
 /** Undefined while it loads; null when the file is missing, or is a PDF and so has no thumbnail. */
 export function useReceiptUri(

@@ -1,14 +1,14 @@
 import {useCallback, useState, type ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {Dialog} from '../../components/Dialog';
-import {Column, ListCard} from '../../components/layout';
-import {ListRow} from '../../components/ListRow';
-import {Text} from '../../components/Text';
-import {accountName, type Account} from '../../domain/chart/account';
-import {searchAccounts} from '../../domain/chart/accountSearch';
-import {byId} from '../../domain/memo';
-import {useWords} from '../../i18n/useWords';
-import {useBooksPart} from '../../store/hooks';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {Column, ListCard} from '@/components/layout';
+import {ListRow} from '@/components/ListRow';
+import {Text} from '@/components/Text';
+import {accountName, type Account} from '@/domain/chart/account';
+import {searchAccounts} from '@/domain/chart/accountSearch';
+import {byId} from '@/domain/memo';
+import {useWords} from '@/i18n/useWords';
+import {useBooksPart} from '@/store/hooks';
 import {SearchList} from './SearchList';
 
 interface Props {

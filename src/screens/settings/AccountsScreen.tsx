@@ -1,13 +1,13 @@
 import {memo, useCallback, useState, type ReactElement} from 'react';
-import {AccountDialog} from '../../components/AccountDialog';
-import {ListRow} from '../../components/ListRow';
-import {Screen, useHeader} from '../../components/Screen';
-import {accountName, type Account} from '../../domain/chart/account';
-import {searchAccounts} from '../../domain/chart/accountSearch';
-import {newAccount} from '../../domain/chart/editing';
-import {useWords} from '../../i18n/useWords';
-import {saveAccount} from '../../store/chart';
-import {useAppDispatch, useBooksPart} from '../../store/hooks';
+import {AccountDialog} from '@/components/AccountDialog';
+import {ListRow} from '@/components/ListRow';
+import {Screen, useHeader} from '@/components/Screen';
+import {accountName, type Account} from '@/domain/chart/account';
+import {searchAccounts} from '@/domain/chart/accountSearch';
+import {newAccount} from '@/domain/chart/editing';
+import {useWords} from '@/i18n/useWords';
+import {saveAccount} from '@/store/chart';
+import {useAppDispatch, useBooksPart} from '@/store/hooks';
 import {HideToggle} from './HideToggle';
 import {SearchList} from './SearchList';
 

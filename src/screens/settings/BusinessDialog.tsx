@@ -1,14 +1,14 @@
 import {useState, type ReactElement} from 'react';
-import {ChoiceChips} from '../../components/Chip';
-import {Field} from '../../components/Field';
-import {FormDialog} from '../../components/FormDialog';
-import {MONTH_NUMBERS} from '../../components/MonthStepper';
-import {Text} from '../../components/Text';
-import {monthName} from '../../domain/calendar';
-import {isFiscalStartFixed} from '../../domain/settings/business';
-import {useWords} from '../../i18n/useWords';
-import {useAppDispatch, useBooksPart} from '../../store/hooks';
-import {saveBusiness} from '../../store/settings';
+import {ChoiceChips} from '@/components/Chip';
+import {Field} from '@/components/Field';
+import {FormDialog} from '@/components/FormDialog';
+import {MONTH_NUMBERS} from '@/components/MonthStepper';
+import {Text} from '@/components/Text';
+import {monthName} from '@/domain/calendar';
+import {isFiscalStartFixed} from '@/domain/settings/business';
+import {useWords} from '@/i18n/useWords';
+import {useAppDispatch, useBooksPart} from '@/store/hooks';
+import {saveBusiness} from '@/store/settings';
 
 export function BusinessDialog({onClose}: {onClose(): void}): ReactElement {
   const {t, language} = useWords();

@@ -5,10 +5,10 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
-import {postingName} from '../../domain/chart/account';
-import type {Finder, OfAccount} from '../../domain/settings/listing';
-import {useWords} from '../../i18n/useWords';
-import {useChart} from '../../store/hooks';
+import {postingName} from '@/domain/chart/account';
+import type {Finder, OfAccount} from '@/domain/settings/listing';
+import {useWords} from '@/i18n/useWords';
+import {useChart} from '@/store/hooks';
 import {SearchList} from './SearchList';
 
 export interface RowProps<Item> {

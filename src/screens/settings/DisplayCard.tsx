@@ -1,14 +1,11 @@
 import type {ReactElement} from 'react';
-import {ChoiceChips} from '../../components/Chip';
-import {Column} from '../../components/layout';
-import {RowsCard} from '../../components/RowsCard';
-import {LANGUAGE_NAMES} from '../../i18n';
-import {useWords} from '../../i18n/useWords';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {
-  preferencesChanged,
-  preferencesSchema,
-} from '../../store/preferencesSlice';
+import {ChoiceChips} from '@/components/Chip';
+import {Column} from '@/components/layout';
+import {RowsCard} from '@/components/RowsCard';
+import {LANGUAGE_NAMES} from '@/i18n';
+import {useWords} from '@/i18n/useWords';
+import {useAppDispatch, useAppSelector} from '@/store/hooks';
+import {preferencesChanged, preferencesSchema} from '@/store/preferencesSlice';
 
 const {shape} = preferencesSchema;
 

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {Badge} from '../../components/Badge';
-import {IconButton} from '../../components/Button';
-import {useReported} from '../../components/useAttempt';
-import {useWords} from '../../i18n/useWords';
+import {Badge} from '@/components/Badge';
+import {IconButton} from '@/components/Button';
+import {useReported} from '@/components/useAttempt';
+import {useWords} from '@/i18n/useWords';
 
 interface Props {
   name: string;

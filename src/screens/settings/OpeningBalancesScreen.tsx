@@ -1,21 +1,21 @@
 import {useState, type ReactElement} from 'react';
-import {AccountDialog} from '../../components/AccountDialog';
-import {Button} from '../../components/Button';
-import {Field} from '../../components/Field';
-import {FormDialog} from '../../components/FormDialog';
-import {ListCard, Row} from '../../components/layout';
-import {ListRow} from '../../components/ListRow';
-import {Screen, useHeader} from '../../components/Screen';
-import {Text} from '../../components/Text';
-import type {OpeningBalance} from '../../domain/business';
-import {postingName, type Account} from '../../domain/chart/account';
-import {newAccount} from '../../domain/chart/editing';
-import {grouped, yen} from '../../domain/money';
-import {moneyBalances} from '../../domain/settings/openingBalances';
-import {useWords} from '../../i18n/useWords';
-import {saveAccount} from '../../store/chart';
-import {useAppDispatch, useBooksPart, useChart} from '../../store/hooks';
-import {saveOpeningBalance} from '../../store/settings';
+import {AccountDialog} from '@/components/AccountDialog';
+import {Button} from '@/components/Button';
+import {Field} from '@/components/Field';
+import {FormDialog} from '@/components/FormDialog';
+import {ListCard, Row} from '@/components/layout';
+import {ListRow} from '@/components/ListRow';
+import {Screen, useHeader} from '@/components/Screen';
+import {Text} from '@/components/Text';
+import type {OpeningBalance} from '@/domain/business';
+import {postingName, type Account} from '@/domain/chart/account';
+import {newAccount} from '@/domain/chart/editing';
+import {grouped, yen} from '@/domain/money';
+import {moneyBalances} from '@/domain/settings/openingBalances';
+import {useWords} from '@/i18n/useWords';
+import {saveAccount} from '@/store/chart';
+import {useAppDispatch, useBooksPart, useChart} from '@/store/hooks';
+import {saveOpeningBalance} from '@/store/settings';
 
 function BalanceDialog({
   name,

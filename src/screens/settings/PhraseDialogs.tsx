@@ -1,14 +1,14 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Field} from '../../components/Field';
-import {FormDialog} from '../../components/FormDialog';
-import {useToast} from '../../components/Toast';
-import {grouped} from '../../domain/money';
-import type {Phrase} from '../../domain/phrases';
-import {DESCRIPTION_LIMIT, lengthOf} from '../../domain/text';
-import {useWords} from '../../i18n/useWords';
-import {useAppDispatch} from '../../store/hooks';
-import {savePhrase, savePhraseList} from '../../store/settings';
+import {Field} from '@/components/Field';
+import {FormDialog} from '@/components/FormDialog';
+import {useToast} from '@/components/Toast';
+import {grouped} from '@/domain/money';
+import type {Phrase} from '@/domain/phrases';
+import {DESCRIPTION_LIMIT, lengthOf} from '@/domain/text';
+import {useWords} from '@/i18n/useWords';
+import {useAppDispatch} from '@/store/hooks';
+import {savePhrase, savePhraseList} from '@/store/settings';
 import {AccountChoice} from './AccountChoice';
 
 export function NewPhrasesDialog({onClose}: {onClose(): void}): ReactElement {

@@ -1,15 +1,15 @@
 import {memo, useState, type ReactElement} from 'react';
-import {IconButton} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {ListRow} from '../../components/ListRow';
-import {Screen, useHeader} from '../../components/Screen';
-import {useToast} from '../../components/Toast';
-import {useReported} from '../../components/useAttempt';
-import type {Phrase} from '../../domain/phrases';
-import {finderBy} from '../../domain/settings/listing';
-import {useWords} from '../../i18n/useWords';
-import {useAppDispatch, useBooksPart} from '../../store/hooks';
-import {deletePhrase} from '../../store/settings';
+import {IconButton} from '@/components/Button';
+import {EmptyState} from '@/components/EmptyState';
+import {ListRow} from '@/components/ListRow';
+import {Screen, useHeader} from '@/components/Screen';
+import {useToast} from '@/components/Toast';
+import {useReported} from '@/components/useAttempt';
+import type {Phrase} from '@/domain/phrases';
+import {finderBy} from '@/domain/settings/listing';
+import {useWords} from '@/i18n/useWords';
+import {useAppDispatch, useBooksPart} from '@/store/hooks';
+import {deletePhrase} from '@/store/settings';
 import {ByAccountList, type RowProps} from './ByAccountList';
 import {EditPhraseDialog, NewPhrasesDialog} from './PhraseDialogs';
 

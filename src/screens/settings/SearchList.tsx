@@ -7,11 +7,11 @@ import {
   type ReactNode,
 } from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {SearchBox} from '../../components/Field';
-import {Column, Fill, ListCard, Row} from '../../components/layout';
-import {useWords} from '../../i18n/useWords';
+import {Button} from '@/components/Button';
+import {EmptyState} from '@/components/EmptyState';
+import {SearchBox} from '@/components/Field';
+import {Column, Fill, ListCard, Row} from '@/components/layout';
+import {useWords} from '@/i18n/useWords';
 
 interface Props<Item> {
   /** Names the search box. */

@@ -1,12 +1,12 @@
 import {useState, type ReactElement} from 'react';
-import {Field} from '../../components/Field';
-import {FormDialog} from '../../components/FormDialog';
-import type {SubAccount} from '../../domain/chart/account';
-import {newSubAccount} from '../../domain/chart/editing';
-import {Refusal} from '../../domain/problem';
-import {useWords} from '../../i18n/useWords';
-import {saveSubAccount} from '../../store/chart';
-import {useAppDispatch} from '../../store/hooks';
+import {Field} from '@/components/Field';
+import {FormDialog} from '@/components/FormDialog';
+import type {SubAccount} from '@/domain/chart/account';
+import {newSubAccount} from '@/domain/chart/editing';
+import {Refusal} from '@/domain/problem';
+import {useWords} from '@/i18n/useWords';
+import {saveSubAccount} from '@/store/chart';
+import {useAppDispatch} from '@/store/hooks';
 import {AccountChoice} from './AccountChoice';
 
 interface Props {

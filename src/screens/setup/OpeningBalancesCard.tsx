@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useFieldArray, type Control} from 'react-hook-form';
-import {Button, IconButton} from '../../components/Button';
-import {FormField} from '../../components/FormField';
-import {Card, Row} from '../../components/layout';
-import {Heading, Text} from '../../components/Text';
-import {nameProblem} from '../../domain/chart/editing';
-import {tidy} from '../../domain/text';
-import {parseBalance} from '../../domain/typing/amount';
-import {useWords} from '../../i18n/useWords';
+import {Button, IconButton} from '@/components/Button';
+import {FormField} from '@/components/FormField';
+import {Card, Row} from '@/components/layout';
+import {Heading, Text} from '@/components/Text';
+import {nameProblem} from '@/domain/chart/editing';
+import {tidy} from '@/domain/text';
+import {parseBalance} from '@/domain/typing/amount';
+import {useWords} from '@/i18n/useWords';
 import type {SetupForm} from './setupForm';
 
 const BALANCE = {

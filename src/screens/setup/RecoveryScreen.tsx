@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {Icon} from '../../components/Icon';
-import {Card, Row} from '../../components/layout';
-import {Screen} from '../../components/Screen';
-import {Heading, Text} from '../../components/Text';
-import {useReported} from '../../components/useAttempt';
-import type {Problem} from '../../domain/problem';
-import {useWords} from '../../i18n/useWords';
-import {useAppDispatch} from '../../store/hooks';
-import {openBooks, resetSettings} from '../../store/opening';
+import {Button} from '@/components/Button';
+import {Icon} from '@/components/Icon';
+import {Card, Row} from '@/components/layout';
+import {Screen} from '@/components/Screen';
+import {Heading, Text} from '@/components/Text';
+import {useReported} from '@/components/useAttempt';
+import type {Problem} from '@/domain/problem';
+import {useWords} from '@/i18n/useWords';
+import {useAppDispatch} from '@/store/hooks';
+import {openBooks, resetSettings} from '@/store/opening';
 import {RestoreButton} from '../backup/RestoreButton';
 import {useRestore} from '../backup/useRestore';
 

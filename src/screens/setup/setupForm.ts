@@ -1,6 +1,6 @@
-import type {EntityType} from '../../domain/business';
-import type {SetupAnswers} from '../../domain/setup';
-import {parseBalance} from '../../domain/typing/amount';
+import type {EntityType} from '@/domain/business';
+import type {SetupAnswers} from '@/domain/setup';
+import {parseBalance} from '@/domain/typing/amount';
 
 /** The answers as typed. */
 export interface SetupForm {

@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Chip, Chips} from '../../components/Chip';
-import {Dialog} from '../../components/Dialog';
-import {Column, Row} from '../../components/layout';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {accountName} from '../../domain/chart/account';
-import {newDraft, type Draft} from '../../domain/slips/draft';
-import {waysToPay} from '../../domain/slips/paidFrom';
-import {SLIP_TYPES, type SlipType} from '../../domain/slips/slip';
-import {useWords} from '../../i18n/useWords';
-import {useAppDispatch, useChart} from '../../store/hooks';
-import {refreshToday} from '../../store/opening';
-import {themedStyles, useTheme} from '../../theme/styles';
+import {Button} from '@/components/Button';
+import {Chip, Chips} from '@/components/Chip';
+import {Dialog} from '@/components/Dialog';
+import {Column, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {accountName} from '@/domain/chart/account';
+import {newDraft, type Draft} from '@/domain/slips/draft';
+import {waysToPay} from '@/domain/slips/paidFrom';
+import {SLIP_TYPES, type SlipType} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useAppDispatch, useChart} from '@/store/hooks';
+import {refreshToday} from '@/store/opening';
+import {themedStyles, useTheme} from '@/theme/styles';
 
 const WAY_ICONS = {
   pettyCash: 'wallet-outline',

@@ -3,7 +3,7 @@ import {
   checkLimits,
   damaged,
   isKnownEntry,
-} from '../../domain/backup/layout';
+} from '@/domain/backup/layout';
 import {
   BLOCK,
   END_LENGTH,
@@ -11,8 +11,8 @@ import {
   nameIn,
   paddingAfter,
   type Entry,
-} from '../../domain/backup/tar';
-import {Refusal} from '../../domain/problem';
+} from '@/domain/backup/tar';
+import {Refusal} from '@/domain/problem';
 import type {Files} from '../device/types';
 import {inChunks} from './job';
 

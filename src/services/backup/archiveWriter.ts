@@ -1,7 +1,7 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {concatBytes} from '@noble/hashes/utils.js';
-import {SUMS, checkLimits, sumLine} from '../../domain/backup/layout';
-import {END_LENGTH, paddingAfter, toHeader} from '../../domain/backup/tar';
+import {SUMS, checkLimits, sumLine} from '@/domain/backup/layout';
+import {END_LENGTH, paddingAfter, toHeader} from '@/domain/backup/tar';
 import type {Files} from '../device/types';
 import {CHUNK, inChunks} from './job';
 

@@ -1,4 +1,4 @@
-import {Refusal} from '../../domain/problem';
+import {Refusal} from '@/domain/problem';
 import type {Files} from '../device/types';
 
 /** How much of a file is in memory at once. */

@@ -5,7 +5,7 @@ import {
   receiptsOn,
   type Outline,
   type ReceiptFiles,
-} from '../../domain/backup/contents';
+} from '@/domain/backup/contents';
 import {
   DOCUMENTS,
   LOST_MONTHS,
@@ -13,10 +13,10 @@ import {
   lostMonthsSchema,
   monthEntry,
   monthOfEntry,
-} from '../../domain/backup/layout';
-import type {Month} from '../../domain/calendar';
-import {documentsSchema, type Documents} from '../../domain/documents';
-import type {Slip} from '../../domain/slips/slip';
+} from '@/domain/backup/layout';
+import type {Month} from '@/domain/calendar';
+import {documentsSchema, type Documents} from '@/domain/documents';
+import type {Slip} from '@/domain/slips/slip';
 import type {Files, PickedFile} from '../device/types';
 import {reached, stretchOf, type Job} from './job';
 import {readJson, unpack} from './unpack';

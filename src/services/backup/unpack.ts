@@ -7,8 +7,8 @@ import {
   labelSchema,
   sumLine,
   type Label,
-} from '../../domain/backup/layout';
-import {Refusal} from '../../domain/problem';
+} from '@/domain/backup/layout';
+import {Refusal} from '@/domain/problem';
 import type {Files} from '../device/types';
 import {FORMAT} from '../storage/layout';
 import {ArchiveReader} from './archiveReader';

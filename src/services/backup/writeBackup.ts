@@ -2,7 +2,7 @@ import {
   noteReceipts,
   receiptsOn,
   type ReceiptFiles,
-} from '../../domain/backup/contents';
+} from '@/domain/backup/contents';
 import {
   DOCUMENTS,
   LABEL,
@@ -11,12 +11,12 @@ import {
   monthEntry,
   type Label,
   type LostMonths,
-} from '../../domain/backup/layout';
-import {storedMonths, type Books} from '../../domain/books';
-import type {Month} from '../../domain/calendar';
-import {DOCUMENT_NAMES} from '../../domain/documents';
-import {sum} from '../../domain/money';
-import type {Slip} from '../../domain/slips/slip';
+} from '@/domain/backup/layout';
+import {storedMonths, type Books} from '@/domain/books';
+import type {Month} from '@/domain/calendar';
+import {DOCUMENT_NAMES} from '@/domain/documents';
+import {sum} from '@/domain/money';
+import type {Slip} from '@/domain/slips/slip';
 import type {Files} from '../device/types';
 import {FORMAT} from '../storage/layout';
 import {ArchiveWriter} from './archiveWriter';

@@ -1,5 +1,5 @@
 import {createStore, promisifyRequest, type UseStore} from 'idb-keyval';
-import {Refusal} from '../../domain/problem';
+import {Refusal} from '@/domain/problem';
 import {ownName} from './storageName.web';
 
 let store: UseStore | undefined;

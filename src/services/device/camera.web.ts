@@ -1,5 +1,5 @@
-import {i18n} from '../../i18n';
-import {toPicked} from './documents.web';
+import {i18n} from '@/i18n';
+import {toPicked} from './fileDialogs.web';
 import {encodeJpeg} from './images.web';
 import type {Camera} from './types';
 

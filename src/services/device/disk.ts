@@ -1,5 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import {detailOf, Refusal} from '../../domain/problem';
+import {detailOf, Refusal} from '@/domain/problem';
 
 /** With less than this left after a failed write, the cause is the disk. */
 const LOW_SPACE_BYTES = 32 * 1024 * 1024;

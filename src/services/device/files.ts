@@ -1,6 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
-import {Refusal} from '../../domain/problem';
+import {Refusal} from '@/domain/problem';
 import {absolute, erase, moveIn, toUri, writeTo} from './disk';
 import type {Files} from './types';
 

@@ -1,6 +1,6 @@
 /// <reference types="vite/client" />
-import boldUrl from '../../assets/fonts/NotoSansJP-Bold.ttf?url';
-import regularUrl from '../../assets/fonts/NotoSansJP-Regular.ttf?url';
+import boldUrl from '@/assets/fonts/NotoSansJP-Bold.ttf?url';
+import regularUrl from '@/assets/fonts/NotoSansJP-Regular.ttf?url';
 import type {Fonts} from './types';
 
 /** Fetched at start, so that a PDF can be made after the connection has gone. */

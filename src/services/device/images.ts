@@ -1,6 +1,6 @@
 import ImageEditor from '@react-native-community/image-editor';
 import {Image} from 'react-native';
-import {scaledDown} from '../../domain/receipts/imageSize';
+import {scaledDown} from '@/domain/receipts/imageSize';
 import {fromUri, moveIn} from './disk';
 import {files} from './files';
 import type {Images} from './types';

@@ -1,4 +1,4 @@
-import {scaledDown} from '../../domain/receipts/imageSize';
+import {scaledDown} from '@/domain/receipts/imageSize';
 import {blobAt} from './blobStore.web';
 import {files, writeBlob} from './files.web';
 import type {Images} from './types';

@@ -1,5 +1,5 @@
 import {camera} from './camera';
-import {documents} from './documents';
+import {fileDialogs} from './fileDialogs';
 import {files} from './files';
 import {fonts} from './fonts';
 import {images} from './images';
@@ -12,7 +12,7 @@ import type {Device} from './types';
 /** Each part has a `.web` twin, which the browser preview takes in its place. */
 export const device: Device = {
   files,
-  documents,
+  fileDialogs,
   camera,
   images,
   printer,

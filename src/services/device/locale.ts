@@ -1,5 +1,5 @@
 import {getLocales} from 'react-native-localize';
-import type {Language} from '../../domain/text';
+import type {Language} from '@/domain/text';
 
 /** The library reads the browser's languages in the preview. */
 export const deviceLanguage = (): Language =>

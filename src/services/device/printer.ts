@@ -1,5 +1,5 @@
 import RNPrint from 'react-native-print';
-import {detailOf, Refusal} from '../../domain/problem';
+import {detailOf, Refusal} from '@/domain/problem';
 import type {Printer} from './types';
 
 export const printer: Printer = {

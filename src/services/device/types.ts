@@ -1,4 +1,4 @@
-import type {Size} from '../../domain/receipts/imageSize';
+import type {Size} from '@/domain/receipts/imageSize';
 
 /** Scratch files go under this folder; nothing in it is part of the books. */
 export const TEMP_FOLDER = 'tmp';
@@ -54,7 +54,7 @@ export interface OutgoingFile {
 
 export type Outcome = 'done' | 'cancelled';
 
-export interface Documents {
+export interface FileDialogs {
   /** Images and PDFs; none when cancelled. The system may let other kinds through. */
   pickScans(): Promise<PickedFile[]>;
   /** One file of any kind, such as a backup; null when cancelled. */
@@ -129,7 +129,7 @@ export interface SystemSettings {
 
 export interface Device {
   files: Files;
-  documents: Documents;
+  fileDialogs: FileDialogs;
   camera: Camera;
   images: Images;
   printer: Printer;

@@ -1,28 +1,24 @@
 import * as z from 'zod';
-import {profileSchema, sessionSchema} from '../../domain/api/auth';
+import {profileSchema, sessionSchema} from '@/domain/api/auth';
 import {
   batchDetailSchema,
   batchSummarySchema,
   cancellationSchema,
   sentBatchSchema,
-} from '../../domain/api/batch';
+} from '@/domain/api/batch';
 import {
   clientAccountSchema,
   clientSchema,
   firmSchema,
   newPasswordSchema,
   ownFirmSchema,
-} from '../../domain/api/firm';
-import {MAX_KEYS_ASKED} from '../../domain/api/limits';
-import {
-  mediaKey,
-  mediaKeysSchema,
-  storedMediaSchema,
-} from '../../domain/api/media';
-import {MEDIA_TYPES} from '../../domain/api/mediaRules';
-import {pageSchema} from '../../domain/api/paging';
-import {templateSchema} from '../../domain/guided/template';
-import {problem} from '../../domain/problem';
+} from '@/domain/api/firm';
+import {MAX_KEYS_ASKED} from '@/domain/api/limits';
+import {mediaKey, mediaKeysSchema, storedMediaSchema} from '@/domain/api/media';
+import {MEDIA_TYPES} from '@/domain/api/mediaRules';
+import {pageSchema} from '@/domain/api/paging';
+import {templateSchema} from '@/domain/guided/template';
+import {problem} from '@/domain/problem';
 import {FirmApiError, type FirmApi, type FirmApiOptions} from './firmApi';
 import {bearer, createTransport, type Call} from './transport';
 

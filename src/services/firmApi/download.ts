@@ -1,4 +1,4 @@
-import {newId} from '../../domain/id';
+import {newId} from '@/domain/id';
 import {TEMP_FOLDER, type Files} from '../device/types';
 import type {FirmApi} from './firmApi';
 

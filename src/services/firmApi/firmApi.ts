@@ -4,14 +4,14 @@ import type {
   Profile,
   Registration,
   Session,
-} from '../../domain/api/auth';
+} from '@/domain/api/auth';
 import type {
   BatchDetail,
   BatchSummary,
   InboxQuery,
   SentBatch,
   Submission,
-} from '../../domain/api/batch';
+} from '@/domain/api/batch';
 import type {
   Client,
   ClientAccount,
@@ -19,10 +19,10 @@ import type {
   Link,
   OwnFirm,
   Publication,
-} from '../../domain/api/firm';
-import type {StoredMedia} from '../../domain/api/media';
-import type {Page, PageQuery} from '../../domain/api/paging';
-import type {Template} from '../../domain/guided/template';
+} from '@/domain/api/firm';
+import type {StoredMedia} from '@/domain/api/media';
+import type {Page, PageQuery} from '@/domain/api/paging';
+import type {Template} from '@/domain/guided/template';
 
 export {FirmApiError, type FailureKind} from './firmApiError';
 

@@ -1,4 +1,4 @@
-import {Refusal, type Problem} from '../../domain/problem';
+import {Refusal, type Problem} from '@/domain/problem';
 
 /**
  * - `unreachable`: no answer, a timeout, 5xx, 408, 429, or an answer that is not

@@ -1,7 +1,7 @@
 import axios, {type AxiosRequestConfig, type AxiosResponse} from 'axios';
-import {errorSchema} from '../../domain/api/errors';
-import {TIMEOUT_MS} from '../../domain/api/limits';
-import {problem, type Problem} from '../../domain/problem';
+import {errorSchema} from '@/domain/api/errors';
+import {TIMEOUT_MS} from '@/domain/api/limits';
+import {problem, type Problem} from '@/domain/problem';
 import {FirmApiError, type FirmApiOptions} from './firmApi';
 
 export interface Call extends AxiosRequestConfig {

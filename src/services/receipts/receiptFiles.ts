@@ -1,12 +1,12 @@
-import {newId} from '../../domain/id';
-import {Refusal} from '../../domain/problem';
+import {newId} from '@/domain/id';
+import {Refusal} from '@/domain/problem';
 import {
   HEAD_BYTES,
   isWholePdf,
   kindOf,
   TAIL_BYTES,
-} from '../../domain/receipts/fileKind';
-import type {Size} from '../../domain/receipts/imageSize';
+} from '@/domain/receipts/fileKind';
+import type {Size} from '@/domain/receipts/imageSize';
 import {
   checkBytes,
   checkKind,
@@ -15,8 +15,8 @@ import {
   shownName,
   STORED_FORMS,
   type StoredKind,
-} from '../../domain/receipts/importRules';
-import type {Receipt} from '../../domain/receipts/receipt';
+} from '@/domain/receipts/importRules';
+import type {Receipt} from '@/domain/receipts/receipt';
 import {TEMP_FOLDER, type Device, type PickedFile} from '../device/types';
 import {makeThumbnail, thumbnailPath} from './thumbnails';
 

@@ -1,5 +1,5 @@
-import {newId} from '../../domain/id';
-import type {Receipt} from '../../domain/receipts/receipt';
+import {newId} from '@/domain/id';
+import type {Receipt} from '@/domain/receipts/receipt';
 import {TEMP_FOLDER, type Device} from '../device/types';
 
 /** A grid of full photos would hold 48 MB of memory for each tile. */

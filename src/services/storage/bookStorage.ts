@@ -4,12 +4,12 @@ import {
   type Books,
   type Change,
   type Months,
-} from '../../domain/books';
-import type {Day, Month} from '../../domain/calendar';
-import {documentsSchema, type Documents} from '../../domain/documents';
-import {newId} from '../../domain/id';
-import {Refusal} from '../../domain/problem';
-import type {Numbering} from '../../domain/slips/numbering';
+} from '@/domain/books';
+import type {Day, Month} from '@/domain/calendar';
+import {documentsSchema, type Documents} from '@/domain/documents';
+import {newId} from '@/domain/id';
+import {Refusal} from '@/domain/problem';
+import type {Numbering} from '@/domain/slips/numbering';
 import {checkChange} from './changeCheck';
 import type {KeyValueStore} from './keyValueStore';
 import {

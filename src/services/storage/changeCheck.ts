@@ -1,10 +1,10 @@
-import {requireMonths, type Books, type Change} from '../../domain/books';
-import {monthSchema} from '../../domain/calendar';
-import {DOCUMENT_NAMES, documentsSchema} from '../../domain/documents';
-import {isSlipOf} from '../../domain/slips/storedSlip';
+import {requireMonths, type Books, type Change} from '@/domain/books';
+import {monthSchema} from '@/domain/calendar';
+import {DOCUMENT_NAMES, documentsSchema} from '@/domain/documents';
+import {isSlipOf} from '@/domain/slips/storedSlip';
 
 /** Of a list, only the items that are new: the rest were checked on their way in. */
-function news(value: unknown, before: unknown): unknown {
+function addedItems(value: unknown, before: unknown): unknown {
   if (!Array.isArray(value) || !Array.isArray(before)) {
     return value;
   }
@@ -16,7 +16,9 @@ function news(value: unknown, before: unknown): unknown {
 export function checkChange(books: Books | null, change: Change): void {
   for (const name of DOCUMENT_NAMES) {
     if (change[name] !== undefined) {
-      documentsSchema.shape[name].parse(news(change[name], books?.[name]));
+      documentsSchema.shape[name].parse(
+        addedItems(change[name], books?.[name]),
+      );
     }
   }
   for (const [month, slips] of Object.entries(change.months ?? {})) {
@@ -24,7 +26,7 @@ export function checkChange(books: Books | null, change: Change): void {
     if (books) {
       requireMonths(books, [month]);
     }
-    const added = news(slips, books?.months[month]) as unknown[];
+    const added = addedItems(slips, books?.months[month]) as unknown[];
     if (!added.every(slip => isSlipOf(month, slip))) {
       throw new Error(`A slip does not belong in ${month}`);
     }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import type {Months} from '../../domain/books';
-import type {Month} from '../../domain/calendar';
-import {summarise} from '../../domain/summary';
+import type {Months} from '@/domain/books';
+import type {Month} from '@/domain/calendar';
+import {summarise} from '@/domain/summary';
 import {corrupt} from './values';
 
 /** Raise it, with a tested migration, whenever a stored shape changes. */

@@ -1,20 +1,15 @@
 import * as z from 'zod';
-import type {Books, Months} from '../../domain/books';
-import {
-  monthOf,
-  monthSchema,
-  type Day,
-  type Month,
-} from '../../domain/calendar';
+import type {Books, Months} from '@/domain/books';
+import {monthOf, monthSchema, type Day, type Month} from '@/domain/calendar';
 import {
   DOCUMENT_NAMES,
   documentsSchema,
   type Documents,
-} from '../../domain/documents';
-import {entryWindow} from '../../domain/fiscalYear';
-import {Refusal, problemOf} from '../../domain/problem';
-import {isSlipOf} from '../../domain/slips/storedSlip';
-import {isSummary} from '../../domain/summary';
+} from '@/domain/documents';
+import {entryWindow} from '@/domain/fiscalYear';
+import {Refusal, problemOf} from '@/domain/problem';
+import {isSlipOf} from '@/domain/slips/storedSlip';
+import {isSummary} from '@/domain/summary';
 import type {KeyValueStore} from './keyValueStore';
 import {
   MONTH_LIST,

@@ -1,5 +1,5 @@
-import {memo} from '../../domain/memo';
-import {Refusal, detailOf} from '../../domain/problem';
+import {memo} from '@/domain/memo';
+import {Refusal, detailOf} from '@/domain/problem';
 import type {KeyValueStore} from './keyValueStore';
 
 /**

@@ -1,11 +1,11 @@
-import {toLink} from '../../domain/api/firm';
-import {Refusal} from '../../domain/problem';
+import {toLink} from '@/domain/api/firm';
+import {Refusal} from '@/domain/problem';
 import {
   isForOtherBooks,
   linkAsReported,
   linkedTo,
   unlinked,
-} from '../../domain/sending/link';
+} from '@/domain/sending/link';
 import {firmChanged} from '../firmSlice';
 import {profileRead} from '../sessionSlice';
 import {selectBooks, type Thunk} from '../state';

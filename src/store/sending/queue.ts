@@ -1,6 +1,6 @@
-import type {Period} from '../../domain/calendar';
-import {Refusal} from '../../domain/problem';
-import {cancel, enqueue, queuedBatch} from '../../domain/sending/queue';
+import type {Period} from '@/domain/calendar';
+import {Refusal} from '@/domain/problem';
+import {cancel, enqueue, queuedBatch} from '@/domain/sending/queue';
 import {commit} from '../commit';
 import {syncWithFirm} from '../firmSync';
 import type {Thunk} from '../state';

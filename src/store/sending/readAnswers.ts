@@ -1,21 +1,21 @@
-import type {BatchSummary} from '../../domain/api/batch';
-import {MAX_PAGE_SIZE} from '../../domain/api/limits';
-import {problem} from '../../domain/problem';
-import type {History} from '../../domain/sending/batch';
+import type {BatchSummary} from '@/domain/api/batch';
+import {MAX_PAGE_SIZE} from '@/domain/api/limits';
+import {problem} from '@/domain/problem';
+import type {BatchLog} from '@/domain/sending/batch';
 import {
   batchesThatAre,
   isBehindHorizon,
   isUnknown,
   trimmed,
-} from '../../domain/sending/history';
-import {applyAnswer, fail} from '../../domain/sending/queue';
-import type {FirmApi} from '../../services/firmApi/firmApi';
+} from '@/domain/sending/batchLog';
+import {applyAnswer, fail} from '@/domain/sending/queue';
+import type {FirmApi} from '@/services/firmApi/firmApi';
 import type {Thunk} from '../state';
 import {catchUp} from './catchUp';
 import type {Round} from './round';
 
 /** Newest first, back to where nothing can be news. `lost` were submitted and are not there. */
-async function recentBatches(api: FirmApi, history: History) {
+async function recentBatches(api: FirmApi, history: BatchLog) {
   const lost = new Set(batchesThatAre(history, 'submitted').map(({id}) => id));
   const summaries: BatchSummary[] = [];
   let cursor: string | undefined;

@@ -1,6 +1,6 @@
-import type {Books, Change} from '../../domain/books';
-import {problemOf, Refusal, type Problem} from '../../domain/problem';
-import {FirmApiError, type FirmApi} from '../../services/firmApi/firmApi';
+import type {Books, Change} from '@/domain/books';
+import {problemOf, Refusal, type Problem} from '@/domain/problem';
+import {FirmApiError, type FirmApi} from '@/services/firmApi/firmApi';
 import {commit} from '../commit';
 import {firmApi} from '../session';
 import type {Thunk} from '../state';
@@ -15,11 +15,11 @@ export interface Round {
 }
 
 export const startRound = (): Thunk<Round> => (dispatch, getState) => {
-  const {era} = getState().firm;
+  const {generation} = getState().firm;
   const guarded: Round['commit'] = recipe =>
     dispatch(
       commit(books => {
-        if (getState().firm.era !== era) {
+        if (getState().firm.generation !== generation) {
           throw new Refusal('api.cancelled');
         }
         return recipe(books);

@@ -1,10 +1,10 @@
-import type {Submission} from '../../domain/api/batch';
-import {aboutSlip} from '../../domain/api/batchRules';
-import {mediaKey} from '../../domain/api/media';
-import {sizeProblem} from '../../domain/api/mediaRules';
-import type {Books} from '../../domain/books';
-import {problem, type Problem} from '../../domain/problem';
-import {batchesThatAre} from '../../domain/sending/history';
+import type {Submission} from '@/domain/api/batch';
+import {aboutSlip} from '@/domain/api/batchRules';
+import {mediaKey} from '@/domain/api/media';
+import {sizeProblem} from '@/domain/api/mediaRules';
+import type {Books} from '@/domain/books';
+import {problem, type Problem} from '@/domain/problem';
+import {batchesThatAre} from '@/domain/sending/batchLog';
 import {
   applyAnswer,
   fail,
@@ -12,8 +12,8 @@ import {
   markTried,
   queuedBatch,
   submissionOf,
-} from '../../domain/sending/queue';
-import type {Slip} from '../../domain/slips/slip';
+} from '@/domain/sending/queue';
+import type {Slip} from '@/domain/slips/slip';
 import {firmChanged} from '../firmSlice';
 import {readBooks} from '../reports';
 import type {Thunk} from '../state';

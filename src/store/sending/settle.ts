@@ -1,5 +1,5 @@
-import type {Books, Change} from '../../domain/books';
-import {applyAnswer} from '../../domain/sending/queue';
+import type {Books, Change} from '@/domain/books';
+import {applyAnswer} from '@/domain/sending/queue';
 import type {Round} from './round';
 
 /**

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import type {Client} from '../../../domain/api/firm';
-import {useWords} from '../../../i18n/useWords';
+import type {Client} from '@/domain/api/firm';
+import {useWords} from '@/i18n/useWords';
 import {RowActions} from '../RowActions';
 import {ResetDialog} from './ResetDialog';
 

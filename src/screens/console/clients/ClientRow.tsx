@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Badge} from '../../../components/Badge';
-import {Icon} from '../../../components/Icon';
-import {Column} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import type {Client} from '../../../domain/api/firm';
-import {formatDay, localDay, monthName} from '../../../domain/calendar';
-import {useWords} from '../../../i18n/useWords';
+import {Badge} from '@/components/Badge';
+import {Icon} from '@/components/Icon';
+import {Column} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import type {Client} from '@/domain/api/firm';
+import {formatDay, localDay, monthName} from '@/domain/calendar';
+import {useWords} from '@/i18n/useWords';
 
 interface Props {
   client: Client;

@@ -1,16 +1,16 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Confirm} from '../../../components/Dialog';
-import {Card, Column, Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {useToast} from '../../../components/Toast';
-import {useReported} from '../../../components/useAttempt';
-import type {OwnFirm} from '../../../domain/api/firm';
-import {formatInviteCode} from '../../../domain/api/inviteCode';
-import {useWords} from '../../../i18n/useWords';
-import {useAppSelector, useServices} from '../../../store/hooks';
-import {useGetFirmApi} from '../../../store/sessionHooks';
+import {Button} from '@/components/Button';
+import {Confirm} from '@/components/Dialog';
+import {Card, Column, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {useToast} from '@/components/Toast';
+import {useReported} from '@/components/useAttempt';
+import type {OwnFirm} from '@/domain/api/firm';
+import {formatInviteCode} from '@/domain/api/inviteCode';
+import {useWords} from '@/i18n/useWords';
+import {useAppSelector, useServices} from '@/store/hooks';
+import {useGetFirmApi} from '@/store/sessionHooks';
 
 interface Props {
   firm: OwnFirm;
@@ -30,7 +30,7 @@ export function InviteCard({firm, onChanged}: Props): ReactElement {
   const invitation = t('console.invitation', {firm: firm.name, address, code});
   const share = () =>
     report(async () => {
-      if ((await device.documents.shareText(invitation)) === 'copied') {
+      if ((await device.fileDialogs.shareText(invitation)) === 'copied') {
         toast({text: t('console.copied')});
       }
     });

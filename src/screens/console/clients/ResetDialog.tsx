@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
-import {ErrorText} from '../../../components/Field';
-import {Text} from '../../../components/Text';
-import {useAttempt} from '../../../components/useAttempt';
-import type {Client} from '../../../domain/api/firm';
-import {useWords} from '../../../i18n/useWords';
-import {useServices} from '../../../store/hooks';
-import {useGetFirmApi} from '../../../store/sessionHooks';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {ErrorText} from '@/components/Field';
+import {Text} from '@/components/Text';
+import {useAttempt} from '@/components/useAttempt';
+import type {Client} from '@/domain/api/firm';
+import {useWords} from '@/i18n/useWords';
+import {useServices} from '@/store/hooks';
+import {useGetFirmApi} from '@/store/sessionHooks';
 
 interface Props {
   client: Client;
@@ -26,7 +26,7 @@ export function ResetDialog({client, onClose}: Props): ReactElement {
     run(async () => setPassword(await getApi().resetClientPassword(client.id)));
   const share = () =>
     run(async () =>
-      setCopied((await device.documents.shareText(password)) === 'copied'),
+      setCopied((await device.fileDialogs.shareText(password)) === 'copied'),
     );
   return (
     <Dialog

@@ -1,12 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
-import {Dialog} from '../../../components/Dialog';
-import {EmptyState} from '../../../components/EmptyState';
-import {SearchBox} from '../../../components/Field';
-import {ListRow} from '../../../components/ListRow';
-import type {FirmAccount} from '../../../domain/guided/firmAccounts';
-import {search} from '../../../domain/search/match';
-import {useWords} from '../../../i18n/useWords';
+import {Dialog} from '@/components/Dialog';
+import {EmptyState} from '@/components/EmptyState';
+import {SearchBox} from '@/components/Field';
+import {ListRow} from '@/components/ListRow';
+import type {FirmAccount} from '@/domain/guided/firmAccounts';
+import {search} from '@/domain/search/match';
+import {useWords} from '@/i18n/useWords';
 import {accountLabel, clientLabel} from '../templates/labels';
 
 interface Props {

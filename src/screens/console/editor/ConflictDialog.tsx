@@ -1,18 +1,11 @@
 import type {ReactElement} from 'react';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
-import {Card} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {
-  promptOf,
-  templateName,
-  type Template,
-} from '../../../domain/guided/template';
-import {
-  asNewTemplate,
-  type TemplateDraft,
-} from '../../../domain/guided/templateDraft';
-import {useWords} from '../../../i18n/useWords';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {Card} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {promptOf, templateName, type Template} from '@/domain/guided/template';
+import {asNewTemplate, type TemplateDraft} from '@/domain/guided/templateDraft';
+import {useWords} from '@/i18n/useWords';
 
 interface Props {
   draft: TemplateDraft;

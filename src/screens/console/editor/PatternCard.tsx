@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {Banner} from '../../../components/Banner';
-import {Card, Column} from '../../../components/layout';
-import {Heading, Text} from '../../../components/Text';
-import {USUAL_LENGTH, estimatedLength} from '../../../domain/guided/pattern';
-import {patternProblems} from '../../../domain/guided/template';
-import {DESCRIPTION_LIMIT} from '../../../domain/text';
-import {useWords} from '../../../i18n/useWords';
+import {Banner} from '@/components/Banner';
+import {Card, Column} from '@/components/layout';
+import {Heading, Text} from '@/components/Text';
+import {USUAL_LENGTH, estimatedLength} from '@/domain/guided/pattern';
+import {patternProblems} from '@/domain/guided/template';
+import {DESCRIPTION_LIMIT} from '@/domain/text';
+import {useWords} from '@/i18n/useWords';
 import {PatternText} from '../templates/PatternText';
 import type {Editing} from './editing';
 import {PatternField} from './PatternField';

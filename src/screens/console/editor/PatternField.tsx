@@ -1,9 +1,9 @@
 import {useRef, useState, type ReactElement} from 'react';
-import {Chip, Chips} from '../../../components/Chip';
-import {Field} from '../../../components/Field';
-import {withPlaceholder} from '../../../domain/guided/pattern';
-import {placeholdersIn, promptOf} from '../../../domain/guided/template';
-import {useWords} from '../../../i18n/useWords';
+import {Chip, Chips} from '@/components/Chip';
+import {Field} from '@/components/Field';
+import {withPlaceholder} from '@/domain/guided/pattern';
+import {placeholdersIn, promptOf} from '@/domain/guided/template';
+import {useWords} from '@/i18n/useWords';
 import type {Editing} from './editing';
 
 /** The pattern as text, under a chip for each question that puts it in at the caret. */

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {ErrorText} from '../../../components/Field';
-import type {Problem} from '../../../domain/problem';
-import {useWords} from '../../../i18n/useWords';
+import {ErrorText} from '@/components/Field';
+import type {Problem} from '@/domain/problem';
+import {useWords} from '@/i18n/useWords';
 
 export function Problems({of}: {of: readonly Problem[]}): ReactElement {
   const {explain} = useWords();

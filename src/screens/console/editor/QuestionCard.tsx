@@ -1,24 +1,24 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {IconButton} from '../../../components/Button';
-import {ChoiceChips} from '../../../components/Chip';
-import {Confirm} from '../../../components/Dialog';
-import {Field} from '../../../components/Field';
-import {Card, Column, Row} from '../../../components/layout';
+import {IconButton} from '@/components/Button';
+import {ChoiceChips} from '@/components/Chip';
+import {Confirm} from '@/components/Dialog';
+import {Field} from '@/components/Field';
+import {Card, Column, Row} from '@/components/layout';
 import {
   QUESTION_KINDS,
   choiceProblems,
   promptProblems,
-} from '../../../domain/guided/template';
+} from '@/domain/guided/template';
 import {
   changeQuestion,
   moveQuestion,
   removeQuestion,
   type QuestionDraft,
-} from '../../../domain/guided/templateDraft';
-import type {Problem} from '../../../domain/problem';
-import {useWords} from '../../../i18n/useWords';
-import {useLayout} from '../../../theme/styles';
+} from '@/domain/guided/templateDraft';
+import type {Problem} from '@/domain/problem';
+import {useWords} from '@/i18n/useWords';
+import {useLayout} from '@/theme/styles';
 import type {Editing} from './editing';
 
 interface Props extends Editing {

@@ -1,23 +1,23 @@
 import type {StaticScreenProps} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {Column, Row} from '../../../components/layout';
-import {Screen, useHeader} from '../../../components/Screen';
-import {useToast} from '../../../components/Toast';
-import {useAttempt} from '../../../components/useAttempt';
-import type {FirmAccount} from '../../../domain/guided/firmAccounts';
-import {templateName, type Template} from '../../../domain/guided/template';
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {Column, Row} from '@/components/layout';
+import {Screen, useHeader} from '@/components/Screen';
+import {useToast} from '@/components/Toast';
+import {useAttempt} from '@/components/useAttempt';
+import type {FirmAccount} from '@/domain/guided/firmAccounts';
+import {templateName, type Template} from '@/domain/guided/template';
 import {
-  contentOf,
+  templateFromDraft,
   draftProblems,
   sameContent,
   templateDraft,
   type TemplateDraft,
-} from '../../../domain/guided/templateDraft';
-import {useWords} from '../../../i18n/useWords';
-import {useGetFirmApi} from '../../../store/sessionHooks';
-import {publishDraft} from '../../../store/templatesPublishing';
+} from '@/domain/guided/templateDraft';
+import {useWords} from '@/i18n/useWords';
+import {useGetFirmApi} from '@/store/sessionHooks';
+import {publishDraft} from '@/store/templatesPublishing';
 import {ConflictDialog} from './ConflictDialog';
 import {EditorForm} from './EditorForm';
 import {TryDialog} from './TryDialog';
@@ -42,7 +42,7 @@ export function TemplateEditorScreen({route: {params}}: Props): ReactElement {
   const {question, leave} = useLeaveGuard(edited);
   useHeader(t(draft.baseVersion ? 'template.edit' : 'template.new'));
 
-  const content = contentOf(draft);
+  const content = templateFromDraft(draft);
   const [problem] = draftProblems(draft);
   const ifSound = (action: () => void) => () =>
     problem ? setChecked(true) : action();

@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
-import {Column, Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import type {Template} from '../../../domain/guided/template';
-import {useWords} from '../../../i18n/useWords';
-import {themedStyles} from '../../../theme/styles';
-import {InterviewPanel} from '../../guided/InterviewPanel';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {Column, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import type {Template} from '@/domain/guided/template';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
+import {InterviewPanel} from '@/screens/guided/InterviewPanel';
 
 /** The client's own interview, on a template that need not be published. */
 export function TryDialog({

@@ -1,5 +1,5 @@
-import type {TemplateContent} from '../../../domain/guided/template';
-import type {TemplateDraft} from '../../../domain/guided/templateDraft';
+import type {TemplateContent} from '@/domain/guided/template';
+import type {TemplateDraft} from '@/domain/guided/templateDraft';
 
 /** What each card of the editor is given. */
 export interface Editing {

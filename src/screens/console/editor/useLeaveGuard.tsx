@@ -4,8 +4,8 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
-import {Confirm} from '../../../components/Dialog';
-import {useWords} from '../../../i18n/useWords';
+import {Confirm} from '@/components/Dialog';
+import {useWords} from '@/i18n/useWords';
 
 /** Asks before edits are left behind. `leave` goes back without asking. */
 export function useLeaveGuard(

@@ -1,16 +1,16 @@
 import {useState, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
-import {Chip} from '../../../components/Chip';
-import {Dialog} from '../../../components/Dialog';
-import {Pending} from '../../../components/EmptyState';
-import {SearchBox} from '../../../components/Field';
-import {ListRow} from '../../../components/ListRow';
-import type {Client} from '../../../domain/api/firm';
-import {allPages} from '../../../domain/api/paging';
-import {search, searchKey} from '../../../domain/search/match';
-import {useWords} from '../../../i18n/useWords';
-import type {FirmApi} from '../../../services/firmApi/firmApi';
-import {useRemote} from '../../../store/sessionHooks';
+import {Chip} from '@/components/Chip';
+import {Dialog} from '@/components/Dialog';
+import {Pending} from '@/components/EmptyState';
+import {SearchBox} from '@/components/Field';
+import {ListRow} from '@/components/ListRow';
+import type {Client} from '@/domain/api/firm';
+import {allPages} from '@/domain/api/paging';
+import {search, searchKey} from '@/domain/search/match';
+import {useWords} from '@/i18n/useWords';
+import type {FirmApi} from '@/services/firmApi/firmApi';
+import {useRemote} from '@/store/sessionHooks';
 
 export type ChosenClient = Pick<Client, 'id' | 'name'>;
 

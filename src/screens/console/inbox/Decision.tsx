@@ -1,14 +1,14 @@
 import {useState, type ReactElement} from 'react';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {Confirm} from '../../../components/Dialog';
-import {Column, Row} from '../../../components/layout';
-import {useToast} from '../../../components/Toast';
-import {useAttempt} from '../../../components/useAttempt';
-import type {BatchSummary} from '../../../domain/api/batch';
-import {problemOf} from '../../../domain/problem';
-import {useWords} from '../../../i18n/useWords';
-import {useGetFirmApi} from '../../../store/sessionHooks';
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {Confirm} from '@/components/Dialog';
+import {Column, Row} from '@/components/layout';
+import {useToast} from '@/components/Toast';
+import {useAttempt} from '@/components/useAttempt';
+import type {BatchSummary} from '@/domain/api/batch';
+import {problemOf} from '@/domain/problem';
+import {useWords} from '@/i18n/useWords';
+import {useGetFirmApi} from '@/store/sessionHooks';
 import {useLeaveGuard} from '../editor/useLeaveGuard';
 import {ReturnDialog} from './ReturnDialog';
 

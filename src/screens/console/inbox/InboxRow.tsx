@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ListRow} from '../../../components/ListRow';
-import type {BatchSummary} from '../../../domain/api/batch';
-import {formatPeriod} from '../../../domain/calendar';
-import {periodOf} from '../../../domain/sending/batch';
-import {useWords} from '../../../i18n/useWords';
-import {countsText, dayText} from '../../firm/batchWords';
+import {ListRow} from '@/components/ListRow';
+import type {BatchSummary} from '@/domain/api/batch';
+import {formatPeriod} from '@/domain/calendar';
+import {periodOf} from '@/domain/sending/batch';
+import {useWords} from '@/i18n/useWords';
+import {countsText, dayText} from '@/screens/firm/batchWords';
 
 export function InboxRow({batch}: {batch: BatchSummary}): ReactElement {
   const words = useWords();

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
-import {FormField} from '../../../components/FormField';
-import {useAttempt} from '../../../components/useAttempt';
-import {noteProblem} from '../../../domain/api/batchRules';
-import {useWords} from '../../../i18n/useWords';
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {FormField} from '@/components/FormField';
+import {useAttempt} from '@/components/useAttempt';
+import {noteProblem} from '@/domain/api/batchRules';
+import {useWords} from '@/i18n/useWords';
 
 interface Props {
   /** As it was left the last time, so that staff can look at more slips and add to it. */

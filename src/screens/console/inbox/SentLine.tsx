@@ -1,22 +1,18 @@
 import type {ReactElement} from 'react';
-import {Column, Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {
-  findAccount,
-  postingName,
-  type Chart,
-} from '../../../domain/chart/account';
-import {isOutdated} from '../../../domain/guided/compose';
-import {promptOf, templateName} from '../../../domain/guided/template';
-import {yen} from '../../../domain/money';
+import {Column, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {findAccount, postingName, type Chart} from '@/domain/chart/account';
+import {isOutdated} from '@/domain/guided/compose';
+import {promptOf, templateName} from '@/domain/guided/template';
+import {yen} from '@/domain/money';
 import {
   ACCOUNT_FIELD,
   SIDES,
   SUB_FIELD,
   type SlipLine,
-} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {themedStyles} from '../../../theme/styles';
+} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
 
 function Answers({line}: {line: SlipLine}): ReactElement | null {
   const {t, language} = useWords();

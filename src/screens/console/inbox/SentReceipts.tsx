@@ -5,18 +5,18 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {ChoiceChips} from '../../../components/Chip';
-import {Pending} from '../../../components/EmptyState';
-import {Column, Fill} from '../../../components/layout';
-import {ReceiptView} from '../../../components/viewers/ReceiptView';
-import type {SentReceipt} from '../../../domain/api/batch';
-import {newId} from '../../../domain/id';
-import {storedFormOf} from '../../../domain/receipts/importRules';
-import {useWords} from '../../../i18n/useWords';
-import {TEMP_FOLDER} from '../../../services/device/types';
-import {downloadTo} from '../../../services/firmApi/download';
-import {useServices} from '../../../store/hooks';
-import {useRemote} from '../../../store/sessionHooks';
+import {ChoiceChips} from '@/components/Chip';
+import {Pending} from '@/components/EmptyState';
+import {Column, Fill} from '@/components/layout';
+import {ReceiptView} from '@/components/viewers/ReceiptView';
+import type {SentReceipt} from '@/domain/api/batch';
+import {newId} from '@/domain/id';
+import {storedFormOf} from '@/domain/receipts/importRules';
+import {useWords} from '@/i18n/useWords';
+import {TEMP_FOLDER} from '@/services/device/types';
+import {downloadTo} from '@/services/firmApi/download';
+import {useServices} from '@/store/hooks';
+import {useRemote} from '@/store/sessionHooks';
 
 /** A client's file is on the staff's device only for as long as it is shown. */
 function RemoteReceipt({receipt}: {receipt: SentReceipt}): ReactElement {

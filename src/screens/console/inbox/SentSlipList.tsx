@@ -1,17 +1,17 @@
 import {memo, useEffect, useRef, type ReactElement} from 'react';
 import {FlatList, useWindowDimensions} from 'react-native';
-import {TypeBadge} from '../../../components/Badge';
-import {Icon} from '../../../components/Icon';
-import {Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import type {SentSlip} from '../../../domain/api/batch';
-import {formatShortDay} from '../../../domain/calendar';
-import {yen} from '../../../domain/money';
-import {totalOf} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {themedStyles} from '../../../theme/styles';
-import {headlineOf} from '../../slips/list/listed';
+import {TypeBadge} from '@/components/Badge';
+import {Icon} from '@/components/Icon';
+import {Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import type {SentSlip} from '@/domain/api/batch';
+import {formatShortDay} from '@/domain/calendar';
+import {yen} from '@/domain/money';
+import {totalOf} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
+import {headlineOf} from '@/screens/slips/list/listed';
 
 interface RowProps {
   slip: SentSlip;

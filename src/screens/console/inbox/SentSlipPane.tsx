@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {IconButton} from '../../../components/Button';
-import {EmptyState} from '../../../components/EmptyState';
-import {Fill, Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import type {BatchDetail} from '../../../domain/api/batch';
-import {grouped} from '../../../domain/money';
-import {useWords} from '../../../i18n/useWords';
-import {useLayout} from '../../../theme/styles';
+import {IconButton} from '@/components/Button';
+import {EmptyState} from '@/components/EmptyState';
+import {Fill, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import type {BatchDetail} from '@/domain/api/batch';
+import {grouped} from '@/domain/money';
+import {useWords} from '@/i18n/useWords';
+import {useLayout} from '@/theme/styles';
 import {SentReceipts} from './SentReceipts';
 import {SentSlipSheet} from './SentSlipSheet';
 

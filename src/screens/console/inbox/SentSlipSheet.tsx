@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Column, Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import type {SentSlip} from '../../../domain/api/batch';
-import {formatDay} from '../../../domain/calendar';
-import type {Chart} from '../../../domain/chart/account';
-import {sum, yen} from '../../../domain/money';
-import {totalOf} from '../../../domain/slips/slip';
-import {taxByCategory} from '../../../domain/tax';
-import {useWords} from '../../../i18n/useWords';
-import {useTheme} from '../../../theme/styles';
-import {markText} from '../../firm/batchWords';
+import {Column, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import type {SentSlip} from '@/domain/api/batch';
+import {formatDay} from '@/domain/calendar';
+import type {Chart} from '@/domain/chart/account';
+import {sum, yen} from '@/domain/money';
+import {totalOf} from '@/domain/slips/slip';
+import {taxByCategory} from '@/domain/tax';
+import {useWords} from '@/i18n/useWords';
+import {useTheme} from '@/theme/styles';
+import {markText} from '@/screens/firm/batchWords';
 import {SentLine} from './SentLine';
 
 export function SentSlipSheet({

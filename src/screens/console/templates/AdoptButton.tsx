@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import {Button} from '../../../components/Button';
-import {ErrorText} from '../../../components/Field';
-import {Column, Row} from '../../../components/layout';
-import {useToast} from '../../../components/Toast';
-import {useAttempt} from '../../../components/useAttempt';
-import {missingStarters} from '../../../domain/guided/starters';
-import type {Template} from '../../../domain/guided/template';
-import {useWords} from '../../../i18n/useWords';
-import {useGetFirmApi} from '../../../store/sessionHooks';
-import {adoptStarters} from '../../../store/templatesPublishing';
+import {Button} from '@/components/Button';
+import {ErrorText} from '@/components/Field';
+import {Column, Row} from '@/components/layout';
+import {useToast} from '@/components/Toast';
+import {useAttempt} from '@/components/useAttempt';
+import {missingStarters} from '@/domain/guided/starters';
+import type {Template} from '@/domain/guided/template';
+import {useWords} from '@/i18n/useWords';
+import {useGetFirmApi} from '@/store/sessionHooks';
+import {adoptStarters} from '@/store/templatesPublishing';
 
 interface Props {
   templates: readonly Template[];

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {Text} from '../../../components/Text';
-import {piecesOf} from '../../../domain/guided/compose';
-import {promptOf, type TemplateContent} from '../../../domain/guided/template';
-import {useWords} from '../../../i18n/useWords';
-import {themedStyles} from '../../../theme/styles';
+import {Text} from '@/components/Text';
+import {piecesOf} from '@/domain/guided/compose';
+import {promptOf, type TemplateContent} from '@/domain/guided/template';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
 
 /** A pattern with each question's wording in the place of its answer. */
 export function PatternText({

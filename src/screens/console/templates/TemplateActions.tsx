@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {templateName, type Template} from '../../../domain/guided/template';
+import {templateName, type Template} from '@/domain/guided/template';
 import {
   asNewTemplate,
   templateDraft,
   type TemplateDraft,
-} from '../../../domain/guided/templateDraft';
-import {useWords} from '../../../i18n/useWords';
+} from '@/domain/guided/templateDraft';
+import {useWords} from '@/i18n/useWords';
 import {TryDialog} from '../editor/TryDialog';
 import {RowActions} from '../RowActions';
 

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Badge} from '../../../components/Badge';
-import {IconButton} from '../../../components/Button';
-import {Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import type {ListedTemplate} from '../../../domain/guided/firmAccounts';
-import {templateName} from '../../../domain/guided/template';
-import {useWords} from '../../../i18n/useWords';
+import {Badge} from '@/components/Badge';
+import {IconButton} from '@/components/Button';
+import {Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import type {ListedTemplate} from '@/domain/guided/firmAccounts';
+import {templateName} from '@/domain/guided/template';
+import {useWords} from '@/i18n/useWords';
 import {fullAccountLabel} from './labels';
 import {PatternText} from './PatternText';
 

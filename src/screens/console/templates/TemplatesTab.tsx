@@ -1,23 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
-import {Button} from '../../../components/Button';
-import {EmptyState, Pending} from '../../../components/EmptyState';
-import {SearchBox} from '../../../components/Field';
-import {Fill, Row} from '../../../components/layout';
-import {allPages} from '../../../domain/api/paging';
-import {
-  firmAccounts,
-  listedTemplates,
-} from '../../../domain/guided/firmAccounts';
-import type {Template} from '../../../domain/guided/template';
-import {
-  templateDraft,
-  type TemplateDraft,
-} from '../../../domain/guided/templateDraft';
-import {search} from '../../../domain/search/match';
-import {useWords} from '../../../i18n/useWords';
-import type {FirmApi} from '../../../services/firmApi/firmApi';
-import {useRemote} from '../../../store/sessionHooks';
+import {Button} from '@/components/Button';
+import {EmptyState, Pending} from '@/components/EmptyState';
+import {SearchBox} from '@/components/Field';
+import {Fill, Row} from '@/components/layout';
+import {allPages} from '@/domain/api/paging';
+import {firmAccounts, listedTemplates} from '@/domain/guided/firmAccounts';
+import type {Template} from '@/domain/guided/template';
+import {templateDraft, type TemplateDraft} from '@/domain/guided/templateDraft';
+import {search} from '@/domain/search/match';
+import {useWords} from '@/i18n/useWords';
+import type {FirmApi} from '@/services/firmApi/firmApi';
+import {useRemote} from '@/store/sessionHooks';
 import {RemoteList} from '../RemoteList';
 import {useOpened} from '../useOpened';
 import {AdoptButton} from './AdoptButton';

@@ -1,6 +1,6 @@
-import {accountName} from '../../../domain/chart/account';
-import type {FirmAccount} from '../../../domain/guided/firmAccounts';
-import type {Words} from '../../../i18n/useWords';
+import {accountName} from '@/domain/chart/account';
+import type {FirmAccount} from '@/domain/guided/firmAccounts';
+import type {Words} from '@/i18n/useWords';
 
 export const accountLabel = ({language}: Words, account: FirmAccount): string =>
   `${account.code} ${accountName(account, language)}`.trim();

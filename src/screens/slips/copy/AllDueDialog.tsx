@@ -1,19 +1,19 @@
 import {useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import {Button} from '../../../components/Button';
-import {ChoiceChips} from '../../../components/Chip';
-import {Dialog} from '../../../components/Dialog';
-import {EmptyState} from '../../../components/EmptyState';
-import {ErrorText} from '../../../components/Field';
-import {ListRow} from '../../../components/ListRow';
-import {useAttempt} from '../../../components/useAttempt';
-import type {Due} from '../../../domain/copying/due';
-import type {Skip} from '../../../domain/copying/shortcuts';
-import type {Draft} from '../../../domain/slips/draft';
-import {compareText} from '../../../domain/text';
-import {useWords} from '../../../i18n/useWords';
-import {skipDue} from '../../../store/copying';
-import {useAppDispatch} from '../../../store/hooks';
+import {Button} from '@/components/Button';
+import {ChoiceChips} from '@/components/Chip';
+import {Dialog} from '@/components/Dialog';
+import {EmptyState} from '@/components/EmptyState';
+import {ErrorText} from '@/components/Field';
+import {ListRow} from '@/components/ListRow';
+import {useAttempt} from '@/components/useAttempt';
+import type {Due} from '@/domain/copying/due';
+import type {Skip} from '@/domain/copying/shortcuts';
+import type {Draft} from '@/domain/slips/draft';
+import {compareText} from '@/domain/text';
+import {useWords} from '@/i18n/useWords';
+import {skipDue} from '@/store/copying';
+import {useAppDispatch} from '@/store/hooks';
 import {DueCard} from './DueCard';
 
 interface Props {

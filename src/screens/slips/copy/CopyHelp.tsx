@@ -1,20 +1,20 @@
 import {useState, type ReactElement} from 'react';
-import {Chip, Chips} from '../../../components/Chip';
-import {findSlip} from '../../../domain/books';
-import {formatShortDay} from '../../../domain/calendar';
+import {Chip, Chips} from '@/components/Chip';
+import {findSlip} from '@/domain/books';
+import {formatShortDay} from '@/domain/calendar';
 import {
   dayOffers,
   referenceOffer,
   withoutAmounts,
   wordsMovedBy,
   wordsOffer,
-} from '../../../domain/copying/help';
-import {filledLines, withDate, type Draft} from '../../../domain/slips/draft';
-import {reverses} from '../../../domain/slips/reversal';
-import type {Slip, SlipRef} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {useAppSelector, useMonthsLoaded} from '../../../store/hooks';
-import {selectBooks} from '../../../store/state';
+} from '@/domain/copying/help';
+import {filledLines, withDate, type Draft} from '@/domain/slips/draft';
+import {reverses} from '@/domain/slips/reversal';
+import type {Slip, SlipRef} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useAppSelector, useMonthsLoaded} from '@/store/hooks';
+import {selectBooks} from '@/store/state';
 import {SourceChip} from './SourceChip';
 
 interface Props {
@@ -26,7 +26,7 @@ interface Props {
   typing: boolean;
 }
 
-const contentOf = (draft: Draft): string =>
+const linesFingerprint = (draft: Draft): string =>
   JSON.stringify([
     draft.date,
     draft.receiptIds,
@@ -55,7 +55,7 @@ function Offers({
       before = now;
       return change(now) ?? now;
     });
-    setLast({before, after: contentOf(after), movedBy});
+    setLast({before, after: linesFingerprint(after), movedBy});
     setMovedBy(months);
   };
   const words = wordsOffer(draft, source, movedBy);
@@ -96,7 +96,7 @@ function Offers({
         />
       )}
       {/* Only until something else changes, which it would take back too. */}
-      {!typing && last?.after === contentOf(draft) && (
+      {!typing && last?.after === linesFingerprint(draft) && (
         <Chip
           icon="undo"
           label={t('common.undo')}

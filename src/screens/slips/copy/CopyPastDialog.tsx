@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {Button} from '../../../components/Button';
-import type {Draft} from '../../../domain/slips/draft';
-import {useWords} from '../../../i18n/useWords';
+import {Button} from '@/components/Button';
+import type {Draft} from '@/domain/slips/draft';
+import {useWords} from '@/i18n/useWords';
 import {SlipFinder} from './SlipFinder';
 import {SlipPreview} from './SlipPreview';
 import {useCopy} from './useSlipActions';

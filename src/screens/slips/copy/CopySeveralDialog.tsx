@@ -1,36 +1,26 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
-import {ErrorText} from '../../../components/Field';
-import {Icon} from '../../../components/Icon';
-import {Column, Row} from '../../../components/layout';
-import {ListRow} from '../../../components/ListRow';
-import {MonthStepper} from '../../../components/MonthStepper';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {useAttempt} from '../../../components/useAttempt';
-import {
-  addMonths,
-  formatDay,
-  formatMonth,
-  monthOf,
-} from '../../../domain/calendar';
-import {copiesInto} from '../../../domain/copying/copies';
-import {periodWordsOf} from '../../../domain/copying/periodWords';
-import {yen} from '../../../domain/money';
-import {draftTotal, type Draft} from '../../../domain/slips/draft';
-import {dateProblem} from '../../../domain/slips/draftCheck';
-import type {Slip} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {storeCopies} from '../../../store/copying';
-import {
-  useAppDispatch,
-  useBooksPart,
-  useChart,
-  useToday,
-} from '../../../store/hooks';
-import {TOUCH} from '../../../theme/theme';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {ErrorText} from '@/components/Field';
+import {Icon} from '@/components/Icon';
+import {Column, Row} from '@/components/layout';
+import {ListRow} from '@/components/ListRow';
+import {MonthStepper} from '@/components/MonthStepper';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {useAttempt} from '@/components/useAttempt';
+import {addMonths, formatDay, formatMonth, monthOf} from '@/domain/calendar';
+import {copiesInto} from '@/domain/copying/copies';
+import {periodWordsOf} from '@/domain/copying/periodWords';
+import {yen} from '@/domain/money';
+import {draftTotal, type Draft} from '@/domain/slips/draft';
+import {dateProblem} from '@/domain/slips/draftCheck';
+import type {Slip} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {storeCopies} from '@/store/copying';
+import {useAppDispatch, useBooksPart, useChart, useToday} from '@/store/hooks';
+import {TOUCH} from '@/theme/theme';
 import {headlineOf} from '../list/listed';
 
 interface Props {

@@ -1,13 +1,13 @@
 import {memo, useMemo, useState, type ReactElement} from 'react';
-import {Menu} from '../../../components/Dialog';
-import {formatShortDay, monthOf, type Month} from '../../../domain/calendar';
-import {proposalOf, type Due} from '../../../domain/copying/due';
-import type {Skip} from '../../../domain/copying/shortcuts';
-import {yen} from '../../../domain/money';
-import type {Draft} from '../../../domain/slips/draft';
-import {totalOf} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {useChart} from '../../../store/hooks';
+import {Menu} from '@/components/Dialog';
+import {formatShortDay, monthOf, type Month} from '@/domain/calendar';
+import {proposalOf, type Due} from '@/domain/copying/due';
+import type {Skip} from '@/domain/copying/shortcuts';
+import {yen} from '@/domain/money';
+import type {Draft} from '@/domain/slips/draft';
+import {totalOf} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useChart} from '@/store/hooks';
 import {accountsOf, headlineOf} from '../list/listed';
 import {ShortcutCard} from './ShortcutCard';
 

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import type {Books} from '../../../domain/books';
-import {favouritesOf} from '../../../domain/copying/shortcuts';
-import {yen} from '../../../domain/money';
-import type {Draft} from '../../../domain/slips/draft';
-import {totalOf} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
+import type {Books} from '@/domain/books';
+import {favouritesOf} from '@/domain/copying/shortcuts';
+import {yen} from '@/domain/money';
+import type {Draft} from '@/domain/slips/draft';
+import {totalOf} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
 import {accountsOf, headlineOf} from '../list/listed';
 import {Shelf} from './Shelf';
 import {ShortcutCard} from './ShortcutCard';

@@ -1,11 +1,11 @@
 import {useCallback, useState, type ReactElement} from 'react';
-import {Button} from '../../../components/Button';
-import {Text} from '../../../components/Text';
-import {copyLine, lineFits} from '../../../domain/copying/copies';
-import type {DraftLine} from '../../../domain/slips/draft';
-import type {Slip, SlipLine, SlipType} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {useChart} from '../../../store/hooks';
+import {Button} from '@/components/Button';
+import {Text} from '@/components/Text';
+import {copyLine, lineFits} from '@/domain/copying/copies';
+import type {DraftLine} from '@/domain/slips/draft';
+import type {Slip, SlipLine, SlipType} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useChart} from '@/store/hooks';
 import {SlipFinder} from './SlipFinder';
 import {SlipPreview, type LineChoice} from './SlipPreview';
 

@@ -1,14 +1,14 @@
 import {memo, type ReactElement} from 'react';
-import {TypeBadge} from '../../../components/Badge';
-import {Column, Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {formatDay} from '../../../domain/calendar';
-import {grouped, yen} from '../../../domain/money';
-import {totalOf, type Slip} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {useChart} from '../../../store/hooks';
-import {themedStyles} from '../../../theme/styles';
+import {TypeBadge} from '@/components/Badge';
+import {Column, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {formatDay} from '@/domain/calendar';
+import {grouped, yen} from '@/domain/money';
+import {totalOf, type Slip} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useChart} from '@/store/hooks';
+import {themedStyles} from '@/theme/styles';
 import {accountsOf, headlineOf} from '../list/listed';
 
 interface Props {

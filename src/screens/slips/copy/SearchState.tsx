@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {Banner} from '../../../components/Banner';
-import {EmptyState, Pending} from '../../../components/EmptyState';
-import {useWords} from '../../../i18n/useWords';
+import {Banner} from '@/components/Banner';
+import {EmptyState, Pending} from '@/components/EmptyState';
+import {useWords} from '@/i18n/useWords';
 import type {Search} from './useSearch';
 
 /** In place of results. */

@@ -1,11 +1,11 @@
 import {Children, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import type {Action} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {Column, ListCard, Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {useLayout} from '../../../theme/styles';
-import {TOUCH} from '../../../theme/theme';
+import type {Action} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {Column, ListCard, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {useLayout} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 
 interface Props {
   title: string;

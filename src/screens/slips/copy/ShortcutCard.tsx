@@ -1,10 +1,10 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {View} from 'react-native';
-import {IconButton} from '../../../components/Button';
-import {Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {themedStyles} from '../../../theme/styles';
+import {IconButton} from '@/components/Button';
+import {Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {themedStyles} from '@/theme/styles';
 
 interface Props {
   wording: string;

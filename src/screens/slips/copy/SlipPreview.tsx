@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Badge} from '../../../components/Badge';
-import {Icon} from '../../../components/Icon';
-import {Column, Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {formatDay} from '../../../domain/calendar';
-import {yen} from '../../../domain/money';
-import {hiddenProblems} from '../../../domain/slips/draftCheck';
-import {totalOf, type Slip, type SlipLine} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {useChart} from '../../../store/hooks';
-import {themedStyles, useTheme} from '../../../theme/styles';
+import {Badge} from '@/components/Badge';
+import {Icon} from '@/components/Icon';
+import {Column, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {formatDay} from '@/domain/calendar';
+import {yen} from '@/domain/money';
+import {hiddenProblems} from '@/domain/slips/draftCheck';
+import {totalOf, type Slip, type SlipLine} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useChart} from '@/store/hooks';
+import {themedStyles, useTheme} from '@/theme/styles';
 import {accountsOf, nameOf} from '../list/listed';
 
 /** Makes a line a checkbox. */

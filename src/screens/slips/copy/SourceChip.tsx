@@ -1,11 +1,11 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {Button} from '../../../components/Button';
-import {Chip} from '../../../components/Chip';
-import {Dialog} from '../../../components/Dialog';
-import {formatDay} from '../../../domain/calendar';
-import {refOf, type Slip} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
+import {Button} from '@/components/Button';
+import {Chip} from '@/components/Chip';
+import {Dialog} from '@/components/Dialog';
+import {formatDay} from '@/domain/calendar';
+import {refOf, type Slip} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
 import {SlipPreview} from './SlipPreview';
 
 interface Props {

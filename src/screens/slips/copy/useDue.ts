@@ -1,10 +1,10 @@
 import {useEffect, useState} from 'react';
-import {useToast} from '../../../components/Toast';
-import type {Books} from '../../../domain/books';
-import type {Due} from '../../../domain/copying/due';
-import {useWords} from '../../../i18n/useWords';
-import {workOutDue} from '../../../store/copying';
-import {useAppDispatch, useToday} from '../../../store/hooks';
+import {useToast} from '@/components/Toast';
+import type {Books} from '@/domain/books';
+import type {Due} from '@/domain/copying/due';
+import {useWords} from '@/i18n/useWords';
+import {workOutDue} from '@/store/copying';
+import {useAppDispatch, useToday} from '@/store/hooks';
 
 /** Worked out again, between frames, whenever a slip or the day changes. */
 export function useDue({summaries}: Books): readonly Due[] {

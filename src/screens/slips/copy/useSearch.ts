@@ -1,8 +1,8 @@
 import {startTransition, useEffect, useState} from 'react';
-import type {Books} from '../../../domain/books';
-import type {Sought} from '../../../domain/copying/search';
-import {searchSlips, type Found} from '../../../store/copying';
-import {useAppDispatch} from '../../../store/hooks';
+import type {Books} from '@/domain/books';
+import type {Sought} from '@/domain/copying/search';
+import {searchSlips, type Found} from '@/store/copying';
+import {useAppDispatch} from '@/store/hooks';
 
 const PAGE = 100;
 const SCREENFUL = 15;

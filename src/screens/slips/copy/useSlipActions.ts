@@ -1,14 +1,14 @@
-import type {MenuItem} from '../../../components/Dialog';
-import {useToast} from '../../../components/Toast';
-import {useReported} from '../../../components/useAttempt';
-import {reversalOf} from '../../../domain/copying/copies';
-import {isFavourite} from '../../../domain/copying/shortcuts';
-import {copyOf, type Draft} from '../../../domain/slips/draft';
-import {isUnsent, type Slip} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {pinSlip} from '../../../store/copying';
-import {useAppDispatch, useBooksPart, useGetBooks} from '../../../store/hooks';
-import {refreshToday} from '../../../store/opening';
+import type {MenuItem} from '@/components/Dialog';
+import {useToast} from '@/components/Toast';
+import {useReported} from '@/components/useAttempt';
+import {reversalOf} from '@/domain/copying/copies';
+import {isFavourite} from '@/domain/copying/shortcuts';
+import {copyOf, type Draft} from '@/domain/slips/draft';
+import {isUnsent, type Slip} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {pinSlip} from '@/store/copying';
+import {useAppDispatch, useBooksPart, useGetBooks} from '@/store/hooks';
+import {refreshToday} from '@/store/opening';
 
 /** A copy dated by the clock as it is at the tap. */
 export function useCopy(): (slip: Slip) => Draft {

@@ -1,11 +1,11 @@
 import {useEffect, useMemo, useRef, type ReactElement} from 'react';
-import {AccountDialog} from '../../../components/AccountDialog';
-import {useReported} from '../../../components/useAttempt';
-import {findAccount, type Account} from '../../../domain/chart/account';
-import {newAccount, newSubAccount} from '../../../domain/chart/editing';
-import {ACCOUNT_FIELD, FIXED_SIDE, type Side} from '../../../domain/slips/slip';
-import {saveAccount, saveSubAccount} from '../../../store/chart';
-import {useAppDispatch, useGetBooks} from '../../../store/hooks';
+import {AccountDialog} from '@/components/AccountDialog';
+import {useReported} from '@/components/useAttempt';
+import {findAccount, type Account} from '@/domain/chart/account';
+import {newAccount, newSubAccount} from '@/domain/chart/editing';
+import {ACCOUNT_FIELD, FIXED_SIDE, type Side} from '@/domain/slips/slip';
+import {saveAccount, saveSubAccount} from '@/store/chart';
+import {useAppDispatch, useGetBooks} from '@/store/hooks';
 import {useFormPart, useSlipForm} from './form/context';
 
 const CATEGORY_OF_ROLE = {

@@ -1,20 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useEffect, useState, type ReactElement} from 'react';
-import {Button} from '../../../components/Button';
-import {Menu} from '../../../components/Dialog';
-import {Fill} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {useReported} from '../../../components/useAttempt';
-import {byId} from '../../../domain/memo';
-import type {Draft} from '../../../domain/slips/draft';
-import type {Slip} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {useAppDispatch, useGetBooks} from '../../../store/hooks';
-import {discardDraft, keepDraft} from '../../../store/slips';
-import {useLayout} from '../../../theme/styles';
+import {Button} from '@/components/Button';
+import {Menu} from '@/components/Dialog';
+import {Fill} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {useReported} from '@/components/useAttempt';
+import {byId} from '@/domain/memo';
+import type {Draft} from '@/domain/slips/draft';
+import type {Slip} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useAppDispatch, useGetBooks} from '@/store/hooks';
+import {discardDraft, keepDraft} from '@/store/slips';
+import {useLayout} from '@/theme/styles';
 import {useCopy} from '../copy/useSlipActions';
 import {useSlipForm} from './form/context';
-import {contentOf, type Autosave} from './form/useAutosave';
+import {draftFingerprint, type Autosave} from './form/useAutosave';
 import type {Saving} from './form/useSaving';
 import type {EntryParams} from './params';
 
@@ -49,7 +49,7 @@ export const EntryFooter = memo(function Buttons({
   const reported = useReported();
   const layout = useLayout();
   const form = useSlipForm();
-  const [opened] = useState(() => contentOf(form.state.draft));
+  const [opened] = useState(() => draftFingerprint(form.state.draft));
   const [asking, setAsking] = useState(false);
   const [unseen, setUnseen] = useState(followsOn);
   useEffect(() => {
@@ -80,7 +80,8 @@ export const EntryFooter = memo(function Buttons({
   const cancel = () => {
     const {draft} = form.state;
     const touched =
-      contentOf(draft) !== opened || byId(getBooks().drafts).has(draft.id);
+      draftFingerprint(draft) !== opened ||
+      byId(getBooks().drafts).has(draft.id);
     return touched && isWork(draft) ? setAsking(true) : navigation.goBack();
   };
   const leaveAfter = (job: () => Promise<unknown>) => () =>

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {IconButton} from '../../../components/Button';
-import {Heading} from '../../../components/Text';
-import {useWords} from '../../../i18n/useWords';
-import {themedStyles} from '../../../theme/styles';
+import {IconButton} from '@/components/Button';
+import {Heading} from '@/components/Text';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
 
 interface Props {
   title: string;

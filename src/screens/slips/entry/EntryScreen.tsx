@@ -1,19 +1,15 @@
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {useCallback, useMemo, type ReactElement} from 'react';
-import {EmptyState, Pending} from '../../../components/EmptyState';
-import {Screen} from '../../../components/Screen';
-import {findSlip, type Books} from '../../../domain/books';
-import {monthOf, monthPeriod} from '../../../domain/calendar';
-import {byId} from '../../../domain/memo';
-import {draftOf, type Draft} from '../../../domain/slips/draft';
-import {lockOf, type Slip, type SlipRef} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {
-  useAppSelector,
-  useGetBooks,
-  useMonthsLoaded,
-} from '../../../store/hooks';
-import {selectBooks} from '../../../store/state';
+import {EmptyState, Pending} from '@/components/EmptyState';
+import {Screen} from '@/components/Screen';
+import {findSlip, type Books} from '@/domain/books';
+import {monthOf, monthPeriod} from '@/domain/calendar';
+import {byId} from '@/domain/memo';
+import {draftOf, type Draft} from '@/domain/slips/draft';
+import {lockOf, type Slip, type SlipRef} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useAppSelector, useGetBooks, useMonthsLoaded} from '@/store/hooks';
+import {selectBooks} from '@/store/state';
 import {EntryHeader} from './EntryHeader';
 import type {EntryParams} from './params';
 import {SlipEditor} from './SlipEditor';

@@ -1,21 +1,21 @@
 import {useCallback, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {IconButton} from '../../../components/Button';
-import {Screen} from '../../../components/Screen';
-import {draftOf, filledLines, type Draft} from '../../../domain/slips/draft';
-import {lockOf, type Slip, type SlipRef} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {currentHistory} from '../../../store/history';
-import {useAppDispatch, useGetBooks} from '../../../store/hooks';
-import {refreshToday} from '../../../store/opening';
-import {themedStyles} from '../../../theme/styles';
+import {IconButton} from '@/components/Button';
+import {Screen} from '@/components/Screen';
+import {draftOf, filledLines, type Draft} from '@/domain/slips/draft';
+import {lockOf, type Slip, type SlipRef} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {currentHistory} from '@/store/history';
+import {useAppDispatch, useGetBooks} from '@/store/hooks';
+import {refreshToday} from '@/store/opening';
+import {themedStyles} from '@/theme/styles';
 import {AddToChart} from './AddToChart';
 import {EntryFooter} from './EntryFooter';
 import {EntryHeader} from './EntryHeader';
 import {SlipFormContext} from './form/context';
 import {startGuided} from './form/guiding';
 import {SlipForm} from './form/SlipForm';
-import {contentOf, useAutosave} from './form/useAutosave';
+import {draftFingerprint, useAutosave} from './form/useAutosave';
 import {useKeyCommands} from './form/useKeyCommands';
 import {useSaving} from './form/useSaving';
 import {Notices, Warnings} from './Notices';
@@ -24,7 +24,7 @@ import {Paper} from './paper/Paper';
 import type {EntryParams} from './params';
 import {SlipMenu} from './SlipMenu';
 import {UnfinishedGuided} from './UnfinishedGuided';
-import {useDesk} from './useDesk';
+import {useEntryLayout} from './useEntryLayout';
 import {useReceiptPane} from './useReceiptPane';
 
 /** Under this height the slip's foot would take the room of the line being written. */
@@ -48,7 +48,7 @@ export function SlipEditor({
 }: Props): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
-  const {layout, sideways} = useDesk();
+  const {layout, sideways} = useEntryLayout();
   const dispatch = useAppDispatch();
   const getBooks = useGetBooks();
   const [form] = useState(() => {
@@ -70,7 +70,8 @@ export function SlipEditor({
   const isWork = useCallback(
     (draft: Draft) =>
       saved
-        ? contentOf(draft) !== contentOf(draftOf(getBooks(), saved))
+        ? draftFingerprint(draft) !==
+          draftFingerprint(draftOf(getBooks(), saved))
         : // A copied cash sale with its amount cleared is blank, and still waits to be entered.
           !!draft.copiedFrom ||
           filledLines(draft).length + draft.receiptIds.length > 0,

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Menu} from '../../../components/Dialog';
-import {useWords} from '../../../i18n/useWords';
+import {Menu} from '@/components/Dialog';
+import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from './form/context';
 import {startGuided} from './form/guiding';
 import type {Saving} from './form/useSaving';

@@ -1,5 +1,5 @@
-import type {Draft} from '../../../domain/slips/draft';
-import type {SlipRef} from '../../../domain/slips/slip';
+import type {Draft} from '@/domain/slips/draft';
+import type {SlipRef} from '@/domain/slips/slip';
 
 export type EntryParams = (
   | {

@@ -4,14 +4,14 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import {IconButton} from '../../../components/Button';
-import {shownReceipts} from '../../../domain/receipts/gallery';
-import {lockOf, type Slip} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {useGetBooks} from '../../../store/hooks';
-import {ReceiptPane} from '../../receipts/ReceiptPane';
+import {IconButton} from '@/components/Button';
+import {shownReceipts} from '@/domain/receipts/gallery';
+import {lockOf, type Slip} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useGetBooks} from '@/store/hooks';
+import {ReceiptPane} from '@/screens/receipts/ReceiptPane';
 import type {SlipForm} from './form/SlipForm';
-import {useDesk} from './useDesk';
+import {useEntryLayout} from './useEntryLayout';
 
 const NONE: never[] = [];
 
@@ -22,7 +22,7 @@ export function useReceiptPane(
 ): {pane: ReactNode; button: ReactNode} {
   const {t} = useWords();
   const getBooks = useGetBooks();
-  const {layout, sideways} = useDesk();
+  const {layout, sideways} = useEntryLayout();
   const receiptIds = useSyncExternalStore(
     form.subscribe,
     () => form.state.draft.receiptIds,

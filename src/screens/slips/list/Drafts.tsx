@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {Button} from '../../../components/Button';
-import type {Draft} from '../../../domain/slips/draft';
-import {refOf} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
+import {Button} from '@/components/Button';
+import type {Draft} from '@/domain/slips/draft';
+import {refOf} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
 import {SectionBar} from './SectionBar';
 import {SwipeSlip, type RowHandlers} from './SwipeSlip';
 

@@ -1,12 +1,12 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {ChoiceChips} from '../../../components/Chip';
-import {Row} from '../../../components/layout';
-import {MonthStepper} from '../../../components/MonthStepper';
-import type {Month} from '../../../domain/calendar';
-import {SLIP_TYPES, type SlipType} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {themedStyles, useLayout} from '../../../theme/styles';
+import {ChoiceChips} from '@/components/Chip';
+import {Row} from '@/components/layout';
+import {MonthStepper} from '@/components/MonthStepper';
+import type {Month} from '@/domain/calendar';
+import {SLIP_TYPES, type SlipType} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles, useLayout} from '@/theme/styles';
 
 export interface Filter {
   month: Month;

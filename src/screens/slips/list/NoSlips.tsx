@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {Button} from '../../../components/Button';
-import {EmptyState} from '../../../components/EmptyState';
-import {storedMonths, type Books} from '../../../domain/books';
-import {addMonths, formatMonth} from '../../../domain/calendar';
-import {useWords} from '../../../i18n/useWords';
+import {Button} from '@/components/Button';
+import {EmptyState} from '@/components/EmptyState';
+import {storedMonths, type Books} from '@/domain/books';
+import {addMonths, formatMonth} from '@/domain/calendar';
+import {useWords} from '@/i18n/useWords';
 import type {Filter} from './Filters';
 
 interface Props {

@@ -1,8 +1,8 @@
 import {useMemo, type ReactElement} from 'react';
-import {Banner} from '../../../components/Banner';
-import {Column} from '../../../components/layout';
-import type {Slip} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
+import {Banner} from '@/components/Banner';
+import {Column} from '@/components/layout';
+import type {Slip} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
 
 /** A note is about a whole batch, so it stands once above its slips and not on each. */
 export function ReturnNotes({

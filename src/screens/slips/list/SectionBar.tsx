@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {themedStyles} from '../../../theme/styles';
+import {Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {themedStyles} from '@/theme/styles';
 
 /** Names the rows below it, with their actions at its end. */
 export function SectionBar({

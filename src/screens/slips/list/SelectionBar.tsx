@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
-import {Button} from '../../../components/Button';
-import {Text} from '../../../components/Text';
-import {useToast} from '../../../components/Toast';
-import {MOST_COPIES} from '../../../domain/copying/copies';
-import {refOf, type Slip} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
+import {Button} from '@/components/Button';
+import {Text} from '@/components/Text';
+import {useToast} from '@/components/Toast';
+import {MOST_COPIES} from '@/domain/copying/copies';
+import {refOf, type Slip} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
 import {CopySeveralDialog} from '../copy/CopySeveralDialog';
 
 /** By id. It outlasts a change of month or search. */

@@ -7,11 +7,11 @@ import {
   type ReactNode,
 } from 'react';
 import {FlatList, Keyboard, View} from 'react-native';
-import {Menu} from '../../../components/Dialog';
-import {byId} from '../../../domain/memo';
-import type {Draft} from '../../../domain/slips/draft';
-import type {Slip} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
+import {Menu} from '@/components/Dialog';
+import {byId} from '@/domain/memo';
+import type {Draft} from '@/domain/slips/draft';
+import type {Slip} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
 import {Drafts} from './Drafts';
 import {isSlip, nameOf, type Listed} from './listed';
 import type {Selection} from './SelectionBar';

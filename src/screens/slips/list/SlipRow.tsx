@@ -1,16 +1,16 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Badge, StatusBadge, TypeBadge} from '../../../components/Badge';
-import {Icon} from '../../../components/Icon';
-import {Column, Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {formatDay, formatShortDay, yearOf} from '../../../domain/calendar';
-import {yen} from '../../../domain/money';
-import {NO_SIDES} from '../../../domain/slips/draft';
-import {lockOf} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {useChart, useToday} from '../../../store/hooks';
-import {useLayout} from '../../../theme/styles';
+import {Badge, StatusBadge, TypeBadge} from '@/components/Badge';
+import {Icon} from '@/components/Icon';
+import {Column, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {formatDay, formatShortDay, yearOf} from '@/domain/calendar';
+import {yen} from '@/domain/money';
+import {NO_SIDES} from '@/domain/slips/draft';
+import {lockOf} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useChart, useToday} from '@/store/hooks';
+import {useLayout} from '@/theme/styles';
 import {accountsOf, amountOf, headlineOf, isSlip, type Listed} from './listed';
 
 /** A known height lets the list jump to any of a thousand rows without drawing the rest. */

@@ -1,14 +1,14 @@
 import {memo, useCallback, useRef, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {SwipeRow} from 'react-native-swipe-list-view';
-import {IconButton} from '../../../components/Button';
-import type {MenuItem} from '../../../components/Dialog';
-import {Icon} from '../../../components/Icon';
-import {Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {useWords} from '../../../i18n/useWords';
-import {themedStyles} from '../../../theme/styles';
+import {IconButton} from '@/components/Button';
+import type {MenuItem} from '@/components/Dialog';
+import {Icon} from '@/components/Icon';
+import {Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
 import {nameOf, type Listed} from './listed';
 import {SlipRow, useRowHeight} from './SlipRow';
 

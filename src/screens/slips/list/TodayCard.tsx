@@ -1,18 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {ListCard, Row} from '../../../components/layout';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {totalsOn} from '../../../domain/balances';
-import {unsentCount, type Books} from '../../../domain/books';
-import {formatShortDay, weekdayOf} from '../../../domain/calendar';
-import {grouped, yen} from '../../../domain/money';
-import {useWords} from '../../../i18n/useWords';
-import {useToday} from '../../../store/hooks';
-import {useLayout, useTheme} from '../../../theme/styles';
-import {TOUCH} from '../../../theme/theme';
+import {Icon} from '@/components/Icon';
+import {ListCard, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {totalsOn} from '@/domain/balances';
+import {unsentCount, type Books} from '@/domain/books';
+import {formatShortDay, weekdayOf} from '@/domain/calendar';
+import {grouped, yen} from '@/domain/money';
+import {useWords} from '@/i18n/useWords';
+import {useToday} from '@/store/hooks';
+import {useLayout, useTheme} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 
 /** Each total takes the colour of the slip that mostly makes it. */
 const FIGURES = [

@@ -1,9 +1,9 @@
 import {memo, useState, type ReactElement} from 'react';
-import {Button} from '../../../components/Button';
-import {SearchBox} from '../../../components/Field';
-import {Fill, Row} from '../../../components/layout';
-import type {Draft} from '../../../domain/slips/draft';
-import {useWords} from '../../../i18n/useWords';
+import {Button} from '@/components/Button';
+import {SearchBox} from '@/components/Field';
+import {Fill, Row} from '@/components/layout';
+import type {Draft} from '@/domain/slips/draft';
+import {useWords} from '@/i18n/useWords';
 import {CopyPastDialog} from '../copy/CopyPastDialog';
 import {NewSlipDialog} from '../NewSlipDialog';
 

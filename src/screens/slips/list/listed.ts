@@ -1,11 +1,11 @@
-import type {Books} from '../../../domain/books';
-import {postingName, type Chart} from '../../../domain/chart/account';
-import {byId} from '../../../domain/memo';
-import {draftTotal, type Draft} from '../../../domain/slips/draft';
-import type {Sides} from '../../../domain/slips/rules';
-import {totalOf, type Slip} from '../../../domain/slips/slip';
-import type {Language} from '../../../domain/text';
-import type {Words} from '../../../i18n/useWords';
+import type {Books} from '@/domain/books';
+import {postingName, type Chart} from '@/domain/chart/account';
+import {byId} from '@/domain/memo';
+import {draftTotal, type Draft} from '@/domain/slips/draft';
+import type {Sides} from '@/domain/slips/rules';
+import {totalOf, type Slip} from '@/domain/slips/slip';
+import type {Language} from '@/domain/text';
+import type {Words} from '@/i18n/useWords';
 
 /** What a row of the list stands for. */
 export type Listed = Slip | Draft;

@@ -1,9 +1,9 @@
 import {useCallback, useMemo, useState} from 'react';
-import {NO_SLIPS, type Books} from '../../../domain/books';
-import {monthOf, monthPeriod} from '../../../domain/calendar';
-import {isFoundBy} from '../../../domain/copying/search';
-import type {Slip} from '../../../domain/slips/slip';
-import {useMonthsLoaded, useToday, type Loading} from '../../../store/hooks';
+import {NO_SLIPS, type Books} from '@/domain/books';
+import {monthOf, monthPeriod} from '@/domain/calendar';
+import {isFoundBy} from '@/domain/copying/search';
+import type {Slip} from '@/domain/slips/slip';
+import {useMonthsLoaded, useToday, type Loading} from '@/store/hooks';
 import {useSearch, type Search} from '../copy/useSearch';
 import type {Filter} from './Filters';
 import {savedBetween} from './listed';

@@ -1,18 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import type {MenuItem} from '../../../components/Dialog';
-import {useToast} from '../../../components/Toast';
-import {useReported} from '../../../components/useAttempt';
-import {byId} from '../../../domain/memo';
-import type {Draft} from '../../../domain/slips/draft';
-import {lockOf, refOf} from '../../../domain/slips/slip';
-import {useWords} from '../../../i18n/useWords';
-import {useAppDispatch, useGetBooks} from '../../../store/hooks';
-import {
-  deleteSlip,
-  discardDraft,
-  keepDraft,
-  undoDelete,
-} from '../../../store/slips';
+import type {MenuItem} from '@/components/Dialog';
+import {useToast} from '@/components/Toast';
+import {useReported} from '@/components/useAttempt';
+import {byId} from '@/domain/memo';
+import type {Draft} from '@/domain/slips/draft';
+import {lockOf, refOf} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useAppDispatch, useGetBooks} from '@/store/hooks';
+import {deleteSlip, discardDraft, keepDraft, undoDelete} from '@/store/slips';
 import {useSlipActions} from '../copy/useSlipActions';
 import {isSlip, type Listed} from './listed';
 

@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState, type Ref} from 'react';
 import type {FlatList, FlatListProps, LayoutChangeEvent} from 'react-native';
-import type {Slip} from '../../../domain/slips/slip';
+import type {Slip} from '@/domain/slips/slip';
 import {useRowHeight} from './SlipRow';
 import type {Listing} from './useListing';
 

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {Books} from '../../../domain/books';
-import {useAppSelector} from '../../../store/hooks';
-import {selectBooks} from '../../../store/state';
+import type {Books} from '@/domain/books';
+import {useAppSelector} from '@/store/hooks';
+import {selectBooks} from '@/store/state';
 
 /** The books as they were when this screen was last in view, so that it costs Save nothing. */
 export function useShownBooks(): Books {

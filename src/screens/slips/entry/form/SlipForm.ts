@@ -1,5 +1,5 @@
-import type {Books} from '../../../../domain/books';
-import type {Day} from '../../../../domain/calendar';
+import type {Books} from '@/domain/books';
+import type {Day} from '@/domain/calendar';
 import {
   BAND,
   DATE_CELL,
@@ -7,30 +7,26 @@ import {
   firstCell,
   nextCell,
   type Cell,
-} from '../../../../domain/entry/cells';
+} from '@/domain/entry/cells';
 import {
-  NO_CHOICES,
-  type Choice,
-  type Choices,
+  NO_ITEMS,
+  type PickItem,
+  type PickItems,
   type Chooser,
-} from '../../../../domain/entry/choices';
-import {chooserFor} from '../../../../domain/entry/choosers';
-import {Choosing} from '../../../../domain/entry/choosing';
-import {changeLine, withLines} from '../../../../domain/entry/edits';
-import {settledAmount} from '../../../../domain/entry/keypad';
-import {Unfinished} from '../../../../domain/guided/unfinished';
-import {problem} from '../../../../domain/problem';
-import {
-  emptyLine,
-  isEmptyLine,
-  type Draft,
-} from '../../../../domain/slips/draft';
-import {draftProblems} from '../../../../domain/slips/draftCheck';
-import type {SlipProblem} from '../../../../domain/slips/rules';
-import {ACCOUNT_FIELD, type Slip} from '../../../../domain/slips/slip';
-import type {Situation} from '../../../../domain/suggestions/accounts';
-import type {History} from '../../../../domain/suggestions/history';
-import {parseDate} from '../../../../domain/typing/date';
+} from '@/domain/entry/choices';
+import {chooserFor} from '@/domain/entry/choosers';
+import {Choosing} from '@/domain/entry/choosing';
+import {changeLine, withLines} from '@/domain/entry/edits';
+import {settledAmount} from '@/domain/entry/keypad';
+import {Unfinished} from '@/domain/guided/unfinished';
+import {problem} from '@/domain/problem';
+import {emptyLine, isEmptyLine, type Draft} from '@/domain/slips/draft';
+import {draftProblems} from '@/domain/slips/draftCheck';
+import type {SlipProblem} from '@/domain/slips/rules';
+import {ACCOUNT_FIELD, type Slip} from '@/domain/slips/slip';
+import type {Situation} from '@/domain/suggestions/accounts';
+import type {History} from '@/domain/suggestions/history';
+import {parseDate} from '@/domain/typing/date';
 import {draftValues, type DraftValues} from './draftValues';
 import {shownProblems, type CellProblem} from './shownProblems';
 
@@ -46,35 +42,35 @@ export interface FormState {
   keyboard: boolean;
   /** What is typed in an account or sub-account cell. */
   query: string;
-  choices: Choices;
+  choices: PickItems;
   highlighted: number;
   /** Guided has taken the panel, for the line of `cell`. */
   guiding: boolean;
   /** An account or sub-account that is being added to the chart. */
-  adding: (Choice & {kind: 'newAccount' | 'newSub'}) | null;
+  adding: (PickItem & {kind: 'newAccount' | 'newSub'}) | null;
   problems: readonly CellProblem[];
 }
 
-export interface Surroundings {
+export interface FormSources {
   books(): Books;
   history(): History;
   today(): Day;
   saved(): Slip | undefined;
 }
 
-/** The slip being written, and where the pen is. It draws nothing and stores nothing. */
+/** The slip being written, and which cell is active. It draws nothing and stores nothing. */
 export class SlipForm {
   state: FormState;
   readonly choosing: Choosing;
   readonly interviews = new Unfinished();
   private readonly values: DraftValues;
   private readonly listeners = new Set<() => void>();
-  private chooser: Chooser = () => NO_CHOICES;
+  private chooser: Chooser = () => NO_ITEMS;
   private tried = false;
 
   constructor(
     first: Draft,
-    private readonly around: Surroundings,
+    private readonly around: FormSources,
     readonly readOnly: boolean,
   ) {
     const draft = withLines(first, first.lines);
@@ -87,7 +83,7 @@ export class SlipForm {
       fresh: true,
       keyboard: false,
       query: '',
-      choices: NO_CHOICES,
+      choices: NO_ITEMS,
       highlighted: -1,
       guiding: false,
       adding: null,
@@ -138,7 +134,7 @@ export class SlipForm {
     this.enter(this.settled(), cell, keyboard);
   }
 
-  /** A change that does not come from typing. The pen stays where it is unless told otherwise. */
+  /** A change that does not come from typing. The active cell stays unless told otherwise. */
   edit(change: (draft: Draft) => Draft, cell = this.state.cell): void {
     const draft = change(this.settled());
     this.enter(withLines(draft, draft.lines), cell);
@@ -178,7 +174,7 @@ export class SlipForm {
     this.update({highlighted: Math.max(-1, Math.min(last, highlighted + by))});
   }
 
-  choose = (choice: Choice): void => {
+  choose = (choice: PickItem): void => {
     const cell = this.state.cell as Cell;
     if (choice.kind === 'newAccount' || choice.kind === 'newSub') {
       this.update({adding: choice});
@@ -235,7 +231,7 @@ export class SlipForm {
     return draftProblems(books(), draft, saved(), today());
   }
 
-  private highlightedChoice(): Choice | undefined {
+  private highlightedChoice(): PickItem | undefined {
     const {choices, highlighted} = this.state;
     return (
       choices.chips[highlighted] ??
@@ -244,7 +240,7 @@ export class SlipForm {
   }
 
   /** What a half-typed account stands for. Nothing is added to the chart without being asked for. */
-  private typedChoice(): Choice | undefined {
+  private typedChoice(): PickItem | undefined {
     const choice = this.state.query.trim()
       ? this.highlightedChoice()
       : undefined;
@@ -253,7 +249,7 @@ export class SlipForm {
       : choice;
   }
 
-  private withChoice(choice: Choice): Draft {
+  private withChoice(choice: PickItem): Draft {
     const {draft, cell} = this.state;
     const {line} = cell as Cell;
     return this.choosing.apply(this.around.books(), draft, line, choice);
@@ -289,7 +285,7 @@ export class SlipForm {
           cell.field,
           cell.line === BAND,
         )
-      : () => NO_CHOICES;
+      : () => NO_ITEMS;
     const choices = this.chooser(
       cell?.field === 'description' ? draft.lines[cell.line].description : '',
     );

@@ -1,6 +1,6 @@
 import {createContext, useContext, useSyncExternalStore} from 'react';
-import {memo} from '../../../../domain/memo';
-import {sidesOf, type Draft} from '../../../../domain/slips/draft';
+import {memo} from '@/domain/memo';
+import {sidesOf, type Draft} from '@/domain/slips/draft';
 import type {FormState, SlipForm} from './SlipForm';
 
 export const SlipFormContext = createContext<SlipForm | null>(null);

@@ -1,6 +1,6 @@
 import {createFormControl, type FieldErrors} from 'react-hook-form';
-import type {Draft} from '../../../../domain/slips/draft';
-import type {SlipProblem} from '../../../../domain/slips/rules';
+import type {Draft} from '@/domain/slips/draft';
+import type {SlipProblem} from '@/domain/slips/rules';
 
 export interface DraftValues {
   /** Sets the fields and lines that differ. */

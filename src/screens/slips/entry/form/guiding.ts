@@ -1,5 +1,5 @@
-import {changeLine} from '../../../../domain/entry/edits';
-import {isComplete, resultOf} from '../../../../domain/guided/interview';
+import {changeLine} from '@/domain/entry/edits';
+import {isComplete, resultOf} from '@/domain/guided/interview';
 import type {SlipForm} from './SlipForm';
 
 export function startGuided(form: SlipForm, line: number): void {

@@ -1,7 +1,7 @@
-import {cellOf, isSameCell, type Cell} from '../../../../domain/entry/cells';
-import type {Problem} from '../../../../domain/problem';
-import type {Draft} from '../../../../domain/slips/draft';
-import type {SlipProblem} from '../../../../domain/slips/rules';
+import {cellOf, isSameCell, type Cell} from '@/domain/entry/cells';
+import type {Problem} from '@/domain/problem';
+import type {Draft} from '@/domain/slips/draft';
+import type {SlipProblem} from '@/domain/slips/rules';
 
 export type CellProblem = Problem & Cell;
 

@@ -1,14 +1,14 @@
 import {useEffect, useMemo} from 'react';
 import {AppState} from 'react-native';
-import {useReported} from '../../../../components/useAttempt';
-import {filledLines, type Draft} from '../../../../domain/slips/draft';
-import {useAppDispatch} from '../../../../store/hooks';
-import {discardDraft, keepDraft} from '../../../../store/slips';
+import {useReported} from '@/components/useAttempt';
+import {filledLines, type Draft} from '@/domain/slips/draft';
+import {useAppDispatch} from '@/store/hooks';
+import {discardDraft, keepDraft} from '@/store/slips';
 import type {SlipForm} from './SlipForm';
 
 const DELAY_MS = 250;
 
-export const contentOf = (draft: Draft): string =>
+export const draftFingerprint = (draft: Draft): string =>
   JSON.stringify([
     draft.date,
     draft.typedDate,
@@ -29,15 +29,15 @@ export function useAutosave(
   const dispatch = useAppDispatch();
   const reported = useReported();
   const autosave = useMemo(() => {
-    let stored: string | undefined = contentOf(form.state.draft);
+    let stored: string | undefined = draftFingerprint(form.state.draft);
     let timer: ReturnType<typeof setTimeout> | undefined;
     let stopped = form.readOnly;
     const flush = () => {
       clearTimeout(timer);
       timer = undefined;
       const {draft} = form.state;
-      if (!stopped && contentOf(draft) !== stored) {
-        stored = contentOf(draft);
+      if (!stopped && draftFingerprint(draft) !== stored) {
+        stored = draftFingerprint(draft);
         void reported(() =>
           dispatch(
             isWork(draft) ? keepDraft(draft) : discardDraft(draft.id),

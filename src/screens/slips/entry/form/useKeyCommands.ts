@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {cellBeside} from '../../../../domain/entry/cells';
-import {changeLine, fromAbove} from '../../../../domain/entry/edits';
-import {MAX_LINES} from '../../../../domain/slips/slip';
-import {onKeyCommand} from '../../../../services/device/hardwareKeys';
+import {cellBeside} from '@/domain/entry/cells';
+import {changeLine, fromAbove} from '@/domain/entry/edits';
+import {MAX_LINES} from '@/domain/slips/slip';
+import {onKeyCommand} from '@/services/device/hardwareKeys';
 import type {SlipForm} from './SlipForm';
 
 /** Copies the cell above into the active one, and moves on. */

@@ -1,28 +1,24 @@
 import {useCallback, useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {Chip, Chips, ChoiceChips} from '../../../../components/Chip';
-import {BACKSPACE, Keypad} from '../../../../components/Keypad';
-import {Text} from '../../../../components/Text';
-import {changeLine, fromAbove} from '../../../../domain/entry/edits';
+import {Chip, Chips, ChoiceChips} from '@/components/Chip';
+import {BACKSPACE, Keypad} from '@/components/Keypad';
+import {Text} from '@/components/Text';
+import {changeLine, fromAbove} from '@/domain/entry/edits';
 import {
   afterBackspace,
   afterKey,
   settledAmount,
   taxAdded,
-} from '../../../../domain/entry/keypad';
-import {grouped, yen} from '../../../../domain/money';
-import {taxCategoryOf} from '../../../../domain/slips/draftCheck';
-import {lastAmount} from '../../../../domain/suggestions/descriptions';
-import {
-  TAX_CATEGORIES,
-  TAX_RATES,
-  type TaxCategory,
-} from '../../../../domain/tax';
-import {useWords} from '../../../../i18n/useWords';
-import {useChart} from '../../../../store/hooks';
-import {themedStyles} from '../../../../theme/styles';
+} from '@/domain/entry/keypad';
+import {grouped, yen} from '@/domain/money';
+import {taxCategoryOf} from '@/domain/slips/draftCheck';
+import {lastAmount} from '@/domain/suggestions/descriptions';
+import {TAX_CATEGORIES, TAX_RATES, type TaxCategory} from '@/domain/tax';
+import {useWords} from '@/i18n/useWords';
+import {useChart} from '@/store/hooks';
+import {themedStyles} from '@/theme/styles';
 import {useFormPart, useSlipForm} from '../form/context';
-import {useDesk} from '../useDesk';
+import {useEntryLayout} from '../useEntryLayout';
 import type {SlipForm} from '../form/SlipForm';
 import {sameAsAbove} from '../form/useKeyCommands';
 
@@ -85,7 +81,7 @@ function Offers({line}: {line: number}): ReactElement | null {
 export function AmountPad({line}: {line: number}): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
-  const layout = useDesk().layout;
+  const layout = useEntryLayout().layout;
   const form = useSlipForm();
   const chart = useChart();
   const category = useFormPart(state =>

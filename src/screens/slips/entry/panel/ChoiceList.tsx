@@ -9,8 +9,8 @@ import {
 } from 'react';
 import type {FlatList} from 'react-native';
 import DropDownPicker, {type ItemType} from 'react-native-dropdown-picker';
-import {themedStyles} from '../../../../theme/styles';
-import {TOUCH} from '../../../../theme/theme';
+import {themedStyles} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 import {useSlipForm} from '../form/context';
 import {ChoiceRow} from './ChoiceRow';
 

@@ -1,12 +1,12 @@
 import {memo} from 'react';
-import {Icon} from '../../../../components/Icon';
-import {Text, type Props as TextProps} from '../../../../components/Text';
-import {Touchable} from '../../../../components/Touchable';
-import type {Choice} from '../../../../domain/entry/choices';
-import {useWords, type Words} from '../../../../i18n/useWords';
-import {useGetBooks} from '../../../../store/hooks';
-import {themedStyles} from '../../../../theme/styles';
-import {TOUCH} from '../../../../theme/theme';
+import {Icon} from '@/components/Icon';
+import {Text, type Props as TextProps} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import type {PickItem} from '@/domain/entry/choices';
+import {useWords, type Words} from '@/i18n/useWords';
+import {useGetBooks} from '@/store/hooks';
+import {themedStyles} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 import {useFormPart, useSlipForm} from '../form/context';
 import type {FormState} from '../form/SlipForm';
 import {choiceWords, groupName, type ChoiceWords} from './choiceWords';
@@ -17,7 +17,7 @@ const label: Part = words => words.label;
 const detail: Part = words =>
   [words.detail, words.amount].filter(Boolean).join('\n');
 
-const choiceAt = (state: FormState, at: number): Choice | undefined =>
+const choiceAt = (state: FormState, at: number): PickItem | undefined =>
   state.choices.list[at];
 
 /** The name of the group that starts at this row, if one does. */
@@ -57,7 +57,7 @@ export const ChoiceRow = memo(function Option({at}: {at: number}) {
   return (
     <Touchable
       tabIndex={-1}
-      onPress={() => form.choose(choiceAt(form.state, at) as Choice)}
+      onPress={() => form.choose(choiceAt(form.state, at) as PickItem)}
       style={[
         kind ? styles.row : styles.away,
         heading !== null && styles.start,

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Chip, Chips} from '../../../../components/Chip';
-import {DayCalendar} from '../../../../components/DayCalendar';
-import {Text} from '../../../../components/Text';
+import {Chip, Chips} from '@/components/Chip';
+import {DayCalendar} from '@/components/DayCalendar';
+import {Text} from '@/components/Text';
 import {
   addDays,
   addMonths,
@@ -10,18 +10,18 @@ import {
   monthEnd,
   monthOf,
   type Day,
-} from '../../../../domain/calendar';
-import {withDate} from '../../../../domain/slips/draft';
-import {useWords} from '../../../../i18n/useWords';
-import {useToday} from '../../../../store/hooks';
+} from '@/domain/calendar';
+import {withDate} from '@/domain/slips/draft';
+import {useWords} from '@/i18n/useWords';
+import {useToday} from '@/store/hooks';
 import {useFormPart, useSlipForm} from '../form/context';
-import {useDesk} from '../useDesk';
+import {useEntryLayout} from '../useEntryLayout';
 
 export function DatePad(): ReactElement {
   const {t, language} = useWords();
   const form = useSlipForm();
   const today = useToday();
-  const phone = useDesk().layout === 'phone';
+  const phone = useEntryLayout().layout === 'phone';
   const date = useFormPart(state => state.draft.date);
   const pick = (day: Day) => {
     form.edit(draft => withDate(draft, day));

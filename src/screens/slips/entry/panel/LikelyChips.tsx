@@ -1,15 +1,15 @@
 import {memo, type ReactElement} from 'react';
-import {Chip, Chips} from '../../../../components/Chip';
-import {Column} from '../../../../components/layout';
-import {Text} from '../../../../components/Text';
-import type {Choice} from '../../../../domain/entry/choices';
-import {useWords} from '../../../../i18n/useWords';
-import {useChart} from '../../../../store/hooks';
+import {Chip, Chips} from '@/components/Chip';
+import {Column} from '@/components/layout';
+import {Text} from '@/components/Text';
+import type {PickItem} from '@/domain/entry/choices';
+import {useWords} from '@/i18n/useWords';
+import {useChart} from '@/store/hooks';
 import {useFormPart, useSlipForm} from '../form/context';
 import {choiceWords, groupName} from './choiceWords';
 
 interface Props {
-  chips: readonly Choice[];
+  chips: readonly PickItem[];
   /** One scrolling line for each group, without headings, where height is short. */
   compact: boolean;
 }

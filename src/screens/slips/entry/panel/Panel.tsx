@@ -1,13 +1,13 @@
 import {memo, useDeferredValue, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {Cell} from '../../../../domain/entry/cells';
-import {changeLine} from '../../../../domain/entry/edits';
-import {themedStyles} from '../../../../theme/styles';
-import {RADIUS} from '../../../../theme/theme';
-import {GuidedInterview} from '../../../guided/GuidedInterview';
-import {useTemplatesFor} from '../../../guided/useTemplatesFor';
+import type {Cell} from '@/domain/entry/cells';
+import {changeLine} from '@/domain/entry/edits';
+import {themedStyles} from '@/theme/styles';
+import {RADIUS} from '@/theme/theme';
+import {GuidedInterview} from '@/screens/guided/GuidedInterview';
+import {useTemplatesFor} from '@/screens/guided/useTemplatesFor';
 import {useFormPart, useSlipForm} from '../form/context';
-import {useDesk} from '../useDesk';
+import {useEntryLayout} from '../useEntryLayout';
 import {AmountPad} from './AmountPad';
 import {DatePad} from './DatePad';
 import {PickList} from './PickList';
@@ -49,7 +49,7 @@ function Helps({cell}: {cell: Cell}): ReactElement {
 /** Under the slip, never over it: chips, a list, the keypad, the calendar or Guided. */
 export const Panel = memo(function Tray() {
   const styles = useStyles();
-  const {layout, sideways} = useDesk();
+  const {layout, sideways} = useEntryLayout();
   const cell = useFormPart(state => state.cell);
   // The paper is drawn first, and the panel a frame later.
   const ready = useDeferredValue(true, false);

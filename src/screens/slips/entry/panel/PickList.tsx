@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
-import {Text} from '../../../../components/Text';
-import {useWords} from '../../../../i18n/useWords';
-import {themedStyles} from '../../../../theme/styles';
+import {Text} from '@/components/Text';
+import {useWords} from '@/i18n/useWords';
+import {themedStyles} from '@/theme/styles';
 import {useFormPart} from '../form/context';
-import {useDesk} from '../useDesk';
+import {useEntryLayout} from '../useEntryLayout';
 import {ChoiceList} from './ChoiceList';
 import {LikelyChips} from './LikelyChips';
 
@@ -14,7 +14,7 @@ const NONE: never[] = [];
 export function PickList(): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
-  const phone = useDesk().layout === 'phone';
+  const phone = useEntryLayout().layout === 'phone';
   const chips = useFormPart(({choices}) =>
     choices.chips.length ? choices.chips : NONE,
   );

@@ -1,19 +1,19 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, IconButton} from '../../../../components/Button';
-import {Row} from '../../../../components/layout';
-import {Text} from '../../../../components/Text';
-import {useToast} from '../../../../components/Toast';
-import {useReported} from '../../../../components/useAttempt';
-import {sidesInLines, type Cell} from '../../../../domain/entry/cells';
-import {fromAbove} from '../../../../domain/entry/edits';
-import {mainAccountId} from '../../../../domain/suggestions/descriptions';
-import {DESCRIPTION_LIMIT, lengthOf} from '../../../../domain/text';
-import {useWords} from '../../../../i18n/useWords';
-import {savePhrases} from '../../../../store/chart';
-import {useAppDispatch, useGetBooks} from '../../../../store/hooks';
+import {Button, IconButton} from '@/components/Button';
+import {Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {useToast} from '@/components/Toast';
+import {useReported} from '@/components/useAttempt';
+import {sidesInLines, type Cell} from '@/domain/entry/cells';
+import {fromAbove} from '@/domain/entry/edits';
+import {mainAccountId} from '@/domain/suggestions/descriptions';
+import {DESCRIPTION_LIMIT, lengthOf} from '@/domain/text';
+import {useWords} from '@/i18n/useWords';
+import {savePhrases} from '@/store/chart';
+import {useAppDispatch, useGetBooks} from '@/store/hooks';
 import {useFormPart, useSlipForm} from '../form/context';
-import {useDesk} from '../useDesk';
+import {useEntryLayout} from '../useEntryLayout';
 import {sameAsAbove} from '../form/useKeyCommands';
 import {cellName} from '../paper/sheet';
 
@@ -37,7 +37,7 @@ function SavePhrase({line}: {line: number}): ReactElement | null {
   const getBooks = useGetBooks();
   const reported = useReported();
   const toast = useToast();
-  const phone = useDesk().layout === 'phone';
+  const phone = useEntryLayout().layout === 'phone';
   const written = useFormPart(
     state => state.draft.lines[line].description.trim() !== '',
   );

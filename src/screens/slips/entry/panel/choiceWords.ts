@@ -4,11 +4,11 @@ import {
   postingName,
   type Category,
   type Chart,
-} from '../../../../domain/chart/account';
-import type {Choice, Group} from '../../../../domain/entry/choices';
-import {yen} from '../../../../domain/money';
-import {accountIdOf, textOf} from '../../../../domain/suggestions/descriptions';
-import type {Words} from '../../../../i18n/useWords';
+} from '@/domain/chart/account';
+import type {PickItem, Group} from '@/domain/entry/choices';
+import {yen} from '@/domain/money';
+import {accountIdOf, textOf} from '@/domain/suggestions/descriptions';
+import type {Words} from '@/i18n/useWords';
 
 export interface ChoiceWords {
   label: string;
@@ -20,7 +20,7 @@ export interface ChoiceWords {
 export function choiceWords(
   {t, language}: Words,
   chart: Chart,
-  choice: Choice,
+  choice: PickItem,
 ): ChoiceWords {
   switch (choice.kind) {
     case 'account':

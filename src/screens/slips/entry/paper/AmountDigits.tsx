@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../../../../components/Text';
+import {Text} from '@/components/Text';
 import {TEXT_SCALE} from './columns';
 
 const SIZE = 17;

@@ -1,29 +1,24 @@
 import {memo, useEffect, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
-import {IconButton} from '../../../../components/Button';
-import {Text} from '../../../../components/Text';
-import {Touchable} from '../../../../components/Touchable';
-import {addDays, formatDay, weekdayOf} from '../../../../domain/calendar';
-import {postingName} from '../../../../domain/chart/account';
-import {
-  BAND,
-  DATE_CELL,
-  sideOfField,
-  type Cell,
-} from '../../../../domain/entry/cells';
-import {withDate} from '../../../../domain/slips/draft';
-import {numberFor} from '../../../../domain/slips/numbering';
+import {IconButton} from '@/components/Button';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {addDays, formatDay, weekdayOf} from '@/domain/calendar';
+import {postingName} from '@/domain/chart/account';
+import {BAND, DATE_CELL, sideOfField, type Cell} from '@/domain/entry/cells';
+import {withDate} from '@/domain/slips/draft';
+import {numberFor} from '@/domain/slips/numbering';
 import {
   ACCOUNT_FIELD,
   FIXED_SIDE,
   SUB_FIELD,
   type Slip,
-} from '../../../../domain/slips/slip';
-import {useWords} from '../../../../i18n/useWords';
-import {useChart, useGetBooks} from '../../../../store/hooks';
-import {themedStyles, useTheme} from '../../../../theme/styles';
-import {TOUCH} from '../../../../theme/theme';
+} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useChart, useGetBooks} from '@/store/hooks';
+import {themedStyles, useTheme} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 import {useFormPart, useSlipForm} from '../form/context';
 import {CellInput} from './CellInput';
 import {Problems} from './Problems';

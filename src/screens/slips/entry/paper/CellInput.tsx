@@ -1,11 +1,11 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {Input} from '../../../../components/Field';
-import {Text} from '../../../../components/Text';
-import type {Cell} from '../../../../domain/entry/cells';
-import {typedDay} from '../../../../domain/typing/date';
-import {themedStyles} from '../../../../theme/styles';
-import {TOUCH} from '../../../../theme/theme';
+import {Input} from '@/components/Field';
+import {Text} from '@/components/Text';
+import type {Cell} from '@/domain/entry/cells';
+import {typedDay} from '@/domain/typing/date';
+import {themedStyles} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 import {useFormPart, useSlipForm} from '../form/context';
 import type {FormState} from '../form/SlipForm';
 import {useSheet} from './sheet';
@@ -37,7 +37,7 @@ function RoomToWrite(): ReactElement {
   );
 }
 
-function Pen({label, placeholder}: Props): ReactElement {
+function ActiveInput({label, placeholder}: Props): ReactElement {
   const form = useSlipForm();
   const styles = useStyles();
   const {goOn} = useSheet();
@@ -74,14 +74,14 @@ function Pen({label, placeholder}: Props): ReactElement {
         keyboard || cell?.field === 'amount' || form.update({keyboard: true})
       }
       style={[
-        styles.pen,
+        styles.input,
         cell?.field === 'amount' && styles.amount,
         wraps && styles.wrapped,
       ]}
     />
   );
   return wraps ? (
-    <View style={styles.pen}>
+    <View style={styles.input}>
       <RoomToWrite />
       {input}
     </View>
@@ -93,11 +93,11 @@ function Pen({label, placeholder}: Props): ReactElement {
 /** The one text input on the slip. It is never written to, only made anew. */
 export function CellInput(props: Props): ReactElement {
   const version = useFormPart(state => `${state.revision}${state.keyboard}`);
-  return <Pen key={version} {...props} />;
+  return <ActiveInput key={version} {...props} />;
 }
 
 const useStyles = themedStyles(() => ({
-  pen: {
+  input: {
     flexGrow: 1,
     width: '100%',
     minHeight: TOUCH - 1,

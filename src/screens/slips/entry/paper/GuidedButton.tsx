@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Chip} from '../../../../components/Chip';
-import {useWords} from '../../../../i18n/useWords';
+import {Chip} from '@/components/Chip';
+import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from '../form/context';
 import {startGuided} from '../form/guiding';
 

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {Text} from '../../../../components/Text';
-import {useWords} from '../../../../i18n/useWords';
+import {Text} from '@/components/Text';
+import {useWords} from '@/i18n/useWords';
 import {columnOf} from './columns';
 import {usePaperStyles} from './paperStyles';
 import {fieldName, useSheet} from './sheet';

@@ -8,23 +8,19 @@ import {
   type ReactElement,
 } from 'react';
 import {View} from 'react-native';
-import {Banner} from '../../../../components/Banner';
-import {Icon} from '../../../../components/Icon';
-import {Text} from '../../../../components/Text';
-import {Touchable} from '../../../../components/Touchable';
-import {
-  accountName,
-  findAccount,
-  findSubAccount,
-} from '../../../../domain/chart/account';
-import {isAccountField, sideOfField} from '../../../../domain/entry/cells';
-import {answerStateOf} from '../../../../domain/guided/lineAnswers';
-import {isEmptyLine} from '../../../../domain/slips/draft';
-import {taxCategoryOf} from '../../../../domain/slips/draftCheck';
-import type {LineField, Sides} from '../../../../domain/slips/rules';
-import {useWords} from '../../../../i18n/useWords';
-import {useChart} from '../../../../store/hooks';
-import {useTemplatesFor} from '../../../guided/useTemplatesFor';
+import {Banner} from '@/components/Banner';
+import {Icon} from '@/components/Icon';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {accountName, findAccount, findSubAccount} from '@/domain/chart/account';
+import {isAccountField, sideOfField} from '@/domain/entry/cells';
+import {answerStateOf} from '@/domain/guided/lineAnswers';
+import {isEmptyLine} from '@/domain/slips/draft';
+import {taxCategoryOf} from '@/domain/slips/draftCheck';
+import type {LineField, Sides} from '@/domain/slips/rules';
+import {useWords} from '@/i18n/useWords';
+import {useChart} from '@/store/hooks';
+import {useTemplatesFor} from '@/screens/guided/useTemplatesFor';
 import {useFormPart, useSlipForm} from '../form/context';
 import {endOfRow} from './columns';
 import {GuidedButton} from './GuidedButton';

@@ -1,10 +1,10 @@
 import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {Text} from '../../../../components/Text';
-import {Touchable} from '../../../../components/Touchable';
-import {isAccountField, sideOfField} from '../../../../domain/entry/cells';
-import type {LineField} from '../../../../domain/slips/rules';
-import {useWords} from '../../../../i18n/useWords';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {isAccountField, sideOfField} from '@/domain/entry/cells';
+import type {LineField} from '@/domain/slips/rules';
+import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from '../form/context';
 import {AmountDigits, PlaceRules} from './AmountDigits';
 import {CellInput} from './CellInput';
@@ -67,7 +67,7 @@ export const LineCell = memo(function Box({
     );
   return (
     <View
-      ref={active ? sheet.pen : undefined}
+      ref={active ? sheet.activeCell : undefined}
       style={[
         styles.cell,
         columnOf(field, sheet),

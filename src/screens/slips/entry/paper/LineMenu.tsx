@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
-import {Menu} from '../../../../components/Dialog';
-import {useToast} from '../../../../components/Toast';
-import {firstCell, linesInUse} from '../../../../domain/entry/cells';
+import {Menu} from '@/components/Dialog';
+import {useToast} from '@/components/Toast';
+import {firstCell, linesInUse} from '@/domain/entry/cells';
 import {
   duplicateLine,
   freeLineCount,
   insertLine,
   moveLine,
   removeLine,
-} from '../../../../domain/entry/edits';
-import {emptyLine, type Draft} from '../../../../domain/slips/draft';
-import {useWords} from '../../../../i18n/useWords';
+} from '@/domain/entry/edits';
+import {emptyLine, type Draft} from '@/domain/slips/draft';
+import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from '../form/context';
 
 export function LineMenu({

@@ -1,15 +1,11 @@
 import {memo, useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import styled from 'styled-components/native';
-import {
-  fieldsOf,
-  linesInUse,
-  sidesInLines,
-} from '../../../../domain/entry/cells';
-import {SIDES, freeSides, type Slip} from '../../../../domain/slips/slip';
-import {useTheme} from '../../../../theme/styles';
+import {fieldsOf, linesInUse, sidesInLines} from '@/domain/entry/cells';
+import {SIDES, freeSides, type Slip} from '@/domain/slips/slip';
+import {useTheme} from '@/theme/styles';
 import {useFormPart, useSlipForm} from '../form/context';
-import {useDesk} from '../useDesk';
+import {useEntryLayout} from '../useEntryLayout';
 import {Band} from './Band';
 import {Foot} from './Foot';
 import {Heads} from './Heads';
@@ -39,12 +35,12 @@ export const Paper = memo(function Slipsheet({saved, cramped, save}: Props) {
   const form = useSlipForm();
   const {type} = form.state.draft;
   const ink = useTheme().inks[type];
-  const stacked = useDesk().layout === 'phone';
+  const stacked = useEntryLayout().layout === 'phone';
   const twoSided = useFormPart(state => sidesInLines(state.draft).length === 2);
   const count = useFormPart(({draft, cell}) =>
     Math.max(1, (cell?.line ?? 0) + 1, linesInUse(draft)),
   );
-  const {reveal, pen, content, scrollProps} = useReveal();
+  const {reveal, activeCell, content, scrollProps} = useReveal();
   const sheet = useMemo<Sheet>(
     () => ({
       ink,
@@ -53,10 +49,10 @@ export const Paper = memo(function Slipsheet({saved, cramped, save}: Props) {
       twoSided,
       stacked,
       reveal,
-      pen,
+      activeCell,
       goOn: () => form.goOn() || save('leave'),
     }),
-    [form, ink, pen, reveal, save, stacked, twoSided, type],
+    [form, ink, activeCell, reveal, save, stacked, twoSided, type],
   );
   return (
     <SheetContext value={sheet}>

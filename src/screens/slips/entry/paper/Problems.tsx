@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {ErrorText} from '../../../../components/Field';
-import {useWords} from '../../../../i18n/useWords';
+import {ErrorText} from '@/components/Field';
+import {useWords} from '@/i18n/useWords';
 import type {CellProblem} from '../form/shownProblems';
 import {usePaperStyles} from './paperStyles';
 

@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../../../../components/Text';
-import {Touchable} from '../../../../components/Touchable';
-import {firstCell} from '../../../../domain/entry/cells';
-import {MAX_LINES} from '../../../../domain/slips/slip';
-import {useWords} from '../../../../i18n/useWords';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {firstCell} from '@/domain/entry/cells';
+import {MAX_LINES} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from '../form/context';
 import {PlaceRules} from './AmountDigits';
 import {columnOf} from './columns';

@@ -1,12 +1,8 @@
 import {PixelRatio, StyleSheet, type ViewStyle} from 'react-native';
-import {
-  isAccountField,
-  sideOfField,
-  type Cell,
-} from '../../../../domain/entry/cells';
-import type {LineField} from '../../../../domain/slips/rules';
-import {SUB_FIELD} from '../../../../domain/slips/slip';
-import {TOUCH} from '../../../../theme/theme';
+import {isAccountField, sideOfField, type Cell} from '@/domain/entry/cells';
+import type {LineField} from '@/domain/slips/rules';
+import {SUB_FIELD} from '@/domain/slips/slip';
+import {TOUCH} from '@/theme/theme';
 import type {Sheet} from './sheet';
 
 /** Amounts grow with the device's text size, up to the limit that `Text` sets. */

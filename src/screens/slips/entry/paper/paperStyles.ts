@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {themedStyles} from '../../../../theme/styles';
-import {TOUCH} from '../../../../theme/theme';
+import {themedStyles} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 import {LINE_NUMBER_WIDTH} from './columns';
 
 export const usePaperStyles = themedStyles(({colors}) => ({

@@ -6,8 +6,8 @@ import {
   isAccountField,
   sideOfField,
   type Cell,
-} from '../../../../domain/entry/cells';
-import type {LineField} from '../../../../domain/slips/rules';
+} from '@/domain/entry/cells';
+import type {LineField} from '@/domain/slips/rules';
 
 /** What every cell of one slip shares. */
 export interface Sheet {
@@ -25,7 +25,7 @@ export interface Sheet {
   /** Scrolls the slip until this view can be seen. */
   reveal(view: View | null): void;
   /** For the active cell. */
-  pen: RefObject<View | null>;
+  activeCell: RefObject<View | null>;
 }
 
 export const SheetContext = createContext<Sheet | null>(null);

@@ -7,7 +7,7 @@ const BELOW_CELL = 28;
 interface Revealing {
   reveal(view: View | null): void;
   /** The active cell, which comes first when its line is taller than the window. */
-  pen: RefObject<View | null>;
+  activeCell: RefObject<View | null>;
   content: RefObject<View | null>;
   scrollProps: ScrollViewProps & {ref: RefObject<ScrollView | null>};
 }
@@ -16,7 +16,7 @@ interface Revealing {
 export function useReveal(): Revealing {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const pen = useRef<View>(null);
+  const activeCell = useRef<View>(null);
   return useMemo(() => {
     let target: View | null = null;
     let [top, height] = [0, 0];
@@ -30,9 +30,11 @@ export function useReveal(): Revealing {
       const paper = content.current;
       if (view && paper && height > 0) {
         view.measureLayout(paper, (_x, y, _width, size) =>
-          size > height && pen.current
-            ? pen.current.measureLayout(paper, (_left, cellY, _wide, own) =>
-                show(cellY, own + BELOW_CELL, from),
+          size > height && activeCell.current
+            ? activeCell.current.measureLayout(
+                paper,
+                (_left, cellY, _wide, own) =>
+                  show(cellY, own + BELOW_CELL, from),
               )
             : show(y, size, from),
         );
@@ -40,7 +42,7 @@ export function useReveal(): Revealing {
     };
     return {
       reveal,
-      pen,
+      activeCell,
       content,
       scrollProps: {
         ref: scroll,
