@@ -35,6 +35,7 @@ const draftLineSchema = sidesSchema.extend({
   /** Null until the user chooses one: the accounts' default applies. */
   taxCategory: taxCategorySchema.nullable(),
   guided: guidedAnswersSchema.optional(),
+  noInvoice: z.boolean().optional(),
 });
 export type DraftLine = z.infer<typeof draftLineSchema>;
 
@@ -147,6 +148,7 @@ export const toDraftLine = (line: SlipLine): DraftLine => ({
   description: line.description,
   taxCategory: line.taxCategory,
   guided: line.guided,
+  noInvoice: line.noInvoice,
 });
 
 /** A saved slip, opened in the form. */

@@ -67,6 +67,7 @@ export function post(
         taxCategory: taxCategoryOf(books, line),
         description: tidy(line.description),
         guided: answersOn(line),
+        noInvoice: line.noInvoice || undefined,
       }) as SlipLine,
   );
   if (lines.length > MAX_LINES) {

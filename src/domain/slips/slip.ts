@@ -59,6 +59,8 @@ export const slipLineSchema = z.object({
   taxCategory: taxCategorySchema,
   description: z.string().max(1000),
   guided: guidedAnswersSchema.optional(),
+  /** A taxed purchase that has no qualified invoice. */
+  noInvoice: z.boolean().optional(),
 });
 export type SlipLine = z.infer<typeof slipLineSchema>;
 
