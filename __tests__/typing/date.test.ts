@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import {parseDate, typedDay} from '@/domain/typing/date';
+import {
+  parseDate,
+  parsePeriodEnd,
+  parsePeriodStart,
+  typedDay,
+} from '@/domain/typing/date';
 import {anyDay, shifted} from '../support/days';
 import {TODAY} from '~/support/books/seeds';
 import {outcome, widen} from './support';
@@ -115,6 +120,7 @@ describe.each([
 test.each([
   ['12/28', '2027-01-06', '2026-12-28'],
   ['1/4', '2026-12-28', '2027-01-04'],
+  ['21', '2026-12-20', '2026-12-21'],
   ['31', '2027-01-06', '2027-01-31'],
   ['31', '2027-02-06', 'dateImpossible'],
   ['2/29', '2028-03-10', '2028-02-29'],
@@ -174,5 +180,38 @@ test('month and day are the first such day met in walking out from today', () =>
         ['2024-02-29', '2026-03-02'],
       ],
     },
+  );
+});
+
+test.each([
+  ['4/1', '9/30', '2026-04-01', '2026-09-30'],
+  ['2026/4/1', '4/30', '2026-04-01', '2026-04-30'],
+  ['4/1', '3/31', '2026-04-01', '2027-03-31'],
+  ['1/6', '1/6', '2027-01-06', '2027-01-06'],
+  ['1/7', '0106', '2026-01-07', '2027-01-06'],
+  ['21', '20', '2026-12-21', '2027-01-20'],
+  ['１', '３１日', '2027-01-01', '2027-01-31'],
+  ['2/29', 'R6.3.1', '2024-02-29', '2024-03-01'],
+  ['4/1', '4/31', '2026-04-01', 'dateImpossible'],
+])('the period %s to %s, typed on 6 January', (from, to, start, end) => {
+  expect(outcome(parsePeriodStart(from, TODAY))).toBe(start);
+  expect(outcome(parsePeriodEnd(to, start))).toBe(end);
+});
+
+test('a period’s ends are the first such days met in walking back and forward', () => {
+  const walk = (from, step, wanted) => {
+    let day = from;
+    while (!day.endsWith(wanted)) {
+      day = shifted(day, step);
+    }
+    return day;
+  };
+  fc.assert(
+    fc.property(anyDay, anyDay, fc.constantFrom(5, 8), (day, from, cut) => {
+      const typed = day.slice(cut);
+      expect(parsePeriodStart(typed, from).value).toBe(walk(from, -1, typed));
+      expect(parsePeriodEnd(typed, from).value).toBe(walk(from, 1, typed));
+    }),
+    {seed: 1, numRuns: 100, examples: [['2024-02-29', '2024-03-01', 5]]},
   );
 });

@@ -1,6 +1,8 @@
 import {
+  addMonths,
   daysBetween,
   monthNumberOf,
+  monthOf,
   toDay,
   weekdayOf,
   yearOf,
@@ -24,19 +26,48 @@ const YEAR_UNCLEAR = /^(?:(?:h|平成|㍻)?\d\d?[/年]\d\d?[/月]\d{1,4}日?|\d{
 const WEEKDAY =
   / ?(?:\( ?([日月火水木金土]|sun|mon|tue|wed|thu|fri|sat)(?:曜日?|[・･]?祝|[a-z]*day|\.)? ?\)|([日月火水木金土])曜日?)$/;
 
+/** Supplies what was left out: the year, or the year and the month. Null when there is no such day. */
+interface Completion {
+  monthAndDay(month: number, day: number): Day | null;
+  dayAlone(day: number): Day | null;
+}
+
 /** The year is the one that brings the day closest; the past wins a tie. */
-function nearest(month: number, day: number, today: Day): Day | null {
-  const distance = (other: Day) => Math.abs(daysBetween(today, other));
-  const years = month === 2 && day === 29 ? [-2, -1, 0, 1, 2] : [-1, 0, 1];
-  return (
-    years
-      .flatMap(offset => toDay(yearOf(today) + offset, month, day) ?? [])
-      .sort((a, b) => distance(a) - distance(b))[0] ?? null
-  );
+const nearestTo = (shown: Day): Completion => ({
+  monthAndDay(month, day) {
+    const distance = (other: Day) => Math.abs(daysBetween(shown, other));
+    const years = month === 2 && day === 29 ? [-2, -1, 0, 1, 2] : [-1, 0, 1];
+    return (
+      years
+        .flatMap(offset => toDay(yearOf(shown) + offset, month, day) ?? [])
+        .sort((a, b) => distance(a) - distance(b))[0] ?? null
+    );
+  },
+  dayAlone: day => toDay(yearOf(shown), monthNumberOf(shown), day),
+});
+
+/** Enough years to meet a 29 February, and enough months to meet a 31st. */
+const STEPS = [0, 1, 2, 3, 4];
+
+/** The first such day that is met in going forward or back from `start`, itself included. */
+function firstFrom(start: Day, direction: 1 | -1): Completion {
+  const first = (candidate: (offset: number) => Day | null) =>
+    STEPS.map(step => candidate(step * direction)).find(
+      day => day && (direction > 0 ? day >= start : day <= start),
+    ) ?? null;
+  return {
+    monthAndDay: (month, day) =>
+      first(offset => toDay(yearOf(start) + offset, month, day)),
+    dayAlone: day =>
+      first(offset => {
+        const month = addMonths(monthOf(start), offset);
+        return toDay(yearOf(month), monthNumberOf(month), day);
+      }),
+  };
 }
 
 /** Undefined when the text is no date's spelling, null when there is no such day. */
-function read(text: string, today: Day): Day | null | undefined {
+function read(text: string, complete: Completion): Day | null | undefined {
   const full = FULL.exec(text) ?? EIGHT_DIGITS.exec(text);
   if (full) {
     const [, year, reiwa, month, day] = full;
@@ -49,12 +80,10 @@ function read(text: string, today: Day): Day | null | undefined {
   }
   const short = MONTH_AND_DAY.exec(text) ?? FOUR_DIGITS.exec(text);
   if (short) {
-    return nearest(+short[1], +short[2], today);
+    return complete.monthAndDay(+short[1], +short[2]);
   }
   const alone = DAY_ALONE.exec(text);
-  return alone
-    ? toDay(yearOf(today), monthNumberOf(today), +alone[1])
-    : undefined;
+  return alone ? complete.dayAlone(+alone[1]) : undefined;
 }
 
 function faultIn(text: string): string {
@@ -65,7 +94,7 @@ function faultIn(text: string): string {
 }
 
 /** A date however it was typed. An impossible one is refused, never rolled over. */
-export function parseDate(typed: string, today: Day): Parsed<Day> {
+function parse(typed: string, complete: Completion): Parsed<Day> {
   const whole = asKeyed(typed)
     .toLowerCase()
     .replace(/[㈪-㈰]/, bracketed => bracketed.normalize('NFKC'));
@@ -74,7 +103,7 @@ export function parseDate(typed: string, today: Day): Parsed<Day> {
     .replace(WEEKDAY, '')
     .replace(/[-.・･]/g, '/')
     .replace(/ ?([^\d ]) ?/g, '$1');
-  const day = read(text, today);
+  const day = read(text, complete);
   if (!day) {
     return {
       problem: problem(day === null ? 'typing.dateImpossible' : faultIn(text)),
@@ -87,6 +116,18 @@ export function parseDate(typed: string, today: Day): Parsed<Day> {
     ? {problem: problem('typing.dateWeekday', {day: typedDay(day)})}
     : {value: day};
 }
+
+/** A slip's date. What is left out comes from `shown`, the date that the slip had before typing began. */
+export const parseDate = (typed: string, shown: Day): Parsed<Day> =>
+  parse(typed, nearestTo(shown));
+
+/** Without a year, the latest such day up to today. */
+export const parsePeriodStart = (typed: string, today: Day): Parsed<Day> =>
+  parse(typed, firstFrom(today, -1));
+
+/** Without a year, the first such day from the period's start. */
+export const parsePeriodEnd = (typed: string, start: Day): Parsed<Day> =>
+  parse(typed, firstFrom(start, 1));
 
 /** A day as it is shown for editing. */
 export const typedDay = (day: Day): string => day.replace(/-/g, '/');
