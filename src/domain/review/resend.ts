@@ -1,0 +1,112 @@
+import * as z from 'zod';
+import {
+  batchSummarySchema,
+  sentSlipSchema,
+  type BatchContent,
+  type BatchDetail,
+  type BatchSummary,
+  type SlipMark,
+} from '../api/batch';
+import {within} from '../calendar';
+import {accountSchema, subAccountSchema} from '../chart/account';
+import {idSchema} from '../id';
+import {byId} from '../memo';
+import {differences} from './differences';
+
+/** How a batch differs from the returned ones that it follows. It is also the `Chart` of their slips. */
+export const resendSchema = z.object({
+  /** Those batches, with their notes, newest first. None for a first sending. */
+  returns: z.array(batchSummarySchema),
+  /** Slips that were changed, as they were when last returned. */
+  changed: z.array(sentSlipSchema),
+  /** Ids of the slips that the firm sees for the first time. */
+  added: z.array(idSchema),
+  /** Returned slips of this period that have not come again. */
+  deleted: z.array(sentSlipSchema),
+  accounts: z.array(accountSchema),
+  subAccounts: z.array(subAccountSchema),
+});
+export type Resend = z.infer<typeof resendSchema>;
+
+/** The batches that one firm has received from one business. */
+export interface Received {
+  /** In the order of arrival. */
+  batches: readonly BatchSummary[];
+  marksOf(id: string): Promise<readonly SlipMark[]>;
+  contentOf(id: string): Promise<BatchContent>;
+}
+
+const inPeriodOf = (batch: BatchSummary, slip: SlipMark) =>
+  within(slip.date, {from: batch.periodFrom, to: batch.periodTo});
+
+/** Sending takes all of a period, so a returned slip that it leaves out has gone from there. */
+const leavesOut = (
+  later: BatchSummary,
+  returned: BatchSummary,
+  slip: SlipMark,
+) => inPeriodOf(later, slip) && later.submittedAt >= (returned.decidedAt ?? '');
+
+/** Each earlier return that has a slip which `batch` sends again or is the first to leave out. */
+async function returnsBefore(batch: BatchDetail, received: Received) {
+  const {batches, marksOf} = received;
+  const sent = byId(batch.slips);
+  const earlier = batches.slice(
+    0,
+    batches.findIndex(({id}) => id === batch.id),
+  );
+  const found: {summary: BatchSummary; leftOut: SlipMark[]}[] = [];
+  for (const [at, summary] of earlier.entries()) {
+    const marks =
+      summary.status === 'returned' ? await marksOf(summary.id) : [];
+    const between = earlier.slice(at + 1);
+    let leftOut = marks.filter(
+      slip =>
+        !sent.has(slip.id) &&
+        leavesOut(batch, summary, slip) &&
+        !between.some(other => leavesOut(other, summary, slip)),
+    );
+    // One that was moved to another period has come in that period's batch.
+    for (let next = at + 1; leftOut.length && next < batches.length; next++) {
+      const elsewhere = byId(await marksOf(batches[next].id));
+      leftOut = leftOut.filter(slip => !elsewhere.has(slip.id));
+    }
+    if (leftOut.length > 0 || marks.some(slip => sent.has(slip.id))) {
+      found.unshift({summary, leftOut});
+    }
+  }
+  return found;
+}
+
+export async function compareWithReturns(
+  batch: BatchDetail,
+  received: Received,
+): Promise<Resend> {
+  const resend: Resend = {
+    returns: [],
+    changed: [],
+    added: [],
+    deleted: [],
+    accounts: [],
+    subAccounts: [],
+  };
+  const unmatched = new Map(byId(batch.slips));
+  for (const {summary, leftOut} of await returnsBefore(batch, received)) {
+    const {slips, accounts, subAccounts} = await received.contentOf(summary.id);
+    for (const before of slips) {
+      const now = unmatched.get(before.id);
+      unmatched.delete(before.id);
+      if (now && differences(before, now).length > 0) {
+        resend.changed.push(before);
+      } else if (byId(leftOut).has(before.id)) {
+        resend.deleted.push(before);
+      }
+    }
+    resend.returns.push(summary);
+    resend.accounts = [...byId([...accounts, ...resend.accounts]).values()];
+    resend.subAccounts = [
+      ...byId([...subAccounts, ...resend.subAccounts]).values(),
+    ];
+  }
+  resend.added = resend.returns.length > 0 ? [...unmatched.keys()] : [];
+  return resend;
+}
