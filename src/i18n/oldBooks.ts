@@ -1,0 +1,7 @@
+export const en = {
+  badge: 'Old books',
+};
+
+export const ja: typeof en = {
+  badge: '旧ソフト',
+};
