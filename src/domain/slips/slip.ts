@@ -83,6 +83,8 @@ export interface Slip extends SlipContent {
   /** The batch that holds or carried it; removed when that batch fails, is cancelled or is returned. */
   batchId?: string;
   returnNote?: string;
+  /** From the user's old software: there to be copied, and no part of the books. */
+  old?: true;
 }
 
 /** Enough to find a slip without reading every month. */
