@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useTheme} from '@/theme/styles';
 import {TOUCH, type Tone} from '@/theme/theme';
 import {Icon, type IconName} from './Icon';
+import {useTapGuard} from './TapGuard';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -33,6 +34,7 @@ export function Button({
   wide,
 }: Props): ReactElement {
   const {colors, bands} = useTheme();
+  const guard = useTapGuard();
   const ink = danger ? 'danger' : 'accent';
   const tone = disabled ? 'muted' : kind === 'solid' ? 'onPrimary' : ink;
   return (
@@ -41,7 +43,7 @@ export function Button({
       color={danger ? bands.receipt : colors.primary}
       radius={8}
       aria-label={title}
-      onPress={() => onPress()}
+      onPress={() => guard(onPress)}
       disabled={disabled}
       loading={busy}
       loadingProps={{color: colors[tone], 'aria-hidden': true}}
@@ -71,6 +73,8 @@ interface IconButtonProps {
   tone?: Tone;
   color?: string;
   disabled?: boolean;
+  /** Quick taps are meant, as on a stepper's arrow. */
+  repeatable?: boolean;
 }
 
 export const IconButton = ({
@@ -80,11 +84,13 @@ export const IconButton = ({
   tone,
   color,
   disabled,
+  repeatable,
 }: IconButtonProps): ReactElement => (
   <Touchable
     aria-label={label}
     onPress={() => onPress()}
     disabled={disabled}
+    repeatable={repeatable}
     style={styles.icon}>
     <Icon name={icon} size={24} tone={tone} color={color} />
   </Touchable>

@@ -43,6 +43,7 @@ export function Stepper({
   return (
     <Row gap={0} justify="center" style={styles.shrink}>
       <IconButton
+        repeatable
         icon="menu-left"
         label={t(`common.previous${unit}`)}
         onPress={() => onStep(-1)}
@@ -56,6 +57,7 @@ export function Stepper({
         text
       )}
       <IconButton
+        repeatable
         icon="menu-right"
         label={t(`common.next${unit}`)}
         onPress={() => onStep(1)}

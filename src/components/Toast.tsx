@@ -12,6 +12,7 @@ import {themedStyles, useLayout} from '@/theme/styles';
 import {darkTheme, TOUCH} from '@/theme/theme';
 import type {Action} from './Banner';
 import {Icon} from './Icon';
+import {useTapGuard} from './TapGuard';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -30,6 +31,7 @@ export const useToast = (): ((toast: Toast) => void) =>
 export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
+  const guard = useTapGuard();
   const phone = useLayout() === 'phone';
   const [toast, setToast] = useState<Toast | null>(null);
   useEffect(() => {
@@ -59,7 +61,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
               accessible={false}
               tabIndex={-1}
               style={styles.text}
-              onPress={() => setToast(null)}>
+              onPress={() => guard(() => setToast(null))}>
               <Text tone="onPrimary" size={phone ? 'small' : 'body'}>
                 {toast.text}
               </Text>

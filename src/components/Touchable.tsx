@@ -6,23 +6,35 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {useTapGuard} from './TapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** It stays in its place and quick taps are meant, as on a digit or a stepper's arrow. */
+  repeatable?: boolean;
 }
 
-/** A button of any shape, which shows that it is pressed or disabled. */
-export const Touchable = ({style, ...rest}: TouchableProps): ReactElement => (
-  <Pressable
-    role="button"
-    style={({pressed}) => [
-      style,
-      pressed && styles.pressed,
-      rest.disabled && styles.disabled,
-    ]}
-    {...rest}
-  />
-);
+/** A button of any shape, which shows that it is pressed or disabled, and takes a double tap as one. */
+export function Touchable({
+  style,
+  repeatable,
+  onPress,
+  ...rest
+}: TouchableProps): ReactElement {
+  const guard = useTapGuard();
+  return (
+    <Pressable
+      role="button"
+      style={({pressed}) => [
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+      onPress={repeatable ? onPress : event => guard(() => onPress?.(event))}
+      {...rest}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   pressed: {opacity: 0.55},
