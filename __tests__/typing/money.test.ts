@@ -1,6 +1,12 @@
 import fc from 'fast-check';
-import {grouped, MAX_AMOUNT, yen} from '@/domain/money';
-import {includedTax, taxByCategory, withTax} from '@/domain/tax';
+import {grouped, MAX_AMOUNT, sum, yen} from '@/domain/money';
+import {
+  TAX_CATEGORIES,
+  includedTax,
+  taxByCategory,
+  taxByLine,
+  withTax,
+} from '@/domain/tax';
 
 const amounts = fc.oneof(
   fc.integer({min: 1, max: 5000}),
@@ -27,17 +33,36 @@ test.each([
   );
 });
 
-test('a slip’s tax is the sum of its lines’, not the tax of its total', () => {
+test('a slip’s tax is rounded once on each rate’s total', () => {
   const lines = [
-    [10, 'taxable10'],
-    [10, 'taxable10'],
+    [505, 'taxable10'],
     [108, 'reduced8'],
+    [505, 'taxable10'],
     [500, 'exempt'],
+    [505, 'taxable10'],
   ].map(([amount, taxCategory]) => ({amount, taxCategory}));
   expect(Object.fromEntries(taxByCategory(lines))).toEqual({
-    taxable10: 0,
+    taxable10: 137,
     reduced8: 8,
   });
+  expect(taxByLine(lines)).toEqual([45, 8, 46, 0, 46]);
+});
+
+test('the lines’ shares add up to the slip’s tax, each within a yen of its own', () => {
+  const line = fc.record({
+    amount: fc.integer({min: 1, max: 9_999_999_999}),
+    taxCategory: fc.constantFrom(...TAX_CATEGORIES),
+  });
+  fc.assert(
+    fc.property(fc.array(line, {maxLength: 7}), lines => {
+      const shares = taxByLine(lines);
+      expect(sum(shares)).toBe(sum([...taxByCategory(lines).values()]));
+      lines.forEach(({amount, taxCategory}, at) =>
+        expect([0, 1]).toContain(shares[at] - includedTax(amount, taxCategory)),
+      );
+    }),
+    {seed: 1},
+  );
 });
 
 test('digits are grouped as Intl groups them', () => {

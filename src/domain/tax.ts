@@ -1,16 +1,37 @@
 import * as z from 'zod';
+import type {Day} from './calendar';
+import {TAX_TABLE, type TaxRow} from './taxTable';
+import type {Language} from './text';
 
-/** Per cent. A new category is one row here and one label in src/i18n. */
-export const TAX_RATES = {
-  taxable10: 10,
-  reduced8: 8,
-  exempt: 0,
-  outOfScope: 0,
-} as const;
-
-export type TaxCategory = keyof typeof TAX_RATES;
-export const TAX_CATEGORIES = Object.keys(TAX_RATES) as TaxCategory[];
+export type TaxCategory = keyof typeof TAX_TABLE;
+export const TAX_CATEGORIES = Object.keys(TAX_TABLE) as TaxCategory[];
 export const taxCategorySchema = z.enum(TAX_CATEGORIES);
+
+const ROWS: Record<TaxCategory, TaxRow> = TAX_TABLE;
+
+const byCategory = <Value>(valueOf: (row: TaxRow) => Value) =>
+  Object.fromEntries(
+    TAX_CATEGORIES.map(category => [category, valueOf(ROWS[category])]),
+  ) as Record<TaxCategory, Value>;
+
+/** Per cent. */
+export const TAX_RATES = byCategory(row => row.rate);
+
+export const taxNames = (language: Language): Record<TaxCategory, string> =>
+  byCategory(row => row.name[language]);
+
+export const isReducedRate = (category: TaxCategory): boolean =>
+  ROWS[category].reduced === true;
+
+/** Those offered for a slip of this date. A line may keep any other, as a late refund must. */
+export const categoriesOn = (date: Day): TaxCategory[] =>
+  TAX_CATEGORIES.filter(category => {
+    const {from = date, until = date} = ROWS[category];
+    return from <= date && date <= until;
+  });
+
+export const taxedCategoriesOn = (date: Day): TaxCategory[] =>
+  categoriesOn(date).filter(category => TAX_RATES[category] > 0);
 
 const divideDown = (a: number, b: number): number => (a - (a % b)) / b;
 
@@ -23,16 +44,31 @@ export function includedTax(amount: number, category: TaxCategory): number {
 export const withTax = (price: number, category: TaxCategory): number =>
   price + divideDown(price * TAX_RATES[category], 100);
 
-/** Included tax for each taxed category in use, worked out line by line. */
-export function taxByCategory(
-  lines: readonly {amount: number; taxCategory: TaxCategory}[],
-): Map<TaxCategory, number> {
+type TaxedLines = readonly {amount: number; taxCategory: TaxCategory}[];
+
+/** A slip's included tax for each taxed category in use, rounded once on that category's total. */
+export function taxByCategory(lines: TaxedLines): Map<TaxCategory, number> {
   const totals = new Map<TaxCategory, number>();
   for (const {amount, taxCategory} of lines) {
     if (TAX_RATES[taxCategory] > 0) {
-      const tax = includedTax(amount, taxCategory);
-      totals.set(taxCategory, (totals.get(taxCategory) ?? 0) + tax);
+      totals.set(taxCategory, (totals.get(taxCategory) ?? 0) + amount);
     }
   }
+  totals.forEach((total, category) =>
+    totals.set(category, includedTax(total, category)),
+  );
   return totals;
+}
+
+/** Each line's share of the slip's tax: within a yen of its own, and adding up to `taxByCategory`. */
+export function taxByLine(lines: TaxedLines): number[] {
+  const totals: Partial<Record<TaxCategory, number>> = {};
+  return lines.map(({amount, taxCategory}) => {
+    const before = totals[taxCategory] ?? 0;
+    totals[taxCategory] = before + amount;
+    return (
+      includedTax(before + amount, taxCategory) -
+      includedTax(before, taxCategory)
+    );
+  });
 }

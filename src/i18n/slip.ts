@@ -1,3 +1,5 @@
+import {taxNames} from '@/domain/tax';
+
 export const en = {
   type: {
     receipt: 'Receipt',
@@ -21,12 +23,7 @@ export const en = {
     accepted: 'Accepted',
     returned: 'Returned',
   },
-  tax: {
-    taxable10: 'Taxable 10%',
-    reduced8: 'Reduced 8%',
-    exempt: 'Exempt',
-    outOfScope: 'Out of scope',
-  },
+  tax: taxNames('en'),
   side: {debit: 'Debit', credit: 'Credit'},
   number: 'No. {{number}}',
   date: 'Date',
@@ -51,6 +48,9 @@ export const en = {
       'Debit and credit may not use the same account and sub-account',
     hiddenAccount: '{{name}} is hidden. Choose a replacement',
     noLines: 'A slip needs at least one line',
+    repeated: 'The same slip is in the list twice, so none was saved',
+    changedSince:
+      'One of these slips has been changed since, so nothing was undone',
     tooManyLines: 'A slip has at most {{limit}} lines',
     tooManyReceipts: 'A slip has at most {{limit}} receipts',
     dateOutsideYears:
@@ -85,12 +85,7 @@ export const ja: typeof en = {
     accepted: '受理済',
     returned: '差戻し',
   },
-  tax: {
-    taxable10: '課税10%',
-    reduced8: '軽減8%',
-    exempt: '非課税',
-    outOfScope: '対象外',
-  },
+  tax: taxNames('ja'),
   side: {debit: '借方', credit: '貸方'},
   number: 'No. {{number}}',
   date: '日付',
@@ -112,6 +107,8 @@ export const ja: typeof en = {
     sameAccount: '借方と貸方に同じ科目・補助科目は使えません',
     hiddenAccount: '「{{name}}」は非表示です。代わりの科目を選んでください',
     noLines: '明細を1行以上入力してください',
+    repeated: '同じ伝票が2回含まれているため、保存しませんでした',
+    changedSince: '保存後に変更された伝票があるため、元に戻せません',
     tooManyLines: '明細は{{limit}}行までです',
     tooManyReceipts: '1枚の伝票に付けられる証憑は{{limit}}件までです',
     dateOutsideYears: '日付は当期か前期（{{from}}～{{to}}）にしてください',
