@@ -1,12 +1,13 @@
 import {findSlip, withSlips, type Books, type Change} from '../books';
 import type {Day} from '../calendar';
+import type {EveryField} from '../everyField';
 import {answersOn} from '../guided/lineAnswers';
 import {byId, upsert, without} from '../memo';
-import {Refusal, refuse} from '../problem';
-import type {Receipt} from '../receipts/receipt';
+import {Refusal, problem, refuse, type Problem} from '../problem';
+import {moveReceipts, receiptIdsOf} from '../receipts/linking';
 import {tidy} from '../text';
 import {parseAmount} from '../typing/amount';
-import {filledLines, sidesOf, type Draft} from './draft';
+import {filledLines, type Draft, type DraftLine} from './draft';
 import {draftProblems, taxCategoryOf} from './draftCheck';
 import {countersAfter, numberFor} from './numbering';
 import {
@@ -21,81 +22,165 @@ import {
 export const savedSlipOf = (books: Books, draft: Draft): Slip | undefined =>
   findSlip(books, {id: draft.id, date: draft.savedDate ?? draft.date});
 
-function refuseIfLocked(slip: Slip | undefined): void {
+function lockProblem(slip: Slip | undefined): Problem | undefined {
   const lock = slip && lockOf(slip);
-  if (lock) {
-    throw new Refusal(`slip.${lock}`);
-  }
+  return lock ? problem(`slip.${lock}`) : undefined;
 }
 
-/** Takes the wanted receipts for a slip, and leaves the rest of its own unlinked. */
-function moveReceipts(
+export interface Clock {
+  today: Day;
+  now: string;
+}
+
+function postedLine(
   books: Books,
-  own: readonly Receipt[],
-  wanted: readonly string[],
-) {
-  if (own.length === 0 && wanted.length === 0) {
-    return {receipts: undefined, unlinkedReceipts: books.unlinkedReceipts};
+  line: DraftLine,
+  index: number,
+): EveryField<SlipLine> {
+  const {debitAccountId, creditAccountId} = line;
+  if (!debitAccountId || !creditAccountId) {
+    throw new Refusal('slip.accountMissing');
   }
-  const free = [...books.unlinkedReceipts, ...own];
-  const receipts = free
-    .filter(receipt => wanted.includes(receipt.id))
-    .sort((a, b) => wanted.indexOf(a.id) - wanted.indexOf(b.id));
+  const amount = parseAmount(line.amount);
+  if (amount.problem) {
+    throw new Refusal(amount.problem.code, amount.problem.values);
+  }
   return {
-    receipts: receipts.length ? receipts : undefined,
-    unlinkedReceipts: free.filter(receipt => !wanted.includes(receipt.id)),
+    id: line.id,
+    lineNo: index + 1,
+    debitAccountId,
+    debitSubId: line.debitSubId,
+    creditAccountId,
+    creditSubId: line.creditSubId,
+    amount: amount.value,
+    taxCategory: taxCategoryOf(books, line),
+    description: tidy(line.description),
+    guided: answersOn(line),
+    noInvoice: line.noInvoice || undefined,
   };
 }
 
-/** The one way into the books: checks a draft, numbers it and files it. */
-export function post(
+/** The first reason why a draft cannot be saved. */
+export function postingProblem(
   books: Books,
   draft: Draft,
-  clock: {today: Day; now: string},
-): Change {
+  today: Day,
+): Problem | undefined {
   const saved = savedSlipOf(books, draft);
-  refuseIfLocked(saved);
   const checked = {...draft, savedDate: saved?.date};
-  refuse(draftProblems(books, checked, saved, clock.today)[0]);
-  const lines = filledLines(draft).map(
-    (line, index) =>
-      ({
-        id: line.id,
-        lineNo: index + 1,
-        ...sidesOf(line),
-        amount: parseAmount(line.amount).value,
-        taxCategory: taxCategoryOf(books, line),
-        description: tidy(line.description),
-        guided: answersOn(line),
-        noInvoice: line.noInvoice || undefined,
-      }) as SlipLine,
-  );
-  if (lines.length > MAX_LINES) {
-    throw new Refusal('slip.tooManyLines', {limit: MAX_LINES});
+  const found =
+    lockProblem(saved) ?? draftProblems(books, checked, saved, today)[0];
+  if (found) {
+    return found;
   }
-  if (draft.receiptIds.length > MAX_RECEIPTS) {
-    throw new Refusal('slip.tooManyReceipts', {limit: MAX_RECEIPTS});
+  if (filledLines(draft).length > MAX_LINES) {
+    return problem('slip.tooManyLines', {limit: MAX_LINES});
   }
-  const {receipts, unlinkedReceipts} = moveReceipts(
-    books,
-    saved?.receipts ?? [],
-    draft.receiptIds,
-  );
-  const slip: Slip = {
-    id: draft.id,
-    type: draft.type,
-    number: numberFor(books, draft.type, draft.date, saved),
-    date: draft.date,
-    status: 'saved',
-    copiedFromId: saved?.copiedFromId ?? draft.copiedFrom?.id,
-    updatedAt: clock.now,
-    lines,
-    receipts,
-  };
+  return draft.receiptIds.length > MAX_RECEIPTS
+    ? problem('slip.tooManyReceipts', {limit: MAX_RECEIPTS})
+    : undefined;
+}
+
+/** What a posting did, kept so that it can be undone. */
+export interface Posted {
+  /** In the order of their drafts. */
+  slips: Slip[];
+  /** The earlier versions of those that were already in the books. */
+  replaced: Slip[];
+  /** The stored drafts that it used up. */
+  drafts: Draft[];
+}
+
+/**
+ * The one way into the books: checks every draft, numbers them in the order
+ * given and files them. If one is refused, all are.
+ */
+export function postAll(
+  books: Books,
+  drafts: readonly Draft[],
+  clock: Clock,
+): {change: Change; posted: Posted} {
+  const ids = new Set(drafts.map(draft => draft.id));
+  if (ids.size < drafts.length) {
+    throw new Refusal('slip.repeated');
+  }
+  const replaced: Slip[] = [];
+  let {counters, unlinkedReceipts} = books;
+  const slips = drafts.map((draft): Slip => {
+    refuse(postingProblem(books, draft, clock.today));
+    const saved = savedSlipOf(books, draft);
+    if (saved) {
+      replaced.push(saved);
+    }
+    const numbering = {business: books.business, counters};
+    const moved = moveReceipts(
+      unlinkedReceipts,
+      saved?.receipts,
+      draft.receiptIds,
+    );
+    const slip: EveryField<Slip> = {
+      id: draft.id,
+      type: draft.type,
+      number: numberFor(numbering, draft.type, draft.date, saved),
+      date: draft.date,
+      status: 'saved',
+      copiedFromId: saved?.copiedFromId ?? draft.copiedFrom?.id,
+      updatedAt: clock.now,
+      lines: filledLines(draft).map((line, at) => postedLine(books, line, at)),
+      receipts: moved.receipts,
+      batchId: undefined,
+      returnNote: undefined,
+    };
+    counters = countersAfter(numbering, [slip]);
+    unlinkedReceipts = moved.unlinkedReceipts;
+    return slip;
+  });
+  const used = books.drafts.filter(draft => ids.has(draft.id));
   return {
-    ...discardDraft(books, draft.id),
-    months: withSlips(books, {remove: saved ? [saved] : [], put: [slip]}),
-    counters: countersAfter(books, [slip]),
+    change: {
+      ...(used.length > 0 && {
+        drafts: books.drafts.filter(draft => !ids.has(draft.id)),
+      }),
+      months: withSlips(books, {remove: replaced, put: slips}),
+      counters,
+      unlinkedReceipts,
+    },
+    posted: {slips, replaced, drafts: used},
+  };
+}
+
+export const post = (books: Books, draft: Draft, clock: Clock): Change =>
+  postAll(books, [draft], clock).change;
+
+/**
+ * Puts back what a posting replaced, unless one of its slips has since been
+ * changed or queued. Its numbers stay used, as a deleted slip's does.
+ */
+export function undoPosting(books: Books, posted: Posted): Change {
+  const standing = posted.slips.flatMap(slip => {
+    const now = findSlip(books, slip);
+    refuse(lockProblem(now));
+    if (now && now.lines !== slip.lines) {
+      throw new Refusal('slip.changedSince');
+    }
+    return now ?? [];
+  });
+  const ids = new Set(standing.map(slip => slip.id));
+  const freed = standing.flatMap(slip => slip.receipts ?? []);
+  let {unlinkedReceipts} = moveReceipts(books.unlinkedReceipts, freed, []);
+  const put = posted.replaced
+    .filter(slip => ids.has(slip.id))
+    .map(slip => {
+      const moved = moveReceipts(unlinkedReceipts, [], receiptIdsOf(slip));
+      unlinkedReceipts = moved.unlinkedReceipts;
+      return {...slip, receipts: moved.receipts};
+    });
+  return {
+    drafts: [
+      ...books.drafts.filter(draft => !ids.has(draft.id)),
+      ...posted.drafts.filter(draft => ids.has(draft.id)),
+    ],
+    months: withSlips(books, {remove: standing, put}),
     unlinkedReceipts,
   };
 }
@@ -115,12 +200,12 @@ export interface Deleted {
 
 /** Its receipts stay, unlinked. */
 export function remove(books: Books, {slip, draft}: Deleted): Change {
-  refuseIfLocked(slip);
+  refuse(lockProblem(slip));
   return {
     ...(draft && discardDraft(books, draft.id)),
     ...(slip && {
       months: withSlips(books, {remove: [slip]}),
-      unlinkedReceipts: moveReceipts(books, slip.receipts ?? [], [])
+      unlinkedReceipts: moveReceipts(books.unlinkedReceipts, slip.receipts, [])
         .unlinkedReceipts,
     }),
   };
@@ -132,8 +217,11 @@ export function undoRemoval(books: Books, {slip, draft}: Deleted): Change {
   if (!slip || findSlip(books, slip)) {
     return change;
   }
-  const wanted = slip.receipts?.map(receipt => receipt.id) ?? [];
-  const {receipts, unlinkedReceipts} = moveReceipts(books, [], wanted);
+  const {receipts, unlinkedReceipts} = moveReceipts(
+    books.unlinkedReceipts,
+    [],
+    receiptIdsOf(slip),
+  );
   return {
     ...change,
     months: withSlips(books, {put: [{...slip, receipts}]}),
