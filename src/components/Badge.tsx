@@ -34,7 +34,7 @@ const STATUS_TONES: Record<ShownStatus, BadgeTone> = {
   queued: 'warning',
   sent: 'accent',
   accepted: 'success',
-  returned: 'danger',
+  returned: 'warning',
 };
 
 export function StatusBadge({status}: {status: ShownStatus}): ReactElement {

@@ -22,7 +22,7 @@ export const MONTH_NUMBERS = Array.from({length: 12}, (_, index) => index + 1);
 
 interface StepperProps {
   label: string;
-  unit: 'Month' | 'Year';
+  unit: 'Month' | 'Year' | 'Period';
   onStep(by: number): void;
   onOpen?(): void;
 }
