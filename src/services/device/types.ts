@@ -138,3 +138,10 @@ export interface Device {
   network: Network;
   settings: SystemSettings;
 }
+
+export interface Focus {
+  /** Takes the focus from what has it. The result gives it back, unless something else has taken it. */
+  setAside(): () => void;
+  /** Android's Back, until the result is called. The latest caller alone hears it. */
+  onBack(action: () => void): () => void;
+}
