@@ -3,7 +3,7 @@ import {publicationSchema} from '@/domain/api/firm';
 import {fill} from '@/domain/guided/compose';
 import {estimatedLength, withPlaceholder} from '@/domain/guided/pattern';
 import {starters} from '@/domain/guided/starters';
-import {templateProblems} from '@/domain/guided/template';
+import {templateProblems} from '@/domain/guided/templateProblems';
 import {
   changeQuestion,
   templateFromDraft,
@@ -69,7 +69,9 @@ test.each([
   ['{10}円', 2, '{10} {2}円'],
   ['{1}', 0, '{2} {1}'],
 ])('a chip tapped in %j at %j gives %j', (pattern, caret, expected) => {
-  expect(withPlaceholder(pattern, 2, caret).pattern).toBe(expected);
+  expect(
+    withPlaceholder(pattern, {question: 1, divides: false}, caret).pattern,
+  ).toBe(expected);
 });
 
 test('each refusal names its cause', () => {

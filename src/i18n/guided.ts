@@ -23,6 +23,10 @@ export const en = {
     answerMissing: 'This question needs an answer',
     choiceMissing: 'Pick one of the choices',
     notANumber: 'Enter the number in digits alone, such as 3 or 1.5',
+    notWhole: 'Enter a whole number, such as 3',
+    outOfRange: 'Enter a number from {{min}} to {{max}}',
+    belowMin: 'Enter {{min}} or more',
+    aboveMax: 'Enter {{max}} or less',
     answerTooLong: 'An answer can have at most {{limit}} characters',
   },
 };
@@ -52,6 +56,10 @@ export const ja: typeof en = {
     answerMissing: 'この質問には回答が必要です',
     choiceMissing: '選択肢から1つ選んでください',
     notANumber: '3 や 1.5 のように、数字だけで入力してください',
+    notWhole: '3 のように、整数で入力してください',
+    outOfRange: '{{min}}から{{max}}までの数を入力してください',
+    belowMin: '{{min}}以上の数を入力してください',
+    aboveMax: '{{max}}以下の数を入力してください',
     answerTooLong: '回答は{{limit}}文字以内で入力してください',
   },
 };

@@ -78,6 +78,31 @@ export const en = {
     questionUnused: 'The pattern does not use question {{number}}',
     placeholderUnknown:
       'The pattern has { {{number}} }, which is not the number of a question',
+    helpTooLong:
+      'The help for question {{number}} is over {{limit}} characters',
+    ruleChoiceGone:
+      'Question {{number}} has settings for “{{choice}}”, which is no longer one of its choices',
+    rangeUnreadable:
+      'Write the range of question {{number}} in digits, such as 1 and 12',
+    rangeEmpty: 'No answer to question {{number}} can be within its range',
+    conditionLater:
+      'Question {{number}} depends on question {{other}}, which is not asked before it',
+    conditionNeverHolds:
+      'Question {{number}} would never be asked: pick the choices of an earlier question that lead to it',
+    checkNotNumber: 'Check {{number}} must divide by a number question',
+    checkLimitMissing: 'Give check {{number}} its limit in yen, such as 10,000',
+    checkNeverHolds:
+      'Check {{number}} would never apply: pick the choices that it is for',
+    checkMessageMissing: 'Write the message for check {{number}}',
+    checkMessageTooLong:
+      'The message for check {{number}} is over {{limit}} characters',
+    requiredFromMissing:
+      'Give the amount from which answers are required, such as 5,000',
+    unprintedUsed:
+      'Question {{number}} is for the firm only, but the pattern prints it',
+    figureNotNumber:
+      'The pattern divides by question {{number}}, which is not a number question',
+    patternMissing: 'Write the words of the description in the pattern',
     patternTooLong: 'The pattern is over {{limit}} characters',
   },
 };
@@ -160,6 +185,32 @@ export const ja: typeof en = {
     choiceTooLong: '質問{{number}}の選択肢は{{limit}}文字以内にしてください',
     questionUnused: '質問{{number}}が書式で使われていません',
     placeholderUnknown: '書式の { {{number}} } に当たる質問がありません',
+    helpTooLong: '質問{{number}}の補足説明は{{limit}}文字以内にしてください',
+    ruleChoiceGone:
+      '質問{{number}}に、選択肢にない「{{choice}}」の設定が残っています',
+    rangeUnreadable:
+      '質問{{number}}の範囲は 1 や 12 のように数字で入力してください',
+    rangeEmpty: '質問{{number}}の範囲に当てはまる数がありません',
+    conditionLater:
+      '質問{{number}}の条件になる質問{{other}}が、それより前にありません',
+    conditionNeverHolds:
+      '質問{{number}}は一度も表示されません。条件にする質問と選択肢を選んでください',
+    checkNotNumber:
+      'チェック{{number}}で金額を割る質問は、数値の質問から選んでください',
+    checkLimitMissing:
+      'チェック{{number}}の基準額を 10,000 のように入力してください',
+    checkNeverHolds:
+      'チェック{{number}}は一度も働きません。条件にする選択肢を選んでください',
+    checkMessageMissing: 'チェック{{number}}のメッセージを入力してください',
+    checkMessageTooLong:
+      'チェック{{number}}のメッセージは{{limit}}文字以内にしてください',
+    requiredFromMissing:
+      '回答を必須にする金額を 5,000 のように入力してください',
+    unprintedUsed:
+      '質問{{number}}は摘要に載せない設定ですが、書式で使われています',
+    figureNotNumber:
+      '書式で金額を割っている質問{{number}}が、数値の質問ではありません',
+    patternMissing: '摘要に載せる言葉を書式に入力してください',
     patternTooLong: '書式は{{limit}}文字以内にしてください',
   },
 };

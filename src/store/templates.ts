@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import type {FirmPhrase} from '@/domain/guided/firmPhrases';
 import {refusalIn, type Round} from './sending/round';
 import type {State, Thunk} from './state';
 import {templatesRead} from './templatesSlice';
@@ -12,6 +13,14 @@ export const selectTemplates = createSelector(
   [(state: State) => state.templates.items, linkedFirmId],
   (items, firmId) => items.filter(template => template.firmId === firmId),
 );
+
+const NO_PHRASES: readonly FirmPhrase[] = [];
+
+/** That firm's cached phrases. */
+export function selectFirmPhrases(state: State): readonly FirmPhrase[] {
+  const cached = state.templates.phrases;
+  return cached?.firmId === linkedFirmId(state) ? cached.phrases : NO_PHRASES;
+}
 
 /** A step of each round with the server. A refusal leaves the cache, and lets the round go on. */
 export const refreshTemplates =

@@ -1,8 +1,5 @@
-import {
-  templateContentSchema,
-  templateProblems,
-  type Template,
-} from '../guided/template';
+import {sameTemplateContent, type Template} from '../guided/template';
+import {templateProblems} from '../guided/templateProblems';
 import {Refusal} from '../problem';
 import {refuse} from './errors';
 import type {Publication} from './firm';
@@ -12,10 +9,6 @@ export interface StoredTemplate {
   template: Template;
   withdrawn: boolean;
 }
-
-/** Parsing puts the fields in one order. */
-const textOf = (template: unknown): string =>
-  JSON.stringify(templateContentSchema.parse(template));
 
 /** The template to store for a publication, given what the firm has now. */
 export function published(
@@ -32,7 +25,7 @@ export function published(
   const version = stored?.template.version ?? 0;
   const repeated =
     version === baseVersion + 1 &&
-    textOf(stored?.template) === textOf(template);
+    sameTemplateContent(stored?.template, template);
   if (stored?.withdrawn || (version !== baseVersion && !repeated)) {
     throw new Refusal('api.templateConflict', {version});
   }

@@ -1,4 +1,5 @@
-import {problem, type Parsed} from '../problem';
+import {grouped} from '../money';
+import {problem, type Parsed, type Problem} from '../problem';
 import {fold} from '../search/match';
 import {lengthOf, tidy} from '../text';
 import {asKeyed} from '../typing/width';
@@ -11,16 +12,48 @@ import {
 
 const NUMBER = /^(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/;
 
-function parseNumber(text: string): Parsed<string> {
-  const digits = asKeyed(text);
-  return NUMBER.test(digits)
-    ? {value: digits.replace(/,/g, '')}
-    : {problem: problem('guided.notANumber')};
+/** A number in either width, with or without grouping commas, as plain digits. */
+export function digitsOf(typed: string): string | undefined {
+  const digits = asKeyed(typed);
+  return NUMBER.test(digits) ? digits.replace(/,/g, '') : undefined;
+}
+
+function rangeProblem({min, max}: Question): Problem {
+  if (min === undefined || max === undefined) {
+    return min === undefined
+      ? problem('guided.aboveMax', {max: grouped(max ?? 0)})
+      : problem('guided.belowMin', {min: grouped(min)});
+  }
+  return problem('guided.outOfRange', {min: grouped(min), max: grouped(max)});
+}
+
+/** A number with no rule may be a code, so it keeps its zeros. A count or measure does not. */
+function parseNumber(question: Question, typed: string): Parsed<string> {
+  const {whole, min, max} = question;
+  const digits = digitsOf(typed);
+  if (digits === undefined) {
+    return {problem: problem(whole ? 'guided.notWhole' : 'guided.notANumber')};
+  }
+  if (!whole && min === undefined && max === undefined) {
+    return {value: digits};
+  }
+  const value = digits
+    .replace(/^0+(?=\d)/, '')
+    .replace(/(\.\d*[1-9])0+$|\.0+$/, '$1');
+  if (whole && value.includes('.')) {
+    return {problem: problem('guided.notWhole')};
+  }
+  return Number(value) < (min ?? 0) || Number(value) > (max ?? Infinity)
+    ? {problem: rangeProblem(question)}
+    : {value};
 }
 
 /** An answer as typed, to as it goes into the description. */
 export function parseAnswer(question: Question, typed: string): Parsed<string> {
   const text = tidy(typed);
+  if (!text && question.optional) {
+    return {value: ''};
+  }
   if (question.kind === 'choice') {
     return question.choices.map(tidy).includes(text)
       ? {value: text}
@@ -32,7 +65,9 @@ export function parseAnswer(question: Question, typed: string): Parsed<string> {
   if (lengthOf(text) > ANSWER_LIMIT) {
     return {problem: problem('guided.answerTooLong', {limit: ANSWER_LIMIT})};
   }
-  return question.kind === 'number' ? parseNumber(text) : {value: text};
+  return question.kind === 'number'
+    ? parseNumber(question, text)
+    : {value: text};
 }
 
 /** As `parseAnswer`, and a number may come with the unit that the pattern puts after it: 3名 for 計{4}名. */

@@ -1,67 +1,135 @@
-import {parseAnswer} from './answers';
-import {fill, isOutdated, piecesOf} from './compose';
+import {tidy} from '../text';
+import {parseAmount} from '../typing/amount';
+import {descriptionOf, isOutdated, withAmount} from './compose';
+import {askedOf, unansweredOf} from './conditions';
+import type {GuidedDraftFields} from './lineFields';
 import {fitsLine, type LineAccounts} from './lookup';
+import {noneOfTheseOn, type NoneMemory} from './noneOfThese';
+import {describingAnswers} from './rewording';
 import type {GuidedAnswers} from './template';
 
-interface Described {
-  description: string;
-  guided?: GuidedAnswers;
-}
+export {rememberNone} from './noneOfThese';
+export {reworded} from './rewording';
 
-/** Answers to another account's questions stay only while the description is still theirs. */
-export const answersOn = (
-  line: Described & LineAccounts,
-): GuidedAnswers | undefined =>
-  line.guided && (fitsLine(line.guided.template, line) || !isOutdated(line))
-    ? line.guided
-    : undefined;
+type Described = GuidedDraftFields & {description: string};
+/** What Guided reads of a draft's line. */
+export type AnsweredLine = Described & LineAccounts & {amount: string};
 
-export const answerStateOf = (line: Described & LineAccounts) =>
-  !line.guided || !fitsLine(line.guided.template, line)
-    ? 'unanswered'
-    : isOutdated(line)
-      ? 'outdated'
-      : 'answered';
+export const amountOf = (line: {amount: string}): number | undefined =>
+  parseAmount(line.amount).value;
 
-const literal = (text: string): string =>
-  text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+/** Whether the description is the one that the answers wrote. */
+export const isComposed = (line: Described): boolean =>
+  !!line.guided &&
+  !isOutdated({description: line.description, guided: describingAnswers(line)});
 
-/** Read back from the changed whole, since the 12 of "{4}月分" is a month only beside the pattern's words. */
-function changedAnswers(
-  {template, answers}: GuidedAnswers,
-  change: (text: string) => string,
-): string[] {
-  const pieces = piecesOf(template.pattern);
-  const shape = pieces.map(piece => {
-    if ('text' in piece) {
-      return `(${literal(piece.text)})`;
-    }
-    const old = answers[piece.question] ?? '';
-    const anyDigits = literal(old).replace(/[\d０-９]+/g, '[\\d０-９]+');
-    return `(${change(old) === old ? anyDigits : literal(change(old))})`;
-  });
-  const found = new RegExp(`^${shape.join('')}$`).exec(
-    change(fill(template.pattern, answers)),
-  );
-  return answers.map((old, index) => {
-    const at = pieces.findIndex(
-      piece => 'question' in piece && piece.question === index,
-    );
-    const text = found?.[at + 1] ?? old;
-    return parseAnswer(template.questions[index], text).value ?? old;
-  });
-}
+/** The user has changed the description, and has not said what becomes of the answers. */
+export const isRetyped = (line: Described): boolean =>
+  !!line.guided?.answers.some(Boolean) &&
+  !isComposed(line) &&
+  tidy(line.description) !== line.answeredFor;
 
-/** Changes a description together with its answers. Answers that cannot follow stay, and show as out of date. */
-export function reworded<Line extends Described>(
+export const keepAnswers = <Line extends Described>(line: Line): Line => ({
+  ...line,
+  answeredFor: tidy(line.description),
+});
+
+/** The description and the accounts stay as they are. */
+export const withoutAnswers = <Line extends Described>(line: Line): Line => ({
+  ...line,
+  guided: undefined,
+  noneOfThese: undefined,
+  interview: undefined,
+  lastTime: undefined,
+  answeredFor: undefined,
+  beforeAnswers: undefined,
+});
+
+/** Works the description's figures out again, unless the user has rewritten it. */
+export function followAmount<Line extends Described & {amount: string}>(
   line: Line,
-  change: (text: string) => string,
 ): Line {
-  const changed = {...line, description: change(line.description)};
-  if (!line.guided || changed.description === line.description) {
-    return changed;
+  const guided = line.guided && withAmount(line.guided, amountOf(line));
+  if (!guided || guided.amount === line.guided?.amount) {
+    return line;
   }
-  const answers = changedAnswers(line.guided, change);
-  const followed = {...changed, guided: {...line.guided, answers}};
-  return isOutdated(followed) ? changed : followed;
+  const followed = {...line, guided};
+  const describing = describingAnswers(followed) ?? guided;
+  return isComposed(line)
+    ? {...followed, description: descriptionOf(describing)}
+    : followed;
+}
+
+/** The Guided fields of a saved line that is opened in the form. */
+export const answersToDraft = (line: Described): GuidedDraftFields => ({
+  guided: line.guided,
+  noneOfThese: line.noneOfThese,
+  answeredFor: isOutdated(line) ? line.description : undefined,
+});
+
+/** What a copy keeps: the answers that do not change each time. The rest are asked again. */
+export function copiedAnswers<Line extends Described>(line: Line): Line {
+  const guided = describingAnswers(line);
+  if (!guided) {
+    // "None of these" comes back from the memory, for as long as the description stays.
+    return withoutAnswers(line);
+  }
+  const lasting = guided.answers.map((answer, index) =>
+    guided.template.questions[index]?.eachTime ? '' : answer,
+  );
+  const asked = askedOf(guided.template, lasting);
+  const answers = lasting.map((answer, index) => (asked[index] ? answer : ''));
+  return {
+    ...withoutAnswers(line),
+    guided: {...guided, answers},
+    lastTime: guided.answers,
+    answeredFor: isComposed(line) ? undefined : tidy(line.description),
+  };
+}
+
+/**
+ * Answers to another account's questions stay only while the description is
+ * still theirs. Another occasion's go with its description, unless the user kept them.
+ */
+export function answersOn(
+  line: Described & LineAccounts,
+): GuidedAnswers | undefined {
+  const {guided} = line;
+  if (!guided?.answers.some(Boolean) || (line.lastTime && isRetyped(line))) {
+    return undefined;
+  }
+  return fitsLine(guided.template, line) || isComposed(line)
+    ? guided
+    : undefined;
+}
+
+/** The description and Guided fields with which a draft's line goes into the books. */
+export function answersToSave(
+  memory: NoneMemory,
+  typed: AnsweredLine,
+): {
+  description: string;
+  guided: GuidedAnswers | undefined;
+  noneOfThese: string | undefined;
+} {
+  const line = followAmount(typed);
+  const guided = answersOn(line);
+  return {
+    description: tidy(line.description),
+    guided,
+    noneOfThese: noneOfTheseOn(memory, {...line, guided}),
+  };
+}
+
+export type AnswerState = 'unanswered' | 'unfinished' | 'outdated' | 'answered';
+
+export function answerStateOf(line: Described & LineAccounts): AnswerState {
+  const {guided} = line;
+  if (!guided || !fitsLine(guided.template, line)) {
+    return 'unanswered';
+  }
+  if (unansweredOf(guided.template, guided.answers).length > 0) {
+    return 'unfinished';
+  }
+  return isComposed(line) ? 'answered' : 'outdated';
 }

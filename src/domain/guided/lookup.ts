@@ -1,5 +1,5 @@
 import {memo} from '../memo';
-import type {Template} from './template';
+import {accountsOf, type Template} from './template';
 
 export interface LineAccounts {
   debitAccountId: string | null;
@@ -21,5 +21,26 @@ export const templateLookup = memo((templates: readonly Template[]) => {
   };
 });
 
-export const fitsLine = ({accountId}: Template, line: LineAccounts): boolean =>
-  accountId === line.debitAccountId || accountId === line.creditAccountId;
+export const hasAccount = (
+  line: LineAccounts,
+  accountId: string | null | undefined,
+): boolean =>
+  !!accountId &&
+  (accountId === line.debitAccountId || accountId === line.creditAccountId);
+
+const reachableAccounts = memo(accountsOf);
+
+/** The side with the template's account, or else with one that the template can move a line to. */
+export function sideFor(
+  template: Template,
+  line: LineAccounts,
+): 'debit' | 'credit' | undefined {
+  const found = reachableAccounts(template).find(id => hasAccount(line, id));
+  if (!found) {
+    return undefined;
+  }
+  return found === line.debitAccountId ? 'debit' : 'credit';
+}
+
+export const fitsLine = (template: Template, line: LineAccounts): boolean =>
+  sideFor(template, line) !== undefined;

@@ -1,13 +1,14 @@
 import {lengthOf} from '../text';
 import {narrow} from '../typing/width';
-import {fill} from './compose';
-import {PLACEHOLDER, type Question, type TemplateContent} from './template';
+import {filledParts, joined} from './compose';
+import {PLACEHOLDER, placeholderText, type Placeholder} from './patternParts';
+import {ruleOf, type Question, type TemplateContent} from './template';
 
 /** Placeholders typed in full width or with spaces, as `{1}`. */
 export const cleanPlaceholders = (pattern: string): string =>
   pattern.replace(
     /[{｛]([^{}｛｝]*)[}｝]/g,
-    (_, inside) => `{${narrow(inside)}}`,
+    (_, inside) => `{${narrow(inside).replace(/^[/÷] ?/, '÷')}}`,
   );
 
 /** Points each placeholder at another question; null takes it out, with one space beside it. */
@@ -17,9 +18,13 @@ export function renumbered(
 ): string {
   const spaced = new RegExp(`(\\s?)${PLACEHOLDER.source}(?=(\\s?))`, 'g');
   return cleanPlaceholders(pattern)
-    .replace(spaced, (_, before, old, after) => {
+    .replace(spaced, (_, before, sign, old, after) => {
       const number = to(+old);
-      return number === null ? (after ? '' : before) : `${before}{${number}}`;
+      return number === null
+        ? after
+          ? ''
+          : before
+        : `${before}{${sign}${number}}`;
     })
     .trim();
 }
@@ -27,35 +32,37 @@ export function renumbered(
 /** Puts a placeholder at the caret: never inside another, and apart from its neighbours. */
 export function withPlaceholder(
   pattern: string,
-  number: number,
+  placeholder: Placeholder,
   caret = pattern.length,
 ): {pattern: string; caret: number} {
-  const rest = /^[\d０-９]*[}｝]/.exec(pattern.slice(caret));
+  const rest = /^[÷\d０-９]*[}｝]/.exec(pattern.slice(caret));
   const at = caret + (rest?.[0].length ?? 0);
   const [head, tail] = [pattern.slice(0, at), pattern.slice(at)];
-  const start = `${head}${/[}｝]$/.test(head) ? ' ' : ''}{${number}}`;
+  const start = `${head}${/[}｝]$/.test(head) ? ' ' : ''}${placeholderText(placeholder)}`;
   return {
     pattern: `${start}${/^[{｛]/.test(tail) ? ' ' : ''}${tail}`,
     caret: start.length,
   };
 }
 
-/** About a company's name with its contact, and a head count. */
-export const USUAL_LENGTH = {text: 10, number: 2};
+/** About a company's name with its contact, a head count, and 12,100. */
+export const USUAL_LENGTH = {text: 10, number: 2, figure: 6};
 
-const usualLength = ({kind, choices}: Question): number =>
-  kind === 'choice'
-    ? Math.max(0, ...choices.map(lengthOf))
+function usualLength(question: Question): number {
+  const {kind, choices} = question;
+  const printed = choices.map(each => ruleOf(question, each)?.prints ?? each);
+  return kind === 'choice'
+    ? Math.max(0, ...printed.map(lengthOf))
     : USUAL_LENGTH[kind];
+}
 
 /** How long the description is likely to be, with the longest of each set of choices. */
-export const estimatedLength = ({
-  pattern,
-  questions,
-}: TemplateContent): number =>
-  lengthOf(
-    fill(
-      pattern,
-      questions.map(question => 'x'.repeat(usualLength(question))),
-    ),
-  );
+export function estimatedLength({pattern, questions}: TemplateContent): number {
+  const parts = filledParts(pattern, ({question, divides}) => {
+    const asked = questions[question];
+    return asked
+      ? 'x'.repeat(divides ? USUAL_LENGTH.figure : usualLength(asked))
+      : '';
+  });
+  return lengthOf(joined(parts));
+}

@@ -2,12 +2,8 @@ import {newId} from '../id';
 import {problem, type Problem} from '../problem';
 import {tidy} from '../text';
 import {cleanPlaceholders, renumbered} from './pattern';
-import {
-  templateProblems,
-  type Question,
-  type Template,
-  type TemplateContent,
-} from './template';
+import {type Question, type Template, type TemplateContent} from './template';
+import {templateProblems} from './templateProblems';
 
 export interface QuestionDraft {
   /** Follows the question as it moves. */

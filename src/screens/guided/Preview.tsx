@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {Row} from '@/components/layout';
 import {Text} from '@/components/Text';
-import {compose, fill, piecesOf} from '@/domain/guided/compose';
+import {compose, fill} from '@/domain/guided/compose';
+import {partsOf} from '@/domain/guided/patternParts';
 import {answersOf, type Interview} from '@/domain/guided/interview';
 import {DESCRIPTION_LIMIT, lengthOf} from '@/domain/text';
 import {useWords} from '@/i18n/useWords';
@@ -24,18 +25,19 @@ export function Preview({
   const {text, lost, truncated} = compose(pattern, answers);
   const length = lengthOf(fill(pattern, answers));
   const size = narrow ? 'small' : 'body';
-  const pieces = piecesOf(pattern).map((piece, at) =>
-    'text' in piece ? (
-      piece.text
-    ) : (
-      <Text
-        key={at}
-        size={size}
-        tone={answers[piece.question] ? 'text' : 'muted'}
-        style={piece.question === interview.step && styles.current}>
-        {answers[piece.question] || BLANK}
-      </Text>
-    ),
+  const pieces = partsOf(pattern).map(
+    ({text: words, placeholder: piece}, at) =>
+      !piece ? (
+        words
+      ) : (
+        <Text
+          key={at}
+          size={size}
+          tone={answers[piece.question] ? 'text' : 'muted'}
+          style={piece.question === interview.step && styles.current}>
+          {answers[piece.question] || BLANK}
+        </Text>
+      ),
   );
   return (
     <Row role="group" aria-label={t('guided.preview')} style={styles.paper}>

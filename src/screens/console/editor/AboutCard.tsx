@@ -6,7 +6,7 @@ import {Card, Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import type {FirmAccount} from '@/domain/guided/firmAccounts';
-import {nameProblems} from '@/domain/guided/template';
+import {nameProblems} from '@/domain/guided/templateProblems';
 import {accountProblems} from '@/domain/guided/templateDraft';
 import {byId} from '@/domain/memo';
 import {useWords} from '@/i18n/useWords';

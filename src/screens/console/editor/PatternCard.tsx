@@ -3,7 +3,7 @@ import {Banner} from '@/components/Banner';
 import {Card, Column} from '@/components/layout';
 import {Heading, Text} from '@/components/Text';
 import {USUAL_LENGTH, estimatedLength} from '@/domain/guided/pattern';
-import {patternProblems} from '@/domain/guided/template';
+import {patternProblems} from '@/domain/guided/templateProblems';
 import {DESCRIPTION_LIMIT} from '@/domain/text';
 import {useWords} from '@/i18n/useWords';
 import {PatternText} from '../templates/PatternText';

@@ -2,7 +2,8 @@ import {useRef, useState, type ReactElement} from 'react';
 import {Chip, Chips} from '@/components/Chip';
 import {Field} from '@/components/Field';
 import {withPlaceholder} from '@/domain/guided/pattern';
-import {placeholdersIn, promptOf} from '@/domain/guided/template';
+import {placeholdersIn} from '@/domain/guided/patternParts';
+import {promptOf} from '@/domain/guided/template';
 import {useWords} from '@/i18n/useWords';
 import type {Editing} from './editing';
 
@@ -23,12 +24,18 @@ export function PatternField({draft, content, edit}: Editing): ReactElement {
     edit(old => ({...old, pattern}));
   };
   const insert = (number: number) => {
-    const next = withPlaceholder(draft.pattern, number, caret.current);
+    const next = withPlaceholder(
+      draft.pattern,
+      {question: number - 1, divides: false},
+      caret.current,
+    );
     caret.current = next.caret;
     setResumeAt(next.caret);
     edit(old => ({...old, pattern: next.pattern}));
   };
-  const used = placeholdersIn(content.pattern);
+  const used = new Set(
+    placeholdersIn(content.pattern).map(({question}) => question + 1),
+  );
   return (
     <>
       <Chips>

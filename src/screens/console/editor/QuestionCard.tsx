@@ -5,11 +5,8 @@ import {ChoiceChips} from '@/components/Chip';
 import {Confirm} from '@/components/Dialog';
 import {Field} from '@/components/Field';
 import {Card, Column, Row} from '@/components/layout';
-import {
-  QUESTION_KINDS,
-  choiceProblems,
-  promptProblems,
-} from '@/domain/guided/template';
+import {QUESTION_KINDS} from '@/domain/guided/template';
+import {choiceProblems, promptProblems} from '@/domain/guided/templateProblems';
 import {
   changeQuestion,
   moveQuestion,

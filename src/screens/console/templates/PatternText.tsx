@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Text} from '@/components/Text';
-import {piecesOf} from '@/domain/guided/compose';
+import {partsOf} from '@/domain/guided/patternParts';
 import {promptOf, type TemplateContent} from '@/domain/guided/template';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
@@ -17,9 +17,9 @@ export function PatternText({
   const styles = useStyles();
   return (
     <Text size={size} style={styles.spaced}>
-      {piecesOf(pattern).map((piece, at) => {
-        if ('text' in piece) {
-          return piece.text;
+      {partsOf(pattern).map(({text, placeholder: piece}, at) => {
+        if (!piece) {
+          return text;
         }
         const question = questions[piece.question];
         const wording = question && promptOf(question, language);

@@ -7,6 +7,7 @@ import {startGuided} from '../form/guiding';
 
 const ICONS = {
   unanswered: 'chat-question-outline',
+  unfinished: 'progress-question',
   answered: 'check-circle-outline',
   outdated: 'alert-outline',
 } as const;
