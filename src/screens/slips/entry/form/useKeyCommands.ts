@@ -1,9 +1,7 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
 import {cellBeside} from '@/domain/entry/cells';
 import {changeLine, fromAbove} from '@/domain/entry/edits';
 import {MAX_LINES} from '@/domain/slips/slip';
-import {onKeyCommand} from '@/services/device/hardwareKeys';
+import {useKeyCommand} from '@/screens/useKeyCommand';
 import type {SlipForm} from './SlipForm';
 
 /** Copies the cell above into the active one, and moves on. */
@@ -42,24 +40,16 @@ export function useKeyCommands(
   form: SlipForm,
   save: (then: 'leave' | 'new') => void,
 ): void {
-  const listening = useIsFocused() && !form.readOnly;
-  useEffect(() => {
-    const commands = {
-      up: () => arrow(form, -1),
-      down: () => arrow(form, 1),
-      nextCell: () => tab(form, 1),
-      previousCell: () => tab(form, -1),
-      sameAsAbove: () => sameAsAbove(form),
-      save: () => save('leave'),
-      saveAndNew: () => save('new'),
-    };
-    return listening
-      ? onKeyCommand(command =>
-          // Guided has the other keys.
-          form.state.guiding && command !== 'save' && command !== 'saveAndNew'
-            ? undefined
-            : commands[command](),
-        )
-      : undefined;
-  }, [form, save, listening]);
+  // Guided has every key but those that save.
+  const onSlip = (act: () => boolean | void) => () =>
+    !form.readOnly && !form.state.guiding && act();
+  useKeyCommand({
+    up: onSlip(() => arrow(form, -1)),
+    down: onSlip(() => arrow(form, 1)),
+    nextCell: onSlip(() => tab(form, 1)),
+    previousCell: onSlip(() => tab(form, -1)),
+    sameAsAbove: onSlip(() => sameAsAbove(form)),
+    save: () => !form.readOnly && save('leave'),
+    saveAndNew: () => !form.readOnly && save('new'),
+  });
 }
