@@ -23,5 +23,7 @@ export const receiptSchema = z.object({
   widthPx: z.int(),
   heightPx: z.int(),
   capturedAt: z.iso.datetime(),
+  /** Degrees clockwise by which it is shown turned. The file stays as it is. */
+  rotation: z.literal([90, 180, 270]).optional(),
 });
 export type Receipt = z.infer<typeof receiptSchema>;

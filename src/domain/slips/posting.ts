@@ -56,6 +56,7 @@ function postedLine(
     taxCategory: taxCategoryOf(books, line),
     description: tidy(line.description),
     guided: answersOn(line),
+    noneOfThese: undefined,
     noInvoice: line.noInvoice || undefined,
   };
 }
@@ -126,10 +127,14 @@ export function postAll(
       status: 'saved',
       copiedFromId: saved?.copiedFromId ?? draft.copiedFrom?.id,
       updatedAt: clock.now,
+      revisions: undefined,
       lines: filledLines(draft).map((line, at) => postedLine(books, line, at)),
       receipts: moved.receipts,
       batchId: undefined,
       returnNote: undefined,
+      slipNote: undefined,
+      settles: saved?.settles,
+      old: undefined,
     };
     counters = countersAfter(numbering, [slip]);
     unlinkedReceipts = moved.unlinkedReceipts;

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import {daySchema, type Day} from '../calendar';
 import type {Role} from '../chart/account';
-import {guidedAnswersSchema} from '../guided/template';
+import {guidedLineFields} from '../guided/lineFields';
 import {idSchema} from '../id';
-import type {Receipt} from '../receipts/receipt';
+import {receiptSchema} from '../receipts/receipt';
+import {dueRefSchema} from '../recurring/dueRef';
 import {taxCategorySchema} from '../tax';
 import {compareText} from '../text';
 
@@ -58,7 +59,7 @@ export const slipLineSchema = z.object({
   amount: z.int(),
   taxCategory: taxCategorySchema,
   description: z.string().max(1000),
-  guided: guidedAnswersSchema.optional(),
+  ...guidedLineFields,
   /** A taxed purchase that has no qualified invoice. */
   noInvoice: z.boolean().optional(),
 });
@@ -72,20 +73,27 @@ export const slipContentSchema = z.object({
   date: daySchema,
   copiedFromId: idSchema.optional(),
   updatedAt: z.iso.datetime(),
+  /** The names of the Saves that led to this copy, its own last. A slip from 0.1.0 has none. */
+  revisions: z.array(z.string().max(40)).min(1).max(100).optional(),
   lines: z.array(slipLineSchema).max(MAX_LINES),
 });
 export type SlipContent = z.infer<typeof slipContentSchema>;
 
 /** A slip in the books. Unfinished work is a `Draft`. */
-export interface Slip extends SlipContent {
-  status: SlipStatus;
-  receipts?: Receipt[];
+export const slipSchema = slipContentSchema.extend({
+  status: z.enum(SLIP_STATUSES),
+  receipts: z.array(receiptSchema).optional(),
   /** The batch that holds or carried it; removed when that batch fails, is cancelled or is returned. */
-  batchId?: string;
-  returnNote?: string;
+  batchId: idSchema.optional(),
+  returnNote: z.string().optional(),
+  /** What staff wrote on this very slip when they returned its batch. */
+  slipNote: z.string().optional(),
+  /** The period of a recurring slip for which it was entered. */
+  settles: dueRefSchema.optional(),
   /** From the user's old software: there to be copied, and no part of the books. */
-  old?: true;
-}
+  old: z.literal(true).optional(),
+});
+export type Slip = z.infer<typeof slipSchema>;
 
 /** Enough to find a slip without reading every month. */
 export interface SlipRef {
