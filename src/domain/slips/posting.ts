@@ -58,6 +58,7 @@ function postedLine(
     guided: answersOn(line),
     noneOfThese: undefined,
     noInvoice: line.noInvoice || undefined,
+    filledBy: undefined,
   };
 }
 

@@ -48,6 +48,20 @@ export function freeSides(type: SlipType): readonly Side[] {
   return fixed ? [opposite(fixed.side)] : SIDES;
 }
 
+/** The cells of a line that the app may fill in for the user. */
+export const GUESSABLE_FIELDS = [
+  'debitAccountId',
+  'debitSubId',
+  'creditAccountId',
+  'creditSubId',
+  'taxCategory',
+  'noInvoice',
+] as const;
+export const filledBySchema = z.partialRecord(
+  z.enum(GUESSABLE_FIELDS),
+  z.enum(['user', 'app']),
+);
+
 /** The shape alone; `slipProblems` holds the rules. */
 export const slipLineSchema = z.object({
   id: idSchema,
@@ -62,6 +76,8 @@ export const slipLineSchema = z.object({
   ...guidedLineFields,
   /** A taxed purchase that has no qualified invoice. */
   noInvoice: z.boolean().optional(),
+  /** Who filled each cell; see origins.ts. */
+  filledBy: filledBySchema.optional(),
 });
 export type SlipLine = z.infer<typeof slipLineSchema>;
 
