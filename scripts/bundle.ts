@@ -3,16 +3,11 @@ import {execFileSync} from 'node:child_process';
 import {existsSync, mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 import {devDependencies} from '~/package.json';
+import {HERMESC, RELEASE_FLAGS} from '~/support/programs/hermesc';
 import {gapsIn} from './native/hermesGaps';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const OUT = 'dist/native';
-const HERMESC = join(
-  'node_modules/hermes-compiler/hermesc',
-  {darwin: 'osx-bin', win32: 'win64-bin'}[process.platform as string] ??
-    'linux64-bin',
-  'hermesc',
-);
 
 const run = (file: string, args: string[]): string =>
   execFileSync(file, args, {encoding: 'utf8', maxBuffer: 2 ** 28});
@@ -55,7 +50,7 @@ function build(platform: string): string[] {
     'sourcemap-output': map,
     'assets-dest': folder,
   });
-  run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
+  run(HERMESC, [...RELEASE_FLAGS, '-out', bytecode, bundle]);
   console.log(
     `${bytecode}: ${(statSync(bytecode).size / 2 ** 20).toFixed(1)} MB`,
   );
