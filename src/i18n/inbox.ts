@@ -33,6 +33,13 @@ export const en = {
   decided: {accepted: 'Batch accepted', returned: 'Batch returned'},
   noteUnsent:
     'The batch has not been returned, so the client has not seen your note.',
+  hasNote: 'See note',
+  cameBack: {
+    title: 'The firm returned a batch',
+    toCorrect: 'Slips with a note: {{n}}. Open each, correct it and save.',
+    all: 'All returned slips ({{n}})',
+    send: 'Send again',
+  },
 };
 
 export const ja: typeof en = {
@@ -69,4 +76,12 @@ export const ja: typeof en = {
   returnedWith: '差戻しの理由: {{note}}',
   decided: {accepted: '受理しました', returned: '差し戻しました'},
   noteUnsent: 'まだ差し戻していないため、コメントは顧問先に届いていません。',
+  hasNote: '要確認',
+  cameBack: {
+    title: '会計事務所から差し戻されました',
+    toCorrect:
+      'コメントのある伝票が{{n}}枚あります。開いて修正し、保存してください。',
+    all: '差戻しの伝票（{{n}}枚）',
+    send: '再送信',
+  },
 };

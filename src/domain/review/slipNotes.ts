@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {idSchema} from '../id';
 import {memo} from '../memo';
+import type {Slip} from '../slips/slip';
 
 /** Every list of batches carries these notes, so their number is bounded. */
 export const MAX_SLIP_NOTES = 200;
@@ -19,3 +20,7 @@ export const noteOn = (
   {slipNotes}: {slipNotes?: SlipNotes},
   slipId: string,
 ): string | undefined => slipNotes && bySlip(slipNotes).get(slipId);
+
+/** Staff wrote on this slip, and it has been neither saved nor sent since. */
+export const hasOpenNote = (slip: Slip): boolean =>
+  slip.status === 'returned' && !slip.batchId && !!slip.slipNote;
