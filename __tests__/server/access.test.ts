@@ -43,6 +43,7 @@ const EXPECTED = {
   'GET /batches/sent': [200, 200, 200, 200, 403, 403],
   'GET /batches/inbox': [403, 403, 403, 403, 200, 200],
   'GET /batches/{id}': [200, 404, 404, 404, 200, 404],
+  'GET /batches/{id}/resend': [403, 403, 403, 403, 200, 404],
   'POST /batches/{id}/cancel': [200, 200, 403, 200, 403, 403],
   'POST /batches/{id}/accept': [403, 403, 403, 403, 200, 404],
   'POST /batches/{id}/return': [403, 403, 403, 403, 200, 404],

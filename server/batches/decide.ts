@@ -1,56 +1,54 @@
 import type {Profile} from '@/domain/api/auth';
 import type {BatchSummary} from '@/domain/api/batch';
-import {cleanNote, noteProblem} from '@/domain/api/batchRules';
-import {refuse} from '@/domain/api/errors';
 import {Refusal} from '@/domain/problem';
+import {checkedNotes, type ReturnNotes} from '@/domain/review/returning';
 import {timestamp, type Context} from '../context';
 import {inChunks} from '../db/queries';
 import {lockBusiness} from '../firms/businesses';
-import {readBatchContent, findBatch} from './read';
+import {readMarks} from '../review/resend';
+import {summaryOf} from '../review/summary';
+import {findBatch} from './read';
 
-/** The first decision wins. A note makes it a return, which frees the slips to be sent again. */
+/** The first decision wins. Notes make it a return, which frees the slips to be sent again. */
 const decide = (
   context: Context,
   caller: Profile,
   id: string,
-  note: string | null,
+  typed: ReturnNotes | null,
 ): Promise<BatchSummary> =>
   context.db.transaction().execute(async tx => {
     const {seq, businessId} = await findBatch(tx, caller, id);
     const business = await lockBusiness(tx, businessId);
+    const freed = typed ? await readMarks(tx, seq) : [];
+    const notes = typed && checkedNotes(typed, freed);
     const decided = await tx
       .updateTable('batches')
       .set({
-        status: note === null ? 'accepted' : 'returned',
-        note,
+        status: notes ? 'returned' : 'accepted',
+        note: notes?.note,
+        slipNotes: notes?.slipNotes && JSON.stringify(notes.slipNotes),
         decidedAt: timestamp(context),
         decidedBy: caller.userId,
       })
       .where(eb => eb.and({seq, status: 'submitted'}))
       .returningAll()
       .executeTakeFirstOrThrow(() => new Refusal('api.alreadyDecided'));
-    if (note !== null) {
-      const {slips} = await readBatchContent(tx, seq);
-      for (const ids of inChunks(slips.map(slip => slip.id))) {
-        await tx
-          .deleteFrom('heldSlips')
-          .where('businessSeq', '=', business.seq)
-          .where('slipId', 'in', ids)
-          .execute();
-      }
+    for (const ids of inChunks(freed.map(slip => slip.id))) {
+      await tx
+        .deleteFrom('heldSlips')
+        .where('businessSeq', '=', business.seq)
+        .where('slipId', 'in', ids)
+        .execute();
     }
-    return decided;
+    return summaryOf({...decided, currentName: business.name});
   });
 
 export const acceptBatch = (context: Context, caller: Profile, id: string) =>
   decide(context, caller, id, null);
 
-export function returnBatch(
+export const returnBatch = (
   context: Context,
   caller: Profile,
   id: string,
-  note: string,
-) {
-  refuse(noteProblem(note));
-  return decide(context, caller, id, cleanNote(note));
-}
+  notes: ReturnNotes,
+) => decide(context, caller, id, notes);

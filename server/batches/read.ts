@@ -3,7 +3,6 @@ import type {
   BatchContent,
   BatchDetail,
   BatchSummary,
-  InboxQuery,
   SentBatch,
 } from '@/domain/api/batch';
 import {MAX_BATCH_SLIPS} from '@/domain/api/limits';
@@ -12,10 +11,11 @@ import {Refusal} from '@/domain/problem';
 import type {Context} from '../context';
 import {toPage, type Paging} from '../db/queries';
 import type {Db} from '../db/tables';
+import {currentName, summaryOf} from '../review/summary';
 
 /** Every read starts here: a business's own batches, or those that a firm received. */
-function batchesOf(db: Db, caller: Profile) {
-  const batches = db.selectFrom('batches').selectAll();
+export function batchesOf(db: Db, caller: Profile) {
+  const batches = db.selectFrom('batches').selectAll().select(currentName);
   return caller.role === 'bookkeeper'
     ? batches.where('businessId', '=', caller.businessId ?? '')
     : batches.where('firmId', '=', linkedFirmOf(caller));
@@ -44,7 +44,7 @@ export async function readBatch(
   id: string,
 ): Promise<BatchDetail> {
   const batch = await findBatch(db, caller, id);
-  return {...batch, ...(await readBatchContent(db, batch.seq))};
+  return {...summaryOf(batch), ...(await readBatchContent(db, batch.seq))};
 }
 
 export async function newestBatches(
@@ -57,21 +57,20 @@ export async function newestBatches(
     .orderBy('seq', 'desc')
     .limit(limit + 1)
     .execute();
-  return toPage(rows, limit);
+  return toPage(rows.map(summaryOf), limit);
 }
 
-export async function oldestBatches(
+async function oldestBatches(
   {db}: Context,
   caller: Profile,
-  {cursor = '0', limit, businessId, status}: InboxQuery & Paging,
+  {cursor = '0', limit}: Paging,
 ) {
   const rows = await batchesOf(db, caller)
-    .where(eb => eb.and({businessId, status}))
     .where('seq', '>', +cursor)
     .orderBy('seq')
     .limit(limit + 1)
     .execute();
-  return toPage(rows, limit);
+  return toPage(rows.map(summaryOf), limit);
 }
 
 /** A page ends early rather than list more slips than one batch may hold. */

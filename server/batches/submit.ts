@@ -17,6 +17,7 @@ import type {Db} from '../db/tables';
 import {chargeStorage, lockBusiness} from '../firms/businesses';
 import {noteAccounts} from '../firms/clientAccounts';
 import {missingMedia} from '../media/media';
+import {summaryOf} from '../review/summary';
 import {readBatchContent} from './read';
 
 const ownBatch = (tx: Db, businessId: string, id: string) =>
@@ -66,7 +67,7 @@ export async function submitBatch(
       if (!sameSlips((await readBatchContent(tx, stored.seq)).slips, slips)) {
         throw new Refusal('api.batchChanged');
       }
-      return stored;
+      return summaryOf(stored);
     }
     const cancelled = await tx
       .selectFrom('cancelledBatches')
@@ -109,7 +110,7 @@ export async function submitBatch(
       .set({name: head.businessName, fiscalStartMonth})
       .where('seq', '=', business.seq)
       .execute();
-    return batch;
+    return summaryOf(batch);
   });
 }
 
@@ -132,6 +133,6 @@ export async function cancelBatch(
         .onConflict(conflict => conflict.doNothing())
         .execute();
     }
-    return stored ?? null;
+    return stored ? summaryOf(stored) : null;
   });
 }

@@ -66,4 +66,7 @@ const script = (statements: string): Migration => ({
 /** Run in the order of their names. A released migration is never edited: add one. */
 export const migrations = (engine: Engine): Record<string, Migration> => ({
   '001-first-tables': script(firstTables(engine)),
+  '002-second-release': script(
+    'alter table batches add column slip_notes text',
+  ),
 });

@@ -50,6 +50,8 @@ export interface Tables {
     periodTo: string;
     status: ServerStatus;
     note: string | null;
+    /** JSON. */
+    slipNotes: string | null;
     submittedAt: string;
     decidedAt: string | null;
     decidedBy: string | null;

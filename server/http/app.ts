@@ -3,6 +3,7 @@ import Fastify, {type FastifyInstance} from 'fastify';
 import {serializerCompiler} from 'fastify-type-provider-zod';
 import {MAX_BODY_BYTES} from '@/domain/api/limits';
 import type {Context} from '../context';
+import {reviewRoutes} from '../review/routes';
 import {authRoutes} from '../routes/auth';
 import {batchRoutes} from '../routes/batches';
 import {clientRoutes} from '../routes/clients';
@@ -34,6 +35,7 @@ const ROUTES = [
   firmRoutes,
   clientRoutes,
   batchRoutes,
+  reviewRoutes,
   mediaRoutes,
 ];
 

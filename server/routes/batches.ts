@@ -2,20 +2,12 @@ import {
   batchDetailSchema,
   batchSummarySchema,
   cancellationSchema,
-  inboxQuerySchema,
-  returnSchema,
   sentBatchSchema,
   submissionSchema,
 } from '@/domain/api/batch';
 import {MAX_BATCH_BYTES} from '@/domain/api/limits';
 import {pageQuerySchema, pageSchema} from '@/domain/api/paging';
-import {acceptBatch, returnBatch} from '../batches/decide';
-import {
-  newestBatches,
-  oldestBatches,
-  readBatch,
-  sentBatches,
-} from '../batches/read';
+import {newestBatches, readBatch, sentBatches} from '../batches/read';
 import {cancelBatch, submitBatch} from '../batches/submit';
 import {idParams, route, type Routes} from '../http/route';
 
@@ -65,37 +57,11 @@ export const batchRoutes: Routes = (app, context) => {
   );
 
   app.get(
-    '/batches/inbox',
-    route('firmStaff', 'Received batches, oldest first', {
-      querystring: inboxQuerySchema,
-      response: summaries,
-    }),
-    ({caller, query}) => oldestBatches(context, caller, query),
-  );
-
-  app.get(
     '/batches/:id',
     route('signedIn', 'A batch with its slips and account names', {
       params: idParams,
       response: {200: batchDetailSchema},
     }),
     ({caller, params}) => readBatch(context, caller, params.id),
-  );
-
-  app.post(
-    '/batches/:id/accept',
-    route('firmStaff', 'Accept a batch', {params: idParams, response: summary}),
-    ({caller, params}) => acceptBatch(context, caller, params.id),
-  );
-
-  app.post(
-    '/batches/:id/return',
-    route('firmStaff', 'Return a batch with a note', {
-      params: idParams,
-      body: returnSchema,
-      response: summary,
-    }),
-    ({caller, params, body}) =>
-      returnBatch(context, caller, params.id, body.note),
   );
 };

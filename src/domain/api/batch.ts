@@ -4,6 +4,7 @@ import {daySchema} from '../calendar';
 import {accountSchema, subAccountSchema} from '../chart/account';
 import {idSchema} from '../id';
 import {receiptSchema} from '../receipts/receipt';
+import {slipNotesSchema} from '../review/slipNotes';
 import {MAX_RECEIPTS, slipContentSchema} from '../slips/slip';
 import {businessNameSchema} from './firm';
 import {MAX_ACCOUNTS, MAX_BATCH_SLIPS, MAX_SUB_ACCOUNTS} from './limits';
@@ -63,6 +64,7 @@ export const batchSummarySchema = batchHeadSchema.extend({
   status: z.enum(SERVER_STATUSES),
   /** Why it was returned. */
   note: z.string().nullable(),
+  slipNotes: slipNotesSchema.optional(),
   submittedAt: z.iso.datetime(),
   decidedAt: z.iso.datetime().nullable(),
   slipCount: z.int(),
@@ -97,7 +99,10 @@ export const inboxQuerySchema = pageQuerySchema.extend({
 });
 export type InboxQuery = Partial<z.infer<typeof inboxQuerySchema>>;
 
-export const returnSchema = z.object({note: z.string()});
+export const returnSchema = z.object({
+  note: z.string(),
+  slipNotes: slipNotesSchema.optional(),
+});
 
 /** The batch, when it arrived before the cancellation did. */
 export const cancellationSchema = z.object({

@@ -29,11 +29,11 @@ export const resendSchema = z.object({
 export type Resend = z.infer<typeof resendSchema>;
 
 /** The batches that one firm has received from one business. */
-export interface Received {
+export interface Received<Batch extends BatchSummary> {
   /** In the order of arrival. */
-  batches: readonly BatchSummary[];
-  marksOf(id: string): Promise<readonly SlipMark[]>;
-  contentOf(id: string): Promise<BatchContent>;
+  batches: readonly Batch[];
+  marksOf(batch: Batch): Promise<readonly SlipMark[]>;
+  contentOf(batch: Batch): Promise<BatchContent>;
 }
 
 const inPeriodOf = (batch: BatchSummary, slip: SlipMark) =>
@@ -47,17 +47,19 @@ const leavesOut = (
 ) => inPeriodOf(later, slip) && later.submittedAt >= (returned.decidedAt ?? '');
 
 /** Each earlier return that has a slip which `batch` sends again or is the first to leave out. */
-async function returnsBefore(batch: BatchDetail, received: Received) {
+async function returnsBefore<Batch extends BatchSummary>(
+  batch: BatchDetail,
+  received: Received<Batch>,
+) {
   const {batches, marksOf} = received;
   const sent = byId(batch.slips);
   const earlier = batches.slice(
     0,
     batches.findIndex(({id}) => id === batch.id),
   );
-  const found: {summary: BatchSummary; leftOut: SlipMark[]}[] = [];
+  const found: {summary: Batch; leftOut: SlipMark[]}[] = [];
   for (const [at, summary] of earlier.entries()) {
-    const marks =
-      summary.status === 'returned' ? await marksOf(summary.id) : [];
+    const marks = summary.status === 'returned' ? await marksOf(summary) : [];
     const between = earlier.slice(at + 1);
     let leftOut = marks.filter(
       slip =>
@@ -67,7 +69,7 @@ async function returnsBefore(batch: BatchDetail, received: Received) {
     );
     // One that was moved to another period has come in that period's batch.
     for (let next = at + 1; leftOut.length && next < batches.length; next++) {
-      const elsewhere = byId(await marksOf(batches[next].id));
+      const elsewhere = byId(await marksOf(batches[next]));
       leftOut = leftOut.filter(slip => !elsewhere.has(slip.id));
     }
     if (leftOut.length > 0 || marks.some(slip => sent.has(slip.id))) {
@@ -77,9 +79,9 @@ async function returnsBefore(batch: BatchDetail, received: Received) {
   return found;
 }
 
-export async function compareWithReturns(
+export async function compareWithReturns<Batch extends BatchSummary>(
   batch: BatchDetail,
-  received: Received,
+  received: Received<Batch>,
 ): Promise<Resend> {
   const resend: Resend = {
     returns: [],
@@ -91,7 +93,7 @@ export async function compareWithReturns(
   };
   const unmatched = new Map(byId(batch.slips));
   for (const {summary, leftOut} of await returnsBefore(batch, received)) {
-    const {slips, accounts, subAccounts} = await received.contentOf(summary.id);
+    const {slips, accounts, subAccounts} = await received.contentOf(summary);
     for (const before of slips) {
       const now = unmatched.get(before.id);
       unmatched.delete(before.id);

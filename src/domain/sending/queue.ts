@@ -6,6 +6,7 @@ import type {Period} from '../calendar';
 import {newId} from '../id';
 import {without} from '../memo';
 import {Refusal, type Problem} from '../problem';
+import {noteOn} from '../review/slipNotes';
 import type {Slip} from '../slips/slip';
 import {fromSummary, periodOf, type Batch} from './batch';
 import {findBatch, isOpen, withBatch} from './batchLog';
@@ -99,6 +100,7 @@ export const asAnswered = (slip: Slip, batch: BatchSummary): Slip => ({
   status: SLIP_STATUS[batch.status],
   batchId: batch.status === 'returned' ? undefined : batch.id,
   returnNote: batch.note ?? undefined,
+  slipNote: noteOn(batch, slip.id),
   receipts: slip.receipts?.map(receipt => ({
     ...receipt,
     remoteKey: mediaKey(batch.businessId, receipt.sha256),

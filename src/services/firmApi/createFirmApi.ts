@@ -19,6 +19,7 @@ import {MEDIA_TYPES} from '@/domain/api/mediaRules';
 import {pageSchema} from '@/domain/api/paging';
 import {templateSchema} from '@/domain/guided/template';
 import {problem} from '@/domain/problem';
+import {resendSchema} from '@/domain/review/resend';
 import {FirmApiError, type FirmApi, type FirmApiOptions} from './firmApi';
 import {bearer, createTransport, type Call} from './transport';
 
@@ -128,8 +129,12 @@ export function createFirmApi(options: FirmApiOptions): FirmApi {
         params: {version},
       }),
     inbox: query => get(summaries, '/batches/inbox', query),
+    resend: id => get(resendSchema, `/batches/${part(id)}/resend`),
     acceptBatch: id => post(batchSummarySchema, `/batches/${part(id)}/accept`),
-    returnBatch: (id, note) =>
-      post(batchSummarySchema, `/batches/${part(id)}/return`, {note}),
+    returnBatch: (id, note, slipNotes) =>
+      post(batchSummarySchema, `/batches/${part(id)}/return`, {
+        note,
+        slipNotes,
+      }),
   };
 }

@@ -23,6 +23,8 @@ import type {
 import type {StoredMedia} from '@/domain/api/media';
 import type {Page, PageQuery} from '@/domain/api/paging';
 import type {Template} from '@/domain/guided/template';
+import type {Resend} from '@/domain/review/resend';
+import type {SlipNotes} from '@/domain/review/slipNotes';
 
 export {FirmApiError, type FailureKind} from './firmApiError';
 
@@ -114,10 +116,16 @@ export interface FirmApi {
   publishTemplate(publication: Publication): Promise<Template>;
   /** 409 `api.templateConflict` when `version` is not the latest. */
   withdrawTemplate(id: string, version: number): Promise<void>;
-  /** Oldest first. */
+  /** Oldest first; the accepted or the returned ones newest first. */
   inbox(query?: InboxQuery): Promise<Page<BatchSummary>>;
+  /** How a batch differs from the returned ones that it follows. */
+  resend(id: string): Promise<Resend>;
   /** The first decision wins; a second gets 409 `api.alreadyDecided`. */
   acceptBatch(id: string): Promise<BatchSummary>;
   /** See `noteProblem`. */
-  returnBatch(id: string, note: string): Promise<BatchSummary>;
+  returnBatch(
+    id: string,
+    note: string,
+    slipNotes?: SlipNotes,
+  ): Promise<BatchSummary>;
 }

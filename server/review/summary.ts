@@ -1,0 +1,24 @@
+import type {ExpressionBuilder} from 'kysely';
+import type {SlipNotes} from '@/domain/review/slipNotes';
+import type {Tables} from '../db/tables';
+
+/** Selected beside a batch, so that a renamed business has one name on old and new batches. */
+export const currentName = (eb: ExpressionBuilder<Tables, 'batches'>) =>
+  eb
+    .selectFrom('businesses')
+    .select('name')
+    .whereRef('businesses.id', '=', 'batches.businessId')
+    .as('currentName');
+
+interface Row {
+  businessName: string;
+  currentName?: string | null;
+  slipNotes: string | null;
+}
+
+/** A row of `batches` as the API gives it. */
+export const summaryOf = <Batch extends Row>({slipNotes, ...row}: Batch) => ({
+  ...row,
+  businessName: row.currentName ?? row.businessName,
+  slipNotes: slipNotes ? (JSON.parse(slipNotes) as SlipNotes) : undefined,
+});
