@@ -55,6 +55,26 @@ function firstTables(engine: Engine): string {
       primary key (business_id, id)) ${keyOnly}`;
 }
 
+// A business that was unlinked before is put down to the firm of its last batch, or to the only firm.
+const REVIEW_AND_EXPORT = `
+    alter table batches add column slip_notes text;
+    alter table batches add column exported_at text;
+    alter table batches add column exported_slip_count integer not null default 0;
+    alter table batches add column exported_periods text not null default '[]';
+    create index batches_by_client on batches (business_id, firm_id, status);
+    create table export_names (
+      firm_id text not null references firms,
+      business_id text not null references businesses (id), id text not null,
+      name text not null, primary key (firm_id, business_id, id));
+    create table firm_phrases (
+      firm_id text primary key references firms, version integer not null,
+      content text not null);
+    alter table businesses add column former_firm_id text references firms;
+    update businesses set former_firm_id = coalesce(
+      (select firm_id from batches where business_id = businesses.id order by seq desc limit 1),
+      (select min(id) from firms having count(*) = 1))
+      where firm_id is null`;
+
 const script = (statements: string): Migration => ({
   async up(db: Kysely<unknown>) {
     for (const statement of statements.split(';')) {
@@ -66,7 +86,5 @@ const script = (statements: string): Migration => ({
 /** Run in the order of their names. A released migration is never edited: add one. */
 export const migrations = (engine: Engine): Record<string, Migration> => ({
   '001-first-tables': script(firstTables(engine)),
-  '002-second-release': script(
-    'alter table batches add column slip_notes text',
-  ),
+  '002-review-and-export': script(REVIEW_AND_EXPORT),
 });

@@ -25,6 +25,8 @@ export interface Tables {
     id: string;
     userId: string;
     firmId: string | null;
+    /** The firm that unlinked it, until it links again. */
+    formerFirmId: string | null;
     name: string;
     entityType: EntityType;
     fiscalStartMonth: number;
@@ -58,7 +60,13 @@ export interface Tables {
     slipCount: number;
     imageCount: number;
     total: number;
+    exportedAt: string | null;
+    exportedSlipCount: Generated<number>;
+    /** JSON. */
+    exportedPeriods: Generated<string>;
   };
+  exportNames: {firmId: string; businessId: string; id: string; name: string};
+  firmPhrases: {firmId: string; version: number; content: string};
   batchContents: {batchSeq: number; marks: string; content: string};
   batchMedia: {key: string; batchSeq: number};
   /** The slips in a submitted or accepted batch. Its key is what makes a slip arrive once. */

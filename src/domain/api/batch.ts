@@ -71,6 +71,8 @@ export const batchSummarySchema = batchHeadSchema.extend({
   imageCount: z.int(),
   /** Yen, over all lines. */
   total: z.int(),
+  exportedAt: z.iso.datetime().nullish(),
+  exportedSlipCount: z.int().optional(),
 });
 export type BatchSummary = z.infer<typeof batchSummarySchema>;
 

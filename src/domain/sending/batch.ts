@@ -28,6 +28,10 @@ const batchSchema = batchSummarySchema
     at: z.iso.datetime(),
     /** Stored before the first POST: from then on only the server knows whether it arrived. */
     tried: z.boolean().optional(),
+    /** A queued batch that waits for the user: it came from a backup, or the server has lost it. */
+    paused: z.enum(['restored', 'lost']).optional(),
+    /** The firm that accepted it, once the business has left that firm. */
+    formerFirm: z.string().optional(),
     /** Why it failed. */
     problem: errorSchema.omit({message: true}).optional(),
   });
@@ -36,8 +40,15 @@ export type Batch = z.infer<typeof batchSchema>;
 export const batchLogSchema = z.object({
   /** Oldest first. */
   batches: z.array(batchSchema),
-  /** Batches that arrived up to this time are known to these books, even when no longer listed. */
+  /**
+   * Names, by its `submittedAt`, the newest batch that is no longer listed. It and
+   * those before it in the server's order are known to these books.
+   */
   knownUpTo: z.iso.datetime().nullable(),
+  /** These books came from a backup, and have not yet been compared with the server. */
+  restored: z.boolean().optional(),
+  /** The digests of the drafts that came with that backup. */
+  restoredDrafts: z.array(z.string()).optional(),
 });
 export type BatchLog = z.infer<typeof batchLogSchema>;
 
