@@ -57,8 +57,10 @@ export const serveCommand = (): Command =>
     .addOption(
       new Option(
         '--trust-proxy <addresses>',
-        'proxies whose X-Forwarded-For is believed, such as 127.0.0.1',
-      ).env('TRUST_PROXY'),
+        'proxies whose X-Forwarded-For is believed, or none',
+      )
+        .env('TRUST_PROXY')
+        .default('loopback'),
     )
     .addOption(
       new Option('--storage-gib <number>', 'storage for each business')

@@ -23,6 +23,7 @@ const CALLERS = [
 ];
 const EXPECTED = {
   'GET /health': [200, 200, 200, 200, 200, 200],
+  'GET /version': [200, 200, 200, 200, 200, 200],
   'POST /auth/login': [200, 200, 200, 200, 200, 200],
   'POST /auth/register': [200, 200, 200, 200, 200, 200],
   'POST /auth/logout': [204, 204, 204, 204, 204, 204],
@@ -35,6 +36,7 @@ const EXPECTED = {
   'PUT /templates': [403, 403, 403, 403, 200, 409],
   'DELETE /templates/{id}': [403, 403, 403, 403, 204, 404],
   'GET /clients': [403, 403, 403, 403, 200, 200],
+  'GET /clients/unlinked': [403, 403, 403, 403, 200, 200],
   'GET /clients/accounts': [403, 403, 403, 403, 200, 200],
   'POST /clients/{id}/password': [403, 403, 403, 403, 200, 404],
   'DELETE /clients/{id}': [403, 403, 403, 403, 204, 404],
@@ -45,13 +47,19 @@ const EXPECTED = {
   'GET /batches/{id}': [200, 404, 404, 404, 200, 404],
   'GET /batches/{id}/resend': [403, 403, 403, 403, 200, 404],
   'POST /batches/{id}/cancel': [200, 200, 403, 200, 403, 403],
+  'POST /batches/{id}/restore-return': [200, 404, 404, 404, 403, 403],
   'POST /batches/{id}/accept': [403, 403, 403, 403, 200, 404],
   'POST /batches/{id}/return': [403, 403, 403, 403, 200, 404],
   'PUT /media/{key}': [200, 403, 403, 403, 403, 403],
   'GET /media/{key}': [200, 404, 404, 404, 200, 404],
   'POST /media/missing': [200, 200, 200, 200, 403, 403],
 };
-const OPEN = ['GET /health', 'POST /auth/login', 'POST /auth/register'];
+const OPEN = [
+  'GET /health',
+  'GET /version',
+  'POST /auth/login',
+  'POST /auth/register',
+];
 const SECRET = '秘密';
 
 test('the table names every route', async () => {
@@ -106,6 +114,7 @@ describe.each(ENGINES)('who may do what on %s', engine => {
           currentPassword: PASSWORD,
           newPassword: PASSWORD,
         },
+        'POST /batches/{id}/restore-return': {note: 'again'},
         'POST /firm/link': {
           inviteCode: firm.inviteCode,
           business: owner.business,

@@ -15,11 +15,16 @@ const countOf = (list, wanted) => list.filter(each => each === wanted).length;
 describe.each(ENGINES)('sign-in limits on %s', engine => {
   let clock = Date.now();
   const now = () => clock;
-  const server = backendOn(engine, {now, trustProxy: '127.0.0.1'});
+  const server = backendOn(engine, {now});
   let firm, twin;
   beforeAll(async () => {
     const {dataDir, databaseUrl} = server;
-    twin = await startTestServer({dataDir, databaseUrl, now});
+    twin = await startTestServer({
+      dataDir,
+      databaseUrl,
+      now,
+      trustProxy: 'none',
+    });
   });
   beforeEach(async () => {
     clock += WINDOW_MS;
@@ -80,6 +85,26 @@ describe.each(ENGINES)('sign-in limits on %s', engine => {
     expect(
       (await from('192.0.2.3', {...guess(), email: newEmail()})).status,
     ).toBe(429);
+  });
+
+  test('a reset lets that login, and no other, in from a locked address', async () => {
+    const other = await server.createStaff(firm);
+    await times(101, () => from('192.0.2.4', {...guess(), email: newEmail()}));
+    expect((await from('192.0.2.4', right())).status).toBe(429);
+    const login = await resetPassword(server.context(), firm.staff.email);
+    expect((await from('192.0.2.4', login)).status).toBe(200);
+    const {email, password} = other;
+    expect((await from('192.0.2.4', {email, password})).status).toBe(429);
+  });
+
+  test('a taken email with the right code is not a wrong code', async () => {
+    const {inviteCode} = firm;
+    for (let count = 0; count < 40; count++) {
+      expect(
+        await outcome(server.api().register({...right(), inviteCode})),
+      ).toBe('409 api.emailTaken');
+    }
+    await server.createClient(firm);
   });
 
   test('X-Forwarded-For counts for nothing unless the proxy is trusted', async () => {

@@ -4,6 +4,8 @@ import {digest} from './secrets';
 
 export const WINDOW_MS = 15 * 60_000;
 const ANYWHERE = '*';
+/** The origin of a row that says only that the login's password was set within the window. */
+const PASSWORD_SET = 'password set';
 
 /** At most `limit` failures in a window, for `subject` from `origin`. */
 interface Quota {
@@ -15,18 +17,39 @@ interface Quota {
 // Hashed, since people type passwords into the email field.
 const loginSubject = (email: string): string => digest(email);
 
-/** One address cannot lock a login for everyone, and many cannot guess without end. */
-export const passwordQuotas = (email: string, ip: string): Quota[] => [
-  {subject: 'password', origin: ip, limit: 100},
-  {subject: loginSubject(email), origin: ip, limit: 10},
-  {subject: loginSubject(email), origin: ANYWHERE, limit: 100},
+/**
+ * One address cannot lock a login for everyone, and many cannot guess without
+ * end. A login whose password was just set is let past its address's lock.
+ */
+export async function passwordQuotas(
+  {db, now}: Context,
+  email: string,
+  ip: string,
+): Promise<Quota[]> {
+  const subject = loginSubject(email);
+  const justSet = await db
+    .selectFrom('attempts')
+    .select('subject')
+    .where(eb => eb.and({subject, origin: PASSWORD_SET}))
+    .where('endsAt', '>', now())
+    .executeTakeFirst();
+  return [
+    ...(justSet ? [] : [{subject: 'password', origin: ip, limit: 100}]),
+    {subject, origin: ip, limit: 10},
+    {subject, origin: ANYWHERE, limit: 100},
+  ];
+}
+
+/** For registrations with a right code, which are refused for another cause. */
+export const registrationQuotas = (ip: string): Quota[] => [
+  {subject: 'registration', origin: ip, limit: 200},
 ];
 
 export const inviteQuotas = (ip: string): Quota[] => [
   {subject: 'invite', origin: ip, limit: 30},
 ];
 
-function count({db, now}: Context, {subject, origin}: Quota) {
+function count({db, now}: Context, {subject, origin}: Omit<Quota, 'limit'>) {
   const time = now();
   const endsAt = time + WINDOW_MS;
   return db
@@ -88,8 +111,11 @@ export async function throttled<Result>(
   }
 }
 
-export const forgetFailures = ({db}: Context, email: string) =>
-  db
+export async function liftLock(context: Context, email: string): Promise<void> {
+  const subject = loginSubject(email);
+  await context.db
     .deleteFrom('attempts')
-    .where('subject', '=', loginSubject(email))
+    .where('subject', '=', subject)
     .execute();
+  await count(context, {subject, origin: PASSWORD_SET});
+}

@@ -16,9 +16,10 @@ import type {Tables} from '../db/tables';
 import {firmWithCode} from '../firms/firms';
 import {callerOf, startSession, type Caller} from './sessions';
 import {
-  forgetFailures,
   inviteQuotas,
+  liftLock,
   passwordQuotas,
+  registrationQuotas,
   throttled,
 } from './throttle';
 
@@ -74,16 +75,16 @@ export async function setPassword(
       .where('tokenHash', '!=', keptTokenHash)
       .execute();
   });
-  await forgetFailures(context, user.email);
+  await liftLock(context, user.email);
 }
 
-const checkPassword = (
+const checkPassword = async (
   context: Context,
   {email, password}: Login,
   ip: string,
   refusal: string,
 ): Promise<User> =>
-  throttled(context, passwordQuotas(email, ip), async () => {
+  throttled(context, await passwordQuotas(context, email, ip), async () => {
     const user = await findUser(context, email);
     const right = await context.passwords.matches(user?.passwordHash, password);
     if (!user || !right) {
@@ -103,6 +104,22 @@ export const logIn = async (context: Context, login: Login, ip: string) =>
     await checkPassword(context, login, ip, 'api.wrongLogin'),
   );
 
+/** A second login could never link these books, so none is made. */
+async function refuseTakenBooks(
+  {db}: Context,
+  {businessId = '', email}: Registration,
+): Promise<void> {
+  const owner = await db
+    .selectFrom('businesses')
+    .innerJoin('users', 'users.id', 'userId')
+    .select('email')
+    .where('businesses.id', '=', businessId)
+    .executeTakeFirst();
+  if (owner && owner.email !== email) {
+    throw new Refusal('api.booksTaken');
+  }
+}
+
 export async function register(
   context: Context,
   registration: Registration,
@@ -112,8 +129,11 @@ export async function register(
   refuse(
     emailProblem(registration.email) ?? passwordProblem(registration.password),
   );
-  const user = await throttled(context, inviteQuotas(ip), async () => {
-    await firmWithCode(context, registration.inviteCode);
+  await throttled(context, inviteQuotas(ip), () =>
+    firmWithCode(context, registration.inviteCode),
+  );
+  const user = await throttled(context, registrationQuotas(ip), async () => {
+    await refuseTakenBooks(context, registration);
     return createUser(context, registration, null);
   });
   return sessionFor(context, user);

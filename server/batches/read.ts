@@ -26,6 +26,20 @@ export const findBatch = (db: Db, caller: Profile, id: string) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('api.notFound'));
 
+export async function latestBatchId(
+  db: Db,
+  businessId: string,
+): Promise<string | null> {
+  const latest = await db
+    .selectFrom('batches')
+    .select('id')
+    .where('businessId', '=', businessId)
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return latest?.id ?? null;
+}
+
 export async function readBatchContent(
   db: Db,
   seq: number,
@@ -86,12 +100,13 @@ export async function sentBatches(
   );
   const items: SentBatch[] = [];
   for (const batch of fitting) {
-    const {marks} = await context.db
-      .selectFrom('batchContents')
-      .select('marks')
+    const {marks, fiscalStartMonth} = await context.db
+      .selectFrom(['batchContents', 'businesses'])
+      .select(['marks', 'fiscalStartMonth'])
+      .where('businesses.id', '=', batch.businessId)
       .where('batchSeq', '=', batch.seq)
       .executeTakeFirstOrThrow();
-    items.push({...batch, slips: JSON.parse(marks)});
+    items.push({...batch, fiscalStartMonth, slips: JSON.parse(marks)});
   }
   return {items, next: toPage(page.items, fitting.length).next ?? page.next};
 }

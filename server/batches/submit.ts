@@ -18,7 +18,7 @@ import {chargeStorage, lockBusiness} from '../firms/businesses';
 import {noteAccounts} from '../firms/clientAccounts';
 import {missingMedia} from '../media/media';
 import {summaryOf} from '../review/summary';
-import {readBatchContent} from './read';
+import {latestBatchId, readBatchContent} from './read';
 
 const ownBatch = (tx: Db, businessId: string, id: string) =>
   tx
@@ -49,14 +49,15 @@ export async function submitBatch(
   caller: Profile,
   submission: Submission,
 ): Promise<BatchSummary> {
-  const {slips, accounts, subAccounts, fiscalStartMonth, ...head} = submission;
+  const {slips, accounts, subAccounts, deleted, ...rest} = submission;
+  const {fiscalStartMonth, previousBatchId, ...head} = rest;
   const {id, businessId} = head;
   checkOwnBooks(caller, businessId);
   const keys = imageKeysOf(slips);
   const found =
     submissionProblem(submission) ??
     missingImageProblem(slips, await missingMedia(context, businessId, keys));
-  const content = JSON.stringify({slips, accounts, subAccounts});
+  const content = JSON.stringify({slips, accounts, subAccounts, deleted});
 
   return context.db.transaction().execute(async tx => {
     const business = await lockBusiness(tx, businessId);
@@ -76,6 +77,12 @@ export async function submitBatch(
       .executeTakeFirst();
     if (cancelled || !business.firmId) {
       throw new Refusal(cancelled ? 'api.batchCancelled' : 'api.notLinked');
+    }
+    if (
+      previousBatchId !== undefined &&
+      previousBatchId !== (await latestBatchId(tx, businessId))
+    ) {
+      throw new Refusal('api.batchesUnseen');
     }
     refuse(found);
 

@@ -6,18 +6,18 @@ import {setPassword} from '../auth/users';
 import type {Context} from '../context';
 import {toPage, type Paging} from '../db/queries';
 
-const clientsOf = ({db}: Context, firmId: string) =>
-  db
-    .selectFrom('businesses')
-    .innerJoin('users', 'users.id', 'userId')
-    .where('businesses.firmId', '=', firmId);
+const withLogins = ({db}: Context) =>
+  db.selectFrom('businesses').innerJoin('users', 'users.id', 'userId');
 
+/** With `formerFirmId`, those that the firm unlinked and that have not linked since. */
 export async function listClients(
   context: Context,
   firmId: string,
   {cursor = '0', limit}: Paging,
+  link: 'firmId' | 'formerFirmId' = 'firmId',
 ): Promise<Page<Client>> {
-  const rows = await clientsOf(context, firmId)
+  const rows = await withLogins(context)
+    .where(`businesses.${link}`, '=', firmId)
     .selectAll('businesses')
     .select(eb => {
       const batches = eb
@@ -46,13 +46,15 @@ export async function listClients(
   return toPage(rows, limit);
 }
 
+/** Also for an unlinked client, who needs the login to link again and has no other firm to ask. */
 export async function resetClientPassword(
   context: Context,
   firmId: string,
   businessId: string,
 ): Promise<string> {
-  const user = await clientsOf(context, firmId)
+  const user = await withLogins(context)
     .select(['users.id', 'email'])
+    .where(eb => eb.or({'businesses.firmId': firmId, formerFirmId: firmId}))
     .where('businesses.id', '=', businessId)
     .executeTakeFirstOrThrow(() => new Refusal('api.notFound'));
   const password = randomPassword();
@@ -63,7 +65,7 @@ export async function resetClientPassword(
 export async function unlinkClient({db}: Context, firmId: string, id: string) {
   await db
     .updateTable('businesses')
-    .set({firmId: null})
+    .set({firmId: null, formerFirmId: firmId})
     .where(eb => eb.and({id, firmId}))
     .returning('id')
     .executeTakeFirstOrThrow(() => new Refusal('api.notFound'));

@@ -3,6 +3,7 @@ import type {Firm, Link} from '@/domain/api/firm';
 import {Refusal} from '@/domain/problem';
 import type {Caller} from '../auth/sessions';
 import {inviteQuotas, throttled} from '../auth/throttle';
+import {latestBatchId} from '../batches/read';
 import {timestamp, type Context} from '../context';
 import {lockBusiness} from './businesses';
 import {noteAccounts} from './clientAccounts';
@@ -25,7 +26,11 @@ export async function link(
     });
   }
   const {userId} = caller;
-  const linked = {firmId: firm.id, linkedAt: timestamp(context)};
+  const linked = {
+    firmId: firm.id,
+    formerFirmId: null,
+    linkedAt: timestamp(context),
+  };
   await context.db.transaction().execute(async tx => {
     if (business && !caller.businessId) {
       await tx
@@ -40,13 +45,20 @@ export async function link(
       .where('userId', '=', userId)
       .executeTakeFirstOrThrow(() => new Refusal('api.booksTaken'));
     checkOwnBooks({...caller, businessId: bound.id}, id);
-    const {firmId, name} = await lockBusiness(tx, id);
+    const {firmId, name, fiscalStartMonth} = await lockBusiness(tx, id);
     if (firmId && firmId !== firm.id) {
       throw new Refusal('api.alreadyLinked', {firm: caller.firmName ?? ''});
     }
+    // Sent numbers rest on the fiscal start, and restored books may bring an older one.
+    const numbered = await latestBatchId(tx, id);
     await tx
       .updateTable('businesses')
-      .set({name, ...business, ...(!firmId && linked)})
+      .set({
+        name,
+        ...business,
+        ...(numbered && {fiscalStartMonth}),
+        ...(!firmId && linked),
+      })
       .where('id', '=', id)
       .execute();
     await noteAccounts(tx, id, accounts);

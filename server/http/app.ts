@@ -13,12 +13,16 @@ import {mediaRoutes} from '../routes/media';
 import {sendError} from './errors';
 import {parseJsonWithinLimits} from './json';
 import {guardRoutes} from './route';
+import {refuseUnknownFields} from './unknownFields';
 import {validatorCompiler} from './validation';
 
 export interface HttpOptions {
   /** Where JSON log lines go. None by default. Headers and bodies are never logged. */
   log?: {level: string; stream?: {write(line: string): void}};
-  /** Addresses or CIDR ranges whose X-Forwarded-For is believed, separated by commas. */
+  /**
+   * Addresses or CIDR ranges whose X-Forwarded-For is believed, separated by
+   * commas, or `none`. By default loopback, where the documented proxy stands.
+   */
   trustProxy?: string;
 }
 
@@ -49,11 +53,11 @@ export function addRoutes(app: FastifyInstance, context: Context): void {
 
 export function createApp(
   context: Context,
-  {log, trustProxy}: HttpOptions = {},
+  {log, trustProxy = 'loopback'}: HttpOptions = {},
 ): FastifyInstance {
   const app = Fastify({
     logger: log ?? false,
-    trustProxy,
+    trustProxy: trustProxy !== 'none' && trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     connectionTimeout: 60_000,
     requestTimeout: 30 * 60_000,
@@ -61,6 +65,7 @@ export function createApp(
     frameworkErrors: sendError,
   });
   parseJsonWithinLimits(app);
+  refuseUnknownFields(app);
   app.setErrorHandler(sendError);
   app.addHook('onRequest', async (_request, reply) => {
     reply.headers(HEADERS);

@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
 import {
   mkdir,
   open,
@@ -12,6 +12,9 @@ import {dirname, join} from 'node:path';
 import {splitMediaKey} from '@/domain/api/media';
 
 export type MediaFolder = Awaited<ReturnType<typeof openMediaFolder>>;
+
+/** As large as a receipt, and random, since a file system may compress. */
+const TRIAL_BYTES = randomBytes(256 * 1024);
 
 /** Makes a rename outlive a power cut. Windows cannot open a folder for this. */
 async function syncFolder(path: string): Promise<void> {
@@ -47,22 +50,34 @@ export async function openMediaFolder(root: string) {
 
     read: async (key: string) => (await open(pathOf(key))).createReadStream(),
 
-    /** Keeps nothing if `chunks` throws. */
-    async write(key: string, chunks: AsyncIterable<Uint8Array>): Promise<void> {
+    /** Writes `chunks` aside, and lets `decide` give them a key. Keeps nothing otherwise. */
+    async receive(
+      chunks: AsyncIterable<Uint8Array>,
+      decide: (keepAs: (key: string) => Promise<void>) => Promise<void>,
+    ): Promise<void> {
       const partial = join(incoming, randomUUID());
-      const path = pathOf(key);
       try {
         const file = await open(partial, 'wx', 0o600);
         await writeFile(file, chunks)
           .then(() => file.sync())
           .finally(() => file.close());
-        await mkdir(dirname(path), {recursive: true, mode: 0o700});
-        await rename(partial, path);
-        await Promise.all([dirname(path), root].map(syncFolder));
-      } catch (error) {
+        await decide(async key => {
+          const path = pathOf(key);
+          await mkdir(dirname(path), {recursive: true, mode: 0o700});
+          await rename(partial, path);
+          await Promise.all([dirname(path), root].map(syncFolder));
+        });
+      } finally {
         await rm(partial, {force: true});
-        throw error;
       }
+    },
+
+    /** Rejects when the disk is full, over its quota or read-only. */
+    async tryWriting(): Promise<void> {
+      const trial = join(incoming, randomUUID());
+      await writeFile(trial, TRIAL_BYTES).finally(() =>
+        rm(trial, {force: true}),
+      );
     },
 
     /** Removes what killed processes left behind. */

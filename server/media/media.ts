@@ -67,21 +67,22 @@ export async function storeMedia(
     }
     refuse(uploadProblem({key, mime}, {head, sha256: hash.digest('hex')}));
   }
-  // The file goes first: a row never names a file that is not there.
-  await media.write(key, checked());
-
-  await db.transaction().execute(async tx => {
-    const business = await lockBusiness(tx, businessId);
-    const added = await tx
-      .insertInto('media')
-      .values({key, businessId, mime, bytes})
-      .onConflict(conflict => conflict.doNothing())
-      .returning('key')
-      .executeTakeFirst();
-    if (added) {
-      await chargeStorage(context, tx, business, bytes);
-    }
-  });
+  await media.receive(checked(), keepAs =>
+    db.transaction().execute(async tx => {
+      const business = await lockBusiness(tx, businessId);
+      const added = await tx
+        .insertInto('media')
+        .values({key, businessId, mime, bytes})
+        .onConflict(conflict => conflict.doNothing())
+        .returning('key')
+        .executeTakeFirst();
+      if (added) {
+        await chargeStorage(context, tx, business, bytes);
+      }
+      // After the quota, so that a refusal leaves no file; before the commit, so that no row lacks one.
+      await keepAs(key);
+    }),
+  );
   return {key, mime, bytes};
 }
 

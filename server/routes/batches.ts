@@ -2,11 +2,13 @@ import {
   batchDetailSchema,
   batchSummarySchema,
   cancellationSchema,
+  returnSchema,
   sentBatchSchema,
   submissionSchema,
 } from '@/domain/api/batch';
 import {MAX_BATCH_BYTES} from '@/domain/api/limits';
 import {pageQuerySchema, pageSchema} from '@/domain/api/paging';
+import {returnBatch} from '../batches/decide';
 import {newestBatches, readBatch, sentBatches} from '../batches/read';
 import {cancelBatch, submitBatch} from '../batches/submit';
 import {idParams, route, type Routes} from '../http/route';
@@ -36,6 +38,16 @@ export const batchRoutes: Routes = (app, context) => {
     async ({caller, params}) => ({
       batch: await cancelBatch(context, caller, params.id),
     }),
+  );
+
+  app.post(
+    '/batches/:id/restore-return',
+    route('bookkeeper', 'Put back a return that a restored server has lost', {
+      params: idParams,
+      body: returnSchema,
+      response: summary,
+    }),
+    ({caller, params, body}) => returnBatch(context, caller, params.id, body),
   );
 
   app.get(

@@ -20,6 +20,16 @@ export const clientRoutes: Routes = (app, context) => {
   );
 
   app.get(
+    '/clients/unlinked',
+    route('firmStaff', 'Unlinked businesses that have not linked since', {
+      querystring: pageQuerySchema,
+      response: {200: pageSchema(clientSchema)},
+    }),
+    ({caller, query}) =>
+      listClients(context, linkedFirmOf(caller), query, 'formerFirmId'),
+  );
+
+  app.get(
     '/clients/accounts',
     route('firmStaff', 'The accounts that clients added', {
       querystring: pageQuerySchema,

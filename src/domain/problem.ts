@@ -36,5 +36,6 @@ export function problemOf(error: unknown): Problem {
     : problem('common.unexpected', {detail: detailOf(error)});
 }
 
+/** A browser's full storage, for one, throws with a name and no message. */
 export const detailOf = (error: unknown): string =>
-  error instanceof Error ? error.message : String(error);
+  error instanceof Error ? error.message || error.name : String(error);

@@ -11,6 +11,10 @@ export const en = {
     notOurServer:
       'Something other than a Bookkeeping Voucher server answered ({{status}}). Check the server address',
     serverError: 'The server has a problem. Try again in a while',
+    diskFull: 'The server’s disk is full. Contact your firm',
+    serverOutdated:
+      'This app needs a newer version of the firm’s server. Ask whoever runs the server to upgrade it',
+    batchesUnseen: 'Another tablet has just sent slips from these books',
     cancelled: 'Cancelled',
     malformed: 'The server could not read the request: {{detail}}',
     tooLarge: 'This is larger than the server accepts',
@@ -29,7 +33,7 @@ export const en = {
     otherBooks:
       'This login belongs to other books. Sign in with the login for these books, or register a new one',
     booksTaken:
-      'These books belong to another login. Sign in with that one; your firm can reset its password',
+      'These books belong to another login. Sign in with that one. The firm that you last linked to can tell you its email address and reset its password',
     alreadyLinked:
       'This business is linked to {{firm}}. Ask them to unlink it first',
     accountUnknown: 'No linked client has this account. Choose another',
@@ -72,6 +76,10 @@ export const ja: typeof en = {
     notOurServer:
       'このアプリのサーバー以外から応答がありました（{{status}}）。サーバーアドレスを確認してください',
     serverError: 'サーバーで問題が発生しました。しばらくしてからお試しください',
+    diskFull: 'サーバーのディスクがいっぱいです。会計事務所にご連絡ください',
+    serverOutdated:
+      '会計事務所のサーバーが古いため、このアプリからは送信できません。サーバーの管理者に更新を依頼してください',
+    batchesUnseen: '別の端末から、この帳簿の伝票が送信されました',
     cancelled: '中止しました',
     malformed: 'サーバーが送信内容を読み取れませんでした: {{detail}}',
     tooLarge: 'サーバーの上限サイズを超えています',
@@ -91,7 +99,7 @@ export const ja: typeof en = {
     otherBooks:
       'このアカウントは別の帳簿で使われています。この帳簿のアカウントでログインするか、新しく登録してください',
     booksTaken:
-      'この帳簿は別のアカウントで連携されています。そのアカウントでログインしてください（パスワードは会計事務所で再発行できます）',
+      'この帳簿は別のアカウントで連携されています。そのアカウントでログインしてください（メールアドレスの確認とパスワードの再発行は、最後に連携した会計事務所でできます）',
     alreadyLinked:
       'すでに{{firm}}と連携しています。先に連携の解除を依頼してください',
     accountUnknown:

@@ -70,8 +70,14 @@ const startSession =
 export const signIn = (address: string, login: Login): Thunk =>
   startSession(address, api => api.login(login));
 
-export const register = (address: string, registration: Registration): Thunk =>
-  startSession(address, api => api.register(registration));
+export const register =
+  (address: string, registration: Registration): Thunk =>
+  (dispatch, getState) => {
+    const businessId = getState().books?.business.id;
+    return dispatch(
+      startSession(address, api => api.register({...registration, businessId})),
+    );
+  };
 
 /** The books, their link and the send queue stay as they are. */
 export const signOut =

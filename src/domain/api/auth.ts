@@ -41,6 +41,8 @@ export type Login = z.infer<typeof loginSchema>;
 
 export const registrationSchema = loginSchema.extend({
   inviteCode: inviteCodeSchema,
+  /** The books that the login is for. Refused if they have another login already. */
+  businessId: idSchema.optional(),
 });
 export type Registration = z.infer<typeof registrationSchema>;
 

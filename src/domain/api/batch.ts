@@ -5,6 +5,7 @@ import {accountSchema, subAccountSchema} from '../chart/account';
 import {idSchema} from '../id';
 import {receiptSchema} from '../receipts/receipt';
 import {slipNotesSchema} from '../review/slipNotes';
+import {sentDeletionSchema} from '../sending/descent';
 import {MAX_RECEIPTS, slipContentSchema} from '../slips/slip';
 import {businessNameSchema} from './firm';
 import {MAX_ACCOUNTS, MAX_BATCH_SLIPS, MAX_SUB_ACCOUNTS} from './limits';
@@ -26,6 +27,7 @@ const sentReceiptSchema = receiptSchema
     widthPx: true,
     heightPx: true,
     capturedAt: true,
+    rotation: true,
   })
   .extend({key: mediaKeySchema});
 export type SentReceipt = z.infer<typeof sentReceiptSchema>;
@@ -50,6 +52,8 @@ export const batchContentSchema = z.object({
   slips: z.array(sentSlipSchema).min(1).max(MAX_BATCH_SLIPS),
   accounts: z.array(accountSchema).max(MAX_ACCOUNTS),
   subAccounts: z.array(subAccountSchema).max(MAX_SUB_ACCOUNTS),
+  /** The slips deleted since the last batch. A batch from 0.1.0 does not say. */
+  deleted: z.array(sentDeletionSchema).max(MAX_BATCH_SLIPS).optional(),
 });
 export type BatchContent = z.infer<typeof batchContentSchema>;
 
@@ -57,6 +61,11 @@ export const submissionSchema = batchHeadSchema.extend({
   ...batchContentSchema.shape,
   /** It can change between linking and the first slip, so each batch brings it, like the name. */
   fiscalStartMonth: businessSchema.shape.fiscalStartMonth.optional(),
+  /**
+   * The business's latest batch as the sender knows it; null for none. If there is
+   * a later one the batch is refused, since their slips and numbers may clash.
+   */
+  previousBatchId: idSchema.nullish(),
 });
 export type Submission = z.infer<typeof submissionSchema>;
 
@@ -92,6 +101,8 @@ export type SlipMark = z.infer<typeof slipMarkSchema>;
 /** Enough for restored books to learn which slips and numbers have gone out. */
 export const sentBatchSchema = batchSummarySchema.extend({
   slips: z.array(slipMarkSchema),
+  /** The one by which the business's slips are numbered. */
+  fiscalStartMonth: businessSchema.shape.fiscalStartMonth,
 });
 export type SentBatch = z.infer<typeof sentBatchSchema>;
 

@@ -1,13 +1,16 @@
 import type {Business} from '../business';
 import {within, type Period} from '../calendar';
 import type {Chart} from '../chart/account';
+import type {EveryField} from '../everyField';
 import {sum} from '../money';
 import {problem, type Problem} from '../problem';
+import type {Receipt} from '../receipts/receipt';
 import {slipProblems} from '../slips/rules';
-import {totalOf, type Slip} from '../slips/slip';
+import {totalOf, type Slip, type SlipContent} from '../slips/slip';
 import {lengthOf} from '../text';
 import {
   slipMarkSchema,
+  type SentReceipt,
   type SentSlip,
   type SlipMark,
   type Submission,
@@ -16,29 +19,38 @@ import {isDefaultAccount} from './firm';
 import {NOTE_LIMIT} from './limits';
 import {mediaKey} from './media';
 
-export function toSentSlip(businessId: string, slip: Slip): SentSlip {
-  const {id, type, number, date, copiedFromId, updatedAt, lines} = slip;
-  return {
-    id,
-    type,
-    number,
-    date,
-    ...(copiedFromId && {copiedFromId}),
-    updatedAt,
-    lines,
-    receipts: (slip.receipts ?? []).map(receipt => ({
-      id: receipt.id,
-      source: receipt.source,
-      mime: receipt.mime,
-      bytes: receipt.bytes,
-      sha256: receipt.sha256,
-      widthPx: receipt.widthPx,
-      heightPx: receipt.heightPx,
-      capturedAt: receipt.capturedAt,
-      key: mediaKey(businessId, receipt.sha256),
-    })),
-  };
-}
+const toSentReceipt = (
+  businessId: string,
+  receipt: Receipt,
+): EveryField<SentReceipt> => ({
+  id: receipt.id,
+  source: receipt.source,
+  mime: receipt.mime,
+  bytes: receipt.bytes,
+  sha256: receipt.sha256,
+  widthPx: receipt.widthPx,
+  heightPx: receipt.heightPx,
+  capturedAt: receipt.capturedAt,
+  rotation: receipt.rotation,
+  key: mediaKey(businessId, receipt.sha256),
+});
+
+/** A slip without what only the device, or only the firm, keeps on it. */
+export const slipContentOf = (slip: SlipContent): EveryField<SlipContent> => ({
+  id: slip.id,
+  type: slip.type,
+  number: slip.number,
+  date: slip.date,
+  copiedFromId: slip.copiedFromId,
+  updatedAt: slip.updatedAt,
+  revisions: slip.revisions,
+  lines: slip.lines,
+});
+
+export const toSentSlip = (businessId: string, slip: Slip): SentSlip => ({
+  ...slipContentOf(slip),
+  receipts: (slip.receipts ?? []).map(each => toSentReceipt(businessId, each)),
+});
 
 /** With the accounts that the slips use, and all that the business added. */
 export function toSubmission(batch: {

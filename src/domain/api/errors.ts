@@ -4,6 +4,7 @@ import {Refusal, type Problem} from '../problem';
 /** The server's own refusals, with their HTTP status. A domain rule's is 422. */
 export const API_STATUS = {
   'api.malformed': 400,
+  'api.serverOutdated': 400,
   'api.mediaDamaged': 400,
   'api.signInNeeded': 401,
   'api.wrongLogin': 401,
@@ -19,6 +20,7 @@ export const API_STATUS = {
   'api.templateConflict': 409,
   'api.batchChanged': 409,
   'api.batchCancelled': 409,
+  'api.batchesUnseen': 409,
   'api.slipAlreadySent': 409,
   'api.alreadyDecided': 409,
   'api.tooLarge': 413,
@@ -37,6 +39,7 @@ export const API_STATUS = {
   'api.noteTooLong': 422,
   'api.tooManyAttempts': 429,
   'api.serverError': 500,
+  'api.diskFull': 503,
 } as const;
 
 export const statusOf = (code: string): number =>

@@ -17,6 +17,7 @@ import {MAX_KEYS_ASKED} from '@/domain/api/limits';
 import {mediaKey, mediaKeysSchema, storedMediaSchema} from '@/domain/api/media';
 import {MEDIA_TYPES} from '@/domain/api/mediaRules';
 import {pageSchema} from '@/domain/api/paging';
+import {API_VERSION, versionSchema} from '@/domain/api/version';
 import {templateSchema} from '@/domain/guided/template';
 import {problem} from '@/domain/problem';
 import {resendSchema} from '@/domain/review/resend';
@@ -55,7 +56,22 @@ export function createFirmApi(options: FirmApiOptions): FirmApi {
   const signIn = (url: string, data: object) =>
     call(sessionSchema, {method: 'post', url, data, anonymous: true});
 
+  /** Asked before the call, since a first-version server takes what it does not know and drops it. */
+  async function onCurrentServer<Reply>(calling: () => Promise<Reply>) {
+    const {apiVersion} = await get(versionSchema, '/version').catch(error => {
+      if (error.code !== 'api.notFound') {
+        throw error;
+      }
+      return {apiVersion: 1};
+    });
+    if (apiVersion < API_VERSION) {
+      throw new FirmApiError(problem('api.serverOutdated'), 400);
+    }
+    return calling();
+  }
+
   return {
+    checkVersion: () => onCurrentServer(async () => {}),
     login: login => signIn('/auth/login', login),
     register: registration => signIn('/auth/register', registration),
     logout: () => post(nothing, '/auth/logout'),
@@ -104,16 +120,27 @@ export function createFirmApi(options: FirmApiOptions): FirmApi {
         onProgress: onProgress ?? (() => {}),
         signal,
       }),
-    submitBatch: batch => post(batchSummarySchema, '/batches', batch),
+    submitBatch: batch =>
+      onCurrentServer(() => post(batchSummarySchema, '/batches', batch)),
+    restoreReturn: (id, notes) =>
+      onCurrentServer(() =>
+        post(batchSummarySchema, `/batches/${part(id)}/restore-return`, notes),
+      ),
     cancelBatch: async id =>
       (await post(cancellationSchema, `/batches/${part(id)}/cancel`)).batch,
     batches: query => get(summaries, '/batches', query),
     sentBatches: query =>
-      get(pageSchema(sentBatchSchema), '/batches/sent', query),
+      onCurrentServer(() =>
+        get(pageSchema(sentBatchSchema), '/batches/sent', query),
+      ),
 
     firm: () => get(ownFirmSchema, '/firm'),
     changeInviteCode: () => post(ownFirmSchema, '/firm/invite-code'),
     clients: query => get(pageSchema(clientSchema), '/clients', query),
+    unlinkedClients: query =>
+      onCurrentServer(() =>
+        get(pageSchema(clientSchema), '/clients/unlinked', query),
+      ),
     clientAccounts: query =>
       get(pageSchema(clientAccountSchema), '/clients/accounts', query),
     resetClientPassword: async id =>
@@ -121,7 +148,9 @@ export function createFirmApi(options: FirmApiOptions): FirmApi {
     unlinkClient: id =>
       call(nothing, {method: 'delete', url: `/clients/${part(id)}`}),
     publishTemplate: data =>
-      call(templateSchema, {method: 'put', url: '/templates', data}),
+      onCurrentServer(() =>
+        call(templateSchema, {method: 'put', url: '/templates', data}),
+      ),
     withdrawTemplate: (id, version) =>
       call(nothing, {
         method: 'delete',
@@ -129,12 +158,13 @@ export function createFirmApi(options: FirmApiOptions): FirmApi {
         params: {version},
       }),
     inbox: query => get(summaries, '/batches/inbox', query),
-    resend: id => get(resendSchema, `/batches/${part(id)}/resend`),
+    resend: id =>
+      onCurrentServer(() => get(resendSchema, `/batches/${part(id)}/resend`)),
     acceptBatch: id => post(batchSummarySchema, `/batches/${part(id)}/accept`),
-    returnBatch: (id, note, slipNotes) =>
-      post(batchSummarySchema, `/batches/${part(id)}/return`, {
-        note,
-        slipNotes,
-      }),
+    returnBatch(id, note, slipNotes) {
+      const url = `/batches/${part(id)}/return`;
+      const giveBack = () => post(batchSummarySchema, url, {note, slipNotes});
+      return slipNotes?.length ? onCurrentServer(giveBack) : giveBack();
+    },
   };
 }

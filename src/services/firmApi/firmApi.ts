@@ -23,6 +23,7 @@ import type {
 import type {StoredMedia} from '@/domain/api/media';
 import type {Page, PageQuery} from '@/domain/api/paging';
 import type {Template} from '@/domain/guided/template';
+import type {ReturnNotes} from '@/domain/review/returning';
 import type {Resend} from '@/domain/review/resend';
 import type {SlipNotes} from '@/domain/review/slipNotes';
 
@@ -52,6 +53,8 @@ export interface Upload {
 
 /** Every call rejects with a `FirmApiError`, and none needs `this`. */
 export interface FirmApi {
+  /** Refuses with `api.serverOutdated`, as does every call that an older server would not keep whole. */
+  checkVersion(): Promise<void>;
   /** 401 `api.wrongLogin`, 429 `api.tooManyAttempts`. */
   login(login: Login): Promise<Session>;
   /** Makes a bookkeeper's login and signs in; call `link` next. `api.codeUnknown`, `api.emailTaken`. */
@@ -94,6 +97,8 @@ export interface FirmApi {
    * now on its id is refused. Otherwise it did arrive, and it stays.
    */
   cancelBatch(id: string): Promise<BatchSummary | null>;
+  /** Repeats the firm's return to a server that has lost it. 409 `api.alreadyDecided`. */
+  restoreReturn(id: string, notes: ReturnNotes): Promise<BatchSummary>;
   /** Newest first. */
   batches(query?: PageQuery): Promise<Page<BatchSummary>>;
   /** Oldest first, with each slip's id, type, number and date: for after a restore. */
@@ -106,6 +111,8 @@ export interface FirmApi {
   changeInviteCode(): Promise<OwnFirm>;
   /** In the order in which they first linked. */
   clients(query?: PageQuery): Promise<Page<Client>>;
+  /** Those that the firm unlinked, until they link again. Their passwords can still be reset. */
+  unlinkedClients(query?: PageQuery): Promise<Page<Client>>;
   /** Accounts that clients added; `everyDefaultAccount` gives the rest. */
   clientAccounts(query?: PageQuery): Promise<Page<ClientAccount>>;
   /** Signs the client out everywhere and gives their new, random password. */
