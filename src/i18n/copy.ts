@@ -64,6 +64,8 @@ export const en = {
   },
   problem: {
     tooMany: 'At most {{limit}} slips can be copied at once',
+    alreadyReversed:
+      'That slip has already been reversed, by transfer slip No. {{number}}',
   },
 };
 
@@ -133,5 +135,6 @@ export const ja: typeof en = {
   },
   problem: {
     tooMany: '一度にコピーできるのは{{limit}}件までです',
+    alreadyReversed: 'この伝票は振替伝票 No.{{number}} で取り消し済みです',
   },
 };
