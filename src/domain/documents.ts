@@ -7,6 +7,8 @@ import {receiptSchema} from './receipts/receipt';
 import {batchLogSchema, NO_BATCHES, recoverySchema} from './sending/batch';
 import {firmLinkSchema, NO_LINK} from './sending/link';
 import {draftSchema} from './slips/draft';
+import {NO_OLD_BOOKS, oldBooksSchema} from './oldBooks/oldBooks';
+import {noneOfTheseSchema} from './guided/lineFields';
 
 /** The parts of the books that are stored whole, each as one value. */
 export const documentsSchema = z.object({
@@ -23,6 +25,8 @@ export const documentsSchema = z.object({
   counters: z.record(z.string(), z.int()),
   drafts: z.array(draftSchema),
   unlinkedReceipts: z.array(receiptSchema),
+  oldBooks: oldBooksSchema,
+  noneOfThese: noneOfTheseSchema,
 });
 export type Documents = z.infer<typeof documentsSchema>;
 
@@ -40,4 +44,6 @@ export const emptyDocuments = (): Omit<Documents, 'business' | 'accounts'> => ({
   counters: {},
   drafts: [],
   unlinkedReceipts: [],
+  oldBooks: NO_OLD_BOOKS,
+  noneOfThese: [],
 });
