@@ -2,10 +2,13 @@ import type {ReactElement} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {DialogStack} from './src/components/DialogStack';
 import {ErrorBoundary} from './src/components/ErrorBoundary';
+import {TapGuard} from './src/components/TapGuard';
 import {ToastProvider} from './src/components/Toast';
 import {Preferred} from './src/navigation/Preferred';
 import {Root} from './src/navigation/Root';
+import {takeInputForDialog} from './src/services/device/dialogInput';
 import {realServices} from './src/services/realServices';
 import type {Services} from './src/services/services';
 import {createStore, type AppStore} from './src/store/createStore';
@@ -21,9 +24,13 @@ export default function App({services}: {services?: Services}): ReactElement {
         <SafeAreaProvider>
           <Preferred>
             <ErrorBoundary>
-              <ToastProvider>
-                <Root />
-              </ToastProvider>
+              <TapGuard>
+                <ToastProvider>
+                  <DialogStack takeInput={takeInputForDialog}>
+                    <Root />
+                  </DialogStack>
+                </ToastProvider>
+              </TapGuard>
             </ErrorBoundary>
           </Preferred>
         </SafeAreaProvider>

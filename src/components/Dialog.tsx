@@ -1,21 +1,21 @@
 import type {ReactElement, ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
 import {RADIUS} from '@/theme/theme';
 import {Button, IconButton} from './Button';
+import {OnDialogStack} from './DialogStack';
 import type {IconName} from './Icon';
 import {Row} from './layout';
 import {ListRow} from './ListRow';
+import {useTapGuard} from './TapGuard';
 import {Heading, Text} from './Text';
 
 interface Props {
@@ -28,7 +28,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Shown for as long as it is mounted. */
+/** Shown for as long as it is mounted. Its children do not see their screen's own contexts. */
 export function Dialog({
   title,
   onClose,
@@ -38,14 +38,15 @@ export function Dialog({
 }: Props): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
+  const guard = useTapGuard();
   const {top, bottom} = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      aria-label={title}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}>
-      <GestureHandlerRootView
+    <OnDialogStack onClose={onClose}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
         style={[
           styles.scrim,
           {paddingTop: top + 12, paddingBottom: bottom + 12},
@@ -56,7 +57,7 @@ export function Dialog({
               aria-hidden
               tabIndex={-1}
               style={StyleSheet.absoluteFill}
-              onPress={onClose}
+              onPress={() => guard(onClose)}
             />
           )}
           <View style={[styles.box, large && styles.large]}>
@@ -85,8 +86,8 @@ export function Dialog({
             ) : null}
           </View>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </OnDialogStack>
   );
 }
 

@@ -1,26 +1,19 @@
 import {NativeEventEmitter, NativeModules} from 'react-native';
+import {keyCommandsFrom, type KeyCommand} from './keyCommands';
 
-/** Enter needs no entry here: a text input reports it as `onSubmitEditing`. */
-export type KeyCommand =
-  | 'up'
-  | 'down'
-  | 'save'
-  | 'saveAndNew'
-  | 'sameAsAbove'
-  | 'nextCell'
-  | 'previousCell';
+export type {KeyCommand};
 
-/**
- * Listens to a hardware keyboard, never during Japanese composition. Returns the way to stop.
- * Tab is reported from the input with the id `slipCell`; a listener's false leaves it to the browser.
- */
-export type OnKeyCommand = (
-  listener: (command: KeyCommand) => boolean | void,
-) => () => void;
-
-/** Sent by KeyCommands.swift and KeyCommands.kt. Only iOS has a module, which counts its listeners. */
-export const onKeyCommand: OnKeyCommand = listener => {
-  const emitter = new NativeEventEmitter(NativeModules.KeyCommands);
-  const subscription = emitter.addListener('keyCommand', listener);
+/** Sent by KeyCommands.swift and KeyCommands.kt, which cannot wait to hear whether a key was taken. */
+export const onKeyCommand = keyCommandsFrom(offer => {
+  const {KeyCommands} = NativeModules;
+  const subscription = new NativeEventEmitter(KeyCommands).addListener(
+    'keyCommand',
+    (command: KeyCommand) => {
+      const isTab = command === 'nextCell' || command === 'previousCell';
+      if (!offer(command) && isTab) {
+        KeyCommands.moveFocus(command === 'nextCell');
+      }
+    },
+  );
   return () => subscription.remove();
-};
+});
