@@ -9,6 +9,8 @@ import {firmLinkSchema, NO_LINK} from './sending/link';
 import {draftSchema} from './slips/draft';
 import {NO_OLD_BOOKS, oldBooksSchema} from './oldBooks/oldBooks';
 import {noneOfTheseSchema} from './guided/lineFields';
+import {deletionSchema} from './sending/descent';
+import {conflictSchema} from './sending/conflict';
 
 /** The parts of the books that are stored whole, each as one value. */
 export const documentsSchema = z.object({
@@ -27,6 +29,8 @@ export const documentsSchema = z.object({
   unlinkedReceipts: z.array(receiptSchema),
   oldBooks: oldBooksSchema,
   noneOfThese: noneOfTheseSchema,
+  deletions: z.array(deletionSchema),
+  conflicts: z.array(conflictSchema),
 });
 export type Documents = z.infer<typeof documentsSchema>;
 
@@ -46,4 +50,6 @@ export const emptyDocuments = (): Omit<Documents, 'business' | 'accounts'> => ({
   unlinkedReceipts: [],
   oldBooks: NO_OLD_BOOKS,
   noneOfThese: [],
+  deletions: [],
+  conflicts: [],
 });
