@@ -72,8 +72,9 @@ export function createFirmApi(options: FirmApiOptions): FirmApi {
 
   return {
     checkVersion: () => onCurrentServer(async () => {}),
-    login: login => signIn('/auth/login', login),
-    register: registration => signIn('/auth/register', registration),
+    login: ({email, password}) => signIn('/auth/login', {email, password}),
+    register: ({email, password, inviteCode, businessId}) =>
+      signIn('/auth/register', {email, password, inviteCode, businessId}),
     logout: () => post(nothing, '/auth/logout'),
     profile: () => get(profileSchema, '/auth/profile'),
     changePassword: change => post(nothing, '/auth/password', change),
