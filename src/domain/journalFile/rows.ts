@@ -1,0 +1,57 @@
+import Papa from 'papaparse';
+import type {Piece} from './text';
+
+/** In characters. A row that starts this near the end of a piece waits for the next. */
+const LONGEST_ROW = 4000;
+
+export interface Row {
+  /** From 1, as a spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+  /** Its quotation marks do not pair up, so its cells cannot be trusted. */
+  broken: boolean;
+}
+
+/** Papa takes one kind of line end. A last CR may be half of a CRLF. */
+const withLineFeeds = (text: string): string =>
+  text.replace(/\r\n|\r(?!$)/g, '\n');
+
+/** Splits text into rows as it arrives. */
+export class RowSplitter {
+  private text = '';
+  private count = 0;
+
+  constructor(private readonly delimiter: string) {}
+
+  add({text, fraction}: Piece): Row[] {
+    const last = fraction === 1;
+    this.text = withLineFeeds(this.text + text + (last ? '\n' : ''));
+    const held = last ? 0 : LONGEST_ROW;
+    const rows: Row[] = [];
+    while (this.text.length > held) {
+      this.takeRows(rows, held);
+    }
+    return rows;
+  }
+
+  /** Stops after a broken row, which costs its own line and not the lines that it would swallow. */
+  private takeRows(rows: Row[], held: number): void {
+    const text = this.text.replace(/^\uFEFF+/, '');
+    let start = 0;
+    Papa.parse<string[]>(text, {
+      delimiter: this.delimiter,
+      newline: '\n',
+      step: ({data, errors, meta}, parser) => {
+        const broken = errors.length > 0;
+        rows.push({number: ++this.count, cells: data, broken});
+        start = broken
+          ? text.indexOf('\n', start) + 1 || text.length
+          : meta.cursor;
+        if (broken || start >= text.length - held) {
+          parser.abort();
+        }
+      },
+    });
+    this.text = text.slice(start);
+  }
+}
