@@ -37,6 +37,8 @@ export const recurringSchema = z.object({
   firstMonth: monthSchema,
   /** No period from this month on is due. */
   endedFrom: monthSchema.nullable(),
+  /** The latest period that has been on the due list. No pause takes it off again. */
+  offeredMonth: monthSchema.nullable(),
   timing: timingSchema,
   /** Null while the entered slips decide. */
   amountVaries: z.boolean().nullable(),
