@@ -15,7 +15,14 @@ import {
 } from '~/support/standIns/backups';
 import {TODAY} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
-import {entriesOf, everything, plain, withText, workingApp} from './support';
+import {
+  entriesOf,
+  everything,
+  onceRestored,
+  plain,
+  withText,
+  workingApp,
+} from './support';
 
 let app, linked, unlinked;
 beforeEach(async () => ({app, linked, unlinked} = await workingApp()));
@@ -31,7 +38,7 @@ test('a new device gets every document, month and receipt back', async () => {
   const next = await startApp();
   await restore(next, file);
   expect(plain(await wholeBooks(await next.restart()))).toEqual(
-    plain(await wholeBooks(app)),
+    onceRestored(await wholeBooks(app)),
   );
   expect(next.device.fake.disk).toEqual(
     new Map(
@@ -96,7 +103,7 @@ test('a large receipt passes a megabyte at a time, with progress that only rises
 });
 
 test('changes made meanwhile wait, so the file holds one moment', async () => {
-  const before = plain(await wholeBooks(app));
+  const before = onceRestored(await wholeBooks(app));
   const [file] = await Promise.all([
     backUp(app),
     save(app, payment(TODAY)),
@@ -130,7 +137,7 @@ test.each(['1\n[]', '1\n[{'])(
       await next.dispatch(examineBackup(await pick(next, file))),
     ).toMatchObject(said);
     await restore(next, file);
-    expect(plain(next.books())).toEqual(plain(app.books()));
+    expect(plain(next.books())).toEqual(onceRestored(app.books()));
     await expect(wholeBooks(next)).rejects.toThrow('storage.corrupt');
     expect(await next.dispatch(makeBackup())).toMatchObject(said);
     await expect(

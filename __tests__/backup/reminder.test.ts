@@ -83,6 +83,38 @@ test.each([
   },
 );
 
+test.each([
+  ['a year', '2028-01-06', '31'],
+  ['three days', '2027-01-09', '10'],
+])(
+  'a backup made with the clock %s fast does not hide later work',
+  async (_how, wrongDay, later) => {
+    time = new Date(`${wrongDay}T12:00:00`);
+    await backUp(app);
+    await settled();
+    time = new Date(`${TODAY}T13:00:00`);
+    app = await app.restart();
+    await save(app, payment(TODAY));
+    await settled();
+    expect([dueOn('07'), dueOn(later, await app.restart())]).toEqual([
+      true,
+      true,
+    ]);
+    await backUp(app);
+    expect(dueOn(later)).toBe(false);
+  },
+);
+
+test('nor does restoring such a backup', async () => {
+  time = new Date('2028-01-06T12:00:00');
+  const file = await backUp(app);
+  dueOn('06');
+  await restore(app, file);
+  dueOn('08');
+  await save(app, payment(TODAY));
+  expect([dueOn('12'), dueOn('13')]).toEqual([false, true]);
+});
+
 test('a backup of another business does not count', async () => {
   await backUp(app);
   await app.dispatch(replaceBooks(async () => seedWith().documents));

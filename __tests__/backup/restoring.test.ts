@@ -11,7 +11,7 @@ import {
 } from '~/support/standIns/backups';
 import {seedWith, TODAY} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
-import {everything, plain, withText, workingApp} from './support';
+import {everything, onceRestored, plain, withText, workingApp} from './support';
 
 let app, linked, unlinked, file;
 beforeEach(async () => {
@@ -66,7 +66,7 @@ test('another business leaves nothing of the one that it replaces', async () => 
   const other = await startApp({seed: seedWith([], {name: '別の店'})});
   await restore(app, await backUp(other));
   await settled();
-  expect(plain(await wholeBooks(app))).toEqual(plain(other.books()));
+  expect(plain(await wholeBooks(app))).toEqual(onceRestored(other.books()));
   expect(app.keyValues.values.size).toBe(other.keyValues.values.size);
   expect(filesOn(app)).toEqual([]);
 });

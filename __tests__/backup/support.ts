@@ -6,6 +6,7 @@ import {
   paddingAfter,
   toHeader,
 } from '@/domain/backup/tar';
+import {asRestored} from '@/domain/sending/restored';
 import {keepDraft, saveSlip} from '@/store/slips';
 import {payment, settled, threeSlips} from '../storage/support';
 import {addPhoto} from '~/support/standIns/backups';
@@ -25,6 +26,9 @@ export async function workingApp() {
 }
 
 export const plain = value => JSON.parse(JSON.stringify(value));
+
+/** The books as a restore gives them back: marked, so that their queue waits. */
+export const onceRestored = books => plain({...books, ...asRestored(books)});
 
 /** Every stored value and file. */
 export const everything = app => ({

@@ -81,6 +81,8 @@ describe.each([
   'months',
   'summary/2020-05',
   'slips/2026-03',
+  'slips/2026-03@0',
+  'accounts@1',
 ])('%s', name => {
   test.each([
     ['missing', () => undefined],
@@ -93,17 +95,23 @@ describe.each([
     const spoilt = spoil(sound.get(key));
     spoilt ? store.values.set(key, spoilt) : store.values.delete(key);
     const app = await expectShut(store, 'storage.corrupt');
-    expect(statusOf(app).openProblem.values).toEqual({key: name});
+    expect(statusOf(app).openProblem.values).toEqual({key: name.split('@')[0]});
     store.values.set(key, sound.get(key));
     await expectRetryOpens(app);
   });
 });
 
-test('a month that has lost its slips is not taken for an empty one', async () => {
-  const store = copy();
-  store.values.set(keyOf(store, 'slips/2027-01'), '1\n[]');
-  await expectShut(store, 'storage.corrupt');
-});
+test.each([
+  ['slips/2027-01', '1\n{"pages":[]}'],
+  ['slips/2027-01@0', '1\n[]'],
+])(
+  'a month that has lost its slips is not taken for an empty one: %s',
+  async (name, text) => {
+    const store = copy();
+    store.values.set(keyOf(store, name), text);
+    await expectShut(store, 'storage.corrupt');
+  },
+);
 
 test('a damaged old month fails when it is asked for, and stops no other work', async () => {
   const keyValues = copy();
@@ -117,7 +125,7 @@ test('a damaged old month fails when it is asked for, and stops no other work', 
 
 test('a newer format is left alone, whatever else has changed', async () => {
   const store = copy();
-  store.values.set('books', '1\n{"format":2,"sets":[]}');
+  store.values.set('books', '1\n{"format":99,"sets":[]}');
   await expectShut(store, 'storage.newer');
 });
 
@@ -193,7 +201,7 @@ test('start-up reads the slips of two fiscal years, and older ones when asked', 
   const keyValues = await storeWith(seedWith(days.map(day => payment(day))));
   const calls = watch(keyValues);
   const monthsRead = () =>
-    calls.reads().filter(name => name.startsWith('slips/'));
+    calls.reads().filter(name => /^slips[^@]*$/.test(name));
   const app = await startApp({keyValues});
   expect(monthsRead()).toEqual([
     'slips/2025-04',

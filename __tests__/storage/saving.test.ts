@@ -24,8 +24,17 @@ const failWrites = call => {
 };
 
 test.each([
-  [TODAY, ['counters', 'slips/2027-01', 'summary/2027-01']],
-  ['2026-11-30', ['counters', 'months', 'slips/2026-11', 'summary/2026-11']],
+  [TODAY, ['counters', 'slips/2027-01@0', 'summary/2027-01']],
+  [
+    '2026-11-30',
+    [
+      'counters',
+      'months',
+      'slips/2026-11',
+      'slips/2026-11@0',
+      'summary/2026-11',
+    ],
+  ],
 ])(
   'a Save on %s writes what changed, with its counter, at once',
   async (day, names) => {
@@ -59,6 +68,21 @@ test('a failed write changes nothing, and the same Save then takes the same numb
   expect(app.keyValues.values).toEqual(values);
   app.keyValues.before = undefined;
   expect((await save(app, wanted)).number).toBe(2);
+});
+
+test('after a write that reported failure but landed, the next Save leaves the month sound', async () => {
+  app = await startApp({
+    seed: seedWith(Array.from({length: 100}, () => payment('2027-01-03'))),
+  });
+  const {setMany} = app.keyValues;
+  app.keyValues.setMany = async entries => {
+    await setMany(entries);
+    throw new Error('timeout');
+  };
+  await expect(save(app, payment('2027-01-01'))).rejects.toThrow();
+  app.keyValues.setMany = setMany;
+  await save(app, payment(TODAY));
+  expect((await app.restart()).books().months).toEqual(app.books().months);
 });
 
 test('a failed write of the settings is reported until one succeeds', async () => {
@@ -104,6 +128,11 @@ test.each([
   ['a document of the wrong shape', {counters: {year: 0.5}}],
   ['a document that is null', {business: null}],
   ['a slip in the wrong month', {months: {'2026-12': [payment(TODAY)]}}],
+  [
+    'an old-software slip among the books’ own',
+    {months: {'2027-01': [{...payment(TODAY), old: true}]}},
+  ],
+  ['a draft of the wrong shape', {drafts: [{id: 7}]}],
   ['a month that is none', {months: {'2026-13': [payment('2026-13-01')]}}],
 ])('%s is never written', async (_what, change) => {
   const calls = watch(app.keyValues);

@@ -53,7 +53,11 @@ export async function storedOn(tablet: TestApp): Promise<string> {
     phrases: books.phrases.map(phrase => phrase.text),
     drafts: books.drafts.map(draft => draft.id),
     receipts: receipts.map(receipt => receipt.sha256),
-    slips: slips.map(slip => ({...slip, receipts: slip.receipts?.length})),
+    slips: slips.map(slip => ({
+      ...slip,
+      receipts: slip.receipts?.length,
+      revisions: slip.revisions?.length,
+    })),
   });
 }
 

@@ -1,9 +1,9 @@
 import {monthOf, within, type Month, type Period} from './calendar';
 import type {Documents} from './documents';
-import {byId, memo} from './memo';
+import {memo} from './memo';
 import {compareSlips, type Slip, type SlipRef} from './slips/slip';
 import {merged} from './sorted';
-import type {MonthSummary} from './summary';
+import {EMPTY_SUMMARY, summaryAfter, type MonthSummary} from './summary';
 
 /** Each month's slips in the books' order. */
 export type Months = Record<Month, readonly Slip[]>;
@@ -14,12 +14,18 @@ export interface Books extends Documents {
   summaries: Record<Month, MonthSummary>;
   /** Those of them that are in memory. */
   months: Months;
+  /** The months in memory of the slips from the user's old software, which count in no total. */
+  oldMonths?: Months;
 }
 
 /** The documents and months that one transaction replaces. */
 export interface Change extends Partial<Documents> {
   months?: Months;
+  oldMonths?: Months;
 }
+
+/** A change together with the summaries of its months. */
+export type SummedChange = Change & Partial<Pick<Books, 'summaries'>>;
 
 /** Stops a result or a write that would take months still on disk for empty. */
 export class MonthsNotLoaded extends Error {
@@ -82,16 +88,68 @@ export function slipsIn(books: SlipsByMonth, period: Period): Slip[] {
   );
 }
 
+/** Private, since `withSlips` alters a month's index and hands it on to the month's next version. */
+const indexes = new WeakMap<readonly Slip[], Map<string, Slip>>();
+
+function indexOf(slips: readonly Slip[]): Map<string, Slip> {
+  let index = indexes.get(slips);
+  if (!index) {
+    index = new Map();
+    for (const slip of slips) {
+      index.set(slip.id, slip);
+    }
+    indexes.set(slips, index);
+  }
+  return index;
+}
+
+/** Does ahead of time the work that the first `findSlip` in this month would wait for. */
+export function prepareLookup(slips: readonly Slip[]): void {
+  indexOf(slips);
+}
+
 /** Looks in the month of `date`, then in the recent months in memory in case it has moved. */
 export function findSlip(
   books: SlipsByMonth,
   {id, date}: SlipRef,
 ): Slip | undefined {
-  let found = byId(slipsOf(books, monthOf(date))).get(id);
+  let found = indexOf(slipsOf(books, monthOf(date))).get(id);
   for (const month of recent(loadedMonths(books))) {
-    found ??= byId(books.months[month]).get(id);
+    found ??= indexOf(books.months[month]).get(id);
   }
   return found;
+}
+
+/** Up to this many slips, finding each is quicker than going through their month. */
+const FEW_SLIPS = 8;
+
+function withoutSlips(slips: readonly Slip[], gone: Slip[]): readonly Slip[] {
+  if (gone.length > FEW_SLIPS) {
+    const unwanted = new Set(gone);
+    return slips.filter(slip => !unwanted.has(slip));
+  }
+  const kept = slips.slice();
+  gone.forEach(slip => kept.splice(kept.indexOf(slip), 1));
+  return kept;
+}
+
+function changedMonth(
+  before: readonly Slip[],
+  ids: readonly string[],
+  put: readonly Slip[],
+): Slip[] {
+  if (before.length === 0) {
+    return merged([], put, compareSlips);
+  }
+  const index = indexOf(before);
+  indexes.delete(before);
+  const gone = ids.flatMap(id => index.get(id) ?? []);
+  gone.forEach(slip => index.delete(slip.id));
+  put.forEach(slip => index.set(slip.id, slip));
+  const kept = gone.length ? withoutSlips(before, gone) : before;
+  const after = merged(kept, put, compareSlips);
+  indexes.set(after, index);
+  return after;
 }
 
 /**
@@ -103,7 +161,7 @@ export function withSlips(
   {remove = [], put = []}: {remove?: readonly SlipRef[]; put?: readonly Slip[]},
 ): Months {
   const touched = [...remove, ...put];
-  const ids = new Set(touched.map(slip => slip.id));
+  const ids = [...new Set(touched.map(slip => slip.id))];
   const names = [...new Set(touched.map(slip => monthOf(slip.date)))];
   requireMonths(books, names);
   const months: Record<Month, Slip[]> = Object.fromEntries(
@@ -113,11 +171,29 @@ export function withSlips(
     months[monthOf(slip.date)].push(slip);
   }
   for (const month of names) {
-    const kept = slipsOf(books, month).filter(slip => !ids.has(slip.id));
-    months[month] = merged(kept, months[month], compareSlips);
+    months[month] = changedMonth(slipsOf(books, month), ids, months[month]);
   }
   return months;
 }
+
+export function withSummaries(books: Books, change: Change): SummedChange {
+  if (!change.months) {
+    return change;
+  }
+  requireMonths(books, Object.keys(change.months));
+  const summaries: Books['summaries'] = {};
+  for (const [month, slips] of Object.entries(change.months)) {
+    const summary = books.summaries[month] ?? EMPTY_SUMMARY;
+    summaries[month] = summaryAfter(summary, slipsOf(books, month), slips);
+  }
+  return {...change, summaries};
+}
+
+/** Those of these months whose old-software slips are still on disk. */
+export const unloadedOld = (books: Books, months: readonly Month[]): Month[] =>
+  months.filter(
+    month => books.oldBooks.months[month] && !books.oldMonths?.[month],
+  );
 
 export const unsentCount = (books: Pick<Books, 'summaries'>): number =>
   Object.values(books.summaries).reduce((n, month) => n + month.unsent, 0);

@@ -22,3 +22,30 @@ export function merged<Item>(
   }
   return all;
 }
+
+/** What differs between two sorted lists, by identity. Items that both hold cost one comparison each. */
+export function changedItems<Item>(
+  before: readonly Item[],
+  after: readonly Item[],
+  compare: (a: Item, b: Item) => number,
+): {removed: Item[]; added: Item[]} {
+  const removed: Item[] = [];
+  const added: Item[] = [];
+  const [oldLength, newLength] = [before.length, after.length];
+  let oldAt = 0;
+  let newAt = 0;
+  while (oldAt < oldLength && newAt < newLength) {
+    if (before[oldAt] === after[newAt]) {
+      oldAt++;
+      newAt++;
+    } else if (compare(before[oldAt], after[newAt]) <= 0) {
+      removed.push(before[oldAt++]);
+    } else {
+      added.push(after[newAt++]);
+    }
+  }
+  return {
+    removed: removed.concat(before.slice(oldAt)),
+    added: added.concat(after.slice(newAt)),
+  };
+}

@@ -18,6 +18,14 @@ export const en = {
     'Receipts left out because their files were lost: {{number}}',
   lostMonths:
     'The slips of {{months}} were damaged on the device, so this backup has their totals but not those slips or their receipts. Keep your earlier backups.',
+  lostOldMonths:
+    'The past slips brought in for {{months}} are damaged and are left out. No balance depends on them; bring their file in again to get them back.',
+  damagedReceipts:
+    'Receipts that are damaged in this backup: {{number}}. Every slip and every other receipt can be restored.',
+  receiptOnSlip: '{{name}} ({{slip}} No. {{number}}, {{day}})',
+  receiptUnlinked: '{{name}} (unlinked)',
+  photoOf: 'Photo of {{day}}',
+  more: 'and {{number}} more',
   restore: 'Restore from a backup',
   restoreDetail: 'Replaces the books on this device',
   checking: 'Checking the file',
@@ -35,10 +43,16 @@ export const en = {
   restored: 'Books restored',
   remind: 'These books have no backup yet.',
   remindSince: 'Work since {{day}} is in no backup.',
+  remindMisdated:
+    'The last backup is dated {{day}}, ahead of this device’s clock, so newer work may be in no backup.',
   later: 'Tomorrow',
   problem: {
     foreign:
-      'This file is not a Bookkeeping Voucher backup. Choose the .tar file that the app saved; if it was put in a ZIP, take it out first',
+      'This file is not a Bookkeeping Voucher backup. Choose the .tar file that the app saved',
+    compressed:
+      'This is a {{format}} file. Unpack it in the Files app or on a computer, and choose the .tar file inside. If a folder comes out instead, pack it on a computer with “tar -cf backup.tar FOLDER” and choose backup.tar',
+    loose:
+      'This is one file out of an unpacked backup. Choose the .tar file itself. If only the folder is left, pack it on a computer with “tar -cf backup.tar FOLDER” and choose backup.tar',
     truncated:
       'This file is cut short. Copy or download it again, or choose another backup',
     damaged: 'Part of the backup is damaged ({{part}}). Choose another copy',
@@ -69,6 +83,14 @@ export const ja: typeof en = {
   missingReceipts: 'ファイルが失われていた証憑{{number}}件は含まれていません',
   lostMonths:
     '{{months}}の伝票は端末上で壊れていたため、合計額だけが入っています。その伝票と証憑は含まれないので、以前のバックアップも残しておいてください。',
+  lostOldMonths:
+    '取り込んだ過去の伝票のうち{{months}}分は壊れているため、含まれていません。残高には影響しません。元のファイルをもう一度取り込むと戻ります。',
+  damagedReceipts:
+    'このバックアップの証憑{{number}}件が壊れています。伝票とほかの証憑はすべて復元できます。',
+  receiptOnSlip: '{{name}}（{{day}} {{slip}} No. {{number}}）',
+  receiptUnlinked: '{{name}}（伝票なし）',
+  photoOf: '{{day}}撮影の写真',
+  more: 'ほか{{number}}件',
   restore: 'バックアップから復元',
   restoreDetail: 'この端末の帳簿を置き換えます',
   checking: 'ファイルを確認しています',
@@ -86,10 +108,16 @@ export const ja: typeof en = {
   restored: '帳簿を復元しました',
   remind: 'まだバックアップがありません。',
   remindSince: '{{day}}以降の入力がバックアップされていません。',
+  remindMisdated:
+    '前回のバックアップの日付（{{day}}）が端末の時計より進んでいたため、その後の入力が含まれていないおそれがあります。',
   later: '明日にする',
   problem: {
     foreign:
-      '会計伝票のバックアップではありません。アプリで保存した .tar ファイルを選んでください。ZIPに入れた場合は、先に取り出してください',
+      '会計伝票のバックアップではありません。アプリで保存した .tar ファイルを選んでください',
+    compressed:
+      '{{format}}形式のファイルです。「ファイル」アプリかパソコンで展開し、中の .tar ファイルを選んでください。フォルダが出てきた場合は、パソコンで「tar -cf backup.tar フォルダ名」を実行し、できた backup.tar を選んでください',
+    loose:
+      '展開されたバックアップの中のファイルです。元の .tar ファイルを選んでください。フォルダしか残っていない場合は、パソコンで「tar -cf backup.tar フォルダ名」を実行し、できた backup.tar を選んでください',
     truncated:
       'ファイルが途中で切れています。コピーかダウンロードをやり直すか、別のバックアップを選んでください',
     damaged:

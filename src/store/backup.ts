@@ -2,11 +2,12 @@ import {outlineOf, type Outline} from '@/domain/backup/contents';
 import {isBackupDue} from '@/domain/backup/reminder';
 import {localDay, type Month} from '@/domain/calendar';
 import {newId} from '@/domain/id';
-import {problemOf} from '@/domain/problem';
+import type {SlipKind} from '@/domain/slips/storedSlip';
 import {cut} from '@/domain/text';
 import type {Job} from '@/services/backup/job';
 import {writeBackup, type Holdings} from '@/services/backup/writeBackup';
 import {TEMP_FOLDER, type Outcome} from '@/services/device/types';
+import {nullIfDamaged} from '@/services/storage/values';
 import {backupNoted} from './backupSlice';
 import {selectBooks, type State, type Thunk} from './state';
 
@@ -14,11 +15,20 @@ import {selectBooks, type State, type Thunk} from './state';
 export const selectLastBackup = ({backup, books}: State): string | undefined =>
   backup.last?.businessId === books?.business.id ? backup.last?.at : undefined;
 
+/** The latest backup's time was ahead of the clock, so it cannot tell what that backup holds. */
+export const selectBackupMisdated = (state: State): boolean =>
+  !!selectLastBackup(state) && !!state.backup.last?.misdated;
+
 export const selectBackupDue = (state: State): boolean =>
   state.backup.putOffOn !== state.status.today &&
   isBackupDue(
     selectBooks(state),
-    {backedUpAt: selectLastBackup(state), editedAt: state.backup.editedAt},
+    {
+      backedUpAt: selectBackupMisdated(state)
+        ? undefined
+        : selectLastBackup(state),
+      editedAt: state.backup.editedAt,
+    },
     state.status.today,
   );
 
@@ -50,14 +60,6 @@ export interface MadeBackup extends Holdings {
 
 const fileIn = (folder: string) => `${folder}/backup.tar`;
 
-/** A read that only failed may succeed next time, so it stops the backup. */
-function nullIfDamaged(error: unknown): null {
-  if (problemOf(error).code !== 'storage.corrupt') {
-    throw error;
-  }
-  return null;
-}
-
 /** No change runs meanwhile, so the file holds the books of one moment. */
 export const makeBackup =
   (job: Job = {}): Thunk<Promise<MadeBackup>> =>
@@ -65,11 +67,12 @@ export const makeBackup =
     const write = async (folder: string): Promise<MadeBackup> => {
       const books = selectBooks(getState());
       const time = now();
-      const slipsOf = async (month: Month) =>
-        books.months[month] ??
-        storage
-          .readMonths(books, [month])
-          .then(read => read[month], nullIfDamaged);
+      const slipsOf = async (kind: SlipKind, month: Month) =>
+        kind === 'own'
+          ? (books.months[month] ??
+            storage.readMonth(books, month).catch(nullIfDamaged))
+          : (books.oldMonths?.[month] ??
+            storage.readOldMonth(month).catch(nullIfDamaged));
       const source = {books, slipsOf, time};
       const held = await writeBackup(device.files, fileIn(folder), source, job);
       const counts = Object.entries(books.summaries).filter(

@@ -1,14 +1,15 @@
 import {keepingNumbers} from '@/domain/backup/contents';
-import {countersAfter} from '@/domain/slips/numbering';
+import {asRestored} from '@/domain/sending/restored';
 import {reached, stretchOf, type Job} from '@/services/backup/job';
 import {ReceiptSwap} from '@/services/backup/receiptSwap';
 import {
   stageBackup,
-  stagedSlips,
+  stagedBooks,
   type StagedBackup,
 } from '@/services/backup/stageBackup';
 import type {PickedFile} from '@/services/device/types';
-import type {MonthsWriter} from '@/services/storage/bookStorage';
+import {copyMonths} from '@/services/storage/booksSource';
+import type {MonthsWriter} from '@/services/storage/newBooks';
 import {clearAway, inScratchFolder} from './backup';
 import {backupNoted, editNoted} from './backupSlice';
 import {replaceBooks} from './opening';
@@ -25,25 +26,25 @@ export const examineBackup =
 /** All or nothing. Either way it uses the staged files up. */
 export const restoreBackup =
   (backup: StagedBackup, job: Job = {}): Thunk =>
-  async (dispatch, _getState, {device: {files}, storage}) => {
-    const {folder, months, outline, createdAt} = backup;
+  async (dispatch, _getState, {device: {files}, storage, now}) => {
     const receipts = new ReceiptSwap(files, backup);
     const fill = async (next: MonthsWriter) => {
       const present = await storage.salvageNumbering();
-      const documents = {...keepingNumbers(backup.documents, present)};
-      for (const [at, month] of months.entries()) {
-        const slips = await stagedSlips(files, folder, month);
-        await next.addMonths({[month]: slips});
-        documents.counters = countersAfter(documents, slips);
-        reached(stretchOf(job, 0, 0.7), at + 1, months.length);
-      }
-      await next.addSummaries(backup.lostMonths);
+      const source = {
+        ...stagedBooks(files, backup),
+        documents: keepingNumbers(backup.documents, present),
+      };
+      const documents = await copyMonths(source, next, fraction =>
+        reached(stretchOf(job, 0, 0.7), fraction, 1),
+      );
       await receipts.bringIn(stretchOf(job, 0.7, 1));
-      return documents;
+      return {...documents, ...asRestored(documents)};
     };
     try {
       await dispatch(replaceBooks(fill, () => receipts.settle()));
-      dispatch(backupNoted({businessId: outline.businessId, at: createdAt}));
+      // The books are the backup's at this moment, even if its clock was fast.
+      const [at] = [backup.createdAt, now().toISOString()].sort();
+      dispatch(backupNoted({businessId: backup.outline.businessId, at}));
       dispatch(editNoted(null));
     } catch (error) {
       await receipts.takeBack().catch(() => {});

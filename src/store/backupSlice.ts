@@ -1,10 +1,18 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as z from 'zod';
-import {daySchema, type Day} from '@/domain/calendar';
+import {daySchema, localDay, type Day} from '@/domain/calendar';
+import {statusChanged} from './statusSlice';
 
 export const backupStateSchema = z.object({
   /** The latest backup that this device made or was restored from. */
-  last: z.object({businessId: z.string(), at: z.iso.datetime()}).nullable(),
+  last: z
+    .object({
+      businessId: z.string(),
+      at: z.iso.datetime(),
+      /** Set for good once the app's day has been earlier than `at`. */
+      misdated: z.boolean().optional(),
+    })
+    .nullable(),
   /** The latest change that leaves no time in the books, such as a deletion or a new account. */
   editedAt: z.iso.datetime().nullish(),
   /** The day on which the reminder was put off. */
@@ -28,6 +36,12 @@ export const backupSlice = createSlice({
       state.putOffOn = payload;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(statusChanged, ({last}, {payload: {today}}) => {
+      if (last && today && localDay(new Date(last.at)) > today) {
+        last.misdated = true;
+      }
+    }),
 });
 
 export const {backupNoted, editNoted, reminderPutOff} = backupSlice.actions;

@@ -1,11 +1,22 @@
 import {createAction, type UnknownAction} from '@reduxjs/toolkit';
-import type {Books, Change, Months} from '@/domain/books';
-import {summarise} from '@/domain/summary';
+import type {Books, Change, SummedChange} from '@/domain/books';
 
 export const booksOpened = createAction<Books | null>('books/opened');
-export const monthsLoaded = createAction<Months>('books/monthsLoaded');
+export const monthsLoaded =
+  createAction<Pick<Change, 'months' | 'oldMonths'>>('books/monthsLoaded');
 /** Dispatched only after the change is on disk. */
-export const changeStored = createAction<Change>('books/changeStored');
+export const changeStored = createAction<SummedChange>('books/changeStored');
+
+function withChange(books: Books, change: SummedChange): Books {
+  const {months, oldMonths, summaries, ...documents} = change;
+  return {
+    ...books,
+    ...documents,
+    ...(months && {months: {...books.months, ...months}}),
+    ...(oldMonths && {oldMonths: {...books.oldMonths, ...oldMonths}}),
+    ...(summaries && {summaries: {...books.summaries, ...summaries}}),
+  };
+}
 
 /** Not a `createSlice`: Immer would walk and freeze every slip that is loaded. */
 export function booksReducer(
@@ -15,20 +26,8 @@ export function booksReducer(
   if (booksOpened.match(action)) {
     return action.payload;
   }
-  if (books && monthsLoaded.match(action)) {
-    return {...books, months: {...action.payload, ...books.months}};
-  }
-  if (books && changeStored.match(action)) {
-    const {months, ...documents} = action.payload;
-    const next = {...books, ...documents};
-    if (months) {
-      next.months = {...books.months, ...months};
-      next.summaries = {...books.summaries};
-      for (const [month, slips] of Object.entries(months)) {
-        next.summaries[month] = summarise(slips);
-      }
-    }
-    return next;
+  if (books && (monthsLoaded.match(action) || changeStored.match(action))) {
+    return withChange(books, action.payload);
   }
   return books;
 }

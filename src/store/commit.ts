@@ -1,21 +1,32 @@
 import {
   MonthsNotLoaded,
   unloaded,
+  unloadedOld,
+  withSummaries,
   type Books,
   type Change,
 } from '@/domain/books';
 import type {Month} from '@/domain/calendar';
 import {Refusal} from '@/domain/problem';
+import {nullIfDamaged} from '@/services/storage/values';
 import {changeStored, monthsLoaded} from './booksSlice';
 import {selectBooks, type State, type Thunk} from './state';
 
 const readMonths =
   (months: readonly Month[]): Thunk =>
   async (dispatch, getState, {storage}) => {
-    const books = selectBooks(getState());
-    const missing = unloaded(books, months);
-    if (missing.length) {
-      dispatch(monthsLoaded(await storage.readMonths(books, missing)));
+    for (const month of unloaded(selectBooks(getState()), months)) {
+      const slips = await storage.readMonth(selectBooks(getState()), month);
+      dispatch(monthsLoaded({months: {[month]: slips}}));
+    }
+  };
+
+const readOldMonths =
+  (months: readonly Month[]): Thunk =>
+  async (dispatch, getState, {storage}) => {
+    for (const month of unloadedOld(selectBooks(getState()), months)) {
+      const slips = await storage.readOldMonth(month);
+      dispatch(monthsLoaded({oldMonths: {[month]: slips}}));
     }
   };
 
@@ -25,6 +36,25 @@ export const loadMonths =
   async (dispatch, getState, {inTurn}) => {
     for (const month of unloaded(selectBooks(getState()), months)) {
       await inTurn(() => dispatch(readMonths([month])));
+    }
+  };
+
+/** The same for the slips from the user's old software, which start-up never reads. */
+export const loadOldMonths =
+  (months: readonly Month[]): Thunk =>
+  async (dispatch, getState, {inTurn}) => {
+    for (const month of unloadedOld(selectBooks(getState()), months)) {
+      await inTurn(() => dispatch(readOldMonths([month])));
+    }
+  };
+
+/** A damaged month counts as empty here, so that it can be removed or brought in again. */
+const readOldMonthsToReplace =
+  (months: readonly Month[]): Thunk =>
+  async (dispatch, _getState, {storage}) => {
+    for (const month of months) {
+      const slips = await storage.readOldMonth(month).catch(nullIfDamaged);
+      dispatch(monthsLoaded({oldMonths: {[month]: slips ?? []}}));
     }
   };
 
@@ -55,9 +85,15 @@ export const commit =
       const books = selectBooks(getState());
       try {
         const change = withoutUnchanged(books, recipe(books));
+        const unread = unloadedOld(books, Object.keys(change.oldMonths ?? {}));
+        if (unread.length) {
+          await dispatch(readOldMonthsToReplace(unread));
+          return await attempt();
+        }
         if (Object.keys(change).length) {
-          await storage.write(books, change);
-          dispatch(changeStored(change));
+          const summed = withSummaries(books, change);
+          await storage.write(books, summed);
+          dispatch(changeStored(summed));
         }
         return selectBooks(getState());
       } catch (error) {

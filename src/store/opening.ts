@@ -1,7 +1,7 @@
 import {localDay, type Day} from '@/domain/calendar';
 import type {Documents} from '@/domain/documents';
 import {Refusal, problem, problemOf, type Problem} from '@/domain/problem';
-import type {MonthsWriter} from '@/services/storage/bookStorage';
+import type {MonthsWriter} from '@/services/storage/newBooks';
 import {booksOpened} from './booksSlice';
 import {settingsSchema, type Thunk} from './state';
 import {statusChanged} from './statusSlice';
@@ -27,6 +27,22 @@ const claim =
     }
   };
 
+/** In a turn, so that neither Retry nor a restore runs beside it. */
+const upgradeBooks =
+  (): Thunk =>
+  async (dispatch, getState, {inTurn, storage}) => {
+    const show = (upgradePercent: number | null) =>
+      upgradePercent === getState().status.upgradePercent ||
+      dispatch(statusChanged({upgradePercent}));
+    try {
+      await inTurn(() =>
+        storage.upgrade(fraction => show(Math.floor(fraction * 100))),
+      );
+    } finally {
+      show(null);
+    }
+  };
+
 /** Start-up and Retry. A read that is only slow still opens the books when it ends. */
 export const openBooks =
   (): Thunk =>
@@ -35,13 +51,19 @@ export const openBooks =
     const overtaken = () => getState().status.open;
     const report = (openProblem: Problem | null) =>
       overtaken() || dispatch(statusChanged({openProblem}));
+    const startTimer = () =>
+      setTimeout(() => report(problem('storage.slow')), SLOW_READ_MS);
     report(null);
-    const timer = setTimeout(
-      () => report(problem('storage.slow')),
-      SLOW_READ_MS,
-    );
+    let timer = startTimer();
     try {
       await dispatch(claim());
+      if (await storage.needsUpgrade()) {
+        // An upgrade takes as long as the books are large, and shows its own progress.
+        clearTimeout(timer);
+        report(null);
+        await dispatch(upgradeBooks());
+        timer = startTimer();
+      }
       const {books, settings} = await storage.open(
         dispatch(refreshToday()),
         settingsSchema,
@@ -49,7 +71,9 @@ export const openBooks =
       await resumeSettings(settings);
       if (!overtaken()) {
         dispatch(booksOpened(books));
-        dispatch(statusChanged({open: true, openProblem: null}));
+        // With the day, for the slices that have only now been read back.
+        const {today} = getState().status;
+        dispatch(statusChanged({open: true, openProblem: null, today}));
       }
     } catch (error) {
       report(problemOf(error));

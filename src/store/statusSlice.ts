@@ -7,6 +7,10 @@ export interface Status {
   open: boolean;
   /** Why the books are not open; null while they are being read. */
   openProblem: Problem | null;
+  /** How far the stored books have been converted to this version's format, while they are. */
+  upgradePercent: number | null;
+  /** Setup was left by way of Bring in past slips. */
+  oldBooksNext: boolean;
   /** Set while the last write of the device's settings has failed. */
   settingsProblem: Problem | null;
 }
@@ -15,6 +19,8 @@ const initialState: Status = {
   today: '',
   open: false,
   openProblem: null,
+  upgradePercent: null,
+  oldBooksNext: false,
   settingsProblem: null,
 };
 

@@ -4,8 +4,7 @@ import type {Documents} from '../documents';
 import {receiptSchema, type Receipt} from '../receipts/receipt';
 import type {Numbering} from '../slips/numbering';
 import type {Slip} from '../slips/slip';
-import {isSlipOf} from '../slips/storedSlip';
-import {damaged, isReceiptPath, monthEntry} from './layout';
+import {damaged, isReceiptPath} from './layout';
 
 /** Enough of a set of books for the user to tell it from another. */
 export interface Outline {
@@ -29,17 +28,6 @@ export function outlineOf(
     slips: used.reduce((total, month) => total + counts[month].slips, 0),
     span: used.length ? [used[0], used[used.length - 1]] : null,
   };
-}
-
-/**
- * As strict as start-up and no stricter: whatever a device can hold, it must be
- * able to restore.
- */
-export function checkedSlips(month: Month, value: unknown): Slip[] {
-  if (!Array.isArray(value) || !value.every(slip => isSlipOf(month, slip))) {
-    throw damaged(monthEntry(month));
-  }
-  return value;
 }
 
 /** The SHA-256 of each receipt file that the books name, by its path. */

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import {monthSchema, type Month} from '../calendar';
 import {Refusal} from '../problem';
-import {isSummary, type MonthSummary} from '../summary';
+import type {SlipKind} from '../slips/storedSlip';
+import type {MonthSummary} from '../summary';
 import {cut} from '../text';
 import type {Entry} from './tar';
 
-/** The first entry. Its name is what tells a backup from any other file. */
+/** Its name is what tells a backup from any other archive. */
 export const LABEL = 'bookkeeping-voucher.json';
 export const DOCUMENTS = 'documents.json';
 /** The totals of months whose slips the device could not read, so that later balances stay right. */
@@ -21,26 +22,41 @@ export const labelSchema = z.object({
 });
 export type Label = z.infer<typeof labelSchema>;
 
-export const lostMonthsSchema = z.record(
-  monthSchema,
-  z.custom<MonthSummary>(isSummary),
-);
-export type LostMonths = z.infer<typeof lostMonthsSchema>;
+export type LostMonths = Record<Month, MonthSummary>;
 
-export const monthEntry = (month: Month): string => `slips/${month}.json`;
+const MONTH_FOLDERS: Record<SlipKind, string> = {own: 'slips', old: 'old'};
 
-export const monthOfEntry = (name: string): Month | undefined =>
-  monthSchema.safeParse(/^slips\/(.*)\.json$/.exec(name)?.[1]).data;
+export const monthEntry = (kind: SlipKind, month: Month): string =>
+  `${MONTH_FOLDERS[kind]}/${month}.json`;
+
+export function monthOfEntry(kind: SlipKind, name: string): Month | undefined {
+  const [, folder, month] = /^(\w+)\/(.*)\.json$/.exec(name) ?? [];
+  return folder === MONTH_FOLDERS[kind]
+    ? monthSchema.safeParse(month).data
+    : undefined;
+}
 
 const RECEIPT_PATH = new RegExp(`^${RECEIPTS_FOLDER}/[\\w-]{1,80}\\.\\w{1,8}$`);
 
 /** A receipt's path on the device is its name in the backup. None can leave the folder. */
 export const isReceiptPath = (path: string): boolean => RECEIPT_PATH.test(path);
 
+/** Damage to one of these costs only that entry. No balance depends on them. */
+export const isDispensable = (name: string): boolean =>
+  isReceiptPath(name) || !!monthOfEntry('old', name);
+
 export const isKnownEntry = (name: string): boolean =>
-  isReceiptPath(name) ||
+  isDispensable(name) ||
   [LABEL, DOCUMENTS, LOST_MONTHS, SUMS].includes(name) ||
-  !!monthOfEntry(name);
+  !!monthOfEntry('own', name);
+
+/** A backup's own name for a path in an archive, where repacking may have put folders before it. */
+export function entryNameOf(path: string): string | undefined {
+  const parts = path.split('/');
+  return [parts.slice(-2), parts.slice(-1)]
+    .map(last => last.join('/'))
+    .find(isKnownEntry);
+}
 
 const MAX_ENTRIES = 500_000;
 /** A JSON entry is read whole. This is about 200,000 slips in one month. */
@@ -58,6 +74,15 @@ export function checkLimits({size}: Entry, entriesBefore: number): void {
 
 export const sumLine = (name: string, sha256: string): string =>
   `${sha256}  ${name}`;
+
+/** The SHA-256 that the list gives for each name. */
+export const sumsIn = (text: string): Map<string, string> =>
+  new Map(
+    text
+      .split('\n')
+      .filter(Boolean)
+      .map(line => [line.slice(66), line.slice(0, 64)]),
+  );
 
 export const damaged = (part: string): Refusal =>
   new Refusal('backup.damaged', {part: cut(part, 100).kept});

@@ -1,15 +1,16 @@
 import {findSlip, withSlips, type Books, type Change} from '../books';
 import type {Day} from '../calendar';
 import type {EveryField} from '../everyField';
-import {answersOn} from '../guided/lineAnswers';
+import {answersToSave, rememberNone} from '../guided/lineAnswers';
 import {byId, upsert, without} from '../memo';
 import {Refusal, problem, refuse, type Problem} from '../problem';
 import {moveReceipts, receiptIdsOf} from '../receipts/linking';
-import {tidy} from '../text';
+import {nextRevisions, withDeletion} from '../sending/descent';
 import {parseAmount} from '../typing/amount';
 import {filledLines, type Draft, type DraftLine} from './draft';
 import {draftProblems, taxCategoryOf} from './draftCheck';
 import {countersAfter, numberFor} from './numbering';
+import {refuseSecondReversal} from './reversal';
 import {
   MAX_LINES,
   MAX_RECEIPTS,
@@ -54,9 +55,7 @@ function postedLine(
     creditSubId: line.creditSubId,
     amount: amount.value,
     taxCategory: taxCategoryOf(books, line),
-    description: tidy(line.description),
-    guided: answersOn(line),
-    noneOfThese: undefined,
+    ...answersToSave(books, line),
     noInvoice: line.noInvoice || undefined,
     filledBy: undefined,
   };
@@ -113,6 +112,8 @@ export function postAll(
     const saved = savedSlipOf(books, draft);
     if (saved) {
       replaced.push(saved);
+    } else {
+      refuseSecondReversal(books, draft);
     }
     const numbering = {business: books.business, counters};
     const moved = moveReceipts(
@@ -128,7 +129,7 @@ export function postAll(
       status: 'saved',
       copiedFromId: saved?.copiedFromId ?? draft.copiedFrom?.id,
       updatedAt: clock.now,
-      revisions: undefined,
+      revisions: nextRevisions(saved),
       lines: filledLines(draft).map((line, at) => postedLine(books, line, at)),
       receipts: moved.receipts,
       batchId: undefined,
@@ -147,6 +148,7 @@ export function postAll(
       ...(used.length > 0 && {
         drafts: books.drafts.filter(draft => !ids.has(draft.id)),
       }),
+      ...rememberNone(books, drafts.flatMap(filledLines)),
       months: withSlips(books, {remove: replaced, put: slips}),
       counters,
       unlinkedReceipts,
@@ -211,6 +213,7 @@ export function remove(books: Books, {slip, draft}: Deleted): Change {
     ...(draft && discardDraft(books, draft.id)),
     ...(slip && {
       months: withSlips(books, {remove: [slip]}),
+      deletions: withDeletion(books.deletions, slip),
       unlinkedReceipts: moveReceipts(books.unlinkedReceipts, slip.receipts, [])
         .unlinkedReceipts,
     }),
@@ -223,6 +226,7 @@ export function undoRemoval(books: Books, {slip, draft}: Deleted): Change {
   if (!slip || findSlip(books, slip)) {
     return change;
   }
+  refuseSecondReversal(books, slip);
   const {receipts, unlinkedReceipts} = moveReceipts(
     books.unlinkedReceipts,
     [],
@@ -230,7 +234,10 @@ export function undoRemoval(books: Books, {slip, draft}: Deleted): Change {
   );
   return {
     ...change,
-    months: withSlips(books, {put: [{...slip, receipts}]}),
+    months: withSlips(books, {
+      put: [{...slip, receipts, revisions: nextRevisions(slip)}],
+    }),
+    deletions: without(books.deletions, slip.id),
     unlinkedReceipts,
   };
 }

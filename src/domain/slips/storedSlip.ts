@@ -1,32 +1,27 @@
-import {monthOf, type Month} from '../calendar';
-import {TAX_RATES} from '../tax';
-import {FIXED_SIDE, SLIP_STATUSES, type Slip} from './slip';
+import type {Month} from '../calendar';
+import {typeCheck} from '../typeCheck';
+import {slipSchema, type Slip} from './slip';
 
-function isLine(line: Slip['lines'][number] | null): boolean {
-  return (
-    typeof line?.debitAccountId === 'string' &&
-    typeof line.creditAccountId === 'string' &&
-    typeof line.description === 'string' &&
-    Number.isInteger(line.amount) &&
-    TAX_RATES[line.taxCategory] !== undefined
-  );
-}
+const isSlip = typeCheck(slipSchema);
 
-/**
- * Whether a stored value has what the books are computed from. Written out
- * because thousands of slips are checked at once without a JIT, where a schema is too slow.
- */
-export function isSlipOf(month: Month, value: unknown): value is Slip {
-  const slip = value as Slip | null;
+/** The books' own slips, or those from the user's old software. The two never mix. */
+export type SlipKind = 'own' | 'old';
+
+/** Whether a stored value is a list of slips that belongs in this month. */
+export function areSlipsOf(
+  kind: SlipKind,
+  month: Month,
+  value: unknown,
+): value is Slip[] {
+  const old = kind === 'old';
   return (
-    typeof slip?.id === 'string' &&
-    typeof slip.date === 'string' &&
-    monthOf(slip.date) === month &&
-    Number.isInteger(slip.number) &&
-    FIXED_SIDE[slip.type] !== undefined &&
-    SLIP_STATUSES.includes(slip.status) &&
-    Array.isArray(slip.lines) &&
-    slip.lines.length > 0 &&
-    slip.lines.every(isLine)
+    Array.isArray(value) &&
+    value.every(
+      slip =>
+        isSlip(slip) &&
+        slip.date.startsWith(month) &&
+        slip.lines.length > 0 &&
+        !!slip.old === old,
+    )
   );
 }

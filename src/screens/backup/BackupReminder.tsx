@@ -7,7 +7,11 @@ import {Row} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {formatDay, localDay} from '@/domain/calendar';
 import {useWords} from '@/i18n/useWords';
-import {selectBackupDue, selectLastBackup} from '@/store/backup';
+import {
+  selectBackupDue,
+  selectBackupMisdated,
+  selectLastBackup,
+} from '@/store/backup';
 import {reminderPutOff} from '@/store/backupSlice';
 import {useAppDispatch, useAppSelector, useToday} from '@/store/hooks';
 import {themedStyles} from '@/theme/styles';
@@ -21,6 +25,7 @@ export const BackupReminder = memo(function Reminder(): ReactElement | null {
   const today = useToday();
   const due = useAppSelector(selectBackupDue);
   const last = useAppSelector(selectLastBackup);
+  const misdated = useAppSelector(selectBackupMisdated);
   const {navigate} = useNavigation();
   return due ? (
     <View role="status" style={styles.notice}>
@@ -28,7 +33,7 @@ export const BackupReminder = memo(function Reminder(): ReactElement | null {
         <Icon name="content-save-alert-outline" size={20} tone="warning" />
         <Text grow tone="warning">
           {last
-            ? t('backup.remindSince', {
+            ? t(misdated ? 'backup.remindMisdated' : 'backup.remindSince', {
                 day: formatDay(localDay(new Date(last)), language),
               })
             : t('backup.remind')}

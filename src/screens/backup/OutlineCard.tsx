@@ -8,7 +8,9 @@ import {formatDay, formatMonth, localDay} from '@/domain/calendar';
 import {grouped} from '@/domain/money';
 import type {Language} from '@/domain/text';
 import {useWords} from '@/i18n/useWords';
+import type {DamagedReceipt} from '@/services/backup/stageBackup';
 import type {Holdings} from '@/services/backup/writeBackup';
+import {DamagedReceipts} from './DamagedReceipts';
 
 export const formatInstant = (at: string, language: Language): string =>
   `${formatDay(localDay(new Date(at)), language)} ${moment(at).format('H:mm')}`;
@@ -16,6 +18,7 @@ export const formatInstant = (at: string, language: Language): string =>
 interface Props extends Partial<Holdings> {
   title: string;
   outline: Outline;
+  damagedReceipts?: DamagedReceipt[];
 }
 
 /** Whose books these are and how much they hold. */
@@ -25,12 +28,17 @@ export function OutlineCard({
   receipts,
   missingReceipts,
   lostMonths = {},
+  lostOldMonths = [],
+  damagedReceipts = [],
 }: Props): ReactElement {
   const {t, language} = useWords();
   const [from, to] = span?.map(month => formatMonth(month, language)) ?? [];
-  const lost = Object.keys(lostMonths).map(month =>
-    formatMonth(month, language),
-  );
+  const listed = (months: string[]) => ({
+    months: months
+      .map(month => formatMonth(month, language))
+      .join(language === 'ja' ? '、' : ', '),
+  });
+  const lost = Object.keys(lostMonths);
   return (
     <Card>
       <Column gap={2}>
@@ -49,12 +57,16 @@ export function OutlineCard({
         )}
       </Column>
       {lost.length > 0 && (
+        <Banner tone="warning" text={t('backup.lostMonths', listed(lost))} />
+      )}
+      {lostOldMonths.length > 0 && (
         <Banner
           tone="warning"
-          text={t('backup.lostMonths', {
-            months: lost.join(language === 'ja' ? '、' : ', '),
-          })}
+          text={t('backup.lostOldMonths', listed(lostOldMonths))}
         />
+      )}
+      {damagedReceipts.length > 0 && (
+        <DamagedReceipts receipts={damagedReceipts} />
       )}
       {!!missingReceipts && (
         <Banner

@@ -16,6 +16,7 @@ import {useRestore} from '../backup/useRestore';
 const NOT_FOR_RESTORE = [
   'storage.openElsewhere',
   'storage.newer',
+  'storage.upgradeFailed',
   'storage.settingsCorrupt',
 ];
 

@@ -17,8 +17,9 @@ import type {Month} from '@/domain/calendar';
 import {DOCUMENT_NAMES} from '@/domain/documents';
 import {sum} from '@/domain/money';
 import type {Slip} from '@/domain/slips/slip';
+import type {SlipKind} from '@/domain/slips/storedSlip';
 import type {Files} from '../device/types';
-import {FORMAT} from '../storage/layout';
+import {FORMAT} from '../storage/formats';
 import {ArchiveWriter} from './archiveWriter';
 import {reached, type Job} from './job';
 
@@ -28,7 +29,7 @@ const SLIP_WEIGHT = 2000;
 export interface Source {
   books: Books;
   /** Asked once for each month; the slips are let go before the next. Null when they are damaged. */
-  slipsOf(month: Month): Promise<readonly Slip[] | null>;
+  slipsOf(kind: SlipKind, month: Month): Promise<readonly Slip[] | null>;
   time: Date;
 }
 
@@ -39,6 +40,8 @@ export interface Holdings {
   missingReceipts: number;
   /** Nor do these: refusing would leave every sound month without a backup. */
   lostMonths: LostMonths;
+  /** Damaged months of the slips from the user's old software. */
+  lostOldMonths: Month[];
 }
 
 /** The size of each file in the receipts folder, by its path. */
@@ -59,7 +62,12 @@ export async function writeBackup(
   const sizes = await receiptSizes(files);
   const months = storedMonths(books);
   const weightOf = (month: Month) => books.summaries[month].slips * SLIP_WEIGHT;
-  const total = sum([...months.map(weightOf), ...sizes.values()]);
+  const oldMonths = Object.entries(books.oldBooks.months);
+  const total = sum([
+    ...months.map(weightOf),
+    ...oldMonths.map(([, count]) => count * SLIP_WEIGHT),
+    ...sizes.values(),
+  ]);
   let done = 0;
 
   const label: Label = {format: FORMAT, createdAt: time.toISOString()};
@@ -74,10 +82,10 @@ export async function writeBackup(
 
   const lostMonths: LostMonths = {};
   for (const month of months) {
-    const slips = await slipsOf(month);
+    const slips = await slipsOf('own', month);
     if (slips) {
-      noteReceipts(named, receiptsOn(slips), monthEntry(month));
-      await archive.addText(monthEntry(month), JSON.stringify(slips));
+      noteReceipts(named, receiptsOn(slips), monthEntry('own', month));
+      await archive.addText(monthEntry('own', month), JSON.stringify(slips));
     } else {
       lostMonths[month] = books.summaries[month];
     }
@@ -85,6 +93,16 @@ export async function writeBackup(
   }
   if (Object.keys(lostMonths).length) {
     await archive.addText(LOST_MONTHS, JSON.stringify(lostMonths));
+  }
+  const lostOldMonths: Month[] = [];
+  for (const [month, count] of oldMonths) {
+    const slips = await slipsOf('old', month);
+    if (slips) {
+      await archive.addText(monthEntry('old', month), JSON.stringify(slips));
+    } else {
+      lostOldMonths.push(month);
+    }
+    reached(job, (done += count * SLIP_WEIGHT), total);
   }
   const present = [...sizes].filter(([file]) => named.has(file)).sort();
   for (const [file, size] of present) {
@@ -97,5 +115,6 @@ export async function writeBackup(
     receipts: present.length,
     missingReceipts: named.size - present.length,
     lostMonths,
+    lostOldMonths,
   };
 }

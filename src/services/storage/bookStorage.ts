@@ -1,99 +1,93 @@
 import type * as z from 'zod';
-import {
-  storedMonths,
-  type Books,
-  type Change,
-  type Months,
-} from '@/domain/books';
+import {storedMonths, type Books, type SummedChange} from '@/domain/books';
 import type {Day, Month} from '@/domain/calendar';
-import {documentsSchema, type Documents} from '@/domain/documents';
-import {newId} from '@/domain/id';
 import {Refusal} from '@/domain/problem';
 import type {Numbering} from '@/domain/slips/numbering';
-import {checkChange} from './changeCheck';
+import type {Slip} from '@/domain/slips/slip';
+import {FORMAT} from './formats';
+import {KeySet} from './keySet';
 import type {KeyValueStore} from './keyValueStore';
+import {MONTH_LIST, ROOT_KEY, SETTINGS_KEY} from './layout';
+import {NewBooks} from './newBooks';
 import {
-  FORMAT,
-  MONTH_LIST,
-  ROOT_KEY,
-  SETTINGS_KEY,
-  checked,
-  inSet,
-  monthValues,
-  rootSchema,
-  setOfKey,
-  summaryName,
-} from './layout';
-import {readBooks, readDocuments, readMonths, readSettings} from './reading';
-import {corrupt, listKeys, readValues, removeKeys, writeValues} from './values';
-
-export interface MonthsWriter {
-  addMonths(months: Months): Promise<void>;
-  /** For old months whose slips are lost: they count in balances, and read as damaged. */
-  addSummaries(summaries: Books['summaries']): Promise<void>;
-}
-
-/** Books being written beside the present ones, which stand until `finish`. */
-export interface NewBooks extends MonthsWriter {
-  finish(documents: Documents): Promise<void>;
-  /** Gives back the space that unfinished books took. Never rejects. */
-  abandon(): Promise<void>;
-}
+  readBooks,
+  readDocuments,
+  readMonth,
+  readSettings,
+  readSlips,
+} from './reading';
+import {readRoot, removeSets} from './root';
+import {isOutdated, removeUpgradedSet, upgrade} from './upgrade';
+import {writeValues} from './values';
+import {writesOf} from './writing';
 
 /** The stored books. It writes over nothing that it has not first read whole. */
 export class BookStorage {
   /** Undefined until a read has succeeded; null when there are no books yet. */
-  private set: string | null | undefined;
+  private set: KeySet | null | undefined;
 
   constructor(private readonly store: KeyValueStore) {}
+
+  /** Whether an earlier version stored the books, so that `upgrade` must come before `open`. */
+  async needsUpgrade(): Promise<boolean> {
+    return isOutdated(await readRoot(this.store));
+  }
+
+  upgrade(onProgress: (fraction: number) => void): Promise<void> {
+    return upgrade(this.store, onProgress);
+  }
 
   async open<Settings>(
     today: Day,
     settingsSchema: z.ZodType<Settings>,
   ): Promise<{books: Books | null; settings: Settings | undefined}> {
-    const set = await this.readRoot();
-    const books = set === null ? null : await readBooks(this.store, set, today);
+    const root = await readRoot(this.store);
+    const set = root.set === null ? null : this.setNamed(root.set);
+    const books = set && (await readBooks(set, today));
     // Last, so that damaged settings are blamed only when the books are sound.
     const settings = await readSettings(this.store, settingsSchema);
-    if (this.set && this.set !== set) {
+    if (this.set && this.set.name !== root.set) {
       // A slow read, overtaken by a restore.
       return this.open(today, settingsSchema);
     }
-    this.set = set;
+    this.set ??= set;
+    if (root.upgradedFrom) {
+      // Only space is at stake, and the next start tries again.
+      await removeUpgradedSet(this.store, root.upgradedFrom).catch(() => {});
+    }
     return {books, settings};
   }
 
-  readMonths(books: Books, months: readonly Month[]): Promise<Months> {
-    return readMonths(this.store, this.openSet(), books.summaries, months);
+  readMonth(books: Books, month: Month): Promise<Slip[]> {
+    return readMonth(this.openSet(), month, books.summaries[month]);
+  }
+
+  readOldMonth(month: Month): Promise<Slip[]> {
+    return readSlips(this.openSet(), 'old', month);
   }
 
   /** What can be read of the numbers used so far, even when the books do not open. */
   async salvageNumbering(): Promise<Numbering | undefined> {
     try {
-      const set = await this.readRoot();
+      const {set} = await readRoot(this.store);
       return set === null
         ? undefined
-        : await readDocuments(this.store, set, ['business', 'counters']);
+        : await readDocuments(this.setNamed(set), ['business', 'counters']);
     } catch {
       return undefined;
     }
   }
 
   /** One transaction. */
-  async write(books: Books, change: Change): Promise<void> {
-    checkChange(books, change);
-    const {months = {}, ...documents} = change;
-    const added = Object.keys(months).filter(month => !books.summaries[month]);
-    await writeValues(
-      this.store,
-      inSet(this.openSet(), {
-        ...documents,
-        ...monthValues(months),
-        ...(added.length > 0 && {
-          [MONTH_LIST]: [...storedMonths(books), ...added].sort(),
-        }),
-      }),
+  async write(books: Books, change: SummedChange): Promise<void> {
+    const writes = writesOf(books, change);
+    const added = Object.keys(change.months ?? {}).filter(
+      month => !books.summaries[month],
     );
+    if (added.length > 0) {
+      writes.values[MONTH_LIST] = [...storedMonths(books), ...added].sort();
+    }
+    await this.openSet().write(writes);
   }
 
   async writeSettings(settings: unknown): Promise<void> {
@@ -110,82 +104,23 @@ export class BookStorage {
 
   /** For Setup and for a restore, which may also replace books that cannot be read. */
   async startNewBooks(): Promise<NewBooks> {
-    // The end of an id is random in every UUID version; its start may be the time.
-    const set = newId().slice(-12);
-    const list: Month[] = [];
-    const root = (name: string | null) => ({
-      [ROOT_KEY]: {format: FORMAT, set: name},
-    });
     if (this.set !== undefined) {
+      const set = this.set?.name ?? null;
       // With a root in place, half-written books cannot pass for books that lost theirs.
-      await writeValues(this.store, root(this.set));
-      await this.removeSets(other => other !== this.set);
+      await writeValues(this.store, {[ROOT_KEY]: {format: FORMAT, set}});
+      await removeSets(this.store, other => other !== set);
     }
-    return {
-      addMonths: async months => {
-        checkChange(null, {months});
-        await writeValues(this.store, inSet(set, monthValues(months)));
-        list.push(...Object.keys(months));
-      },
-      addSummaries: async summaries => {
-        for (const [month, summary] of Object.entries(summaries)) {
-          await writeValues(
-            this.store,
-            inSet(set, {[summaryName(month)]: summary}),
-          );
-          list.push(month);
-        }
-      },
-      finish: async documents => {
-        documentsSchema.parse(documents);
-        await writeValues(this.store, {
-          ...inSet(set, {...documents, [MONTH_LIST]: list.sort()}),
-          ...root(set),
-        });
-        this.set = set;
-        // The new books are whole; what is left here goes at the next restore.
-        await this.removeSets(other => other !== set).catch(() => {});
-      },
-      abandon: () => this.removeUnlessRoot(set).catch(() => {}),
-    };
+    return new NewBooks(this.store, set => {
+      this.set = set;
+      return removeSets(this.store, other => other !== set.name);
+    });
   }
 
-  private async readRoot(): Promise<string | null> {
-    const [stored] = await readValues(this.store, [ROOT_KEY]);
-    if (stored === undefined) {
-      if ((await listKeys(this.store)).some(setOfKey)) {
-        throw corrupt(ROOT_KEY);
-      }
-      return null;
-    }
-    if (
-      checked(rootSchema.pick({format: true}), stored, ROOT_KEY).format > FORMAT
-    ) {
-      throw new Refusal('storage.newer');
-    }
-    return checked(rootSchema, stored, ROOT_KEY).set;
+  private setNamed(name: string): KeySet {
+    return this.set?.name === name ? this.set : new KeySet(this.store, name);
   }
 
-  /** A write that reports failure may still have landed, so the root is asked, as it stands. */
-  private async removeUnlessRoot(set: string): Promise<void> {
-    const root = await this.store.getMany([ROOT_KEY]);
-    if (!root[ROOT_KEY]?.includes(set)) {
-      await this.removeSets(other => other === set);
-    }
-  }
-
-  private async removeSets(unwanted: (set: string) => boolean): Promise<void> {
-    const keys = await listKeys(this.store);
-    await removeKeys(
-      this.store,
-      keys.filter(key => {
-        const set = setOfKey(key);
-        return set !== undefined && unwanted(set);
-      }),
-    );
-  }
-
-  private openSet(): string {
+  private openSet(): KeySet {
     if (!this.set) {
       throw new Refusal('storage.notOpen');
     }

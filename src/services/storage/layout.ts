@@ -1,45 +1,40 @@
 import * as z from 'zod';
-import type {Months} from '@/domain/books';
-import type {Month} from '@/domain/calendar';
-import {summarise} from '@/domain/summary';
+import {monthSchema, type Month} from '@/domain/calendar';
+import {documentsSchema, type Documents} from '@/domain/documents';
+import type {SlipKind} from '@/domain/slips/storedSlip';
 import {corrupt} from './values';
 
-/** Raise it, with a tested migration, whenever a stored shape changes. */
-export const FORMAT = 1;
-
-/** Names the set of keys that is the books, so that a restore switches sets in one write. */
+/** Names the set of keys that is the books, so that an upgrade or restore switches sets in one write. */
 export const ROOT_KEY = 'books';
 export const rootSchema = z.object({
   format: z.int().min(1),
   set: z.string().min(1).nullable(),
+  /** The set that an upgrade read, and those of its months that it found damaged. */
+  upgradedFrom: z
+    .object({set: z.string().min(1), damaged: z.array(monthSchema)})
+    .optional(),
 });
+export type Root = z.infer<typeof rootSchema>;
 
 /** The slices that redux-persist keeps. They belong to the device, not to the books. */
 export const SETTINGS_KEY = 'settings';
 
 export const MONTH_LIST = 'months';
-export const slipsName = (month: Month): string => `slips/${month}`;
 export const summaryName = (month: Month): string => `summary/${month}`;
+export const slipsName = (kind: SlipKind, month: Month): string =>
+  `${kind === 'old' ? 'old' : 'slips'}/${month}`;
+
+/** A document that is a list is stored in pages, as slips are. */
+export const isListDocument = (name: keyof Documents): boolean =>
+  documentsSchema.shape[name] instanceof z.ZodArray;
+
+/** The most items on one page. A draft, which is rewritten as the user types, has its own. */
+export const pageSizeOf = (name: string): number =>
+  name === 'drafts' ? 1 : 32;
 
 export const keyIn = (set: string, name: string): string => `${set}:${name}`;
 export const setOfKey = (key: string): string | undefined =>
-  /^(.+):/.exec(key)?.[1];
-
-export const inSet = (
-  set: string,
-  values: Record<string, unknown>,
-): Record<string, unknown> =>
-  Object.fromEntries(
-    Object.entries(values).map(([name, value]) => [keyIn(set, name), value]),
-  );
-
-export const monthValues = (months: Months): Record<string, unknown> =>
-  Object.fromEntries(
-    Object.entries(months).flatMap(([month, slips]): [string, unknown][] => [
-      [slipsName(month), slips],
-      [summaryName(month), summarise(slips)],
-    ]),
-  );
+  key.includes(':') ? key.slice(0, key.indexOf(':')) : undefined;
 
 /** The length of list from which compiling its schema saves time. */
 const WORTH_COMPILING = 500;

@@ -8,14 +8,16 @@ import {
 } from '@/domain/documents';
 import {entryWindow} from '@/domain/fiscalYear';
 import {Refusal, problemOf} from '@/domain/problem';
-import {isSlipOf} from '@/domain/slips/storedSlip';
-import {isSummary} from '@/domain/summary';
+import type {Slip} from '@/domain/slips/slip';
+import {areSlipsOf, type SlipKind} from '@/domain/slips/storedSlip';
+import {isSummary, type MonthSummary} from '@/domain/summary';
+import type {KeySet} from './keySet';
 import type {KeyValueStore} from './keyValueStore';
 import {
   MONTH_LIST,
   SETTINGS_KEY,
   checked,
-  keyIn,
+  isListDocument,
   slipsName,
   summaryName,
 } from './layout';
@@ -27,46 +29,56 @@ import {corrupt, readValues} from './values';
  */
 const SLIPS_AT_START = 1000;
 
-const read = (store: KeyValueStore, set: string, names: readonly string[]) =>
-  readValues(
-    store,
-    names.map(name => keyIn(set, name)),
-  );
-
-export async function readMonths(
-  store: KeyValueStore,
-  set: string,
-  summaries: Books['summaries'],
-  names: readonly Month[],
-): Promise<Months> {
-  const months: Months = {};
-  // One at a time, so that only one month's text is in memory beside the slips.
-  for (const month of names) {
-    const [slips] = await read(store, set, [slipsName(month)]);
-    if (
-      !Array.isArray(slips) ||
-      slips.length !== summaries[month].slips ||
-      !slips.every(slip => isSlipOf(month, slip))
-    ) {
-      throw corrupt(slipsName(month));
+export const readSlips = (
+  set: KeySet,
+  kind: SlipKind,
+  month: Month,
+): Promise<Slip[]> =>
+  set.readList(slipsName(kind, month), items => {
+    if (!areSlipsOf(kind, month, items)) {
+      throw corrupt(slipsName(kind, month));
     }
-    months[month] = slips;
+    return items;
+  });
+
+export async function readMonth(
+  set: KeySet,
+  month: Month,
+  summary: MonthSummary,
+): Promise<Slip[]> {
+  const slips = await readSlips(set, 'own', month);
+  if (slips.length !== summary.slips) {
+    throw corrupt(slipsName('own', month));
   }
-  return months;
+  return slips;
 }
 
 export async function readDocuments<Name extends keyof Documents>(
-  store: KeyValueStore,
-  set: string,
+  set: KeySet,
   names: readonly Name[],
 ): Promise<Pick<Documents, Name>> {
-  const values = await read(store, set, names);
+  const parse = (name: Name, value: unknown) =>
+    checked<unknown>(documentsSchema.shape[name], value, name);
+  const read = async (name: Name) =>
+    isListDocument(name)
+      ? set.readList(name, items => parse(name, items) as unknown[], Infinity)
+      : parse(name, (await set.read([name]))[0]);
+  const values = await Promise.all(names.map(read));
   return Object.fromEntries(
-    names.map((name, at) => [
-      name,
-      checked<unknown>(documentsSchema.shape[name], values[at], name),
-    ]),
+    names.map((name, at) => [name, values[at]]),
   ) as Pick<Documents, Name>;
+}
+
+export async function readMonthList(set: KeySet): Promise<Month[]> {
+  const [list] = await set.read([MONTH_LIST]);
+  return checked(z.array(monthSchema), list, MONTH_LIST);
+}
+
+export function checkedSummary(month: Month, value: unknown): MonthSummary {
+  if (!isSummary(value)) {
+    throw corrupt(summaryName(month));
+  }
+  return value;
 }
 
 export async function readSettings<Settings>(
@@ -86,22 +98,14 @@ export async function readSettings<Settings>(
 }
 
 /** Every document and summary, and the latest slips. */
-export async function readBooks(
-  store: KeyValueStore,
-  set: string,
-  today: Day,
-): Promise<Books> {
-  const [documents, [list]] = await Promise.all([
-    readDocuments(store, set, DOCUMENT_NAMES),
-    read(store, set, [MONTH_LIST]),
+export async function readBooks(set: KeySet, today: Day): Promise<Books> {
+  const [documents, stored] = await Promise.all([
+    readDocuments(set, DOCUMENT_NAMES),
+    readMonthList(set),
   ]);
-  const stored = checked(z.array(monthSchema), list, MONTH_LIST);
   const summaries: Books['summaries'] = {};
-  (await read(store, set, stored.map(summaryName))).forEach((summary, at) => {
-    if (!isSummary(summary)) {
-      throw corrupt(summaryName(stored[at]));
-    }
-    summaries[stored[at]] = summary;
+  (await set.read(stored.map(summaryName))).forEach((summary, at) => {
+    summaries[stored[at]] = checkedSummary(stored[at], summary);
   });
   const first = monthOf(
     entryWindow(today, documents.business.fiscalStartMonth).from,
@@ -111,9 +115,9 @@ export async function readBooks(
     slips += summaries[month].slips;
     return month >= (slips > SLIPS_AT_START ? monthOf(today) : first);
   });
-  return {
-    ...documents,
-    summaries,
-    months: await readMonths(store, set, summaries, latest.reverse()),
-  };
+  const months: Months = {};
+  for (const month of latest.reverse()) {
+    months[month] = await readMonth(set, month, summaries[month]);
+  }
+  return {...documents, summaries, months};
 }

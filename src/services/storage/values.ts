@@ -1,5 +1,4 @@
-import {memo} from '@/domain/memo';
-import {Refusal, detailOf} from '@/domain/problem';
+import {Refusal, detailOf, problemOf} from '@/domain/problem';
 import type {KeyValueStore} from './keyValueStore';
 
 /**
@@ -54,8 +53,17 @@ async function getAll(store: KeyValueStore, keys: string[]) {
   return texts;
 }
 
+/** Names the value or list at fault, without its set or page. */
 export const corrupt = (key: string): Refusal =>
-  new Refusal('storage.corrupt', {key: key.replace(/^.*:/, '')});
+  new Refusal('storage.corrupt', {key: key.replace(/^.*:|@.*$/g, '')});
+
+/** For a `catch`. A read that only failed may succeed next time, so it is not damage. */
+export function nullIfDamaged(error: unknown): null {
+  if (problemOf(error).code !== 'storage.corrupt') {
+    throw error;
+  }
+  return null;
+}
 
 export const listKeys = (store: KeyValueStore): Promise<string[]> =>
   failingAs('storage.readFailed', () => store.getAllKeys());
@@ -72,7 +80,8 @@ export async function readValues(
 ): Promise<unknown[]> {
   const heads = await getAll(store, keys);
   const laterParts = keys.map(key => {
-    const count = Number(/^(\d{1,5})\n/.exec(heads[key] ?? '')?.[1] ?? 1);
+    const start = heads[key]?.slice(0, 6) ?? '';
+    const count = Number(/^(\d{1,5})\n/.exec(start)?.[1] ?? 1);
     return Array.from({length: count - 1}, (_, at) => partKey(key, at + 1));
   });
   const tails = await getAll(store, laterParts.flat());
@@ -86,27 +95,11 @@ export async function readValues(
       if (!parts.every(Boolean)) {
         throw corrupt(key);
       }
-      return JSON.parse(
-        [head.slice(head.indexOf('\n') + 1), ...parts].join(''),
-      );
+      return JSON.parse(head.slice(head.indexOf('\n') + 1) + parts.join(''));
     } catch {
       throw corrupt(key);
     }
   });
-}
-
-const itemJson = memo((item: object) => JSON.stringify(item));
-
-/** A list's items are written out once each, so a Save does not pay for its whole month. */
-function jsonOf(value: unknown): string {
-  if (!Array.isArray(value) || typeof value[0] !== 'object') {
-    return JSON.stringify(value);
-  }
-  const items = value.map(itemJson);
-  // Brackets around the joined text would have it copied once more.
-  items[0] = `[${items[0]}`;
-  items[items.length - 1] += ']';
-  return items.join();
 }
 
 /** All of them or none. */
@@ -116,7 +109,7 @@ export function writeValues(
 ): Promise<void> {
   const entries: Record<string, string> = {};
   for (const [key, value] of Object.entries(values)) {
-    const parts = split(jsonOf(value));
+    const parts = split(JSON.stringify(value));
     parts.forEach((part, at) => {
       entries[partKey(key, at)] = at ? part : `${parts.length}\n${part}`;
     });
