@@ -43,7 +43,8 @@ test('@entry work in progress survives rotation, leaving and the app being kille
   await page.reload();
   await openRow(page, '電池 単三');
   await expectLine(page, {Amount: '1200+'});
-  await field(page, 'Amount, line 1').fill('1200+80');
+  await expect(field(page, 'Description, line 1')).toBeFocused();
+  await write(page, 'Amount', '1200+80');
   await save(page);
   await expect(rows(page)).toHaveText([/No\. 1電池 単三.*¥1,280Saved/]);
 });

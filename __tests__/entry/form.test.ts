@@ -1,13 +1,14 @@
 import fc from 'fast-check';
-import {BAND, DATE_CELL, cellBeside} from '@/domain/entry/cells';
+import {BAND, DATE_CELL, TOTAL_CELL, cellBeside} from '@/domain/entry/cells';
 import {duplicateLine, moveLine, removeLine} from '@/domain/entry/edits';
+import {draftAfter} from '@/domain/entry/nextSlip';
 import {newId} from '@/domain/id';
 import {filledLines} from '@/domain/slips/draft';
 import {SLIP_TYPES} from '@/domain/slips/slip';
 import {saveSlip} from '@/store/slips';
 import {account, line, seedWith, slip} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
-import {keyIn, openForm, penOf} from './support';
+import {keyIn, lineOf, openForm, pickPastLine, activeCellOf} from './support';
 
 const shop = {
   id: newId(),
@@ -30,12 +31,6 @@ const start = () =>
       {subAccounts: [shop]},
     ),
   });
-const first = form => form.state.draft.lines[0];
-const chooseEntry = (form, text, at = 0) => {
-  form.moveTo({line: at, field: 'description'});
-  form.type(text);
-  form.choose(form.state.choices.list.find(({wording}) => wording?.line));
-};
 
 test.each([
   ['payment', ['728', 'x', '5'], 'debitAccountId description amount'],
@@ -64,13 +59,14 @@ test.each([
   },
 );
 
-test('Tab visits every cell from the date to the first spare line, and back', async () => {
+test('Tab visits every cell from the receipt’s total to the first spare line, and back', async () => {
   const form = openForm(await start(), 'payment');
   keyIn(form, '728');
   const walk = (cell, by) =>
     cell ? [cell, ...walk(cellBeside(form.state.draft, cell, by), by)] : [];
-  const cells = walk(DATE_CELL, 1);
+  const cells = walk(TOTAL_CELL, 1);
   expect(cells.map(cell => cell.line)).toEqual([
+    BAND,
     BAND,
     BAND,
     BAND,
@@ -91,15 +87,15 @@ test('Tab visits every cell from the date to the first spare line, and back', as
 test('a past entry fills what is empty or only a default', async () => {
   const app = await start();
   const payment = openForm(app, 'payment');
-  chooseEntry(payment, 'お茶');
-  expect(first(payment)).toMatchObject({
+  pickPastLine(payment, 'お茶');
+  expect(lineOf(payment)).toMatchObject({
     debitAccountId: account(717),
     taxCategory: 'reduced8',
     amount: '',
   });
   const purchase = openForm(app, 'purchase');
-  chooseEntry(purchase, '豆');
-  expect(first(purchase)).toMatchObject({
+  pickPastLine(purchase, '豆');
+  expect(lineOf(purchase)).toMatchObject({
     creditAccountId: account(311),
     creditSubId: shop.id,
   });
@@ -109,16 +105,16 @@ test('a past entry never overwrites what the user chose', async () => {
   const app = await start();
   const payment = openForm(app, 'payment');
   keyIn(payment, '725');
-  chooseEntry(payment, 'お茶');
-  expect(first(payment)).toMatchObject({
+  pickPastLine(payment, 'お茶');
+  expect(lineOf(payment)).toMatchObject({
     debitAccountId: account(725),
     taxCategory: null,
   });
   const purchase = openForm(app, 'purchase');
   purchase.moveTo({line: 0, field: 'creditAccountId'});
   keyIn(purchase, '111');
-  chooseEntry(purchase, '豆');
-  expect(first(purchase)).toMatchObject({
+  pickPastLine(purchase, '豆');
+  expect(lineOf(purchase)).toMatchObject({
     creditAccountId: account(111),
     creditSubId: null,
   });
@@ -151,19 +147,21 @@ describe('the fixed side', () => {
 
   test('takes each past entry’s sub-account, and does not pass it to the next slip', async () => {
     const form = await open();
-    chooseEntry(form, 'ランチ');
-    chooseEntry(form, '豆の', 1);
+    pickPastLine(form, 'ランチ');
+    pickPastLine(form, '豆の', 1);
     expect(subsOf(form)).toEqual([inShop.id, byPost.id]);
-    expect(form.choosing.presetAfter(form.state.draft).creditSubId).toBeNull();
+    expect(
+      draftAfter(form.books(), form.state.draft).preset.creditSubId,
+    ).toBeNull();
   });
 
   test('stays as the user chose it, for the next slip too', async () => {
     const form = await open();
     form.moveTo({line: BAND, field: 'creditSubId'});
     keyIn(form, '通販');
-    chooseEntry(form, 'ランチ');
+    pickPastLine(form, 'ランチ');
     expect(subsOf(form)).toEqual([byPost.id]);
-    expect(form.choosing.presetAfter(form.state.draft).creditSubId).toBe(
+    expect(draftAfter(form.books(), form.state.draft).preset.creditSubId).toBe(
       byPost.id,
     );
   });
@@ -208,8 +206,8 @@ test('Save takes a half-typed account, and refuses one that matches nothing', as
 test('text in the account box that is no account becomes the description', async () => {
   const form = openForm(await start(), 'payment');
   keyIn(form, '町内会の祭り協賛');
-  expect(first(form).description).toBe('町内会の祭り協賛');
-  expect(penOf(form)).toBe('1 debitAccountId');
+  expect(lineOf(form).description).toBe('町内会の祭り協賛');
+  expect(activeCellOf(form)).toBe('1 debitAccountId');
 });
 
 test('after any run of edits, Save stores what the form shows or points at a problem', async () => {
@@ -235,7 +233,8 @@ test('after any run of edits, Save stores what the form shows or points at a pro
       .map(
         by => form =>
           form.moveTo(
-            cellBeside(form.state.draft, form.state.cell, by) ?? DATE_CELL,
+            cellBeside(form.state.draft, form.state.cell ?? DATE_CELL, by) ??
+              DATE_CELL,
           ),
       ),
     fc.nat(20).map(n => form => {

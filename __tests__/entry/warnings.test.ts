@@ -1,4 +1,4 @@
-import {cashAfter, lookAlike} from '@/domain/entry/warnings';
+import {balanceAfterSlip, lookAlike} from '@/domain/entry/warnings';
 import {draftOf} from '@/domain/slips/draft';
 import {account, line, seedWith, slip, typedIn} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
@@ -15,7 +15,8 @@ const start = async () =>
 
 test('the balance is that at the close of the slip’s own day', async () => {
   const books = await start();
-  const after = each => cashAfter(books, typedIn(books, each), undefined);
+  const after = each =>
+    balanceAfterSlip(books, typedIn(books, each), undefined);
   expect(after(paid('2027-01-03', 100))).toMatchObject({balance: 900});
   expect(after(paid('2027-01-06', 290))).toMatchObject({
     balance: 0,
@@ -35,7 +36,7 @@ test('the balance is that at the close of the slip’s own day', async () => {
 test('a saved slip that is edited or moved counts once', async () => {
   const books = await start();
   const on = date =>
-    cashAfter(books, {...draftOf(books, fare), date}, fare)?.balance;
+    balanceAfterSlip(books, {...draftOf(books, fare), date}, fare)?.balance;
   expect(['2027-01-02', '2027-01-04', '2027-01-06'].map(on)).toEqual([
     790, 790, 290,
   ]);

@@ -1,4 +1,5 @@
 import type {Chart} from '../chart/account';
+import {answersToDraft, withoutAnswers} from '../guided/lineAnswers';
 import {newId} from '../id';
 import {
   emptyLine,
@@ -6,23 +7,13 @@ import {
   isEmptyLine,
   type Draft,
   type DraftLine,
+  type Preset,
 } from '../slips/draft';
+import {taxCategoryOf} from '../slips/lineTax';
 import type {LineField} from '../slips/rules';
-import {
-  ACCOUNT_FIELD,
-  MAX_LINES,
-  SIDES,
-  SUB_FIELD,
-  type Side,
-} from '../slips/slip';
-import {
-  accountIdOf,
-  broughtBy,
-  mainAccountId,
-  textOf,
-  type Wording,
-} from '../suggestions/descriptions';
+import {MAX_LINES} from '../slips/slip';
 import {BAND, sideOfField} from './cells';
+import {cellsOfSide, choose} from './filling';
 
 /** On screen a slip always has its seven ruled lines. */
 export const withLines = (
@@ -47,22 +38,15 @@ export const changeLine = (
   ),
 });
 
-/** In the band it is the whole slip's side that changes. */
-export function setPosting(
+/** Changes one line. In the band it is every line that changes, and what new lines start with. */
+export function changeSides(
   draft: Draft,
   at: number,
-  side: Side,
-  accountId: string | null,
-  subId: string | null,
+  change: <Line extends Preset>(line: Line) => Line,
 ): Draft {
-  const fields = {[ACCOUNT_FIELD[side]]: accountId, [SUB_FIELD[side]]: subId};
   return at === BAND
-    ? {
-        ...draft,
-        preset: {...draft.preset, ...fields},
-        lines: draft.lines.map(line => ({...line, ...fields})),
-      }
-    : changeLine(draft, at, fields);
+    ? {...draft, preset: change(draft.preset), lines: draft.lines.map(change)}
+    : changeLine(draft, at, change(draft.lines[at]));
 }
 
 export const freeLineCount = (draft: Draft): number =>
@@ -90,6 +74,24 @@ export function insertLine(draft: Draft, at: number, line: DraftLine): Draft {
   return {...draft, lines};
 }
 
+export interface ClearedLine {
+  at: number;
+  line: DraftLine;
+}
+
+/** Puts cleared lines back where they were, the last one first. One that is there already is not doubled. */
+export const withLinesRestored = (
+  draft: Draft,
+  cleared: readonly ClearedLine[],
+): Draft =>
+  cleared.reduceRight(
+    (restored, {at, line}) =>
+      restored.lines.some(({id}) => id === line.id)
+        ? restored
+        : insertLine(restored, at, line),
+    withLines(draft, draft.lines),
+  );
+
 export const duplicateLine = (draft: Draft, at: number): Draft =>
   insertLine(draft, at + 1, {...draft.lines[at], id: newId()});
 
@@ -99,56 +101,37 @@ export function moveLine(draft: Draft, from: number, to: number): Draft {
   return {...draft, lines};
 }
 
-/** What "same as above" copies into a cell, from the nearest line that is filled in. */
-export function fromAbove(
-  draft: Draft,
-  at: number,
-  field: LineField,
-): Partial<DraftLine> | undefined {
-  const above = draft.lines
+/** The nearest line above that is written on. */
+export const lineAbove = (draft: Draft, at: number): DraftLine | undefined =>
+  draft.lines
     .slice(0, Math.max(at, 0))
     .filter(line => !isEmptyLine(line, draft.preset))
     .at(-1);
-  const side = sideOfField(field);
-  const fields: (keyof DraftLine)[] = side
-    ? [ACCOUNT_FIELD[side], SUB_FIELD[side]]
-    : field === 'description'
-      ? [field, 'guided']
-      : [field];
-  return above && Object.fromEntries(fields.map(name => [name, above[name]]));
-}
 
-/**
- * Writes the wording, and fills what the user has not chosen. `usual` says that
- * the accounts which the line started with are only defaults, such as cash on a sale.
- */
-export function withWording(
+/** "Same as above" in one cell, which is the user's choice like any other. */
+export function withCellFromAbove(
   chart: Chart,
   draft: Draft,
   at: number,
-  wording: Wording,
-  usual: boolean,
+  field: LineField,
 ): Draft {
-  const line = {...draft.lines[at], description: textOf(wording)};
-  const brought = broughtBy(chart, draft.type, wording);
-  for (const side of SIDES) {
-    const [account, sub] = [ACCOUNT_FIELD[side], SUB_FIELD[side]];
-    if (
-      brought[account] &&
-      (!line[account] || (usual && line[account] === draft.preset[account]))
-    ) {
-      line[account] = brought[account];
-    }
-    if (brought[account] === line[account]) {
-      line[sub] ??= brought[sub] ?? null;
-    }
+  const above = lineAbove(draft, at);
+  const side = sideOfField(field);
+  if (!above) {
+    return draft;
   }
-  // Another account's tax category would be a wrong one.
-  if (
-    wording.line &&
-    accountIdOf(chart, wording) === mainAccountId(chart, draft.type, line)
-  ) {
-    line.taxCategory ??= wording.line.taxCategory;
+  if (field === 'description') {
+    return changeLine(draft, at, {
+      ...withoutAnswers(draft.lines[at]),
+      ...answersToDraft(above),
+      description: above.description,
+    });
   }
-  return changeLine(draft, at, line);
+  if (field === 'amount') {
+    return changeLine(draft, at, {amount: above.amount});
+  }
+  const cells = side
+    ? cellsOfSide(above, side)
+    : {taxCategory: taxCategoryOf(chart, above)};
+  return changeSides(draft, at, line => choose(chart, line, cells));
 }

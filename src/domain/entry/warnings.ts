@@ -2,35 +2,40 @@ import {balanceAfter, isCashRole, movementOf} from '../balances';
 import {slipsOf, unloaded, type Books} from '../books';
 import {monthOf} from '../calendar';
 import {findAccount, type Account} from '../chart/account';
+import {fiscalYearOf} from '../fiscalYear';
 import {sum} from '../money';
 import {draftTotal, filledLines, type Draft} from '../slips/draft';
+import {numberFor} from '../slips/numbering';
 import {totalOf, type Slip} from '../slips/slip';
 import {parseAmount} from '../typing/amount';
+import {bankIdOf} from './passbook';
 
 const isInMemory = (books: Books, draft: Draft): boolean =>
   unloaded(books, [monthOf(draft.date)]).length === 0;
 
-export interface CashAfter {
+export interface BalanceAfterSlip {
   account: Account;
   balance: number;
-  /** This slip takes cash out and leaves less than none. */
+  /** This slip takes money out and leaves less than none. */
   overdrawn: boolean;
 }
 
-/** The cash or petty cash that the slip draws on or adds to, at the close of its day. */
-export function cashAfter(
+/** A passbook's bank, or the cash or petty cash that the slip draws on or adds to, at the close of its day. */
+export function balanceAfterSlip(
   books: Books,
   draft: Draft,
   saved: Slip | undefined,
-): CashAfter | undefined {
+): BalanceAfterSlip | undefined {
   const lines = filledLines(draft);
   const sides = lines.length ? lines : [draft.preset];
-  const account = [
-    ...sides.map(each => each.creditAccountId),
-    ...sides.map(each => each.debitAccountId),
-  ]
-    .map(id => findAccount(books, id))
-    .find(each => isCashRole(each?.role));
+  const account =
+    findAccount(books, bankIdOf(draft) ?? null) ??
+    [
+      ...sides.map(each => each.creditAccountId),
+      ...sides.map(each => each.debitAccountId),
+    ]
+      .map(id => findAccount(books, id))
+      .find(each => isCashRole(each?.role));
   if (!account || !isInMemory(books, draft)) {
     return undefined;
   }
@@ -70,4 +75,23 @@ export function lookAlike(books: Books, draft: Draft): Slip | undefined {
         ),
       ),
   );
+}
+
+/** The number that Save gives a saved slip in place of its own, in another type or fiscal year. */
+export function newNumberOf(
+  books: Books,
+  draft: Draft,
+  saved: Slip,
+): number | undefined {
+  const start = books.business.fiscalStartMonth;
+  const stays =
+    draft.type === saved.type &&
+    fiscalYearOf(draft.date, start) === fiscalYearOf(saved.date, start);
+  return stays ? undefined : numberFor(books, draft.type, draft.date, saved);
+}
+
+/** The receipt's total less the lines', when they differ. */
+export function totalDifference(draft: Draft): number | undefined {
+  const total = parseAmount(draft.receiptTotal ?? '').value;
+  return (total && total - draftTotal(draft)) || undefined;
 }

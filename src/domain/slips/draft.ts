@@ -1,12 +1,17 @@
 import * as z from 'zod';
 import {daySchema, type Day} from '../calendar';
 import {accountsWithRole, type Chart} from '../chart/account';
-import {guidedAnswersSchema} from '../guided/template';
+import type {EveryField} from '../everyField';
+import {answersToDraft, copiedAnswers} from '../guided/lineAnswers';
+import {guidedDraftFields, type GuidedDraftFields} from '../guided/lineFields';
 import {idSchema, newId} from '../id';
 import {grouped} from '../money';
+import {dueRefSchema} from '../recurring/dueRef';
 import {taxCategorySchema} from '../tax';
 import {tidy} from '../text';
 import {parseAmount} from '../typing/amount';
+import {defaultTaxOf} from './lineTax';
+import {isChosen, withCells, type Fillable} from './origins';
 import type {Sides} from './rules';
 import {
   ACCOUNT_FIELD,
@@ -14,27 +19,58 @@ import {
   SIDES,
   SLIP_TYPES,
   SUB_FIELD,
+  filledBySchema,
   opposite,
   type Slip,
+  type SlipContent,
   type SlipLine,
   type SlipType,
 } from './slip';
+
+export const SIDE_FIELDS = [
+  'debitAccountId',
+  'debitSubId',
+  'creditAccountId',
+  'creditSubId',
+] as const;
+
+const typedNamesSchema = z.partialRecord(z.enum(SIDE_FIELDS), z.string());
+export type TypedNames = z.infer<typeof typedNamesSchema>;
 
 const sidesSchema = z.object({
   debitAccountId: idSchema.nullable(),
   debitSubId: idSchema.nullable(),
   creditAccountId: idSchema.nullable(),
   creditSubId: idSchema.nullable(),
+  filledBy: filledBySchema.optional(),
+  /** Text in those cells for which nothing has been picked yet. It blocks Save. */
+  typed: typedNamesSchema.optional(),
 });
+export type Preset = z.infer<typeof sidesSchema>;
+
+const cursorSchema = z.object({
+  /** Counted among the lines that are written on; -1 in the band. */
+  line: z.int(),
+  field: z.enum([
+    ...SIDE_FIELDS,
+    'description',
+    'taxCategory',
+    'amount',
+    'date',
+    'receiptTotal',
+  ]),
+  guiding: z.boolean().optional(),
+});
+export type Cursor = z.infer<typeof cursorSchema>;
 
 const draftLineSchema = sidesSchema.extend({
   id: idSchema,
   /** As typed. */
   amount: z.string(),
   description: z.string(),
-  /** Null until the user chooses one: the accounts' default applies. */
+  /** Null while the account's default applies. */
   taxCategory: taxCategorySchema.nullable(),
-  guided: guidedAnswersSchema.optional(),
+  ...guidedDraftFields,
   noInvoice: z.boolean().optional(),
 });
 export type DraftLine = z.infer<typeof draftLineSchema>;
@@ -56,6 +92,18 @@ export const draftSchema = z.object({
   copiedFrom: z.object({id: idSchema, date: daySchema}).optional(),
   /** The stored date of the slip that this edits, which says what month holds it. */
   savedDate: daySchema.optional(),
+  /** The period of a recurring slip that this enters. */
+  settles: dueRefSchema.optional(),
+  /** As typed. It is only compared with the lines, and is not saved. */
+  receiptTotal: z.string().optional(),
+  /** A transfer shown as In or Out of the bank that the preset has on this side. */
+  passbook: z
+    .object({bankSide: z.enum(SIDES), sideChosen: z.boolean().optional()})
+    .optional(),
+  /** Begun from a receipt, so the next slip takes the next unlinked one. */
+  fromReceipt: z.boolean().optional(),
+  /** Where work stopped. */
+  cursor: cursorSchema.optional(),
 });
 export type Draft = z.infer<typeof draftSchema>;
 
@@ -66,38 +114,69 @@ export const NO_SIDES: Sides = {
   creditSubId: null,
 };
 
-/** The fixed side, and cash on the other side of a sale or a purchase. */
-function usualSides(chart: Chart, type: SlipType): Sides {
+/** Those of a line's cells that the user chose. */
+export const chosenSides = (line: Fillable): Partial<Sides> =>
+  Object.fromEntries(
+    SIDE_FIELDS.filter(field => isChosen(line, field)).map(field => [
+      field,
+      line[field],
+    ]),
+  );
+
+/**
+ * What the lines of a type start with: the fixed side, as on the first line if
+ * there is one, and cash on the other side of a sale or a purchase.
+ */
+export function presetFor(
+  chart: Chart,
+  type: SlipType,
+  first?: Fillable,
+): Preset {
   const fixed = FIXED_SIDE[type];
-  const sides = {...NO_SIDES};
-  if (fixed) {
-    sides[ACCOUNT_FIELD[fixed.side]] =
-      accountsWithRole(chart, fixed.role)[0]?.id ?? null;
+  if (!fixed) {
+    return NO_SIDES;
   }
-  if (fixed && fixed.role !== 'cash') {
-    sides[ACCOUNT_FIELD[opposite(fixed.side)]] =
+  const usual = {...NO_SIDES};
+  usual[ACCOUNT_FIELD[fixed.side]] =
+    accountsWithRole(chart, fixed.role)[0]?.id ?? null;
+  if (fixed.role !== 'cash') {
+    usual[ACCOUNT_FIELD[opposite(fixed.side)]] =
       accountsWithRole(chart, 'cash')[0]?.id ?? null;
   }
-  return sides;
+  let preset = withCells(NO_SIDES, usual, 'app');
+  if (first) {
+    for (const field of [ACCOUNT_FIELD[fixed.side], SUB_FIELD[fixed.side]]) {
+      const origin = isChosen(first, field) ? 'user' : 'app';
+      preset = withCells(preset, {[field]: first[field]}, origin);
+    }
+  }
+  return preset;
 }
 
-export const emptyLine = (preset: Sides): DraftLine => ({
-  ...preset,
+export const emptyLine = (preset: Preset): DraftLine => ({
+  ...sidesOf(preset),
+  filledBy: preset.filledBy,
   id: newId(),
   amount: '',
   description: '',
   taxCategory: null,
 });
 
-/** Nothing on it but what it started with. */
+/** Nothing on it but what it started with, or what the app put in place of that. */
 export const isEmptyLine = (line: DraftLine, preset: Sides): boolean =>
   !line.amount.trim() &&
-  !tidy(line.description) &&
-  SIDES.every(side =>
-    [ACCOUNT_FIELD[side], SUB_FIELD[side]].every(
-      field => line[field] === null || line[field] === preset[field],
-    ),
-  );
+  !line.typed &&
+  !line.guided &&
+  !(line.description && tidy(line.description)) &&
+  SIDES.every(side => {
+    const account = ACCOUNT_FIELD[side];
+    return [account, SUB_FIELD[side]].every(
+      field =>
+        line[field] === null ||
+        line[field] === preset[field] ||
+        (preset[account] !== null && !isChosen(line, field)),
+    );
+  });
 
 export const filledLines = (draft: Draft): DraftLine[] =>
   draft.lines.filter(line => !isEmptyLine(line, draft.preset));
@@ -109,17 +188,18 @@ export const draftTotal = (draft: Draft): number =>
     0,
   );
 
+/** The sides that are given count as the user's choice. */
 export function newDraft(
   chart: Chart,
   type: SlipType,
   date: Day,
-  preset?: Partial<Sides>,
+  preset: Partial<Sides> = {},
 ): Draft {
   return {
     id: newId(),
     type,
     date,
-    preset: {...usualSides(chart, type), ...preset},
+    preset: withCells(presetFor(chart, type), preset, 'user'),
     lines: [],
     receiptIds: [],
   };
@@ -133,7 +213,7 @@ export const sidesOf = (line: Sides): Sides => ({
 });
 
 export const sameSides = (a: Sides, b: Sides): boolean =>
-  JSON.stringify(sidesOf(a)) === JSON.stringify(sidesOf(b));
+  SIDE_FIELDS.every(field => a[field] === b[field]);
 
 export const withDate = (draft: Draft, date: Day): Draft => ({
   ...draft,
@@ -141,45 +221,62 @@ export const withDate = (draft: Draft, date: Day): Draft => ({
   typedDate: undefined,
 });
 
-export const toDraftLine = (line: SlipLine): DraftLine => ({
+type OwnFields = EveryField<Omit<DraftLine, keyof GuidedDraftFields>>;
+
+export const toDraftLine = (line: SlipLine): OwnFields & GuidedDraftFields => ({
   ...sidesOf(line),
+  filledBy: line.filledBy,
+  typed: undefined,
   id: line.id,
   amount: grouped(line.amount),
   description: line.description,
   taxCategory: line.taxCategory,
-  guided: line.guided,
+  ...answersToDraft(line),
   noInvoice: line.noInvoice,
 });
 
-/** A saved slip, opened in the form. */
-export function draftOf(chart: Chart, slip: Slip): Draft {
-  const preset = usualSides(chart, slip.type);
-  const fixed = FIXED_SIDE[slip.type];
-  if (fixed && slip.lines.length) {
-    for (const field of [ACCOUNT_FIELD[fixed.side], SUB_FIELD[fixed.side]]) {
-      preset[field] = slip.lines[0][field];
-    }
-  }
-  return {
-    id: slip.id,
-    type: slip.type,
-    date: slip.date,
-    preset,
-    lines: slip.lines.map(toDraftLine),
-    receiptIds: slip.receipts?.map(receipt => receipt.id) ?? [],
-    savedDate: slip.date,
-  };
+/** Of a saved line with no record of who filled it, a tax that is its account's default is taken for the app's. */
+export function withInferredTaxOrigin(
+  chart: Chart,
+  line: DraftLine,
+): DraftLine {
+  return !line.filledBy && line.taxCategory === defaultTaxOf(chart, line)
+    ? withCells(line, {taxCategory: line.taxCategory}, 'app')
+    : line;
 }
 
+/** For a draft stored before origins were recorded. Only a copied or reopened line had a tax that the user did not choose. */
+export const withInferredOrigins = (chart: Chart, draft: Draft): Draft =>
+  draft.copiedFrom || draft.savedDate
+    ? {
+        ...draft,
+        lines: draft.lines.map(line => withInferredTaxOrigin(chart, line)),
+      }
+    : draft;
+
+const draftLinesOf = (chart: Chart, slip: SlipContent): DraftLine[] =>
+  slip.lines.map(line => withInferredTaxOrigin(chart, toDraftLine(line)));
+
+/** A saved slip, opened in the form. */
+export const draftOf = (chart: Chart, slip: Slip): Draft => ({
+  id: slip.id,
+  type: slip.type,
+  date: slip.date,
+  preset: presetFor(chart, slip.type, slip.lines[0]),
+  lines: draftLinesOf(chart, slip),
+  receiptIds: slip.receipts?.map(receipt => receipt.id) ?? [],
+  savedDate: slip.date,
+});
+
 /** Lines only, with new ids: no receipts, lock or batch. */
-export function copyOf(chart: Chart, slip: Slip, date: Day): Draft {
-  return {
-    id: newId(),
-    type: slip.type,
-    date,
-    preset: draftOf(chart, slip).preset,
-    lines: slip.lines.map(line => ({...toDraftLine(line), id: newId()})),
-    receiptIds: [],
-    copiedFrom: {id: slip.id, date: slip.date},
-  };
-}
+export const copyOf = (chart: Chart, slip: SlipContent, date: Day): Draft => ({
+  id: newId(),
+  type: slip.type,
+  date,
+  preset: presetFor(chart, slip.type, slip.lines[0]),
+  lines: draftLinesOf(chart, slip).map(line =>
+    copiedAnswers({...line, id: newId()}),
+  ),
+  receiptIds: [],
+  copiedFrom: {id: slip.id, date: slip.date},
+});

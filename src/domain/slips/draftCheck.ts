@@ -1,17 +1,11 @@
 import type {Books} from '../books';
 import {within, type Day} from '../calendar';
-import {
-  findAccount,
-  findSubAccount,
-  isProfitAndLoss,
-  type Chart,
-} from '../chart/account';
+import {findAccount, findSubAccount, type Chart} from '../chart/account';
 import {entryWindow} from '../fiscalYear';
 import {problem, type Problem} from '../problem';
-import type {TaxCategory} from '../tax';
 import {parseAmount} from '../typing/amount';
 import {parseDate, typedDay} from '../typing/date';
-import {isEmptyLine, type Draft, type DraftLine} from './draft';
+import {isEmptyLine, type Draft, type Preset} from './draft';
 import {reversedSides} from './reversal';
 import {
   NO_LINES,
@@ -23,27 +17,7 @@ import {
 } from './rules';
 import {ACCOUNT_FIELD, SIDES, SUB_FIELD, type Slip} from './slip';
 
-/**
- * The user's choice, or else the default of the account that tax is about.
- * Revenue or expense decides where there is one: equipment is taxed when it is
- * bought, not when it is depreciated.
- */
-export function taxCategoryOf(
-  chart: Chart,
-  line: Sides & Pick<DraftLine, 'taxCategory'>,
-): TaxCategory {
-  const accounts = SIDES.flatMap(
-    side => findAccount(chart, line[ACCOUNT_FIELD[side]]) ?? [],
-  );
-  const deciding = accounts.filter(({category}) => isProfitAndLoss(category));
-  return (
-    line.taxCategory ??
-    (deciding.length ? deciding : accounts).find(
-      ({defaultTax}) => defaultTax !== 'outOfScope',
-    )?.defaultTax ??
-    'outOfScope'
-  );
-}
+export {taxCategoryOf} from './lineTax';
 
 /** Hidden accounts may stay on the saved slip that had them and go on its reversal, but on no other. */
 export function hiddenProblems(
@@ -74,7 +48,7 @@ export function dateProblem(
 ): Problem | undefined {
   if (draft.typedDate !== undefined) {
     return (
-      parseDate(draft.typedDate, today).problem ??
+      parseDate(draft.typedDate, draft.date).problem ??
       problem('typing.dateUnreadable')
     );
   }
@@ -87,6 +61,15 @@ export function dateProblem(
       });
 }
 
+function typedNameProblems({typed = {}}: Preset) {
+  return Object.fromEntries(
+    Object.entries(typed).map(([field, name]) => [
+      field,
+      problem('entry.notInChart', {name: name.trim()}),
+    ]),
+  );
+}
+
 /** Everything that blocks Save, from the top of the slip down. */
 export function draftProblems(
   books: Books,
@@ -96,6 +79,7 @@ export function draftProblems(
 ): SlipProblem[] {
   const date = dateProblem(books, draft, today);
   const problems: SlipProblem[] = date ? [{...date, field: 'date'}] : [];
+  problems.push(...atLine(0, typedNameProblems(draft.preset)));
   const allowed = saved?.lines ?? reversedSides(books, draft);
   let filled = 0;
   draft.lines.forEach((line, index) => {
@@ -105,6 +89,7 @@ export function draftProblems(
         ...atLine(index, {
           ...hiddenProblems(books, line, allowed),
           ...sidesProblems(books, draft.type, line),
+          ...typedNameProblems(line),
           description: descriptionProblem(line.description),
           amount: parseAmount(line.amount).problem,
         }),

@@ -55,7 +55,7 @@ function AddAccount({side, text}: Props): ReactElement {
               account: added.current,
               group: 'add',
             })
-          : form.update({adding: null, revision: form.state.revision + 1})
+          : form.stopAdding()
       }
     />
   );
@@ -80,7 +80,9 @@ function AddSubAccount({side, text}: Props): null {
           form.choose({kind: 'sub', side, sub, group: 'add'});
         }
       } finally {
-        form.update({adding: null});
+        if (form.state.adding === adding) {
+          form.stopAdding();
+        }
       }
     });
   }, [dispatch, form, reported, side, text]);

@@ -1,34 +1,27 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useEffect, useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {Button} from '@/components/Button';
 import {Menu} from '@/components/Dialog';
 import {Fill} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {useReported} from '@/components/useAttempt';
-import {byId} from '@/domain/memo';
-import type {Draft} from '@/domain/slips/draft';
 import type {Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
-import {useAppDispatch, useGetBooks} from '@/store/hooks';
+import {useAppDispatch} from '@/store/hooks';
 import {discardDraft, keepDraft} from '@/store/slips';
 import {useLayout} from '@/theme/styles';
 import {useCopy} from '../copy/useSlipActions';
 import {useSlipForm} from './form/context';
-import {draftFingerprint, type Autosave} from './form/useAutosave';
+import type {Autosave} from './form/useAutosave';
 import type {Saving} from './form/useSaving';
 import type {EntryParams} from './params';
-
-const DOUBLE_TAP_MS = 400;
 
 interface Props {
   saved: Slip | undefined;
   saving: Saving;
   autosave: Autosave;
-  isWork(draft: Draft): boolean;
   /** More drafts wait after this one. */
   reviewing: boolean;
-  /** It has taken the place of another draft, under the finger that saved that one. */
-  followsOn: boolean;
   show(params: EntryParams): void;
 }
 
@@ -36,28 +29,17 @@ export const EntryFooter = memo(function Buttons({
   saved,
   saving,
   autosave,
-  isWork,
   reviewing,
-  followsOn,
   show,
 }: Props): ReactElement {
   const {t} = useWords();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const getBooks = useGetBooks();
   const copy = useCopy();
   const reported = useReported();
   const layout = useLayout();
   const form = useSlipForm();
-  const [opened] = useState(() => draftFingerprint(form.state.draft));
   const [asking, setAsking] = useState(false);
-  const [unseen, setUnseen] = useState(followsOn);
-  useEffect(() => {
-    if (unseen) {
-      const timer = setTimeout(() => setUnseen(false), DOUBLE_TAP_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [unseen]);
 
   if (saved && form.readOnly) {
     return (
@@ -77,13 +59,8 @@ export const EntryFooter = memo(function Buttons({
     );
   }
 
-  const cancel = () => {
-    const {draft} = form.state;
-    const touched =
-      draftFingerprint(draft) !== opened ||
-      byId(getBooks().drafts).has(draft.id);
-    return touched && isWork(draft) ? setAsking(true) : navigation.goBack();
-  };
+  const cancel = () =>
+    autosave.hasUnsavedWork() ? setAsking(true) : navigation.goBack();
   const leaveAfter = (job: () => Promise<unknown>) => () =>
     reported(async () => {
       await autosave.finish(job);
@@ -113,7 +90,6 @@ export const EntryFooter = memo(function Buttons({
         />
       )}
       <Button
-        disabled={unseen}
         wide={layout !== 'phone'}
         title={t('common.save')}
         onPress={() => saving.save('leave')}
@@ -127,7 +103,9 @@ export const EntryFooter = memo(function Buttons({
               icon: 'file-clock-outline',
               label: t('entry.keepDraft'),
               detail: t('entry.keepDraftHint'),
-              onPress: leaveAfter(() => dispatch(keepDraft(form.state.draft))),
+              onPress: leaveAfter(() =>
+                dispatch(keepDraft(form.draftToKeep())),
+              ),
             },
             {
               icon: 'delete-outline',

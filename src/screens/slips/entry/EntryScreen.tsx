@@ -28,15 +28,14 @@ function firstDraft(
   saved: Slip | undefined,
 ): Draft | undefined {
   const kept = saved && lockOf(saved) ? undefined : byId(books.drafts).get(id);
-  return (
-    kept ??
-    (saved
-      ? draftOf(books, saved)
-      : 'start' in params
-        ? params.start
-        : undefined)
-  );
+  if (kept || saved) {
+    return kept ?? draftOf(books, saved as Slip);
+  }
+  return 'start' in params ? asStarted(params.start) : undefined;
 }
+
+const asStarted = (draft: Draft): Draft =>
+  draft.receiptIds.length > 0 ? {...draft, fromReceipt: true} : draft;
 
 /** One form for a new slip, a saved one and a copy. */
 export function EntryScreen({

@@ -1,34 +1,34 @@
-import {useCallback, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {IconButton} from '@/components/Button';
 import {Screen} from '@/components/Screen';
-import {draftOf, filledLines, type Draft} from '@/domain/slips/draft';
+import type {Draft} from '@/domain/slips/draft';
 import {lockOf, type Slip, type SlipRef} from '@/domain/slips/slip';
-import {useWords} from '@/i18n/useWords';
 import {currentHistory} from '@/store/history';
 import {useAppDispatch, useGetBooks} from '@/store/hooks';
 import {refreshToday} from '@/store/opening';
 import {themedStyles} from '@/theme/styles';
 import {AddToChart} from './AddToChart';
 import {EntryFooter} from './EntryFooter';
-import {EntryHeader} from './EntryHeader';
 import {SlipFormContext} from './form/context';
-import {startGuided} from './form/guiding';
 import {SlipForm} from './form/SlipForm';
-import {draftFingerprint, useAutosave} from './form/useAutosave';
+import {useAutosave} from './form/useAutosave';
+import {useClearedLines} from './form/useClearedLines';
 import {useKeyCommands} from './form/useKeyCommands';
 import {useSaving} from './form/useSaving';
-import {Notices, Warnings} from './Notices';
+import {NoticeRows} from './NoticeRows';
+import {NoticesAbove} from './Notices';
 import {Panel} from './panel/Panel';
 import {Paper} from './paper/Paper';
 import type {EntryParams} from './params';
-import {SlipMenu} from './SlipMenu';
+import {PassbookBar} from './PassbookBar';
+import {SlipHeader} from './SlipHeader';
+import {TotalDiffers} from './TotalDiffers';
 import {UnfinishedGuided} from './UnfinishedGuided';
 import {useEntryLayout} from './useEntryLayout';
 import {useReceiptPane} from './useReceiptPane';
 
-/** Under this height the slip's foot would take the room of the line being written. */
-const CRAMPED_BELOW = {upright: 460, sideways: 220};
+/** Under this height the slip can spare one row for its notices, and above it three. */
+const SHORT_BELOW = 640;
 
 interface Props {
   first: Draft;
@@ -46,7 +46,6 @@ export function SlipEditor({
   guide,
   show,
 }: Props): ReactElement {
-  const {t} = useWords();
   const styles = useStyles();
   const {layout, sideways} = useEntryLayout();
   const dispatch = useAppDispatch();
@@ -63,88 +62,70 @@ export function SlipEditor({
       !!saved && !!lockOf(saved),
     );
     if (guide !== undefined && !made.readOnly) {
-      startGuided(made, guide);
+      made.startGuiding(guide);
     }
     return made;
   });
-  const isWork = useCallback(
-    (draft: Draft) =>
-      saved
-        ? draftFingerprint(draft) !==
-          draftFingerprint(draftOf(getBooks(), saved))
-        : // A copied cash sale with its amount cleared is blank, and still waits to be entered.
-          !!draft.copiedFrom ||
-          filledLines(draft).length + draft.receiptIds.length > 0,
-    [getBooks, saved],
-  );
-  const autosave = useAutosave(form, isWork);
+  const autosave = useAutosave(form, saved);
   const saving = useSaving(form, autosave, next, show);
+  const clearLine = useClearedLines(form, saved);
   useKeyCommands(form, saving.save);
 
-  const [menu, setMenu] = useState(false);
-  const [cramped, setCramped] = useState(false);
+  const [short, setShort] = useState(false);
   const receipts = useReceiptPane(form, saved);
-  const title = t(`slip.title.${first.type}`);
+  const beside = layout === 'landscape' || sideways;
   const panel = !form.readOnly && <Panel />;
   return (
     <SlipFormContext value={form}>
-      <EntryHeader
-        title={
-          next?.length ? t('entry.withMore', {title, n: next.length}) : title
-        }>
+      <SlipHeader
+        saved={saved}
+        autosave={autosave}
+        waiting={next?.length ?? 0}
+        leave={saving.leave}
+        show={show}>
         {receipts.button}
-        <IconButton
-          icon="dots-vertical"
-          tone="onPrimary"
-          label={t('entry.slipActions')}
-          onPress={() => setMenu(true)}
-        />
-      </EntryHeader>
+      </SlipHeader>
       <Screen
         footer={
           <EntryFooter
             saved={saved}
             saving={saving}
             autosave={autosave}
-            isWork={isWork}
             reviewing={!!next?.length}
-            followsOn={!!next}
             show={show}
           />
         }>
-        <View
-          style={
-            layout === 'landscape' || sideways ? styles.beside : styles.above
-          }>
+        <View style={beside ? styles.beside : styles.above}>
           {receipts.pane}
           <View
-            style={styles.desk}
+            style={[styles.workArea, sideways && styles.row]}
             onLayout={({nativeEvent}) =>
-              setCramped(
-                nativeEvent.layout.height <
-                  CRAMPED_BELOW[sideways ? 'sideways' : 'upright'],
-              )
+              setShort(nativeEvent.layout.height < SHORT_BELOW)
             }>
-            <View style={styles.sheet}>
-              <Notices saved={saved} />
-              <Paper saved={saved} cramped={cramped} save={saving.save} />
-              {!form.readOnly && <Warnings saved={saved} saving={saving} />}
-              {!sideways && panel}
+            <View
+              style={[
+                styles.slip,
+                layout === 'phone' && styles.phoneSlip,
+                sideways && styles.half,
+              ]}>
+              <NoticesAbove saved={saved} />
+              <PassbookBar />
+              <Paper saved={saved} save={saving.save} onClearLine={clearLine} />
+              {!form.readOnly && (
+                <NoticeRows
+                  saved={saved}
+                  saving={saving}
+                  rows={short ? 1 : 3}
+                />
+              )}
             </View>
-            {sideways && panel}
+            {panel}
           </View>
         </View>
       </Screen>
       <AddToChart />
       <UnfinishedGuided saving={saving} />
-      <SlipMenu
-        open={menu}
-        saved={saved}
-        autosave={autosave}
-        leave={saving.leave}
-        show={show}
-        onClose={() => setMenu(false)}
-      />
+      <TotalDiffers saving={saving} />
     </SlipFormContext>
   );
 }
@@ -152,6 +133,10 @@ export function SlipEditor({
 const useStyles = themedStyles(() => ({
   beside: {flex: 1, flexDirection: 'row-reverse'},
   above: {flex: 1},
-  desk: {flex: 1, flexDirection: 'row', minWidth: 0, padding: 8, gap: 6},
-  sheet: {flex: 1, minWidth: 0, gap: 6},
+  workArea: {flex: 1, minWidth: 0, padding: 8, gap: 6},
+  row: {flexDirection: 'row'},
+  // It gives up its height before the panel does, down to the share that the active line needs.
+  slip: {flexShrink: 1000, minHeight: '30%', gap: 4},
+  phoneSlip: {minHeight: '40%'},
+  half: {flex: 1, flexBasis: 0, minWidth: 0},
 }));

@@ -2,15 +2,16 @@ import {useState, type ReactElement} from 'react';
 import {Menu} from '@/components/Dialog';
 import {useToast} from '@/components/Toast';
 import {useReported} from '@/components/useAttempt';
-import {addLines, freeLineCount} from '@/domain/entry/edits';
-import {filledLines} from '@/domain/slips/draft';
+import {freeLineCount} from '@/domain/entry/edits';
 import type {Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useAppDispatch} from '@/store/hooks';
 import {deleteSlip, undoDelete} from '@/store/slips';
 import {PastLinesDialog} from '../copy/PastLinesDialog';
 import {useSlipActions} from '../copy/useSlipActions';
+import {ChangeTypeDialog} from './ChangeTypeDialog';
 import {useSlipForm} from './form/context';
+import {addPastLines, finishTyping} from './form/lineActions';
 import type {Autosave} from './form/useAutosave';
 import type {EntryParams} from './params';
 
@@ -38,6 +39,7 @@ export function SlipMenu({
   const form = useSlipForm();
   const actionsFor = useSlipActions(start => show({start}));
   const [pastLines, setPastLines] = useState(false);
+  const [changing, setChanging] = useState(false);
   const {draft} = form.state;
   const room = freeLineCount(draft);
 
@@ -47,7 +49,7 @@ export function SlipMenu({
         dispatch(deleteSlip(saved ?? draft)),
       );
       // What was typed in the last moment has not been stored yet, and Undo brings that back too.
-      const all = deleted.slip ? deleted : {draft};
+      const all = deleted.slip ? deleted : {draft: form.draftToKeep()};
       toast({
         text: t('slip.deleted'),
         action: {
@@ -58,17 +60,15 @@ export function SlipMenu({
       leave();
     });
 
+  if (changing) {
+    return <ChangeTypeDialog form={form} onClose={() => setChanging(false)} />;
+  }
   if (pastLines) {
     return (
       <PastLinesDialog
         type={draft.type}
         room={room}
-        onAdd={lines =>
-          form.edit(now => addLines(now, lines), {
-            line: filledLines(draft).length,
-            field: 'amount',
-          })
-        }
+        onAdd={lines => addPastLines(form, lines)}
         onClose={() => setPastLines(false)}
       />
     );
@@ -78,13 +78,20 @@ export function SlipMenu({
       title={t(`slip.title.${draft.type}`)}
       onClose={onClose}
       items={[
+        !form.readOnly && {
+          icon: 'swap-horizontal',
+          label: t('entry.changeType'),
+          onPress: () => {
+            finishTyping(form);
+            setChanging(true);
+          },
+        },
         !form.readOnly &&
           room > 0 && {
             icon: 'playlist-plus',
             label: t('entry.addPastLines'),
             onPress: () => {
-              // A half-typed account takes a line too.
-              form.edit(now => now);
+              finishTyping(form);
               setPastLines(true);
             },
           },

@@ -11,6 +11,7 @@ import {useWords} from '@/i18n/useWords';
 import {useGetBooks} from '@/store/hooks';
 import {ReceiptPane} from '@/screens/receipts/ReceiptPane';
 import type {SlipForm} from './form/SlipForm';
+import {linkReceipts} from './form/slipActions';
 import {useEntryLayout} from './useEntryLayout';
 
 const NONE: never[] = [];
@@ -32,7 +33,7 @@ export function useReceiptPane(
   const change = useCallback(
     (ids: string[]) => {
       setFolded(false);
-      form.edit(draft => ({...draft, receiptIds: ids}));
+      linkReceipts(form, ids);
     },
     [form],
   );

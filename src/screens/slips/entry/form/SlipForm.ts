@@ -1,100 +1,82 @@
 import type {Books} from '@/domain/books';
 import type {Day} from '@/domain/calendar';
 import {
+  textOfCell,
+  withCellSettled,
+  withCellText,
+  withTypedDate,
+} from '@/domain/entry/cellText';
+import {
   BAND,
-  DATE_CELL,
   cellOf,
-  firstCell,
+  isAmountField,
+  isSideField,
   nextCell,
   type Cell,
 } from '@/domain/entry/cells';
-import {
-  NO_ITEMS,
-  type PickItem,
-  type PickItems,
-  type Chooser,
-} from '@/domain/entry/choices';
+import {NO_ITEMS, type Chooser, type PickItem} from '@/domain/entry/choices';
 import {chooserFor} from '@/domain/entry/choosers';
-import {Choosing} from '@/domain/entry/choosing';
-import {changeLine, withLines} from '@/domain/entry/edits';
-import {settledAmount} from '@/domain/entry/keypad';
+import {withLines} from '@/domain/entry/edits';
+import {withAmountsFollowed} from '@/domain/entry/following';
+import {withPaymentFromAbove, withPicked} from '@/domain/entry/picking';
+import {draftToKeep, openingCell} from '@/domain/entry/resuming';
 import {Unfinished} from '@/domain/guided/unfinished';
-import {problem} from '@/domain/problem';
 import {emptyLine, isEmptyLine, type Draft} from '@/domain/slips/draft';
-import {draftProblems} from '@/domain/slips/draftCheck';
-import type {SlipProblem} from '@/domain/slips/rules';
-import {ACCOUNT_FIELD, type Slip} from '@/domain/slips/slip';
+import {ACCOUNT_FIELD} from '@/domain/slips/slip';
 import type {Situation} from '@/domain/suggestions/accounts';
-import type {History} from '@/domain/suggestions/history';
-import {parseDate} from '@/domain/typing/date';
 import {draftValues, type DraftValues} from './draftValues';
-import {shownProblems, type CellProblem} from './shownProblems';
+import type {Editing, FormSources, FormState} from './formState';
+import {cellProblems, shownProblems, type CellProblem} from './shownProblems';
 
-export interface FormState {
-  draft: Draft;
-  /** The cell being filled in. */
-  cell: Cell | null;
-  /** Rises when the form itself writes into that cell: its input is uncontrolled, so it is made anew. */
-  revision: number;
-  /** Nothing has been typed since entering the cell, so an amount or date is replaced whole. */
-  fresh: boolean;
-  /** The on-screen keyboard is wanted. It stays down while chips and the keypad will do. */
-  keyboard: boolean;
-  /** What is typed in an account or sub-account cell. */
-  query: string;
-  choices: PickItems;
-  highlighted: number;
-  /** Guided has taken the panel, for the line of `cell`. */
-  guiding: boolean;
-  /** An account or sub-account that is being added to the chart. */
-  adding: (PickItem & {kind: 'newAccount' | 'newSub'}) | null;
-  problems: readonly CellProblem[];
-}
+export type {FormState} from './formState';
 
-export interface FormSources {
-  books(): Books;
-  history(): History;
-  today(): Day;
-  saved(): Slip | undefined;
-}
+const isAddition = (item: PickItem): item is NonNullable<Editing['adding']> =>
+  item.kind === 'newAccount' || item.kind === 'newSub';
 
-/** The slip being written, and which cell is active. It draws nothing and stores nothing. */
+const listsNothing: Chooser = () => NO_ITEMS;
+
+/**
+ * The slip being written, and which cell is active. It draws nothing and stores nothing.
+ * Views call its methods and the actions beside this file; only those actions call `edit`.
+ */
 export class SlipForm {
   state: FormState;
-  readonly choosing: Choosing;
   readonly interviews = new Unfinished();
   private readonly values: DraftValues;
   private readonly listeners = new Set<() => void>();
-  private chooser: Chooser = () => NO_ITEMS;
-  private tried = false;
+  private chooser = listsNothing;
+  /** The draft as it was before the typing in the active cell. */
+  private entered: Draft;
 
   constructor(
-    first: Draft,
-    private readonly around: FormSources,
+    {cursor, ...first}: Draft,
+    private readonly sources: FormSources,
     readonly readOnly: boolean,
   ) {
-    const draft = withLines(first, first.lines);
-    this.values = draftValues(draft, values => this.check(values));
-    this.choosing = new Choosing(around.books(), first);
+    this.values = draftValues(withLines(first, first.lines), draft =>
+      this.check(draft),
+    );
+    const draft = this.values.draft();
+    this.entered = draft;
     this.state = {
       draft,
+      problems: [],
+      text: '',
+      query: '',
       cell: null,
       revision: 0,
       fresh: true,
       keyboard: false,
-      query: '',
+      panelHidden: false,
       choices: NO_ITEMS,
       highlighted: -1,
       guiding: false,
       adding: null,
-      problems: [],
     };
     if (!readOnly) {
-      // What differs on a copy is nearly always the amount.
-      const cell: Cell = first.lines.length
-        ? {line: 0, field: 'amount'}
-        : firstCell(draft, 0);
-      this.enter(draft, first.typedDate === undefined ? cell : DATE_CELL);
+      this.enter(draft, openingCell(draft, cursor), {
+        guiding: !!cursor?.guiding,
+      });
     }
   }
 
@@ -103,135 +85,181 @@ export class SlipForm {
     return () => this.listeners.delete(listener);
   };
 
+  books(): Books {
+    return this.sources.books();
+  }
+
   situation(
     draft = this.state.draft,
     line = this.state.cell?.line ?? BAND,
   ): Situation {
-    const {books, history} = this.around;
     return {
-      books: books(),
-      history: history(),
+      books: this.books(),
+      history: this.sources.history(),
       type: draft.type,
       line: draft.lines[line] ?? emptyLine(draft.preset),
     };
   }
 
-  update(changes: Partial<FormState>): void {
-    const {draft, cell} = {...this.state, ...changes};
-    let {problems} = this.state;
-    if (changes.draft) {
-      this.values.change(this.state.draft, draft);
-      const shown = shownProblems(this.check(draft), draft, cell, this.tried);
-      problems =
-        JSON.stringify(shown) === JSON.stringify(problems) ? problems : shown;
-    }
-    this.state = {...this.state, problems, ...changes};
-    this.listeners.forEach(listener => listener());
+  draftToKeep(): Draft {
+    const {draft, cell, guiding} = this.state;
+    return draftToKeep(draft, cell, guiding);
   }
 
   /** Leaves the present cell, keeping what was typed in it. */
   moveTo(cell: Cell, keyboard = false): void {
-    this.enter(this.settled(), cell, keyboard);
-  }
-
-  /** A change that does not come from typing. The active cell stays unless told otherwise. */
-  edit(change: (draft: Draft) => Draft, cell = this.state.cell): void {
-    const draft = change(this.settled());
-    this.enter(withLines(draft, draft.lines), cell);
+    this.enter(this.settled(), cell, {keyboard});
   }
 
   /** The whole text of the active cell, as the user types it. */
-  type(text: string, rewrite = false): void {
-    const {draft, cell, revision} = this.state;
-    const typed = {fresh: false, revision: revision + (rewrite ? 1 : 0)};
-    if (cell?.field === 'date') {
-      const date = parseDate(text, this.around.today()).value;
-      this.update({
-        ...typed,
-        draft: {
-          ...draft,
-          date: date ?? draft.date,
-          typedDate: date ? undefined : text,
-        },
-      });
-    } else if (cell) {
-      const choices = this.chooser(text);
-      const written = cell.field === 'description' || cell.field === 'amount';
-      this.update({
-        ...typed,
-        choices,
-        highlighted: choices.preferred,
-        ...(written
-          ? {draft: changeLine(draft, cell.line, {[cell.field]: text})}
-          : {query: text}),
-      });
-    }
+  type(text: string): void {
+    this.takeText(text, this.state.revision);
+  }
+
+  /** The same from the keypad, so the input is given the text too. */
+  write(text: string): void {
+    this.takeText(text, this.state.revision + 1);
+  }
+
+  highlight(highlighted: number): void {
+    this.update({highlighted});
   }
 
   moveHighlight(by: number): void {
     const {choices, highlighted} = this.state;
     const last = choices.chips.length + choices.list.length - 1;
-    this.update({highlighted: Math.max(-1, Math.min(last, highlighted + by))});
+    this.highlight(Math.max(-1, Math.min(last, highlighted + by)));
   }
 
-  choose = (choice: PickItem): void => {
-    const cell = this.state.cell as Cell;
-    if (choice.kind === 'newAccount' || choice.kind === 'newSub') {
-      this.update({adding: choice});
-      return;
+  /** Takes an item of the active cell's list, and moves on. */
+  choose = (item: PickItem): void => {
+    const {cell} = this.state;
+    if (isAddition(item)) {
+      this.update({adding: item});
+    } else if (cell) {
+      let {field} = cell;
+      if (item.kind === 'wording' || item.kind === 'asDescription') {
+        field = 'description';
+      } else if (item.kind === 'account') {
+        field = ACCOUNT_FIELD[item.side];
+      }
+      this.enterNext(this.withItem(item, cell), {line: cell.line, field});
     }
-    const draft = this.withChoice(choice);
-    const wrote = choice.kind === 'wording' || choice.kind === 'asDescription';
-    const field = wrote
-      ? 'description'
-      : choice.kind === 'account'
-        ? ACCOUNT_FIELD[choice.side]
-        : cell.field;
-    this.enterNext(draft, {line: cell.line, field});
   };
 
-  /** Enter: takes the highlighted choice, or moves on. False where there is nothing left to fill in. */
+  /** Enter: takes the highlighted item, or moves on. False on passing an empty line, which ends the slip. */
   goOn(): boolean {
-    const choice = this.highlightedChoice();
-    const cell = this.state.cell as Cell;
-    if (choice) {
-      this.choose(choice);
-      return true;
-    }
-    const draft = this.settled();
-    const finished =
-      cell.field === 'description' &&
+    const {cell, draft} = this.state;
+    const item = this.highlightedItem();
+    if (item) {
+      this.choose(item);
+    } else if (
+      cell?.field === 'description' &&
       cell.line > 0 &&
-      isEmptyLine(draft.lines[cell.line], draft.preset);
-    return !finished && this.enterNext(draft, cell);
+      isEmptyLine(draft.lines[cell.line], draft.preset)
+    ) {
+      return false;
+    } else if (cell) {
+      this.enterNext(this.settled(), cell);
+    }
+    return true;
+  }
+
+  showKeyboard(keyboard: boolean): void {
+    this.update({keyboard, panelHidden: false});
+    this.refocus();
+  }
+
+  hidePanel(panelHidden: boolean): void {
+    this.update({panelHidden, keyboard: false});
+  }
+
+  startGuiding(line: number): void {
+    this.enter(this.settled(), {line, field: 'description'}, {guiding: true});
+  }
+
+  stopAdding(): void {
+    this.update({adding: null});
+    this.refocus();
+  }
+
+  /** Gives the focus back to the active cell after a button has had it. */
+  refocus(): void {
+    this.update({revision: this.state.revision + 1});
+  }
+
+  /** For actions: a change after which the cell, the same one unless told otherwise, is entered anew. */
+  edit(change: (draft: Draft) => Draft, cell = this.state.cell): void {
+    this.enter(change(this.settled()), cell);
+  }
+
+  /** For actions: a change that leaves the typing, or Guided, as it is. */
+  editInPlace(change: (draft: Draft) => Draft): void {
+    const {draft, guiding, revision} = this.state;
+    this.update({revision: guiding ? revision : revision + 1}, change(draft));
   }
 
   /** Resolves to the slip when it can be saved, and otherwise moves to its first problem. */
   async submit(): Promise<Draft | undefined> {
-    const {cell, query} = this.state;
-    if (cell && query.trim() && !this.typedChoice()) {
-      this.update({
-        problems: [
-          {...cell, ...problem('entry.notInChart', {name: query.trim()})},
-        ],
-      });
-      return undefined;
-    }
-    this.tried = true;
-    this.update({draft: this.settled()});
+    this.enter(this.settled(), this.state.cell, {guiding: this.state.guiding});
     const valid = await this.values.submit();
     if (!valid) {
-      this.moveTo(this.state.problems[0]);
+      this.moveTo(this.values.problems()[0]);
     }
     return valid;
   }
 
-  private check(draft: Draft): SlipProblem[] {
-    const {books, saved, today} = this.around;
-    return draftProblems(books(), draft, saved(), today());
+  private check(draft: Draft): CellProblem[] {
+    const {books, saved, today} = this.sources;
+    return cellProblems(books(), draft, saved(), today());
   }
 
-  private highlightedChoice(): PickItem | undefined {
+  private update(changes: Partial<Editing>, changed?: Draft): void {
+    const state = {...this.state, ...changes};
+    if (changed) {
+      this.values.setDraft(withAmountsFollowed(state.draft, changed));
+      state.draft = this.values.draft();
+      const shown = shownProblems(this.check(state.draft), state.draft, {
+        ...state,
+        submitted: this.values.isSubmitted(),
+      });
+      const errors = JSON.stringify(shown);
+      if (errors !== JSON.stringify(this.values.problems())) {
+        this.values.setProblems(shown);
+      }
+      if (errors !== JSON.stringify(state.problems)) {
+        state.problems = this.values.problems();
+      }
+      state.text = state.cell ? textOfCell(state.draft, state.cell) : '';
+      state.query =
+        state.cell && isSideField(state.cell.field) ? state.text : '';
+    }
+    this.state = state;
+    this.listeners.forEach(listener => listener());
+  }
+
+  private takeText(text: string, revision: number): void {
+    const {draft, cell} = this.state;
+    if (cell) {
+      const shownDate: Day = this.entered.date;
+      this.update(
+        {...this.listFor(text), fresh: false, panelHidden: false, revision},
+        cell.field === 'date'
+          ? withTypedDate(draft, text, shownDate)
+          : withCellText(draft, cell, text),
+      );
+    }
+  }
+
+  /** A sub-account is added without a dialog, so Enter adds one only once the user has gone to that row. */
+  private listFor(text: string): Pick<Editing, 'choices' | 'highlighted'> {
+    const choices = this.chooser(text);
+    const {chips, list, preferred} = choices;
+    const adds = list[preferred - chips.length]?.kind === 'newSub';
+    return {choices, highlighted: adds ? -1 : preferred};
+  }
+
+  private highlightedItem(): PickItem | undefined {
     const {choices, highlighted} = this.state;
     return (
       choices.chips[highlighted] ??
@@ -239,67 +267,63 @@ export class SlipForm {
     );
   }
 
-  /** What a half-typed account stands for. Nothing is added to the chart without being asked for. */
-  private typedChoice(): PickItem | undefined {
-    const choice = this.state.query.trim()
-      ? this.highlightedChoice()
-      : undefined;
-    return choice?.kind === 'newAccount' || choice?.kind === 'newSub'
-      ? undefined
-      : choice;
+  private withItem(item: PickItem, cell: Cell): Draft {
+    const {draft, query} = this.state;
+    const searched = query ? withCellText(draft, cell, '') : draft;
+    return withPicked(this.books(), searched, cell.line, item);
   }
 
-  private withChoice(choice: PickItem): Draft {
-    const {draft, cell} = this.state;
-    const {line} = cell as Cell;
-    return this.choosing.apply(this.around.books(), draft, line, choice);
-  }
-
+  /** The draft on leaving the active cell. A search stands for its highlighted match; without one its text stays. */
   private settled(): Draft {
-    const {draft, cell} = this.state;
-    const choice = this.typedChoice();
-    if (cell?.field === 'amount') {
-      return changeLine(draft, cell.line, {
-        amount: settledAmount(draft.lines[cell.line].amount),
-      });
+    const {draft, cell, query} = this.state;
+    if (!cell) {
+      return draft;
     }
-    return choice ? this.withChoice(choice) : draft;
+    const item = query ? this.highlightedItem() : undefined;
+    return item && !isAddition(item)
+      ? this.withItem(item, cell)
+      : withCellSettled(draft, cell);
   }
 
-  private enterNext(draft: Draft, from: Cell): boolean {
-    const next = nextCell(this.around.books(), draft, from);
-    this.enter(
-      draft,
-      next ?? from,
-      this.state.keyboard && next?.field !== 'amount',
-    );
-    return next !== null;
-  }
-
-  private enter(draft: Draft, wanted: Cell | null, keyboard = false): void {
-    const cell = wanted && cellOf(draft, wanted);
-    const picking = cell && cell.field !== 'amount' && cell.field !== 'date';
-    this.chooser = picking
-      ? chooserFor(
-          this.situation(draft, cell.line),
-          cell.field,
-          cell.line === BAND,
-        )
-      : () => NO_ITEMS;
-    const choices = this.chooser(
-      cell?.field === 'description' ? draft.lines[cell.line].description : '',
-    );
-    this.update({
-      draft,
-      cell,
-      revision: this.state.revision + 1,
-      fresh: true,
-      keyboard,
-      query: '',
-      choices,
-      highlighted: choices.preferred,
-      guiding: false,
-      adding: null,
+  private enterNext(draft: Draft, from: Cell): void {
+    const next = nextCell(this.books(), draft, cellOf(draft, from));
+    this.enter(draft, next, {
+      keyboard: this.state.keyboard && !!next && !isAmountField(next.field),
     });
+  }
+
+  private enter(
+    changed: Draft,
+    wanted: Cell | null,
+    how: Partial<Editing> = {},
+  ): void {
+    let draft = withLines(changed, changed.lines);
+    const cell = wanted && cellOf(draft, wanted);
+    if (cell && cell.line !== BAND) {
+      draft = withPaymentFromAbove(this.books(), draft, cell.line);
+    }
+    this.chooser =
+      cell && !isAmountField(cell.field) && cell.field !== 'date'
+        ? chooserFor(
+            this.situation(draft, cell.line),
+            cell.field,
+            cell.line === BAND,
+          )
+        : listsNothing;
+    this.entered = draft;
+    this.update(
+      {
+        ...this.listFor(cell ? textOfCell(draft, cell) : ''),
+        cell,
+        revision: this.state.revision + 1,
+        fresh: true,
+        keyboard: false,
+        panelHidden: false,
+        guiding: false,
+        adding: null,
+        ...how,
+      },
+      draft,
+    );
   }
 }

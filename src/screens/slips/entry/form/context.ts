@@ -16,7 +16,10 @@ export function useFormPart<Part>(select: (state: FormState) => Part): Part {
 
 const figuresOf = memo((draft: Draft) =>
   JSON.stringify([
+    draft.type,
     draft.date,
+    draft.receiptTotal,
+    sidesOf(draft.preset),
     draft.lines.map(line => [sidesOf(line), line.amount, line.taxCategory]),
   ]),
 );

@@ -1,57 +1,105 @@
-import {createFormControl, type FieldErrors} from 'react-hook-form';
+import {
+  createFormControl,
+  set,
+  type FieldError,
+  type FieldErrors,
+  type FieldPath,
+} from 'react-hook-form';
+import {BAND} from '@/domain/entry/cells';
 import type {Draft} from '@/domain/slips/draft';
-import type {SlipProblem} from '@/domain/slips/rules';
+import type {CellProblem} from './shownProblems';
 
+/** The slip's values and errors. react-hook-form alone holds them; these read and write them there. */
 export interface DraftValues {
+  draft(): Draft;
   /** Sets the fields and lines that differ. */
-  change(before: Draft, after: Draft): void;
+  setDraft(draft: Draft): void;
+  /** From the top of the slip down. */
+  problems(): CellProblem[];
+  setProblems(problems: readonly CellProblem[]): void;
+  /** Whether Save has been tried. */
+  isSubmitted(): boolean;
   /** Resolves to the draft when it passes the domain's rules. */
   submit(): Promise<Draft | undefined>;
 }
 
-const errorsOf = (problems: readonly SlipProblem[]): FieldErrors<Draft> =>
-  Object.fromEntries(
-    problems.map(({line, field, code}) => [
-      line === undefined ? field : `lines.${line}.${field}`,
-      {type: code},
-    ]),
-  );
+type CellError = FieldError & {problem: CellProblem};
 
-/**
- * The values that react-hook-form validates and submits. It changes them in
- * place, so cells draw from the immutable draft, which tells them what changed.
- */
+const pathOf = ({line, field}: CellProblem) =>
+  (line === BAND ? field : `lines.${line}.${field}`) as FieldPath<Draft>;
+
+const errorOf = (problem: CellProblem): CellError => ({
+  type: problem.code,
+  problem,
+});
+
+function errorsOf(problems: readonly CellProblem[]): FieldErrors<Draft> {
+  const errors = {};
+  problems.forEach(problem => set(errors, pathOf(problem), errorOf(problem)));
+  return errors;
+}
+
+const problemsIn = (errors: object): CellProblem[] =>
+  'problem' in errors
+    ? [(errors as CellError).problem]
+    : Object.values(errors).flatMap(problemsIn);
+
 export function draftValues(
   first: Draft,
-  check: (draft: Draft) => SlipProblem[],
+  check: (draft: Draft) => CellProblem[],
 ): DraftValues {
+  // A line is replaced whole and its list in place, so a copy of the list tells views which lines changed.
+  const snapshot = (values: Draft): Draft => ({
+    ...values,
+    lines: values.lines.slice(),
+  });
   const form = createFormControl<Draft>({
     defaultValues: first,
+    shouldFocusError: false,
     resolver: values => {
-      const problems = check(values);
+      const problems = check(snapshot(values));
       return problems.length
         ? {values: {}, errors: errorsOf(problems)}
         : {values, errors: {}};
     },
   });
-  // The first subscription is what makes the form live, as mounting `useForm` would.
-  form.subscribe({formState: {values: true}, callback: () => {}});
+  let submitted = false;
+  form.subscribe({
+    formState: {isSubmitted: true},
+    callback: state => {
+      submitted ||= !!state.isSubmitted;
+    },
+  });
   return {
-    change(before, after) {
-      const names = Object.keys({...before, ...after}) as (keyof Draft)[];
-      names
-        .filter(name => name !== 'lines' && after[name] !== before[name])
-        .forEach(name => form.setValue(name, after[name]));
-      after.lines.forEach(
-        (line, at) =>
-          line === before.lines[at] || form.setValue(`lines.${at}`, line),
+    draft: () => snapshot(form.getValues()),
+    setDraft(draft) {
+      const before = form.getValues();
+      for (const name of Object.keys({...before, ...draft})) {
+        const field = name as keyof Draft;
+        if (field !== 'lines' && draft[field] !== before[field]) {
+          form.setValue(field, draft[field]);
+        }
+      }
+      draft.lines.forEach((line, at) => {
+        if (line !== before.lines[at]) {
+          form.setValue(`lines.${at}`, line);
+        }
+      });
+    },
+    problems: () => problemsIn(form.getErrors()),
+    setProblems(problems) {
+      form.clearErrors();
+      problems.forEach(problem =>
+        form.setError(pathOf(problem), errorOf(problem)),
       );
     },
-    submit: () =>
-      new Promise((resolve, reject) => {
-        form
-          .handleSubmit(resolve, () => resolve(undefined))()
-          .catch(reject);
-      }),
+    isSubmitted: () => submitted,
+    async submit() {
+      let valid: Draft | undefined;
+      await form.handleSubmit(values => {
+        valid = values;
+      })();
+      return valid;
+    },
   };
 }

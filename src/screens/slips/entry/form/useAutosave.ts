@@ -1,52 +1,64 @@
 import {useEffect, useMemo} from 'react';
 import {AppState} from 'react-native';
 import {useReported} from '@/components/useAttempt';
-import {filledLines, type Draft} from '@/domain/slips/draft';
+import {draftFingerprint, holdsWork} from '@/domain/entry/resuming';
+import {byId} from '@/domain/memo';
+import type {Slip} from '@/domain/slips/slip';
 import {useAppDispatch} from '@/store/hooks';
 import {discardDraft, keepDraft} from '@/store/slips';
 import type {SlipForm} from './SlipForm';
 
 const DELAY_MS = 250;
 
-export const draftFingerprint = (draft: Draft): string =>
-  JSON.stringify([
-    draft.date,
-    draft.typedDate,
-    filledLines(draft),
-    draft.receiptIds,
-  ]);
-
 export interface Autosave {
+  /** Whether there is something that Save has not stored and that the user has worked on. */
+  hasUnsavedWork(): boolean;
   /** Runs Save or a removal. No draft is written during it, nor after it has succeeded. */
   finish<Result>(job: () => Promise<Result>): Promise<Result>;
 }
 
-/** Keeps the form as a stored draft for as long as `isWork` says that there is something to lose. */
-export function useAutosave(
-  form: SlipForm,
-  isWork: (draft: Draft) => boolean,
-): Autosave {
+/** Keeps the form as a stored draft for as long as there is something to lose. A form that was only looked at leaves nothing. */
+export function useAutosave(form: SlipForm, saved: Slip | undefined): Autosave {
   const dispatch = useAppDispatch();
   const reported = useReported();
   const autosave = useMemo(() => {
-    let stored: string | undefined = draftFingerprint(form.state.draft);
+    const opened = form.state.draft;
+    let touched = byId(form.books().drafts).has(opened.id);
+    let written: string | undefined = JSON.stringify(form.draftToKeep());
     let timer: ReturnType<typeof setTimeout> | undefined;
     let stopped = form.readOnly;
+
+    const isTouched = () => {
+      touched ||=
+        draftFingerprint(form.state.draft) !== draftFingerprint(opened);
+      return touched;
+    };
+    const hasUnsavedWork = () =>
+      isTouched() && holdsWork(form.books(), form.state.draft, saved);
+
     const flush = () => {
       clearTimeout(timer);
       timer = undefined;
-      const {draft} = form.state;
-      if (!stopped && draftFingerprint(draft) !== stored) {
-        stored = draftFingerprint(draft);
+      if (stopped || !isTouched()) {
+        return;
+      }
+      const draft = form.draftToKeep();
+      const text = JSON.stringify(draft);
+      if (text !== written) {
+        written = text;
+        const write = hasUnsavedWork()
+          ? keepDraft(draft)
+          : discardDraft(draft.id);
         void reported(() =>
-          dispatch(
-            isWork(draft) ? keepDraft(draft) : discardDraft(draft.id),
-          ).catch(error => {
-            stored = undefined;
+          dispatch(write).catch(error => {
+            written = undefined;
             throw error;
           }),
         );
       }
+    };
+    const schedule = () => {
+      timer ??= setTimeout(flush, DELAY_MS);
     };
     const finish: Autosave['finish'] = async job => {
       stopped = true;
@@ -54,15 +66,12 @@ export function useAutosave(
         return await job();
       } catch (error) {
         stopped = false;
+        schedule();
         throw error;
       }
     };
-    return {
-      flush,
-      finish,
-      schedule: () => (timer ??= setTimeout(flush, DELAY_MS)),
-    };
-  }, [form, isWork, dispatch, reported]);
+    return {flush, schedule, finish, hasUnsavedWork};
+  }, [form, saved, dispatch, reported]);
 
   useEffect(() => {
     const stop = form.subscribe(autosave.schedule);

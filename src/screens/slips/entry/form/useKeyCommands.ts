@@ -1,35 +1,28 @@
-import {cellBeside} from '@/domain/entry/cells';
-import {changeLine, fromAbove} from '@/domain/entry/edits';
+import {cellBeside, type Cell} from '@/domain/entry/cells';
 import {MAX_LINES} from '@/domain/slips/slip';
 import {useKeyCommand} from '@/screens/useKeyCommand';
+import {sameAsAbove} from './lineActions';
 import type {SlipForm} from './SlipForm';
 
-/** Copies the cell above into the active one, and moves on. */
-export function sameAsAbove(form: SlipForm): void {
-  const {draft, cell} = form.state;
-  const above =
-    cell && cell.field !== 'date' && fromAbove(draft, cell.line, cell.field);
-  if (above) {
-    form.edit(now => changeLine(now, cell.line, above));
-    form.update({highlighted: -1});
-    form.goOn();
-  }
-}
+/** Just past the last line, where no cell is active. */
+const END: Cell = {line: MAX_LINES, field: 'amount'};
+const LAST_AMOUNT: Cell = {line: MAX_LINES - 1, field: 'amount'};
 
-/** Arrows move in the list; in the amount column, which has none, they move between lines. */
+/** Arrows move in the list; in an amount that has none, they move between lines. */
 function arrow(form: SlipForm, by: number): void {
-  const {cell} = form.state;
-  if (cell?.field !== 'amount') {
+  const {cell, choices} = form.state;
+  const {line, field} = cell ?? END;
+  if (field !== 'amount' || choices.chips.length > 0) {
     form.moveHighlight(by);
-  } else if (cell.line + by >= 0 && cell.line + by < MAX_LINES) {
-    form.moveTo({...cell, line: cell.line + by});
+  } else if (line + by >= 0 && line + by < MAX_LINES) {
+    form.moveTo({line: line + by, field});
   }
 }
 
 /** False at either end of the slip, where Tab goes on to the buttons. */
 function tab(form: SlipForm, by: -1 | 1): boolean {
   const {draft, cell} = form.state;
-  const beside = cell && cellBeside(draft, cell, by);
+  const beside = cell ? cellBeside(draft, cell, by) : by < 0 && LAST_AMOUNT;
   if (beside) {
     form.moveTo(beside);
   }

@@ -2,8 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {useToast} from '@/components/Toast';
 import {useQuickAttempt} from '@/components/useAttempt';
+import {draftAfter} from '@/domain/entry/nextSlip';
+import {totalDifference} from '@/domain/entry/warnings';
 import {answerStateOf} from '@/domain/guided/lineAnswers';
-import {newDraft} from '@/domain/slips/draft';
 import {refOf, type SlipRef} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useAppDispatch, useGetBooks} from '@/store/hooks';
@@ -20,6 +21,8 @@ export interface Saving {
   leave(): void;
   /** A Save that waits for the user's word on a line's unfinished Guided answers. */
   held: {line: number; then: 'leave' | 'new'} | null;
+  /** A Save that waits because the lines do not add up to the receipt's total. */
+  differing: 'leave' | 'new' | null;
   dismiss(): void;
   /** Why the last Save was not stored. */
   error: string | undefined;
@@ -39,6 +42,7 @@ export function useSaving(
   const templatesFor = useTemplatesFor();
   const {run, error} = useQuickAttempt();
   const [held, hold] = useState<Saving['held']>(null);
+  const [differing, setDiffering] = useState<Saving['differing']>(null);
   const leave = useCallback(
     () =>
       next?.length
@@ -56,6 +60,10 @@ export function useSaving(
         }
         const draft = await form.submit();
         if (!draft) {
+          return;
+        }
+        if (totalDifference(draft)) {
+          setDiffering(then);
           return;
         }
         const slip = await autosave.finish(() => dispatch(saveSlip(draft)));
@@ -85,15 +93,7 @@ export function useSaving(
             : {text: saved},
         );
         if (then === 'new') {
-          show({
-            start: newDraft(
-              getBooks(),
-              draft.type,
-              draft.date,
-              form.choosing.presetAfter(draft),
-            ),
-            next,
-          });
+          show({start: draftAfter(getBooks(), draft), next});
         } else {
           leave();
         }
@@ -114,7 +114,17 @@ export function useSaving(
     ],
   );
   return useMemo(
-    () => ({save, leave, held, dismiss: () => hold(null), error}),
-    [save, leave, held, error],
+    () => ({
+      save,
+      leave,
+      held,
+      differing,
+      dismiss() {
+        hold(null);
+        setDiffering(null);
+      },
+      error,
+    }),
+    [save, leave, held, differing, error],
   );
 }

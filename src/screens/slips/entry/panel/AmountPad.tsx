@@ -3,13 +3,9 @@ import {View} from 'react-native';
 import {Chip, Chips, ChoiceChips} from '@/components/Chip';
 import {BACKSPACE, Keypad} from '@/components/Keypad';
 import {Text} from '@/components/Text';
-import {changeLine, fromAbove} from '@/domain/entry/edits';
-import {
-  afterBackspace,
-  afterKey,
-  settledAmount,
-  taxAdded,
-} from '@/domain/entry/keypad';
+import {BAND} from '@/domain/entry/cells';
+import {lineAbove} from '@/domain/entry/edits';
+import {afterBackspace, afterKey, settledAmount} from '@/domain/entry/keypad';
 import {grouped, yen} from '@/domain/money';
 import {taxCategoryOf} from '@/domain/slips/draftCheck';
 import {lastAmount} from '@/domain/suggestions/descriptions';
@@ -20,26 +16,22 @@ import {themedStyles} from '@/theme/styles';
 import {useFormPart, useSlipForm} from '../form/context';
 import {useEntryLayout} from '../useEntryLayout';
 import type {SlipForm} from '../form/SlipForm';
-import {sameAsAbove} from '../form/useKeyCommands';
+import {addTax, setAmount} from '../form/amountActions';
+import {chooseTax, sameAsAbove} from '../form/lineActions';
+import {NoInvoiceChip} from './NoInvoiceChip';
 
 const NEXT = 'next';
 
 function press(form: SlipForm, line: number, key: string): void {
-  const {draft, fresh} = form.state;
-  const {amount} = draft.lines[line];
+  const {text, fresh} = form.state;
   if (key === NEXT) {
     form.goOn();
-  } else if (key in TAX_RATES) {
-    const taxCategory = key as TaxCategory;
-    const added = taxAdded(amount, taxCategory);
-    form.edit(now =>
-      added ? changeLine(now, line, {amount: added, taxCategory}) : now,
+  } else if (!(key in TAX_RATES)) {
+    form.write(
+      key === BACKSPACE ? afterBackspace(text) : afterKey(text, key, fresh),
     );
-  } else {
-    form.type(
-      key === BACKSPACE ? afterBackspace(amount) : afterKey(amount, key, fresh),
-      true,
-    );
+  } else if (line !== BAND) {
+    addTax(form, line, key as TaxCategory);
   }
 }
 
@@ -48,20 +40,19 @@ function Offers({line}: {line: number}): ReactElement | null {
   const {t} = useWords();
   const styles = useStyles();
   const form = useSlipForm();
-  const result = useFormPart(({draft}) => {
-    const {amount} = draft.lines[line];
-    return /^[\d,]*$/.test(amount) || settledAmount(amount) === amount
+  const result = useFormPart(({text}) =>
+    /^[\d,]*$/.test(text) || settledAmount(text) === text
       ? undefined
-      : settledAmount(amount);
-  });
-  const description = useFormPart(state => state.draft.lines[line].description);
+      : settledAmount(text),
+  );
+  const description = useFormPart(
+    state => state.draft.lines[line]?.description,
+  );
   const last = useMemo(
     () => (description ? lastAmount(form.situation()) : undefined),
     [form, description],
   );
-  const taken = useFormPart(
-    state => !!last && state.draft.lines[line].amount === grouped(last),
-  );
+  const taken = useFormPart(state => !!last && state.text === grouped(last));
   if (result) {
     return <Text size="title" bold style={styles.result}>{`= ${result}`}</Text>;
   }
@@ -70,9 +61,7 @@ function Offers({line}: {line: number}): ReactElement | null {
       <Chip
         icon="history"
         label={t('entry.lastAmount', {amount: yen(last)})}
-        onPress={() =>
-          form.edit(draft => changeLine(draft, line, {amount: grouped(last)}))
-        }
+        onPress={() => setAmount(form, line, grouped(last))}
       />
     </Chips>
   ) : null;
@@ -85,7 +74,7 @@ export function AmountPad({line}: {line: number}): ReactElement {
   const form = useSlipForm();
   const chart = useChart();
   const category = useFormPart(state =>
-    taxCategoryOf(chart, state.draft.lines[line]),
+    line === BAND ? undefined : taxCategoryOf(chart, state.draft.lines[line]),
   );
   const onKey = useCallback(
     (key: string) => press(form, line, key),
@@ -109,8 +98,8 @@ export function AmountPad({line}: {line: number}): ReactElement {
       ],
     ];
   }, [t]);
-  const above = fromAbove(form.state.draft, line, 'amount');
-  const taxChips = (
+  const above = lineAbove(form.state.draft, line);
+  const taxChips = category && (
     <ChoiceChips
       label={t('slip.taxCategory')}
       hideLabel={layout === 'phone'}
@@ -119,13 +108,7 @@ export function AmountPad({line}: {line: number}): ReactElement {
         label: t(`slip.tax.${value}`),
       }))}
       value={category}
-      onChange={taxCategory =>
-        // The amount stays as it is being keyed, but its input takes the focus back.
-        form.update({
-          draft: changeLine(form.state.draft, line, {taxCategory}),
-          revision: form.state.revision + 1,
-        })
-      }
+      onChange={taxCategory => chooseTax(form, line, taxCategory)}
     />
   );
   return (
@@ -140,10 +123,14 @@ export function AmountPad({line}: {line: number}): ReactElement {
             />
           )}
           {taxChips}
+          <NoInvoiceChip line={line} />
         </Chips>
       ) : (
         <View style={styles.side}>
           {taxChips}
+          <Chips>
+            <NoInvoiceChip line={line} />
+          </Chips>
           <Offers line={line} />
         </View>
       )}

@@ -11,10 +11,10 @@ import {
   monthOf,
   type Day,
 } from '@/domain/calendar';
-import {withDate} from '@/domain/slips/draft';
 import {useWords} from '@/i18n/useWords';
 import {useToday} from '@/store/hooks';
 import {useFormPart, useSlipForm} from '../form/context';
+import {setDate} from '../form/slipActions';
 import {useEntryLayout} from '../useEntryLayout';
 
 export function DatePad(): ReactElement {
@@ -24,7 +24,7 @@ export function DatePad(): ReactElement {
   const phone = useEntryLayout().layout === 'phone';
   const date = useFormPart(state => state.draft.date);
   const pick = (day: Day) => {
-    form.edit(draft => withDate(draft, day));
+    setDate(form, day);
     form.goOn();
   };
   const usual = [

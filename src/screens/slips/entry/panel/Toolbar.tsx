@@ -5,8 +5,8 @@ import {Row} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {useToast} from '@/components/Toast';
 import {useReported} from '@/components/useAttempt';
-import {sidesInLines, type Cell} from '@/domain/entry/cells';
-import {fromAbove} from '@/domain/entry/edits';
+import {isAmountField, sidesInLines, type Cell} from '@/domain/entry/cells';
+import {lineAbove} from '@/domain/entry/edits';
 import {mainAccountId} from '@/domain/suggestions/descriptions';
 import {DESCRIPTION_LIMIT, lengthOf} from '@/domain/text';
 import {useWords} from '@/i18n/useWords';
@@ -14,8 +14,9 @@ import {savePhrases} from '@/store/chart';
 import {useAppDispatch, useGetBooks} from '@/store/hooks';
 import {useFormPart, useSlipForm} from '../form/context';
 import {useEntryLayout} from '../useEntryLayout';
-import {sameAsAbove} from '../form/useKeyCommands';
+import {sameAsAbove} from '../form/lineActions';
 import {cellName} from '../paper/sheet';
+import {NoInvoiceChip} from './NoInvoiceChip';
 
 function Count({line}: {line: number}): ReactElement {
   const length = useFormPart(state =>
@@ -50,7 +51,7 @@ function SavePhrase({line}: {line: number}): ReactElement | null {
         ]),
       );
       toast({text: t('entry.phraseSaved')});
-      form.edit(draft => draft);
+      form.refocus();
     });
   if (!written) {
     return null;
@@ -82,7 +83,7 @@ const Onward = memo(function Buttons({typed}: {typed: boolean}) {
         <IconButton
           icon={keyboard ? 'keyboard-close' : 'keyboard-outline'}
           label={t(keyboard ? 'entry.hideKeyboard' : 'entry.showKeyboard')}
-          onPress={() => form.update({keyboard: !keyboard})}
+          onPress={() => form.showKeyboard(!keyboard)}
         />
       )}
       <Button
@@ -107,14 +108,15 @@ export const Toolbar = memo(function Tools({cell}: {cell: Cell}) {
       </Text>
       {field === 'description' && <Count line={line} />}
       {field === 'description' && <SavePhrase line={line} />}
-      {field !== 'date' && fromAbove(draft, line, field) && (
+      {field === 'taxCategory' && <NoInvoiceChip line={line} />}
+      {lineAbove(draft, line) && (
         <Button
           kind="clear"
           title={t('entry.sameAsAbove')}
           onPress={() => sameAsAbove(form)}
         />
       )}
-      {field !== 'amount' && <Onward typed={field !== 'taxCategory'} />}
+      {!isAmountField(field) && <Onward typed={field !== 'taxCategory'} />}
     </Row>
   );
 });

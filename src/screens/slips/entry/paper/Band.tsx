@@ -4,23 +4,25 @@ import styled from 'styled-components/native';
 import {IconButton} from '@/components/Button';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
-import {addDays, formatDay, weekdayOf} from '@/domain/calendar';
+import {formatDay, weekdayOf} from '@/domain/calendar';
 import {postingName} from '@/domain/chart/account';
-import {BAND, DATE_CELL, sideOfField, type Cell} from '@/domain/entry/cells';
-import {withDate} from '@/domain/slips/draft';
-import {numberFor} from '@/domain/slips/numbering';
 import {
-  ACCOUNT_FIELD,
-  FIXED_SIDE,
-  SUB_FIELD,
-  type Slip,
-} from '@/domain/slips/slip';
+  BAND,
+  DATE_CELL,
+  sharedSideOf,
+  sideOfField,
+  type Cell,
+} from '@/domain/entry/cells';
+import {numberFor} from '@/domain/slips/numbering';
+import {ACCOUNT_FIELD, SUB_FIELD, type Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useChart, useGetBooks} from '@/store/hooks';
 import {themedStyles, useTheme} from '@/theme/styles';
 import {TOUCH} from '@/theme/theme';
 import {useFormPart, useSlipForm} from '../form/context';
-import {CellInput} from './CellInput';
+import {stepDate} from '../form/slipActions';
+import {textWidth} from './columns';
+import {InputSlot} from './InputSlot';
 import {Problems} from './Problems';
 import {cellName, useSheet} from './sheet';
 
@@ -57,11 +59,13 @@ function BandCell({
       style={[
         styles.window,
         stacked && styles.narrow,
-        field === 'date' && styles.date,
+        field === 'date'
+          ? styles.date
+          : {minWidth: Math.min(textWidth(text, 15) + 14, stacked ? 168 : 240)},
         active && styles.active,
       ]}>
       {active ? (
-        <CellInput label={name} placeholder={text} />
+        <InputSlot label={name} placeholder={text} />
       ) : form.readOnly ? (
         <View style={styles.written}>{written}</View>
       ) : (
@@ -85,27 +89,30 @@ export const Band = memo(function Head({saved}: {saved: Slip | undefined}) {
   const chart = useChart();
   const getBooks = useGetBooks();
   const view = useRef<View>(null);
-  const {type} = form.state.draft;
+  const type = useFormPart(state => state.draft.type);
+  const shared = useFormPart(state => sharedSideOf(state.draft));
+  const passbook = useFormPart(state => !!state.draft.passbook);
   const date = useFormPart(state => state.draft.date);
   const typedDate = useFormPart(state => state.draft.typedDate);
   const preset = useFormPart(state => state.draft.preset);
   const active = useFormPart(state =>
-    state.cell?.line === BAND ? state.cell.field : undefined,
+    state.cell?.line === BAND && state.cell.field !== 'receiptTotal'
+      ? state.cell.field
+      : undefined,
   );
   const problems = useFormPart(state => state.problems).filter(
-    problem => problem.line === BAND,
+    problem => problem.line === BAND && problem.field !== 'receiptTotal',
   );
   useEffect(() => active && reveal(view.current), [active, reveal]);
-  const side = twoSided ? undefined : FIXED_SIDE[type]?.side;
+  const side = twoSided ? undefined : shared;
   const step = (days: number) =>
     !form.readOnly && (
       <IconButton
         icon={days < 0 ? 'menu-left' : 'menu-right'}
         tone="onPrimary"
         label={t(days < 0 ? 'entry.previousDay' : 'entry.nextDay')}
-        onPress={() =>
-          form.edit(draft => withDate(draft, addDays(draft.date, days)))
-        }
+        repeatable
+        onPress={() => stepDate(form, days)}
       />
     );
   const day = (
@@ -147,17 +154,20 @@ export const Band = memo(function Head({saved}: {saved: Slip | undefined}) {
         {side && (
           <View style={[styles.group, styles.fixed]}>
             <Text size="small" tone="onPrimary">
-              {t(`slip.side.${side}`)}
+              {t(passbook ? `entry.bankOn.${side}` : `slip.side.${side}`)}
             </Text>
             <BandCell
               field={ACCOUNT_FIELD[side]}
               active={active && sideOfField(active) ? active : undefined}
-              text={postingName(
-                chart,
-                preset[ACCOUNT_FIELD[side]],
-                preset[SUB_FIELD[side]],
-                language,
-              )}
+              text={
+                (!active && Object.values(preset.typed ?? {})[0]) ||
+                postingName(
+                  chart,
+                  preset[ACCOUNT_FIELD[side]],
+                  preset[SUB_FIELD[side]],
+                  language,
+                )
+              }
             />
           </View>
         )}

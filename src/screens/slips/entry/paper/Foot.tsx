@@ -1,17 +1,18 @@
 import {memo} from 'react';
 import styled from 'styled-components/native';
+import {Button, IconButton} from '@/components/Button';
 import {Text} from '@/components/Text';
 import {accountName} from '@/domain/chart/account';
-import {cashAfter} from '@/domain/entry/warnings';
+import {TOTAL_CELL} from '@/domain/entry/cells';
+import {balanceAfterSlip} from '@/domain/entry/warnings';
 import {yen} from '@/domain/money';
 import {draftTotal, filledLines} from '@/domain/slips/draft';
-import {taxCategoryOf} from '@/domain/slips/draftCheck';
+import {taxCategoryOf} from '@/domain/slips/lineTax';
 import type {Slip} from '@/domain/slips/slip';
 import {TAX_RATES, taxByCategory} from '@/domain/tax';
 import {parseAmount} from '@/domain/typing/amount';
 import {useWords} from '@/i18n/useWords';
-import {useGetBooks} from '@/store/hooks';
-import {useFigures} from '../form/context';
+import {useFigures, useSlipForm} from '../form/context';
 import {AmountDigits} from './AmountDigits';
 import {AMOUNT_WIDTH} from './columns';
 import {useSheet} from './sheet';
@@ -19,8 +20,8 @@ import {useSheet} from './sheet';
 const Strip = styled.View<{$ink: string}>`
   flex-direction: row;
   align-items: center;
-  gap: 10px;
-  min-height: 40px;
+  gap: 6px;
+  min-height: 46px;
   padding-left: 12px;
   border-top-width: 2px;
   border-color: ${({$ink}) => $ink};
@@ -33,8 +34,8 @@ const Notes = styled.View`
   padding: 2px 0;
 `;
 
-const Total = styled.View<{$ink: string}>`
-  min-width: ${AMOUNT_WIDTH}px;
+const Total = styled.View<{$ink: string; $width: number}>`
+  min-width: ${({$width}) => $width}px;
   align-self: stretch;
   justify-content: center;
   padding: 0 8px;
@@ -42,12 +43,34 @@ const Total = styled.View<{$ink: string}>`
   border-color: ${({$ink}) => $ink};
 `;
 
+const EnterTotal = memo(function ReceiptTotalButton() {
+  const {t} = useWords();
+  const form = useSlipForm();
+  const label = t('entry.enterReceiptTotal');
+  const enter = () => form.moveTo(TOTAL_CELL);
+  return useSheet().stacked ? (
+    <IconButton
+      icon="receipt-text-check-outline"
+      label={label}
+      onPress={enter}
+    />
+  ) : (
+    <Button
+      kind="clear"
+      icon="receipt-text-check-outline"
+      title={label}
+      onPress={enter}
+    />
+  );
+});
+
 export const Foot = memo(function Totals({saved}: {saved: Slip | undefined}) {
   const {t, language} = useWords();
   const {ink, stacked} = useSheet();
-  const books = useGetBooks()();
+  const form = useSlipForm();
+  const books = form.books();
   const draft = useFigures();
-  const cash = cashAfter(books, draft, saved);
+  const cash = balanceAfterSlip(books, draft, saved);
   const taxes = taxByCategory(
     filledLines(draft).map(line => ({
       amount: parseAmount(line.amount).value ?? 0,
@@ -81,8 +104,9 @@ export const Foot = memo(function Totals({saved}: {saved: Slip | undefined}) {
             </Text>
           ))}
       </Notes>
+      {!form.readOnly && draft.receiptTotal === undefined && <EnterTotal />}
       {!stacked && label}
-      <Total $ink={ink}>
+      <Total $ink={ink} $width={stacked ? 0 : AMOUNT_WIDTH}>
         {stacked && label}
         <AmountDigits bold text={yen(draftTotal(draft))} />
       </Total>

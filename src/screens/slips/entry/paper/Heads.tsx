@@ -2,7 +2,6 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {Text} from '@/components/Text';
 import {useWords} from '@/i18n/useWords';
-import {columnOf} from './columns';
 import {usePaperStyles} from './paperStyles';
 import {fieldName, useSheet} from './sheet';
 
@@ -17,7 +16,7 @@ export const Heads = memo(function ColumnNames() {
       {sheet.fields.map(field => (
         <View
           key={field}
-          style={[styles.head, columnOf(field, sheet), sheet.rule]}>
+          style={[styles.head, sheet.columns[field], sheet.rule]}>
           <Text
             size="small"
             bold

@@ -8,24 +8,24 @@ import {
   type ReactElement,
 } from 'react';
 import {View} from 'react-native';
-import {Banner} from '@/components/Banner';
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
-import {accountName, findAccount, findSubAccount} from '@/domain/chart/account';
-import {isAccountField, sideOfField} from '@/domain/entry/cells';
+import {isSideField} from '@/domain/entry/cells';
 import {answerStateOf} from '@/domain/guided/lineAnswers';
 import {isEmptyLine} from '@/domain/slips/draft';
-import {taxCategoryOf} from '@/domain/slips/draftCheck';
-import type {LineField, Sides} from '@/domain/slips/rules';
+import {hasNoInvoice, taxCategoryOf} from '@/domain/slips/lineTax';
+import type {LineField} from '@/domain/slips/rules';
 import {useWords} from '@/i18n/useWords';
 import {useChart} from '@/store/hooks';
 import {useTemplatesFor} from '@/screens/guided/useTemplatesFor';
 import {useFormPart, useSlipForm} from '../form/context';
-import {endOfRow} from './columns';
+import {endOfRow, nameIn} from './columns';
 import {GuidedButton} from './GuidedButton';
+import {GuidedNotes} from './GuidedNotes';
 import {LineCell} from './LineCell';
 import {LineMenu} from './LineMenu';
+import {NoInvoiceNote} from './NoInvoiceNote';
 import {usePaperStyles} from './paperStyles';
 import {Problems} from './Problems';
 import {useSheet} from './sheet';
@@ -63,7 +63,7 @@ const LineNumber = memo(function Handle({
   );
 });
 
-export const Line = memo(function Ruled({
+export const Line = memo(function SlipLine({
   index,
 }: {
   index: number;
@@ -76,7 +76,7 @@ export const Line = memo(function Ruled({
   const templatesFor = useTemplatesFor();
   const view = useRef<View>(null);
   const line = useFormPart(state => state.draft.lines[index]);
-  const penIsHere = useFormPart(state => state.cell?.line === index);
+  const isActiveLine = useFormPart(state => state.cell?.line === index);
   const active = useFormPart(state =>
     state.cell?.line === index && !state.guiding ? state.cell.field : undefined,
   );
@@ -84,11 +84,11 @@ export const Line = memo(function Ruled({
     problem => problem.line === index,
   );
   const filled = !isEmptyLine(line, form.state.draft.preset);
-  const shown = filled || penIsHere;
+  const shown = filled || isActiveLine;
   const {reveal} = sheet;
   useEffect(
-    () => (penIsHere ? reveal(view.current) : undefined),
-    [penIsHere, active, problems.length, reveal],
+    () => (isActiveLine ? reveal(view.current) : undefined),
+    [isActiveLine, active, problems.length, reveal],
   );
 
   const answers = filled ? answerStateOf(line) : 'unanswered';
@@ -99,12 +99,9 @@ export const Line = memo(function Ruled({
   );
 
   function textOf(field: LineField): string {
-    if (sideOfField(field)) {
-      const id = line[field as keyof Sides];
-      const account = isAccountField(field) && findAccount(chart, id);
-      return account
-        ? accountName(account, language)
-        : (findSubAccount(chart, id)?.name ?? '');
+    if (isSideField(field)) {
+      const typed = field === active ? undefined : line.typed?.[field];
+      return typed ?? nameIn(chart, line, field, language);
     }
     if (field === 'taxCategory') {
       const known =
@@ -133,7 +130,7 @@ export const Line = memo(function Ruled({
                 field={field}
                 text={shown ? textOf(field) : ''}
                 active={field === active}
-                marked={penIsHere && !active && field === 'description'}
+                marked={isActiveLine && !active && field === 'description'}
                 wrong={problems.some(problem => problem.field === field)}>
                 {field === 'description' && guidedButton}
               </LineCell>
@@ -149,9 +146,8 @@ export const Line = memo(function Ruled({
         </View>
       </View>
       {!sheet.stacked && <Problems problems={problems} />}
-      {answers === 'outdated' && (
-        <Banner tone="warning" text={t('entry.answersOutdated')} />
-      )}
+      {filled && hasNoInvoice(chart, line) && <NoInvoiceNote />}
+      {filled && <GuidedNotes line={index} />}
     </View>
   );
 });

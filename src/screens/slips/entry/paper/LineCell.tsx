@@ -7,8 +7,8 @@ import type {LineField} from '@/domain/slips/rules';
 import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from '../form/context';
 import {AmountDigits, PlaceRules} from './AmountDigits';
-import {CellInput} from './CellInput';
-import {columnOf} from './columns';
+import {isLongName} from './columns';
+import {InputSlot} from './InputSlot';
 import {usePaperStyles} from './paperStyles';
 import {cellName, fieldName, useSheet} from './sheet';
 
@@ -49,12 +49,7 @@ export const LineCell = memo(function Box({
     sideOfField(field);
   const small =
     field === 'taxCategory' ||
-    text.length >
-      (field === 'description'
-        ? LONG_TEXT
-        : sheet.twoSided && !sheet.stacked
-          ? 6
-          : 8);
+    (field === 'description' ? text.length > LONG_TEXT : isLongName(text));
   const written =
     field === 'amount' && text ? (
       <AmountDigits text={text} />
@@ -70,7 +65,7 @@ export const LineCell = memo(function Box({
       ref={active ? sheet.activeCell : undefined}
       style={[
         styles.cell,
-        columnOf(field, sheet),
+        sheet.columns[field],
         sheet.rule,
         sheet.stacked && styles.stackedCell,
         (active || marked) && styles.active,
@@ -85,7 +80,8 @@ export const LineCell = memo(function Box({
       ) : null}
       <View style={[styles.content, !!children && styles.shared]}>
         {active ? (
-          <CellInput
+          <InputSlot
+            wraps={field === 'description'}
             label={name}
             placeholder={
               text ||

@@ -1,68 +1,108 @@
-import {memo, useMemo} from 'react';
+import {memo, useCallback, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import styled from 'styled-components/native';
 import {fieldsOf, linesInUse, sidesInLines} from '@/domain/entry/cells';
-import {SIDES, freeSides, type Slip} from '@/domain/slips/slip';
+import type {Side, Slip} from '@/domain/slips/slip';
+import {useWords} from '@/i18n/useWords';
+import {useChart} from '@/store/hooks';
 import {useTheme} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 import {useFormPart, useSlipForm} from '../form/context';
 import {useEntryLayout} from '../useEntryLayout';
 import {Band} from './Band';
+import {columnsFor, nameWidths} from './columns';
 import {Foot} from './Foot';
 import {Heads} from './Heads';
 import {Line} from './Line';
 import {SheetContext, type Sheet} from './sheet';
+import {SlipInput, type SlipInputHandle} from './SlipInput';
 import {SpareLines} from './SpareLines';
+import {TotalRow} from './TotalRow';
 import {useReveal} from './useReveal';
 
-/** Gives up its height before the panel does, down to a few lines. */
-const Leaf = styled.View<{$ink: string}>`
-  flex-shrink: 1000;
-  min-height: 104px;
+const BORDER = 2;
+const FOOT_HEIGHT = 48;
+
+/** Gives up its height before anything else does, down to one row. */
+const Frame = styled.View<{$ink: string}>`
+  flex-shrink: 1;
+  min-height: ${TOUCH + 2 * BORDER}px;
   overflow: hidden;
-  border: 2px solid ${({$ink}) => $ink};
+  border: ${BORDER}px solid ${({$ink}) => $ink};
   border-radius: 3px;
   background-color: ${({theme}) => theme.colors.paper};
 `;
 
 interface Props {
   saved: Slip | undefined;
-  /** An on-screen keyboard has left little height, and the line being written needs it all. */
-  cramped: boolean;
   save(then: 'leave'): void;
+  onClearLine(line: number): void;
 }
 
-export const Paper = memo(function Slipsheet({saved, cramped, save}: Props) {
+export const Paper = memo(function Slipsheet({
+  saved,
+  save,
+  onClearLine,
+}: Props) {
+  const {language} = useWords();
   const form = useSlipForm();
-  const {type} = form.state.draft;
-  const ink = useTheme().inks[type];
+  const chart = useChart();
+  const ink = useTheme().inks[useFormPart(state => state.draft.type)];
   const stacked = useEntryLayout().layout === 'phone';
-  const twoSided = useFormPart(state => sidesInLines(state.draft).length === 2);
+  // Joined, since a selected list would be a new one at every keystroke.
+  const sides = useFormPart(state => sidesInLines(state.draft).join());
+  const widths = useFormPart(state =>
+    nameWidths(chart, state.draft, language).join(),
+  );
   const count = useFormPart(({draft, cell}) =>
     Math.max(1, (cell?.line ?? 0) + 1, linesInUse(draft)),
   );
+  const input = useRef<SlipInputHandle>(null);
   const {reveal, activeCell, content, scrollProps} = useReveal();
-  const sheet = useMemo<Sheet>(
-    () => ({
+  const sheet = useMemo<Sheet>(() => {
+    const shown = sides.split(',') as Side[];
+    const twoSided = shown.length === 2;
+    return {
       ink,
       ...StyleSheet.create({rule: {borderColor: `${ink}55`}}),
-      fields: fieldsOf(twoSided ? SIDES : freeSides(type)),
+      fields: fieldsOf(shown),
+      columns: columnsFor(widths.split(',').map(Number), stacked, twoSided),
       twoSided,
       stacked,
       reveal,
       activeCell,
-      goOn: () => form.goOn() || save('leave'),
-    }),
-    [form, ink, activeCell, reveal, save, stacked, twoSided, type],
-  );
+      input,
+      clearLine: onClearLine,
+    };
+  }, [ink, activeCell, onClearLine, reveal, sides, stacked, widths]);
+  const enter = useCallback(() => form.goOn() || save('leave'), [form, save]);
+
+  // The line being written comes before the foot when there is not room for both.
+  const [footFits, setFootFits] = useState(true);
+  const rows = stacked ? 3 + Number(sheet.twoSided) : 1;
   return (
     <SheetContext value={sheet}>
-      <Leaf $ink={ink}>
+      <Frame
+        $ink={ink}
+        onLayout={({nativeEvent}) =>
+          setFootFits(
+            nativeEvent.layout.height >=
+              rows * TOUCH + FOOT_HEIGHT + 2 * BORDER,
+          )
+        }>
         <ScrollView
           {...scrollProps}
           tabIndex={form.readOnly ? 0 : undefined}
           keyboardShouldPersistTaps="always">
-          <View ref={content} collapsable={false}>
+          <View
+            ref={content}
+            collapsable={false}
+            onLayout={() => input.current?.follow()}>
+            {!form.readOnly && (
+              <SlipInput ref={input} content={content} onEnter={enter} />
+            )}
             <Band saved={saved} />
+            <TotalRow />
             {!stacked && <Heads />}
             {Array.from({length: count}, (_, index) => (
               <Line key={index} index={index} />
@@ -70,8 +110,8 @@ export const Paper = memo(function Slipsheet({saved, cramped, save}: Props) {
             <SpareLines from={count} />
           </View>
         </ScrollView>
-        {!cramped && <Foot saved={saved} />}
-      </Leaf>
+        {footFits && <Foot saved={saved} />}
+      </Frame>
     </SheetContext>
   );
 });

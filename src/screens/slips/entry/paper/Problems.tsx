@@ -1,8 +1,12 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {Button} from '@/components/Button';
 import {ErrorText} from '@/components/Field';
+import {Fill, Row} from '@/components/layout';
 import {useWords} from '@/i18n/useWords';
+import {useSlipForm} from '../form/context';
 import type {CellProblem} from '../form/shownProblems';
+import {addTypedName} from '../form/slipActions';
 import {usePaperStyles} from './paperStyles';
 
 /** Directly under the cells that they are about, which are framed as well. */
@@ -11,12 +15,25 @@ export function Problems({
 }: {
   problems: readonly CellProblem[];
 }): ReactElement | null {
-  const {explain} = useWords();
+  const {t, explain} = useWords();
   const styles = usePaperStyles();
+  const form = useSlipForm();
   return problems.length ? (
     <View style={styles.problems}>
       {problems.map(problem => (
-        <ErrorText key={problem.field}>{explain(problem)}</ErrorText>
+        <Row key={problem.field} gap={4}>
+          <Fill>
+            <ErrorText>{explain(problem)}</ErrorText>
+          </Fill>
+          {problem.code === 'entry.notInChart' && (
+            <Button
+              kind="clear"
+              icon="plus"
+              title={t('entry.addTypedName')}
+              onPress={() => addTypedName(form, problem)}
+            />
+          )}
+        </Row>
       ))}
     </View>
   ) : null;

@@ -7,7 +7,6 @@ import {MAX_LINES} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from '../form/context';
 import {PlaceRules} from './AmountDigits';
-import {columnOf} from './columns';
 import {usePaperStyles} from './paperStyles';
 import {cellName, useSheet} from './sheet';
 
@@ -42,7 +41,7 @@ export const SpareLines = memo(function Spare({from}: {from: number}) {
           const cell = {line: from, field};
           const style = [
             styles.spare,
-            sheet.stacked ? styles.content : columnOf(field, sheet),
+            sheet.stacked ? styles.content : sheet.columns[field],
             sheet.rule,
           ];
           const rules = field === 'amount' && <PlaceRules ink={sheet.ink} />;

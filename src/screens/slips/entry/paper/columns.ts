@@ -1,16 +1,74 @@
 import {PixelRatio, StyleSheet, type ViewStyle} from 'react-native';
+import {
+  accountName,
+  findAccount,
+  findSubAccount,
+  type Chart,
+} from '@/domain/chart/account';
 import {isAccountField, sideOfField, type Cell} from '@/domain/entry/cells';
-import type {LineField} from '@/domain/slips/rules';
+import {SIDE_FIELDS, type Draft} from '@/domain/slips/draft';
+import type {LineField, Sides} from '@/domain/slips/rules';
 import {SUB_FIELD} from '@/domain/slips/slip';
+import type {Language} from '@/domain/text';
 import {TOUCH} from '@/theme/theme';
-import type {Sheet} from './sheet';
 
 /** Amounts grow with the device's text size, up to the limit that `Text` sets. */
 export const TEXT_SCALE = Math.min(PixelRatio.getFontScale(), 1.6);
 export const AMOUNT_WIDTH = 138 * TEXT_SCALE;
 export const LINE_NUMBER_WIDTH = TOUCH;
 
-/** A width that does not depend on the content, so that every row has the same columns. */
+const CELL_PADDING = 18;
+/** Widths go up in steps, so that most names leave the columns as they are. */
+const WIDTH_STEP = 16;
+const WIDEST_NAME = 208;
+
+export type Columns = Record<LineField, ViewStyle>;
+
+/** An estimate, in points: Japanese characters are square, and Latin ones a little over half as wide. */
+export function textWidth(text: string, fontSize: number): number {
+  let ems = 0;
+  for (let at = 0; at < text.length; at++) {
+    ems += text.charCodeAt(at) < 0x2000 ? 0.56 : 1;
+  }
+  return ems * fontSize * TEXT_SCALE;
+}
+
+/** The account or sub-account that a cell holds. */
+export function nameIn(
+  chart: Chart,
+  line: Sides,
+  field: keyof Sides,
+  language: Language,
+): string {
+  const account = isAccountField(field) && findAccount(chart, line[field]);
+  return account
+    ? accountName(account, language)
+    : (findSubAccount(chart, line[field])?.name ?? '');
+}
+
+/** A long name is set smaller. */
+export const isLongName = (name: string): boolean =>
+  textWidth(name, 1) > 6 * TEXT_SCALE;
+
+/** What the longest name in each of `SIDE_FIELDS` needs to stand on one line. */
+export function nameWidths(
+  chart: Chart,
+  {lines}: Draft,
+  language: Language,
+): number[] {
+  return SIDE_FIELDS.map(field => {
+    let widest = 0;
+    for (const line of lines) {
+      const name = line[field] ? nameIn(chart, line, field, language) : '';
+      widest = Math.max(widest, textWidth(name, isLongName(name) ? 13 : 15));
+    }
+    const least = isAccountField(field) ? 112 : 48;
+    const steps = Math.ceil((widest + CELL_PADDING) / WIDTH_STEP);
+    return Math.min(Math.max(steps * WIDTH_STEP, least), WIDEST_NAME);
+  });
+}
+
+/** A width that does not depend on one line's content, so that every row has the same columns. */
 const column = (flexBasis: number, flexGrow: number): ViewStyle => ({
   flexBasis,
   flexGrow,
@@ -18,37 +76,46 @@ const column = (flexBasis: number, flexGrow: number): ViewStyle => ({
   minWidth: 0,
 });
 
-const wide = StyleSheet.create({
-  account: column(128, 2),
-  sub: column(80, 3),
-  narrowAccount: column(110, 2),
-  narrowSub: column(64, 3),
-  description: column(180, 12),
-  taxCategory: column(74, 1),
-  amount: {width: AMOUNT_WIDTH},
-});
+/** An account and its sub-account share a row by what their names need. */
+function stackedPair(account: number, sub: number): [ViewStyle, ViewStyle] {
+  const needed = Math.round((100 * account) / (account + sub));
+  const share = sub > 96 ? Math.min(Math.max(needed, 36), 60) : 60;
+  return [{width: `${share}%`}, {width: `${100 - share}%`}];
+}
 
-const stacked = StyleSheet.create({
-  account: {width: '60%'},
-  sub: {width: '40%'},
-  description: {width: '100%'},
-  taxCategory: {width: '40%'},
-  amount: {width: '60%'},
-});
+/** The name of its side, which a stacked account has before it. */
+const SIDE_LABEL_WIDTH = 40;
+
+export function columnsFor(
+  [debit, debitSub, credit, creditSub]: number[],
+  stacked: boolean,
+  twoSided: boolean,
+): Columns {
+  const pair = (account: number, sub: number) =>
+    stacked
+      ? stackedPair(account + (twoSided ? SIDE_LABEL_WIDTH : 0), sub)
+      : [column(account, 2), column(twoSided ? sub : Math.max(sub, 96), 2)];
+  const [debitAccountId, debitSubId] = pair(debit, debitSub);
+  const [creditAccountId, creditSubId] = pair(credit, creditSub);
+  return StyleSheet.create({
+    debitAccountId,
+    debitSubId,
+    creditAccountId,
+    creditSubId,
+    // Prose may wrap anywhere, so it gives way before the names do.
+    description: stacked
+      ? {width: '100%'}
+      : {...column(200, 12), flexShrink: 40, minWidth: 104},
+    taxCategory: stacked ? {width: '40%'} : column(74, 1),
+    amount: {width: stacked ? '60%' : AMOUNT_WIDTH},
+  });
+}
 
 /** The last cell of the row that holds this one, in a stacked line. */
 export function endOfRow(field: Cell['field']): Cell['field'] {
   const side = sideOfField(field);
-  return side ? SUB_FIELD[side] : field === 'taxCategory' ? 'amount' : field;
-}
-
-export function columnOf(field: LineField, sheet: Sheet): ViewStyle {
-  const columns = sheet.stacked ? stacked : wide;
-  if (!sideOfField(field)) {
-    return columns[field as 'description' | 'taxCategory' | 'amount'];
+  if (side) {
+    return SUB_FIELD[side];
   }
-  if (sheet.twoSided && !sheet.stacked) {
-    return isAccountField(field) ? wide.narrowAccount : wide.narrowSub;
-  }
-  return isAccountField(field) ? columns.account : columns.sub;
+  return field === 'taxCategory' ? 'amount' : field;
 }

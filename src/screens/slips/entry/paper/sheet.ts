@@ -8,6 +8,8 @@ import {
   type Cell,
 } from '@/domain/entry/cells';
 import type {LineField} from '@/domain/slips/rules';
+import type {Columns} from './columns';
+import type {SlipInputHandle} from './SlipInput';
 
 /** What every cell of one slip shares. */
 export interface Sheet {
@@ -16,12 +18,13 @@ export interface Sheet {
   rule: ViewStyle;
   /** Left to right. */
   fields: readonly LineField[];
+  columns: Columns;
   /** Both sides are in the lines, so accounts are named by their side. */
   twoSided: boolean;
   /** On a phone a line is a block of rows. */
   stacked: boolean;
-  /** Enter in a cell. */
-  goOn(): void;
+  input: RefObject<SlipInputHandle | null>;
+  clearLine(line: number): void;
   /** Scrolls the slip until this view can be seen. */
   reveal(view: View | null): void;
   /** For the active cell. */
@@ -37,6 +40,9 @@ export function fieldName(
   withSide: boolean,
 ): string {
   const side = sideOfField(field);
+  if (field === 'receiptTotal') {
+    return t('entry.receiptTotal');
+  }
   if (!side) {
     return t(
       `slip.${field as 'date' | 'description' | 'taxCategory' | 'amount'}`,

@@ -1,0 +1,179 @@
+import {
+  memo,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type Ref,
+  type RefObject,
+} from 'react';
+import {Platform, TextInput, View} from 'react-native';
+import {useIsUnderDialog} from '@/components/DialogStack';
+import {isAmountField} from '@/domain/entry/cells';
+import {createTextInputControl} from '@/services/device/textInput';
+import {themedStyles, useTheme} from '@/theme/styles';
+import {FONTS} from '@/theme/theme';
+import {useFormPart, useSlipForm} from '../form/context';
+import type {FormState} from '../form/SlipForm';
+
+const NUMBER_KEYBOARD =
+  Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
+
+/** The empty place that the active cell leaves for the input. */
+export interface Slot {
+  view: View | null;
+  label: string;
+  placeholder: string;
+}
+
+export interface SlipInputHandle {
+  moveTo(slot: Slot): void;
+  /** Lies over its slot again after the paper has been laid out. */
+  follow(): void;
+}
+
+interface Props {
+  ref: Ref<SlipInputHandle>;
+  /** The paper, in which it is placed. */
+  content: RefObject<View | null>;
+  onEnter(): void;
+}
+
+const isNumeric = ({cell}: FormState): boolean =>
+  isAmountField(cell?.field) || cell?.field === 'date';
+
+/**
+ * The one text input of a slip. It stays mounted and lies over the active cell,
+ * so no key is lost between cells. It has one line, since iOS underlines Japanese composition only there.
+ */
+export const SlipInput = memo(function Input({ref, content, onEnter}: Props) {
+  const form = useSlipForm();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const input = useRef<TextInput>(null);
+  const slotView = useRef<View>(null);
+  const control = useMemo(
+    () => createTextInputControl(() => input.current),
+    [],
+  );
+  const [names, setNames] = useState({label: '', placeholder: ''});
+  const [box, setBox] = useState({left: 0, top: 0, width: 1, height: 1});
+  const covered = useIsUnderDialog();
+  const guiding = useFormPart(state => state.guiding);
+  const shown = useFormPart(state => !!state.cell) && !guiding;
+  const numeric = useFormPart(isNumeric);
+  const amount = useFormPart(state => isAmountField(state.cell?.field));
+  const keyboard = useFormPart(state => state.keyboard);
+  const revision = useFormPart(state => state.revision);
+
+  useImperativeHandle(ref, () => {
+    const follow = () => {
+      if (content.current) {
+        slotView.current?.measureLayout(
+          content.current,
+          (left, top, width, height) =>
+            setBox(now =>
+              now.left === left &&
+              now.top === top &&
+              now.width === width &&
+              now.height === height
+                ? now
+                : {left, top, width, height},
+            ),
+        );
+      }
+    };
+    return {
+      follow,
+      moveTo({view, ...slotNames}) {
+        slotView.current = view;
+        setNames(slotNames);
+        follow();
+      },
+    };
+  }, [content]);
+
+  // At once, and not when the paper is drawn: the next key may come before that.
+  useLayoutEffect(() => {
+    let written: number | undefined;
+    const write = () => {
+      const {state} = form;
+      if (state.revision !== written) {
+        written = state.revision;
+        control.write(state.text, state.fresh && isNumeric(state));
+      }
+    };
+    write();
+    return form.subscribe(write);
+  }, [form, control]);
+
+  useEffect(() => {
+    if (!guiding && !covered) {
+      control.focus();
+    }
+  }, [control, covered, guiding, revision]);
+
+  const appliedKeyboard = useRef(keyboard);
+  useEffect(() => {
+    if (appliedKeyboard.current !== keyboard) {
+      appliedKeyboard.current = keyboard;
+      control.applyKeyboard();
+    }
+  }, [control, keyboard]);
+
+  const touch = () => {
+    if (amount) {
+      form.hidePanel(false);
+    } else if (!keyboard) {
+      form.showKeyboard(true);
+    }
+  };
+  return (
+    <View style={[styles.place, box, !shown && styles.unseen]}>
+      <TextInput
+        ref={input}
+        id="slipCell"
+        aria-label={shown ? names.label : undefined}
+        aria-hidden={!shown}
+        tabIndex={shown ? 0 : -1}
+        autoCapitalize="none"
+        autoComplete="off"
+        maxFontSizeMultiplier={1.6}
+        placeholder={names.placeholder}
+        placeholderTextColor={colors.muted}
+        showSoftInputOnFocus={keyboard}
+        keyboardType={numeric ? NUMBER_KEYBOARD : 'default'}
+        returnKeyType="next"
+        submitBehavior="submit"
+        // The browser goes by this one, and a device by the line above.
+        blurOnSubmit={false}
+        onChange={({nativeEvent}) => control.count(nativeEvent.eventCount)}
+        onChangeText={text => form.type(control.read(text))}
+        onSubmitEditing={onEnter}
+        onTouchEnd={touch}
+        style={[styles.input, amount && styles.amount]}
+      />
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({colors}) => ({
+  // Mounted before the cells, which call it as they appear, and drawn over them.
+  place: {position: 'absolute', zIndex: 1},
+  unseen: {opacity: 0, pointerEvents: 'none'},
+  input: {
+    width: '100%',
+    height: '100%',
+    paddingHorizontal: 8,
+    paddingVertical: 0,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+    color: colors.text,
+    includeFontPadding: false,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  amount: {textAlign: 'right', fontSize: 17},
+}));
