@@ -25,6 +25,8 @@ interface Props {
   footer?: ReactNode;
   /** Wide and tall, for children that bring their own list. */
   large?: boolean;
+  /** For many chips. */
+  wide?: boolean;
   children: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function Dialog({
   onClose,
   footer,
   large,
+  wide,
   children,
 }: Props): ReactElement {
   const {t} = useWords();
@@ -60,7 +63,7 @@ export function Dialog({
               onPress={() => guard(onClose)}
             />
           )}
-          <View style={[styles.box, large && styles.large]}>
+          <View style={[styles.box, wide && styles.wide, large && styles.large]}>
             <Row style={styles.head}>
               <Heading grow>{title}</Heading>
               <IconButton
@@ -183,6 +186,7 @@ const useStyles = themedStyles(({colors}) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.dialog,
   },
+  wide: {maxWidth: 640},
   large: {maxWidth: 860, maxHeight: 900, flex: 1},
   head: {paddingLeft: 16, paddingRight: 4, paddingVertical: 4},
   body: {paddingHorizontal: 16, paddingBottom: 16, gap: 12},

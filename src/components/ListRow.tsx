@@ -15,6 +15,7 @@ interface Props {
   danger?: boolean;
   onPress?(): void;
   /** Beside the pressable part, so it may be a control of its own. */
+  before?: ReactNode;
   after?: ReactNode;
   /** Shows that the row leads to another screen. */
   chevron?: boolean;
@@ -28,6 +29,7 @@ export function ListRow({
   icon,
   danger,
   onPress,
+  before,
   after,
   chevron,
 }: Props): ReactElement {
@@ -51,6 +53,7 @@ export function ListRow({
   );
   return (
     <View style={styles.row}>
+      {before}
       {onPress ? (
         <Touchable onPress={() => onPress()} style={styles.main}>
           {content}

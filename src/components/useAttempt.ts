@@ -23,7 +23,11 @@ export function useQuickAttempt(): Attempt {
     try {
       await job();
     } catch (error) {
-      setFailure(error);
+      // A 401 brings up the sign-in form, which says so itself. Kept here, the words would outlive their cause.
+      const {code, status} = (error ?? {}) as {code?: string; status?: number};
+      if (code !== 'api.signInNeeded' || status !== 401) {
+        setFailure(error);
+      }
     } finally {
       running.current = false;
     }

@@ -5,10 +5,9 @@ import {
 } from '@react-navigation/native';
 import {useEffect, useMemo, type ReactElement} from 'react';
 import {AppState} from 'react-native';
-import {Pending} from '@/components/EmptyState';
-import {Screen} from '@/components/Screen';
 import {useWords} from '@/i18n/useWords';
 import {useSignInPrompt} from '@/screens/auth/useSignInPrompt';
+import {OpeningScreen} from '@/screens/setup/OpeningScreen';
 import {RecoveryScreen} from '@/screens/setup/RecoveryScreen';
 import {startBackgroundWork} from '@/store/background';
 import {syncWithFirm} from '@/store/firmSync';
@@ -60,11 +59,5 @@ export function Root(): ReactElement {
       />
     );
   }
-  return problem ? (
-    <RecoveryScreen problem={problem} />
-  ) : (
-    <Screen within="bare">
-      <Pending />
-    </Screen>
-  );
+  return problem ? <RecoveryScreen problem={problem} /> : <OpeningScreen />;
 }
