@@ -1,5 +1,6 @@
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
   useState,
@@ -22,10 +23,12 @@ export interface Toast {
   failed?: boolean;
 }
 
-const ToastContext = createContext<(toast: Toast) => void>(() => {});
+/** Returns the way to put that toast away, which leaves a later one alone. */
+export type ShowToast = (toast: Toast) => () => void;
 
-export const useToast = (): ((toast: Toast) => void) =>
-  useContext(ToastContext);
+const ToastContext = createContext<ShowToast>(() => () => {});
+
+export const useToast = (): ShowToast => useContext(ToastContext);
 
 /** Over the header, where it covers no button that the user is about to press. A tap puts it away. */
 export function ToastProvider({children}: {children: ReactNode}): ReactElement {
@@ -43,9 +46,13 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
       return () => clearTimeout(timer);
     }
   }, [toast]);
+  const show = useCallback<ShowToast>(shown => {
+    setToast(shown);
+    return () => setToast(now => (now === shown ? null : now));
+  }, []);
   const action = toast?.action;
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={show}>
       {children}
       {toast && (
         <View style={[styles.place, {top: top + 4}]}>

@@ -1,3 +1,4 @@
+export * as amounts from './amounts';
 export * as api from './api';
 export * as auth from './auth';
 export * as backup from './backup';
@@ -16,6 +17,7 @@ export * as journalExport from './journalExport';
 export * as list from './list';
 export * as newSlip from './newSlip';
 export * as oldBooks from './oldBooks';
+export * as pickLists from './pickLists';
 export * as receipts from './receipts';
 export * as settings from './settings';
 export * as setup from './setup';
