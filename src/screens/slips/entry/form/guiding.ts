@@ -3,8 +3,7 @@ import {isComplete, resultOf} from '@/domain/guided/interview';
 import type {SlipForm} from './SlipForm';
 
 export function startGuided(form: SlipForm, line: number): void {
-  form.moveTo({line, field: 'description'});
-  form.update({guiding: true});
+  form.startGuiding(line);
 }
 
 /**
