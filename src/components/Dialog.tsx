@@ -63,7 +63,8 @@ export function Dialog({
               onPress={() => guard(onClose)}
             />
           )}
-          <View style={[styles.box, wide && styles.wide, large && styles.large]}>
+          <View
+            style={[styles.box, wide && styles.wide, large && styles.large]}>
             <Row style={styles.head}>
               <Heading grow>{title}</Heading>
               <IconButton

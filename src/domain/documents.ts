@@ -11,6 +11,7 @@ import {NO_OLD_BOOKS, oldBooksSchema} from './oldBooks/oldBooks';
 import {noneOfTheseSchema} from './guided/lineFields';
 import {deletionSchema} from './sending/descent';
 import {conflictSchema} from './sending/conflict';
+import {givenSchema} from './readyMade/memory';
 
 /** The parts of the books that are stored whole, each as one value. */
 export const documentsSchema = z.object({
@@ -31,6 +32,7 @@ export const documentsSchema = z.object({
   noneOfThese: noneOfTheseSchema,
   deletions: z.array(deletionSchema),
   conflicts: z.array(conflictSchema),
+  readyMade: z.array(givenSchema),
 });
 export type Documents = z.infer<typeof documentsSchema>;
 
@@ -52,4 +54,5 @@ export const emptyDocuments = (): Omit<Documents, 'business' | 'accounts'> => ({
   noneOfThese: [],
   deletions: [],
   conflicts: [],
+  readyMade: [],
 });

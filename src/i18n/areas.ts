@@ -18,6 +18,7 @@ export * as list from './list';
 export * as newSlip from './newSlip';
 export * as oldBooks from './oldBooks';
 export * as pickLists from './pickLists';
+export * as readyMade from './readyMade';
 export * as receipts from './receipts';
 export * as settings from './settings';
 export * as setup from './setup';

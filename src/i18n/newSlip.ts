@@ -7,8 +7,10 @@ export const en = {
     purchase: 'Bought goods to sell',
     transfer: 'Any two accounts',
   },
-  paidFrom: 'Paid, but not in cash?',
+  paidFrom: 'Through a bank, a card or another purse',
   card: 'Credit card',
+  addCard: 'Add a card',
+  cardName: 'Name of the card',
   owner: 'Owner’s pocket',
   copyPast: 'Copy a past slip',
 };
@@ -22,8 +24,10 @@ export const ja: typeof en = {
     purchase: '商品を仕入れた',
     transfer: '借方・貸方を自由に',
   },
-  paidFrom: '現金以外で支払ったとき',
+  paidFrom: '通帳・カードなど、現金以外のとき',
   card: 'クレジットカード',
+  addCard: 'カードを追加',
+  cardName: 'カードの名前',
   owner: '個人のお金で立替',
   copyPast: '過去の伝票をコピー',
 };

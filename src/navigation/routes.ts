@@ -19,6 +19,7 @@ import {useAppSelector} from '@/store/hooks';
 import {selectIsStaff} from '@/store/role';
 import {HomeTabs} from './HomeTabs';
 import {pushedOptions} from './options';
+import {ReadyMadeScreen} from '@/screens/slips/readyMade/ReadyMadeScreen';
 
 const bare = {headerShown: false};
 
@@ -39,6 +40,7 @@ export const RootStack = createNativeStackNavigator({
         Home: {screen: HomeTabs, options: bare},
 
         Entry: {screen: EntryScreen, options: bare},
+        ReadyMade: ReadyMadeScreen,
 
         Receipt: ReceiptScreen,
         Send: SendScreen,

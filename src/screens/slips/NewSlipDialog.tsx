@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {Chip, Chips} from '@/components/Chip';
@@ -6,14 +7,19 @@ import {Dialog} from '@/components/Dialog';
 import {Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
+import type {Day} from '@/domain/calendar';
 import {accountName} from '@/domain/chart/account';
+import {passbookDraft} from '@/domain/entry/passbook';
+import {kindsFor} from '@/domain/readyMade/kinds';
 import {newDraft, type Draft} from '@/domain/slips/draft';
-import {waysToPay} from '@/domain/slips/paidFrom';
+import {waysToPay, type PaidFrom} from '@/domain/slips/paidFrom';
 import {SLIP_TYPES, type SlipType} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
-import {useAppDispatch, useChart} from '@/store/hooks';
+import {useAppDispatch, useAppSelector} from '@/store/hooks';
 import {refreshToday} from '@/store/opening';
+import {selectBooks} from '@/store/state';
 import {themedStyles, useTheme} from '@/theme/styles';
+import {CardDialog} from './readyMade/CardDialog';
 
 const WAY_ICONS = {
   pettyCash: 'wallet-outline',
@@ -25,6 +31,7 @@ const WAY_ICONS = {
 interface Props {
   /** An empty slip dated today. */
   onChoose(draft: Draft): void;
+  /** Given on the slip list, which also offers the ready-made slips. A receipt offers neither. */
   onCopyPast?(): void;
   onClose(): void;
 }
@@ -38,20 +45,26 @@ export function NewSlipDialog({
   const {bands} = useTheme();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const chart = useChart();
-  const choose = (type: SlipType, creditAccountId?: string) => {
+  const navigation = useNavigation();
+  const books = useAppSelector(selectBooks);
+  const [addingCard, setAddingCard] = useState(false);
+  const start = (draftOn: (today: Day) => Draft) => {
     onClose();
-    onChoose(
-      newDraft(
-        chart,
-        type,
-        dispatch(refreshToday()),
-        creditAccountId ? {creditAccountId} : {},
-      ),
-    );
+    onChoose(draftOn(dispatch(refreshToday())));
   };
+  const choose = (type: SlipType) =>
+    start(today => newDraft(books, type, today));
+  const payFrom = ({way, account, sub}: PaidFrom) =>
+    start(today =>
+      way === 'bank'
+        ? passbookDraft(books, today, account.id)
+        : newDraft(books, 'transfer', today, {
+            creditAccountId: account.id,
+            creditSubId: sub?.id ?? null,
+          }),
+    );
   return (
-    <Dialog title={t('newSlip.title')} onClose={onClose}>
+    <Dialog wide title={t('newSlip.title')} onClose={onClose}>
       <Row wrap align="stretch">
         {SLIP_TYPES.map(type => (
           <Touchable
@@ -75,20 +88,46 @@ export function NewSlipDialog({
           {t('newSlip.paidFrom')}
         </Text>
         <Chips>
-          {waysToPay(chart).map(({way, account}) => (
+          {waysToPay(books).map(from => (
             <Chip
-              key={account.id}
-              icon={WAY_ICONS[way]}
+              key={from.sub?.id ?? from.account.id}
+              icon={WAY_ICONS[from.way]}
               label={
-                way === 'card' || way === 'owner'
-                  ? t(`newSlip.${way}`)
-                  : accountName(account, language)
+                from.sub?.name ??
+                (from.way === 'card' || from.way === 'owner'
+                  ? t(`newSlip.${from.way}`)
+                  : accountName(from.account, language))
               }
-              onPress={() => choose('transfer', account.id)}
+              onPress={() => payFrom(from)}
             />
           ))}
+          <Chip
+            icon="plus"
+            label={t('newSlip.addCard')}
+            onPress={() => setAddingCard(true)}
+          />
         </Chips>
       </Column>
+      {onCopyPast && (
+        <Column gap={2}>
+          <Text size="small" tone="muted" bold>
+            {t('readyMade.heading')}
+          </Text>
+          <Chips>
+            {kindsFor(books.business.entityType).map(kind => (
+              <Chip
+                key={kind}
+                label={t(`readyMade.kind.${kind}`)}
+                onPress={() => {
+                  onClose();
+                  navigation.navigate('ReadyMade', {kind});
+                }}
+              />
+            ))}
+          </Chips>
+        </Column>
+      )}
+      {addingCard && <CardDialog onClose={() => setAddingCard(false)} />}
       {onCopyPast && (
         <Button
           kind="outline"
@@ -107,7 +146,7 @@ export function NewSlipDialog({
 const useStyles = themedStyles(({colors}) => ({
   slip: {
     flexGrow: 1,
-    flexBasis: '40%',
+    flexBasis: 140,
     borderWidth: 1,
     borderRadius: 4,
     overflow: 'hidden',

@@ -1,0 +1,33 @@
+import {useMemo, type ReactElement} from 'react';
+import {Chip, Chips} from '@/components/Chip';
+import {defaultAccountId} from '@/domain/chart/defaultChart';
+import {search, searchKey} from '@/domain/search/match';
+import {useBooksPart} from '@/store/hooks';
+
+const MOST_SHOWN = 8;
+
+interface Props {
+  code: string;
+  typed: string;
+  onPick(name: string): void;
+}
+
+/** The account's sub-accounts that match, so that one customer is not added under two spellings. */
+export function NameOffers({code, typed, onPick}: Props): ReactElement {
+  const subAccounts = useBooksPart('subAccounts');
+  const offered = useMemo(() => {
+    const accountId = defaultAccountId(code);
+    return subAccounts
+      .filter(sub => sub.accountId === accountId && !sub.hidden)
+      .map(sub => ({sub, key: searchKey(sub.name)}));
+  }, [subAccounts, code]);
+  return (
+    <Chips scroll>
+      {search(offered, typed)
+        .slice(0, MOST_SHOWN)
+        .map(({sub: {id, name}}) => (
+          <Chip key={id} label={name} onPress={() => onPick(name)} />
+        ))}
+    </Chips>
+  );
+}
