@@ -5,7 +5,8 @@ import {
   published,
   type StoredTemplate,
 } from '@/domain/api/publishing';
-import type {Template} from '@/domain/guided/template';
+import {accountsOf, type Template} from '@/domain/guided/template';
+import {byId} from '@/domain/memo';
 import {timestamp, type Context} from '../context';
 import type {Db} from '../db/tables';
 import {accountsOfClients} from './clientAccounts';
@@ -42,17 +43,20 @@ export async function listTemplates(
     .map(row => JSON.parse(row.content));
 }
 
-/** Locks the firm's row first, so that two editors take turns across processes. */
+/** Makes two editors take turns, across processes too. */
+export const lockFirm = (tx: Db, firmId: string): Promise<unknown> =>
+  tx
+    .updateTable('firms')
+    .set(eb => ({name: eb.ref('name')}))
+    .where('id', '=', firmId)
+    .execute();
+
 async function lockTemplate(
   tx: Db,
   firmId: string,
   id: string,
 ): Promise<StoredTemplate | undefined> {
-  await tx
-    .updateTable('firms')
-    .set(eb => ({name: eb.ref('name')}))
-    .where('id', '=', firmId)
-    .execute();
+  await lockFirm(tx, firmId);
   const row = await tx
     .selectFrom('templates')
     .select(['content', 'withdrawnAt'])
@@ -74,15 +78,18 @@ export const publishTemplate = (
     const {count} = await liveTemplates(tx, firmId)
       .select(eb => eb.fn.countAll<number>().as('count'))
       .executeTakeFirstOrThrow();
+    const named = accountsOf(publication);
     const added = await accountsOfClients(tx, firmId)
-      .select('businessId')
-      .where('clientAccounts.id', '=', accountId)
-      .executeTakeFirst();
+      .select('clientAccounts.id')
+      .where('clientAccounts.id', 'in', named)
+      .execute();
     const template = published(publication, {
       id: firmId,
       stored,
       templateCount: count,
-      knowsAccount: isDefaultAccount(accountId) || !!added,
+      knowsAccount: named.every(
+        each => isDefaultAccount(each) || byId(added).has(each),
+      ),
     });
     const {version} = template;
     const changes = {accountId, version, content: JSON.stringify(template)};

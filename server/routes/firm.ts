@@ -6,10 +6,15 @@ import {
   ownFirmSchema,
   publicationSchema,
 } from '@/domain/api/firm';
+import {
+  firmPhrasesSchema,
+  phrasePublicationSchema,
+} from '@/domain/guided/firmPhrases';
 import {templateSchema} from '@/domain/guided/template';
 import {idSchema} from '@/domain/id';
 import {changeInviteCode, ownFirm} from '../firms/firms';
 import {link} from '../firms/link';
+import {listPhrases, publishPhrases} from '../firms/phrases';
 import {
   listTemplates,
   publishTemplate,
@@ -50,6 +55,23 @@ export const firmRoutes: Routes = (app, context) => {
       response: {200: z.array(templateSchema)},
     }),
     ({caller, query}) => listTemplates(context, caller, query.accountId),
+  );
+
+  app.get(
+    '/firm/phrases',
+    route('signedIn', "The firm's phrases for its clients", {
+      response: {200: firmPhrasesSchema},
+    }),
+    ({caller}) => listPhrases(context, caller),
+  );
+
+  app.put(
+    '/firm/phrases',
+    route('firmStaff', "Replace the firm's phrases", {
+      body: phrasePublicationSchema,
+      response: {200: firmPhrasesSchema},
+    }),
+    ({caller, body}) => publishPhrases(context, linkedFirmOf(caller), body),
   );
 
   app.put(

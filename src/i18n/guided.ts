@@ -27,6 +27,12 @@ export const en = {
     outOfRange: 'Enter a number from {{min}} to {{max}}',
     belowMin: 'Enter {{min}} or more',
     aboveMax: 'Enter {{max}} or less',
+    phraseEmpty: 'A phrase cannot be empty',
+    phraseTooLong: '“{{text}}…” is over {{limit}} characters',
+    readingTooLong: 'The reading of “{{text}}” is over {{limit}} characters',
+    tooManyPhrases: 'A firm can have at most {{limit}} phrases',
+    phrasesChanged:
+      'Someone else has changed these phrases. Publish again to replace theirs:\n{{theirs}}',
     answerTooLong: 'An answer can have at most {{limit}} characters',
   },
 };
@@ -60,6 +66,12 @@ export const ja: typeof en = {
     outOfRange: '{{min}}から{{max}}までの数を入力してください',
     belowMin: '{{min}}以上の数を入力してください',
     aboveMax: '{{max}}以下の数を入力してください',
+    phraseEmpty: '空の定型文は登録できません',
+    phraseTooLong: '「{{text}}…」は{{limit}}文字以内にしてください',
+    readingTooLong: '「{{text}}」の読みは{{limit}}文字以内にしてください',
+    tooManyPhrases: '事務所の定型文は{{limit}}件までです',
+    phrasesChanged:
+      'ほかの担当者がこの定型文を次のように変更しました。もう一度公開すると置き換わります。\n{{theirs}}',
     answerTooLong: '回答は{{limit}}文字以内で入力してください',
   },
 };

@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {FirmPhrase} from '@/domain/guided/firmPhrases';
 import {refusalIn, type Round} from './sending/round';
 import type {State, Thunk} from './state';
-import {templatesRead} from './templatesSlice';
+import {phrasesRead, templatesRead} from './templatesSlice';
 
 function linkedFirmId({books}: State): string | null {
   return books?.business.linkStatus === 'linked' ? books.business.firmId : null;
@@ -22,19 +22,23 @@ export function selectFirmPhrases(state: State): readonly FirmPhrase[] {
   return cached?.firmId === linkedFirmId(state) ? cached.phrases : NO_PHRASES;
 }
 
-/** A step of each round with the server. A refusal leaves the cache, and lets the round go on. */
+/** A step of each round with the server, for the templates and the phrases. A refusal leaves the cache, and lets the round go on. */
 export const refreshTemplates =
   ({api}: Round): Thunk =>
   async (dispatch, getState) => {
     if (!linkedFirmId(getState())) {
       return;
     }
+    const differs = (read: unknown, cached: unknown) =>
+      JSON.stringify(read) !== JSON.stringify(cached);
     try {
       const templates = await api.templates();
-      if (
-        JSON.stringify(templates) !== JSON.stringify(getState().templates.items)
-      ) {
+      if (differs(templates, getState().templates.items)) {
         dispatch(templatesRead(templates));
+      }
+      const phrases = await api.firmPhrases();
+      if (differs(phrases, getState().templates.phrases)) {
+        dispatch(phrasesRead(phrases));
       }
     } catch (error) {
       refusalIn(error);

@@ -1,3 +1,8 @@
+import {
+  checkFirmPhrases,
+  type FirmPhrases,
+  type PhrasePublication,
+} from '../guided/firmPhrases';
 import {sameTemplateContent, type Template} from '../guided/template';
 import {templateProblems} from '../guided/templateProblems';
 import {Refusal} from '../problem';
@@ -17,6 +22,7 @@ export function published(
     id: string;
     stored?: StoredTemplate;
     templateCount: number;
+    /** Every account that the template names is a default one, or a client's. */
     knowsAccount: boolean;
   },
 ): Template {
@@ -51,4 +57,19 @@ export function checkWithdrawal(
       version: stored.template.version,
     });
   }
+}
+
+/** The phrases to store for a publication. Repeating it is harmless. */
+export function publishedPhrases(
+  {baseVersion, phrases}: PhrasePublication,
+  {firmId, version, phrases: stored}: FirmPhrases,
+): FirmPhrases {
+  checkFirmPhrases(phrases);
+  const repeated =
+    version === baseVersion + 1 &&
+    JSON.stringify(stored) === JSON.stringify(phrases);
+  if (version !== baseVersion && !repeated) {
+    throw new Refusal('api.templateConflict', {version});
+  }
+  return {firmId, version: baseVersion + 1, phrases};
 }

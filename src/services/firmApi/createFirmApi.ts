@@ -18,6 +18,7 @@ import {mediaKey, mediaKeysSchema, storedMediaSchema} from '@/domain/api/media';
 import {MEDIA_TYPES} from '@/domain/api/mediaRules';
 import {pageSchema} from '@/domain/api/paging';
 import {API_VERSION, versionSchema} from '@/domain/api/version';
+import {firmPhrasesSchema} from '@/domain/guided/firmPhrases';
 import {templateSchema} from '@/domain/guided/template';
 import {problem} from '@/domain/problem';
 import {resendSchema} from '@/domain/review/resend';
@@ -80,6 +81,7 @@ export function createFirmApi(options: FirmApiOptions): FirmApi {
     changePassword: change => post(nothing, '/auth/password', change),
     templates: accountId =>
       get(z.array(templateSchema), '/firm/templates', {accountId}),
+    firmPhrases: () => get(firmPhrasesSchema, '/firm/phrases'),
     batch: id => get(batchDetailSchema, `/batches/${part(id)}`),
     async media(key, signal) {
       const {data, headers, status} = await send({
@@ -151,6 +153,10 @@ export function createFirmApi(options: FirmApiOptions): FirmApi {
     publishTemplate: data =>
       onCurrentServer(() =>
         call(templateSchema, {method: 'put', url: '/templates', data}),
+      ),
+    publishPhrases: data =>
+      onCurrentServer(() =>
+        call(firmPhrasesSchema, {method: 'put', url: '/firm/phrases', data}),
       ),
     withdrawTemplate: (id, version) =>
       call(nothing, {

@@ -22,6 +22,7 @@ import type {
 } from '@/domain/api/firm';
 import type {StoredMedia} from '@/domain/api/media';
 import type {Page, PageQuery} from '@/domain/api/paging';
+import type {FirmPhrases, PhrasePublication} from '@/domain/guided/firmPhrases';
 import type {Template} from '@/domain/guided/template';
 import type {ReturnNotes} from '@/domain/review/returning';
 import type {Resend} from '@/domain/review/resend';
@@ -67,6 +68,8 @@ export interface FirmApi {
   changePassword(change: PasswordChange): Promise<void>;
   /** The firm's published templates, for either role. `api.notLinked`. */
   templates(accountId?: string): Promise<Template[]>;
+  /** The firm's phrases, for either role. `api.notLinked`. */
+  firmPhrases(): Promise<FirmPhrases>;
   /** For the business that sent it and the firm that received it; else 404 `api.notFound`. */
   batch(id: string): Promise<BatchDetail>;
   /** A receipt file, checked in like manner. The timeout counts time without progress. */
@@ -123,6 +126,8 @@ export interface FirmApi {
   publishTemplate(publication: Publication): Promise<Template>;
   /** 409 `api.templateConflict` when `version` is not the latest. */
   withdrawTemplate(id: string, version: number): Promise<void>;
+  /** Replaces them all. 409 `api.templateConflict`, or see `checkFirmPhrases`. */
+  publishPhrases(publication: PhrasePublication): Promise<FirmPhrases>;
   /** Oldest first; the accepted or the returned ones newest first. */
   inbox(query?: InboxQuery): Promise<Page<BatchSummary>>;
   /** How a batch differs from the returned ones that it follows. */
