@@ -8,7 +8,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {Platform, TextInput, View, type TextInputProps} from 'react-native';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles, useTheme} from '@/theme/styles';
 import {FONTS, TOUCH} from '@/theme/theme';
@@ -26,18 +26,34 @@ export interface InputProps extends Omit<
   'value' | 'maxLength'
 > {
   ref?: Ref<TextInput>;
+  /** Raises a keyboard with digits and signs. */
+  numeric?: boolean;
+  /** What it holds now, from an owner that also writes into it. */
+  currentText?(): string;
 }
+
+/** Only iOS has the first. Android's `numeric` has the digits, a point and a minus. */
+const numberKeyboard = (): TextInputProps['keyboardType'] =>
+  Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
 export function Input({
   style,
   defaultValue,
+  currentText,
+  numeric,
+  onChangeText,
   ref,
   ...rest
 }: InputProps): ReactElement {
   const {colors} = useTheme();
   const styles = useStyles();
-  // React Native pushes a changed `defaultValue` into the field, as it would a `value`.
-  const [first] = useState(defaultValue);
+  const typed = useRef(defaultValue);
+  // React Native writes `defaultValue` into the field when it changes, and again
+  // when the text's colour does. So it changes only with the colour, to what is typed.
+  const [shown, setShown] = useState({color: colors.text, text: defaultValue});
+  if (shown.color !== colors.text) {
+    setShown({color: colors.text, text: currentText?.() ?? typed.current});
+  }
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput, []);
   // A dialog that closes as the input appears hands the focus back to its own button.
@@ -53,7 +69,12 @@ export function Input({
       autoComplete="off"
       maxFontSizeMultiplier={1.6}
       placeholderTextColor={colors.muted}
-      defaultValue={first}
+      keyboardType={numeric ? numberKeyboard() : undefined}
+      defaultValue={shown.text}
+      onChangeText={text => {
+        typed.current = text;
+        onChangeText?.(text);
+      }}
       style={[styles.input, style]}
       {...rest}
     />
@@ -156,7 +177,9 @@ export function SearchBox({
   const {t} = useWords();
   const input = useRef<TextInput>(null);
   const [filled, setFilled] = useState(!!rest.defaultValue);
+  const current = useRef(rest.defaultValue ?? '');
   const change = (text: string) => {
+    current.current = text;
     setFilled(text !== '');
     // The box holds its own text, so the results may follow behind the typing.
     startTransition(() => onChangeText(text));
@@ -171,6 +194,7 @@ export function SearchBox({
       aria-label={label}
       placeholder={label}
       returnKeyType="search"
+      currentText={() => current.current}
       onChangeText={change}
       before={<Icon name="magnify" tone="muted" />}
       after={

@@ -52,6 +52,7 @@ export const Keypad = memo(function Pad({rows, onKey, fill}: Props) {
               <Touchable
                 key={value}
                 tabIndex={-1}
+                repeatable={!primary}
                 aria-label={label ?? value}
                 onPress={() => onKey(value)}
                 style={[

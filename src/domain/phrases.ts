@@ -13,6 +13,8 @@ export const phraseSchema = z.object({
   /** Null for a phrase that suits any account. */
   accountId: idSchema.nullable(),
   text: z.string(),
+  reading: z.string().optional(),
+  shortCode: z.string().optional(),
 });
 export type Phrase = z.infer<typeof phraseSchema>;
 

@@ -40,6 +40,7 @@ export const accountSchema = z.object({
   role: z.enum(ROLES),
   defaultTax: taxCategorySchema,
   hidden: z.boolean(),
+  shortCode: label.optional(),
 });
 export type Account = z.infer<typeof accountSchema>;
 
@@ -48,6 +49,8 @@ export const subAccountSchema = z.object({
   accountId: idSchema,
   name: label.min(1),
   hidden: z.boolean(),
+  reading: label.optional(),
+  shortCode: label.optional(),
 });
 export type SubAccount = z.infer<typeof subAccountSchema>;
 

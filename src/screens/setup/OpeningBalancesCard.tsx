@@ -13,7 +13,7 @@ import type {SetupForm} from './setupForm';
 const BALANCE = {
   grow: true,
   placeholder: '0',
-  keyboardType: 'numbers-and-punctuation',
+  numeric: true,
   check: (text: string) => parseBalance(text).problem,
 } as const;
 
