@@ -38,3 +38,9 @@ export const without = <Item extends {id: string}>(
   items: readonly Item[],
   id: string,
 ): Item[] => items.filter(item => item.id !== id);
+
+/** Works a result out when it is first wanted, so that it costs start-up nothing. */
+export function once<Result>(compute: () => Result): () => Result {
+  let result: Result | undefined;
+  return () => (result ??= compute());
+}

@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import {searchableText} from './everydayWords/knownReading';
 import {idSchema, newId} from './id';
 import {memo} from './memo';
 import {Refusal} from './problem';
-import {searchKey} from './search/match';
 import {descriptionProblem} from './slips/rules';
 import {tidy} from './text';
 
@@ -18,7 +18,9 @@ export const phraseSchema = z.object({
 });
 export type Phrase = z.infer<typeof phraseSchema>;
 
-export const phraseKey = memo((phrase: Phrase) => searchKey(phrase.text));
+export const searchablePhrase = memo((phrase: Phrase) =>
+  searchableText(phrase.text, phrase),
+);
 
 /** The text as it would be stored. */
 export function phraseText(typed: string): string {

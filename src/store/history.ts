@@ -1,11 +1,16 @@
 import {NO_SLIPS, recent, storedMonths, type Books} from '@/domain/books';
-import {accountKey} from '@/domain/chart/accountSearch';
+import {accountKey, searchableSub, searchableWords} from '@/domain/chart/accountSearch';
 import {SLIPS_A_STEP, type Steps} from '@/domain/copying/steps';
+import {everydayWords} from '@/domain/everydayWords/dictionary';
+import {readingFinder} from '@/domain/everydayWords/knownReading';
+import {spellingFinder} from '@/domain/everydayWords/wordsInText';
 import {byId, memo} from '@/domain/memo';
-import {phraseKey} from '@/domain/phrases';
+import {searchablePhrase} from '@/domain/phrases';
 import {matcher} from '@/domain/search/match';
+import {withShortCode} from '@/domain/search/shortCodes';
 import {phraseWordings} from '@/domain/suggestions/descriptions';
 import {History} from '@/domain/suggestions/history';
+import {phraseFinder} from '@/domain/suggestions/phraseIndex';
 import {loadMonths} from './commit';
 import {runInSlices} from './inSlices';
 import {selectBooks, type Context, type Thunk} from './state';
@@ -22,16 +27,27 @@ export const currentHistory =
     return history;
   };
 
-/** Works out ahead what the first keystroke would otherwise wait for. */
-function* prepareSearch({accounts, phrases}: Books): Steps {
-  for (const phrase of phrases) {
-    phraseKey(phrase);
+function* eachInSteps<Item>(items: readonly Item[], prepare: (item: Item) => unknown): Steps {
+  for (const item of items) {
+    prepare(item);
     yield;
   }
+}
+
+/** Works out ahead what the first keystroke would otherwise wait for. */
+function* prepareSearch({accounts, subAccounts, phrases}: Books): Steps {
+  for (const prepare of [everydayWords, readingFinder, spellingFinder, searchableWords]) {
+    prepare();
+    yield;
+  }
+  yield* eachInSteps(accounts, accountKey);
+  yield* eachInSteps(subAccounts, searchableSub);
+  yield* eachInSteps(phrases, searchablePhrase);
   phraseWordings(phrases);
   yield;
-  accounts.forEach(account => accountKey(account));
+  phraseFinder(phrases);
   yield;
+  withShortCode(phrases, '');
   // wanakana builds its tables on first use.
   matcher('a');
 }

@@ -2,6 +2,7 @@ import type {Account, Category, SubAccount} from '../chart/account';
 import type {Side} from '../slips/slip';
 import type {Wording, Wordings} from '../suggestions/descriptions';
 import type {TaxCategory} from '../tax';
+import type {AmountOffer} from './amounts';
 
 export const CHIPS = 8;
 /** Of each kind of match; more typing narrows the rest down. */
@@ -11,15 +12,26 @@ export type Group =
   | Category
   | keyof Wordings
   | 'usual'
+  | 'shortCode'
   | 'likely'
   | 'guessed'
   | 'accounts'
   | 'subs'
   | 'tax'
+  | 'amounts'
   | 'add';
 
 type Offer =
-  | {kind: 'account'; side: Side; account: Account}
+  | AmountOffer
+  | {
+      kind: 'account';
+      side: Side;
+      account: Account;
+      /** The everyday word that found it. */
+      word?: string;
+      /** What was typed, when that was a description with the word in it. */
+      description?: string;
+    }
   | {kind: 'sub'; side: Side; sub: SubAccount | null}
   | {kind: 'wording'; wording: Wording}
   | {kind: 'tax'; category: TaxCategory}

@@ -1,8 +1,10 @@
 import {CATEGORIES, type Account, type SubAccount} from '../chart/account';
-import {searchAccounts} from '../chart/accountSearch';
+import {AccountFinder, searchableSub, type AccountMatch} from '../chart/accountSearch';
 import {defaultAccountId} from '../chart/defaultChart';
-import {memo} from '../memo';
-import {fold, search, searchKey} from '../search/match';
+import {nameKey} from '../chart/editing';
+import {matcher} from '../search/match';
+import {Searcher} from '../search/searcher';
+import {withShortCode} from '../search/shortCodes';
 import {ACCOUNT_FIELD, FIXED_SIDE, freeSides, type Side} from '../slips/slip';
 import {
   guessAccounts,
@@ -11,8 +13,7 @@ import {
   offeredOn,
   type Situation,
 } from '../suggestions/accounts';
-import {wordingsFor} from '../suggestions/descriptions';
-import {TAX_CATEGORIES} from '../tax';
+import {TAX_CATEGORIES, categoriesOn} from '../tax';
 import {tidy} from '../text';
 import {isAccountField, sideOfField, type Cell} from './cells';
 import {
@@ -23,7 +24,7 @@ import {
   type Chooser,
   type Group,
 } from './choices';
-import {searchWordings, usualWordings} from './wordingChoices';
+import {WordingLists} from './wordingChoices';
 
 /** Opening and closing inventory have the lowest codes among the expenses, and are used once a year. */
 const YEAR_END = ['611', '613'].map(defaultAccountId);
@@ -60,7 +61,8 @@ function accountChooser(
     !line.description &&
     !line[ACCOUNT_FIELD[side]] &&
     side === freeSides(type)[0];
-  const wordings = blank ? wordingsFor(situation) : undefined;
+  const wordings = blank ? new WordingLists(situation) : undefined;
+  const finder = new AccountFinder(books.accounts, ranked);
   const listed = [
     ...offered.filter(account => !isYearEnd(account)),
     ...offered.filter(isYearEnd),
@@ -68,12 +70,13 @@ function accountChooser(
   const first = side === 'debit' ? 'expense' : 'revenue';
   return typed => {
     const text = tidy(typed);
-    if (!text) {
+    const found = matcher(text);
+    if (!found) {
       const guessed =
         !line[ACCOUNT_FIELD[side]] && guessAccounts(situation, side).length > 0;
       return {
         chips: [
-          ...(wordings ? usualWordings(situation, wordings) : []),
+          ...(wordings?.usual() ?? []),
           ...accountChoices(
             likely.slice(0, CHIPS),
             side,
@@ -92,20 +95,32 @@ function accountChooser(
         preferred: guessed ? 0 : -1,
       };
     }
+    const matches = finder.find(text, found).slice(0, LISTED);
+    const itemOf = ({account, word, by}: AccountMatch): PickItem => ({
+      kind: 'account',
+      side,
+      account,
+      word,
+      description: wordings && by === 'within' ? text : undefined,
+      group: 'accounts',
+    });
+    const entries =
+      wordings?.find(text, found, [
+        'past',
+        'firmPhrases',
+        'accountPhrases',
+        'generalPhrases',
+        'firmRest',
+        'rest',
+      ]) ?? [];
+    // An entry brings its description too, so it goes before a mere part of an everyday word.
+    const leads = ({by}: AccountMatch) =>
+      !entries.length || by === 'name' || by === 'word';
     const list: PickItem[] = [
-      ...accountChoices(
-        searchAccounts(ranked, text).slice(0, LISTED),
-        side,
-        'accounts',
-      ),
-      ...(wordings
-        ? searchWordings(situation, wordings, text, [
-            'past',
-            'accountPhrases',
-            'generalPhrases',
-            'rest',
-          ])
-        : []),
+      ...entries.filter(({group}) => group === 'shortCode'),
+      ...matches.filter(leads).map(itemOf),
+      ...entries.filter(({group}) => group !== 'shortCode'),
+      ...matches.filter(match => !leads(match)).map(itemOf),
       ...(wordings
         ? [{kind: 'asDescription', text, group: 'add'} as const]
         : []),
@@ -115,11 +130,9 @@ function accountChooser(
   };
 }
 
-const subEntry = memo((sub: SubAccount) => ({sub, key: searchKey(sub.name)}));
-
 function subChooser(situation: Situation, side: Side): Chooser {
   const {subs, used} = likelySubAccounts(situation, side);
-  const entries = subs.map(subEntry);
+  let searcher: Searcher<ReturnType<typeof searchableSub>> | undefined;
   const choice = (sub: SubAccount | null, group: Group): PickItem => ({
     kind: 'sub',
     side,
@@ -128,7 +141,8 @@ function subChooser(situation: Situation, side: Side): Chooser {
   });
   return typed => {
     const text = tidy(typed);
-    if (!text) {
+    const found = matcher(text);
+    if (!found) {
       const chips = subs.slice(
         0,
         subs.length > CHIPS ? Math.min(used, CHIPS) : CHIPS,
@@ -139,19 +153,26 @@ function subChooser(situation: Situation, side: Side): Chooser {
         preferred: -1,
       };
     }
-    const found = search(entries, text).slice(0, LISTED);
-    const list = found.map(({sub}) => choice(sub, 'subs'));
-    if (!found.some(({sub}) => fold(sub.name) === fold(text))) {
+    searcher ??= new Searcher(subs.map(searchableSub));
+    const matches = [
+      ...new Set([
+        ...withShortCode(subs, text),
+        ...searcher.find(found, LISTED).map(({sub}) => sub),
+      ]),
+    ];
+    const list = matches.map(sub => choice(sub, 'subs'));
+    const name = nameKey(text);
+    if (!matches.length || nameKey(matches[0].name) !== name) {
       list.push({kind: 'newSub', side, text, group: 'add'});
     }
     return {chips: [], list, preferred: 0};
   };
 }
 
-/** Nothing is preferred, so Enter keeps the typed text even when a phrase matches it. */
+/** Only a short code is preferred, so Enter keeps the typed text even when a phrase matches it. */
 function descriptionChooser(situation: Situation): Chooser {
   const {line, type} = situation;
-  const wordings = wordingsFor(situation);
+  const wordings = new WordingLists(situation);
   const open = freeSides(type).find(side => !line[ACCOUNT_FIELD[side]]);
   return typed => {
     const searching = !!tidy(typed) && typed !== line.description;
@@ -165,24 +186,15 @@ function descriptionChooser(situation: Situation): Chooser {
     const guessed = open
       ? accountChoices(guesses.slice(0, 3), open, 'guessed')
       : [];
+    const chips = searching || guessed.length ? guessed : wordings.usual();
+    const fitting = ['firmPhrases', 'accountPhrases', 'generalPhrases', 'past'] as const;
+    const list = searching
+      ? wordings.find(typed, matcher(typed), [...fitting, 'firmRest', 'rest'])
+      : wordings.find('', null, [...fitting]);
     return {
-      chips:
-        searching || guessed.length
-          ? guessed
-          : usualWordings(situation, wordings),
-      list: searching
-        ? searchWordings(situation, wordings, typed, [
-            'accountPhrases',
-            'generalPhrases',
-            'past',
-            'rest',
-          ])
-        : searchWordings(situation, wordings, '', [
-            'accountPhrases',
-            'generalPhrases',
-            'past',
-          ]),
-      preferred: -1,
+      chips,
+      list,
+      preferred: list[0]?.group === 'shortCode' ? chips.length : -1,
     };
   };
 }
@@ -201,7 +213,7 @@ export function chooserFor(
   if (field === 'taxCategory') {
     return () => ({
       ...NO_ITEMS,
-      chips: TAX_CATEGORIES.map(category => ({
+      chips: (situation.date ? categoriesOn(situation.date) : TAX_CATEGORIES).map(category => ({
         kind: 'tax',
         category,
         group: 'tax',

@@ -21,9 +21,18 @@ export function afterKey(
   replacing: boolean,
 ): string {
   if (OPERATOR.test(key)) {
-    return typed && plain(typed).replace(OPERATOR, '') + key;
+    const before = plain(typed).replace(OPERATOR, '');
+    // Only a minus can come first: it starts a discount.
+    return before || key === '−' ? before + key : '';
   }
-  return regrouped((replacing ? '' : plain(typed)) + key);
+  if (key === '%') {
+    return /\d$/.test(plain(typed)) ? plain(typed) + key : typed;
+  }
+  const before = replacing ? '' : plain(typed);
+  if (before.endsWith('%') || (key === '.' && /\.\d*$/.test(before))) {
+    return before;
+  }
+  return regrouped(before + (key === '.' && !/\d$/.test(before) ? '0.' : key));
 }
 
 export const afterBackspace = (typed: string): string =>

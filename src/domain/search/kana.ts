@@ -1,5 +1,5 @@
 /** Characters that people take for one another. */
-const ALIKE_GROUPS = [
+export const ALIKE_GROUPS = [
   ...'ずづ じぢ おを けゖ 高髙 崎﨑 吉𠮷 沢澤 浜濱 辺邊邉 斎齋斉齊'.split(' '),
   ...['~〜', "'’", 'ー-‐−–—―'],
 ];
@@ -25,8 +25,7 @@ export function either(patterns: readonly string[]): string {
   return distinct.length === 1 ? distinct[0] : `(?:${distinct.join('|')})`;
 }
 
-/** Any one of these characters, in either kana, or one that is taken for it. */
-export function anyOf(characters: string): string {
+function classOf(characters: string): string {
   const alike = Array.from(
     hiragana(characters),
     each => ALIKE.get(each) ?? each,
@@ -40,11 +39,21 @@ export function anyOf(characters: string): string {
     : `[${all.join('')}]`;
 }
 
+/** Every keystroke asks again for each character of the query. */
+const knownClasses = new Map<string, string>();
+
+/** Any one of these characters, in either kana, or one that is taken for it. */
+export function anyOf(characters: string): string {
+  const known = knownClasses.get(characters) ?? classOf(characters);
+  knownClasses.set(characters, known);
+  return known;
+}
+
 export const literal = (text: string): string =>
   Array.from(text, anyOf).join('');
 
-/** This kana or what it may yet become (し as じ, よ as ょ), if anything. */
-export function unfinished(kana: string): string | undefined {
-  const forms = FORMS.find(group => group[0] === hiragana(kana));
-  return forms && anyOf(forms);
+/** This kana and what it may yet become (し as じ, よ as ょ), if anything. */
+export function formsOf(kana: string): string | undefined {
+  const plain = hiragana(kana);
+  return FORMS.find(group => group[0] === plain);
 }

@@ -30,31 +30,46 @@ const respellings = (consonants: string): string[] => [
   consonants.replace(/^(nn|n(?=y?$)|m(?=[bmp]))/, "n'"),
 ];
 
-/** The spellings that can be read, as one pattern. Null when none can. */
-function anyReading(spellings: readonly string[]): string | null {
+/** One step of a romaji word. */
+export interface Sound {
+  /** A regular expression's source. */
+  pattern: string;
+  /** What the text may have here, leaving out a vowel that need not be long. */
+  texts: string[];
+}
+
+/** The spellings that can be read. Null when none can. */
+function anyReading(spellings: readonly string[]): Sound | null {
+  const texts = [...new Set(spellings)]
+    .flatMap(spelling => [toKana(spelling), ALSO.get(spelling) ?? ''])
+    .filter(kana => /^[ぁ-ゖ]+$/.test(kana));
   const endings = new Map<string, string>();
-  for (const spelling of new Set(spellings)) {
-    for (const kana of [toKana(spelling), ALSO.get(spelling) ?? '']) {
-      if (/^[ぁ-ゖ]+$/.test(kana)) {
-        const start = kana.slice(0, -1);
-        endings.set(start, (endings.get(start) ?? '') + kana.slice(-1));
-      }
-    }
+  for (const kana of texts) {
+    const start = kana.slice(0, -1);
+    endings.set(start, (endings.get(start) ?? '') + kana.slice(-1));
   }
-  return endings.size
-    ? either([...endings].map(([start, ends]) => literal(start) + anyOf(ends)))
-    : null;
+  const patterns = [...endings].map(
+    ([start, ends]) => literal(start) + anyOf(ends),
+  );
+  return texts.length ? {pattern: either(patterns), texts} : null;
 }
 
 /** Romaji often leaves a long vowel short: "shomo" for しょうもう, "kohi" for コーヒー. */
-function syllable(consonants: string, [vowel, again]: string): string | null {
+function syllable(consonants: string, [vowel, again]: string): Sound | null {
   const own = anyReading(respellings(consonants).map(each => each + vowel));
   const long = again || 'ou'.includes(vowel) ? LONG[vowel] : 'ー';
-  return own && own + anyOf(long) + (again ? '' : '?');
+  return (
+    own && {
+      pattern: own.pattern + anyOf(long) + (again ? '' : '?'),
+      texts: again
+        ? own.texts.flatMap(kana => Array.from(long, mark => kana + mark))
+        : own.texts,
+    }
+  );
 }
 
 /** Whatever these consonants could become. Within a word, that includes っ and ん. */
-function halfTyped(consonants: string, within: boolean): string | null {
+function halfTyped(consonants: string, within: boolean): Sound | null {
   const starts = within
     ? [consonants, consonants.replace(/[^n]$/, '$&$&')].flatMap(respellings)
     : [consonants];
@@ -66,18 +81,35 @@ function halfTyped(consonants: string, within: boolean): string | null {
   ]);
 }
 
-/** A pattern for the kana that a word is the romaji of, or null. */
-export function reading(word: string): string | null {
+/** wanakana is slow without a JIT, and each keystroke reads the whole word again. */
+const knownSounds = new Map<string, Sound | null>();
+
+function soundOf(found: RegExpMatchArray, within: boolean): Sound | null {
+  const [text, consonants, vowel, tail] = found;
+  if (!vowel && !tail) {
+    return {pattern: literal(text), texts: [text]};
+  }
+  const name = within && tail ? ` ${text}` : text;
+  if (!knownSounds.has(name)) {
+    knownSounds.set(
+      name,
+      vowel ? syllable(consonants, vowel) : halfTyped(tail, within),
+    );
+  }
+  return knownSounds.get(name) ?? null;
+}
+
+/** The kana that a folded word is the romaji of, or null. */
+export function soundsOf(word: string): Sound[] | null {
+  if (!/[a-zà-ū]/.test(word)) {
+    return null;
+  }
   const spelled = word
     .replace(/[āīūēōâîûêô]/g, long => long.normalize('NFD')[0].repeat(2))
     .replace(/tc/g, 'cc')
     .replace(/’/g, "'");
-  const sounds = Array.from(spelled.matchAll(SOUND), (found, at) => {
-    const [text, consonants, vowel, tail] = found;
-    if (vowel) {
-      return syllable(consonants, vowel);
-    }
-    return tail ? halfTyped(tail, at > 0) : literal(text);
-  });
-  return sounds.includes(null) ? null : sounds.join('');
+  const sounds = Array.from(spelled.matchAll(SOUND), (found, at) =>
+    soundOf(found, at > 0),
+  );
+  return sounds.includes(null) ? null : (sounds as Sound[]);
 }

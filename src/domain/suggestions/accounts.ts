@@ -1,17 +1,20 @@
 import type {Books} from '../books';
+import type {Day} from '../calendar';
 import {
   findAccount,
+  isProfitAndLoss,
   type Account,
   type Chart,
   type SubAccount,
 } from '../chart/account';
 import {defaultAccountId} from '../chart/defaultChart';
-import {phraseKey} from '../phrases';
-import {fold} from '../search/match';
+import {accountsInText} from '../everydayWords/wordAccounts';
+import type {Phrase} from '../phrases';
 import type {DraftLine} from '../slips/draft';
 import {fitsSide} from '../slips/rules';
 import {
   ACCOUNT_FIELD,
+  FIXED_SIDE,
   SUB_FIELD,
   opposite,
   type Side,
@@ -19,6 +22,7 @@ import {
 } from '../slips/slip';
 import type {Route} from './habits';
 import type {History} from './history';
+import {phrasesInText} from './phraseIndex';
 
 /** What suggestions for one line are made from. */
 export interface Situation {
@@ -26,6 +30,11 @@ export interface Situation {
   history: History;
   type: SlipType;
   line: DraftLine;
+  /** The slip's, which decides the tax categories on offer. */
+  date?: Day;
+  firmPhrases?: readonly Phrase[];
+  /** On a passbook slip: its bank, which may stand on either side. */
+  bankId?: string;
 }
 
 /** The usual accounts, by code, until the business has habits of its own. */
@@ -41,6 +50,8 @@ const STARTERS: Record<`${SlipType} ${Side}`, string> = {
   'transfer debit': '728 732 737 727 735 121 311 712',
   'transfer credit': '121 111 312 151 112 315',
 };
+
+const SALES_RETURNS = defaultAccountId('512');
 
 /** An expense is the same expense whether it was paid in cash or from a bank. */
 export const isSharedExpense = (
@@ -69,33 +80,68 @@ const accountsOf = (
     .map(id => findAccount(situation.books, id))
     .filter(account => offeredOn(situation, side, account));
 
-/** The accounts that the line's description points to, best first. */
+/** Of a description's character pairs, the share that makes it like earlier ones. */
+const SIMILAR = 0.35;
+
+/** What a word may suggest here: no income on the debit side, and on a sale or a purchase only how it was paid. */
+function suitsWord(situation: Situation, side: Side, account: Account): boolean {
+  const {type, line} = situation;
+  const {id, category} = account;
+  if (!offeredOn(situation, side, account) || id === line[ACCOUNT_FIELD[opposite(side)]]) {
+    return false;
+  }
+  if (FIXED_SIDE[type] && FIXED_SIDE[type].role !== 'cash') {
+    return type === 'sales' ? category === 'asset' : !isProfitAndLoss(category);
+  }
+  return side === 'debit'
+    ? category !== 'revenue' || id === SALES_RETURNS
+    : category !== 'expense';
+}
+
+/**
+ * The accounts that the line's description points to, best first. The
+ * business's own habits come before the everyday words, wherever it has any.
+ */
 export function guessAccounts(situation: Situation, side: Side): Account[] {
-  const {books, history, type, line} = situation;
-  const text = fold(line.description);
+  const {books, history, type, line, firmPhrases} = situation;
+  const text = line.description;
   if (!text.trim()) {
     return [];
   }
   const own = history.guess(text, side, other => other === type);
   const shared =
-    own.length || side === 'credit'
-      ? []
-      : history.guess(text, side, (other, id) =>
+    own.share < SIMILAR && side === 'debit'
+      ? history.guess(text, side, (other, id) =>
           isSharedExpense(books, type, other, id),
-        );
-  const byPhrase = own.length
-    ? []
-    : books.phrases.filter(
-        phrase => phrase.accountId && text.includes(phraseKey(phrase).trim()),
-      );
+        )
+      : own;
+  const past = shared.share > own.share ? shared : own;
+  const byWord = accountsInText(books.accounts, text, account =>
+    suitsWord(situation, side, account),
+  );
+  const [best] = byWord;
+  const sure = past.share === 1 || (past.share >= SIMILAR && (!best || best.weak));
+  const habitual = sure
+    ? past.accountIds
+    : [...past.accountIds, ...shared.accountIds]
+        .slice(0, 8)
+        .filter(id => best && history.hasSeen(best.word, id));
+  const byPhrase = [books.phrases, firmPhrases ?? []]
+    .flatMap(phrases => (phrases.length ? phrasesInText(phrases, text) : []))
+    .flatMap(phrase => findAccount(books, phrase.accountId) ?? [])
+    .filter(account => suitsWord(situation, side, account));
+  const wordIds = byWord.map(({account}) => account.id);
   const facing = line[ACCOUNT_FIELD[opposite(side)]];
   // Only between its sub-accounts can one account stand on both sides.
   const clashes = ({id}: Account) =>
     id === facing && !books.subAccounts.some(sub => sub.accountId === id);
   return accountsOf(situation, side, [
-    ...own,
-    ...byPhrase.map(phrase => phrase.accountId),
-    ...shared,
+    ...habitual,
+    // Of the phrases in 家賃 振込手数料, the last says what was paid for.
+    ...byPhrase.reverse().map(({id}) => id),
+    ...wordIds,
+    ...own.accountIds,
+    ...shared.accountIds,
   ]).sort((a, b) => Number(clashes(a)) - Number(clashes(b)));
 }
 

@@ -1,6 +1,7 @@
 import {findAccount, findSubAccount, type Chart} from '../chart/account';
 import {memo} from '../memo';
-import {phraseKey, type Phrase} from '../phrases';
+import {searchablePhrase, type Phrase} from '../phrases';
+import type {Searchable} from '../search/searcher';
 import type {Sides} from '../slips/rules';
 import {
   ACCOUNT_FIELD,
@@ -17,16 +18,22 @@ import {latestOf} from './habits';
 const MOST_PAST = 5000;
 
 /** A phrase, or a line entered before. Either may bring accounts with it. */
-export type Wording =
-  | {key: string; phrase: Phrase; line?: undefined}
-  | {key: string; phrase?: undefined; line: SlipLine; type: SlipType};
+export type Wording = Searchable &
+  (
+    | {phrase: Phrase; line?: undefined}
+    | {phrase?: undefined; line: SlipLine; type: SlipType}
+  );
 
 export const textOf = (wording: Wording): string =>
   wording.line ? wording.line.description : wording.phrase.text;
 
-export const phraseWordings = memo(
-  (phrases: readonly Phrase[]): (Wording & {phrase: Phrase})[] =>
-    phrases.map(phrase => ({key: phraseKey(phrase), phrase})),
+export function phraseWording(phrase: Phrase): Wording & {phrase: Phrase} {
+  const {key, outline} = searchablePhrase(phrase);
+  return {key, outline, phrase};
+}
+
+export const phraseWordings = memo((phrases: readonly Phrase[]) =>
+  phrases.map(phraseWording),
 );
 
 /** The account that a line is about, as against how it was paid. */
@@ -52,12 +59,14 @@ export const accountIdOf = (chart: Chart, wording: Wording): string | null =>
 
 /** Lists in the order in which they are offered. */
 export interface Wordings {
+  firmPhrases: Wording[];
   accountPhrases: Wording[];
   generalPhrases: Wording[];
   /** Earlier lines that agree with the accounts chosen so far. */
   past: Wording[];
   /** Worth showing only to someone who searches for it. */
   rest: Wording[];
+  firmRest: Wording[];
 }
 
 function isUsable(chart: Chart, type: SlipType, line: SlipLine): boolean {
@@ -68,8 +77,11 @@ function isUsable(chart: Chart, type: SlipType, line: SlipLine): boolean {
   );
 }
 
-export function wordingsFor({books, history, type, line}: Situation): Wordings {
+export function wordingsFor(situation: Situation): Wordings {
+  const {books, history, type, line} = situation;
   const found: Wordings = {
+    firmPhrases: [],
+    firmRest: [],
     accountPhrases: [],
     generalPhrases: [],
     past: [],
@@ -121,6 +133,14 @@ export function wordingsFor({books, history, type, line}: Situation): Wordings {
           ? 'accountPhrases'
           : 'rest'
       ].push(wording);
+    }
+  }
+  for (const wording of phraseWordings(situation.firmPhrases ?? [])) {
+    const {accountId} = wording.phrase;
+    if (!accountId || (main ? accountId === main : natural.has(accountId))) {
+      found.firmPhrases.push(wording);
+    } else if (findAccount(books, accountId)?.hidden === false) {
+      found.firmRest.push(wording);
     }
   }
   return found;

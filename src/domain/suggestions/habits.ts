@@ -1,5 +1,6 @@
 import {dayNumberOf, monthNumberOf, yearOf, type Day} from '../calendar';
-import {searchKey} from '../search/match';
+import {searchableText} from '../everydayWords/knownReading';
+import type {Searchable} from '../search/searcher';
 import type {Sides} from '../slips/rules';
 import {
   compareSlips,
@@ -18,6 +19,7 @@ export interface Route extends Pick<SlipLine, keyof Sides> {
   /** Of all its habits together. */
   weight: number;
   uses: number;
+  habits: Habit[];
 }
 
 export interface Use {
@@ -26,12 +28,11 @@ export interface Use {
 }
 
 /** One description on one route, however often it was entered. Its own `slip` and `line` are the latest. */
-export interface Habit extends Use {
+export interface Habit extends Use, Searchable {
   type: SlipType;
   route: Route;
   /** Grows with each use, and twice as much for one two months later. */
   weight: number;
-  key: string;
   uses: Use[];
 }
 
@@ -55,17 +56,16 @@ export const newRoute = ({slip, line}: Use, index: number): Route => ({
   index,
   weight: 0,
   uses: 0,
+  habits: [],
 });
 
-export const newHabit = ({slip, line}: Use, route: Route): Habit => ({
-  slip,
-  line,
-  type: slip.type,
-  route,
-  weight: 0,
-  key: searchKey(line.description),
-  uses: [],
-});
+export function newHabit({slip, line}: Use, route: Route): Habit {
+  const {key, outline} = searchableText(line.description);
+  const {type} = slip;
+  const habit = {slip, line, type, route, weight: 0, key, outline, uses: []};
+  route.habits.push(habit);
+  return habit;
+}
 
 /** Negative when the first was entered later. */
 export const latestFirst = (a: Use, b: Use): number =>

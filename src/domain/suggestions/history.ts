@@ -13,7 +13,7 @@ import {
   type Route,
   type Use,
 } from './habits';
-import {Votes} from './votes';
+import {Votes, type Tally} from './votes';
 
 /** What has been learned of one month. */
 interface Lesson {
@@ -77,11 +77,21 @@ export class History {
     description: string,
     side: Side,
     counts: (type: SlipType, accountId: string) => boolean,
-  ): string[] {
+  ): Tally {
     return this.votes.tally(
       description,
       voter => voter.side === side && counts(voter.type, voter.accountId),
     );
+  }
+
+  /** Whether a description with this word in it has been entered on this account. */
+  hasSeen(word: string, accountId: string): boolean {
+    return this.votes.hasSeen(word, accountId);
+  }
+
+  /** Those with this description, whatever its digits: 12月分 家賃 for 1月分 家賃. */
+  withAlikeDescription(description: string): Habit[] {
+    return this.votes.alike(description);
   }
 
   private compare(month: Month, slips: readonly Slip[]): Lesson {

@@ -1,6 +1,6 @@
 import {addTo} from '../copying/steps';
 import {hiragana} from '../search/kana';
-import {searchKey} from '../search/match';
+import {fold} from '../search/match';
 import {
   ACCOUNT_FIELD,
   freeSides,
@@ -18,11 +18,18 @@ interface Voter {
   accountId: string;
 }
 
+export interface Tally {
+  /** Best first. */
+  accountIds: string[];
+  /** How much of the text speaks for the first: from 0 to 1, and 1 when it had this very text. */
+  share: number;
+}
+
 type Scores = Map<string, number>;
 
 /** Digits are dates, counts and serial numbers, and say nothing of the account. */
-const wordsOf = (key: string): string =>
-  hiragana(key.replace(/\d+/g, '').trim().replace(/\s+/g, ' '));
+const wordsOf = (text: string): string =>
+  hiragana(fold(text).replace(/\d+/g, '').trim().replace(/\s+/g, ' '));
 
 const stemOf = (words: string): string => words.replace(/ /g, '');
 
@@ -60,7 +67,7 @@ export class Votes {
 
   /** `by` is 1 to learn a new habit and -1 to forget one, which by then weighs nothing. */
   count(habit: Habit, by: 1 | -1): void {
-    const words = wordsOf(habit.key);
+    const words = wordsOf(habit.line.description);
     const voters = this.votersOf(habit.route);
     if (words && by > 0) {
       addTo(this.byStem, stemOf(words), habit);
@@ -81,8 +88,8 @@ export class Votes {
    * pairs. Each pair shares one vote among the accounts seen with it, squared
    * so that one that always meant one account outweighs several common ones.
    */
-  tally(description: string, counts: (voter: Voter) => boolean): string[] {
-    const words = wordsOf(searchKey(description));
+  tally(description: string, counts: (voter: Voter) => boolean): Tally {
+    const words = wordsOf(description);
     const same: Scores = new Map();
     for (const {route, weight} of this.byStem.get(stemOf(words)) ?? []) {
       for (const {accountId} of this.votersOf(route).filter(counts)) {
@@ -90,7 +97,8 @@ export class Votes {
       }
     }
     const similar: Scores = new Map();
-    for (const pair of pairsOf(words)) {
+    const pairs = pairsOf(words);
+    for (const pair of pairs) {
       const seen: Scores = new Map();
       let total = 0;
       this.byPair.get(pair)?.forEach((count, voter) => {
@@ -103,8 +111,30 @@ export class Votes {
     }
     const lead = (scores: Scores, a: string, b: string) =>
       (scores.get(b) ?? 0) - (scores.get(a) ?? 0);
-    return [...similar.keys()].sort(
+    const accountIds = [...similar.keys()].sort(
       (a, b) => lead(same, a, b) || lead(similar, a, b) || compareText(a, b),
     );
+    const [first] = accountIds;
+    const share = same.get(first) ? 1 : (similar.get(first) ?? 0) / pairs.size;
+    return {accountIds, share};
+  }
+
+  /** Whether each character pair of the word has been seen with this account. */
+  hasSeen(word: string, accountId: string): boolean {
+    const inner = [...pairsOf(wordsOf(word))].slice(1, -1);
+    return (
+      inner.length > 0 &&
+      inner.every(pair =>
+        [...(this.byPair.get(pair) ?? [])].some(
+          ([voter, count]) => count > 0 && voter.accountId === accountId,
+        ),
+      )
+    );
+  }
+
+  /** Those with this text, whatever its digits. */
+  alike(description: string): Habit[] {
+    const habits = this.byStem.get(stemOf(wordsOf(description))) ?? [];
+    return habits.filter(habit => habit.uses.length);
   }
 }

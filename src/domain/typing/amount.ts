@@ -1,10 +1,11 @@
-import {Refusal, problemOf, type Parsed, type Problem} from '../problem';
+import {grouped} from '../money';
+import {Refusal, problem, problemOf, type Parsed, type Problem} from '../problem';
 import {amountProblem} from '../slips/rules';
 import {asKeyed} from './width';
 
 const LONGEST = 200;
 const NUMBER = /^(?:\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d+))?$/;
-const STRAY = /[^\d,.万千円¥\\ +*/-]/u;
+const STRAY = /[^\d,.万千円¥\\ %+*/-]/u;
 /** Ends a written price, "¥12,000-" or "12,000.―". After a calculation it is a minus that lacks its number. */
 const CLOSING_DASH = /^(-?[^-+*/]*[\d万千円]) ?[.,]?-+$/;
 /** "1.000", unless it is a factor, has a mistyped comma sooner than thousandths of a yen. */
@@ -67,7 +68,17 @@ function readTerm(text: string, decimalAllowed: boolean, unit = 0): Fraction {
   return plus(value, rest);
 }
 
-function calculate(text: string): number {
+const isFactorSign = (operator?: string) => operator === '*' || operator === '/';
+
+/** Calculators disagree on 1000+10%, so a percentage must be a factor. */
+function readPercentage(term: string, isFactor: boolean): Fraction {
+  if (!isFactor) {
+    throw new Refusal('typing.amountPercent');
+  }
+  return times(readNumber(term.slice(0, -1).trim(), true), [1n, 100n]);
+}
+
+function calculate(text: string): Fraction {
   const parts = text.split(/([-+*/])/);
   let total: Fraction = [0n, 1n];
   let product: Fraction = [0n, 1n];
@@ -78,7 +89,10 @@ function calculate(text: string): number {
       throw new Refusal('typing.amountUnfinished');
     }
     const term = parts[at].trim().replace(/^[¥\\] ?| ?円$/g, '');
-    const [top, bottom] = readTerm(term, parts.length > first + 1);
+    const isFactor = isFactorSign(operator) || isFactorSign(parts[at + 1]);
+    const [top, bottom] = term.endsWith('%')
+      ? readPercentage(term, isFactor)
+      : readTerm(term, parts.length > first + 1);
     if (operator === '+' || operator === '-') {
       total = plus(total, product);
       product = [operator === '-' ? -top : top, bottom];
@@ -91,14 +105,10 @@ function calculate(text: string): number {
       );
     }
   }
-  const [top, bottom] = plus(total, product);
-  if (top % bottom !== 0n) {
-    throw new Refusal('slip.amountNotWhole');
-  }
-  return Number(top / bottom);
+  return plus(total, product);
 }
 
-function read(typed: string): number {
+function read(typed: string): Fraction {
   const keyed = asKeyed(typed);
   if (keyed.length > LONGEST) {
     throw new Refusal('typing.amountTooLong', {limit: LONGEST});
@@ -119,20 +129,41 @@ function read(typed: string): number {
   if (PADDED.test(text)) {
     throw new Refusal('typing.amountUnreadable');
   }
-  return text ? calculate(text) : 0;
+  return text ? calculate(text) : [0n, 1n];
+}
+
+/** A result in whole yen, with its fraction dropped and with it counted as a yen. The two are equal when it has none. */
+export interface Rounded {
+  down: number;
+  up: number;
+}
+
+/** What was typed comes to this, whatever its sign or size. Empty is zero. */
+export function evaluateAmount(typed: string): Parsed<Rounded> {
+  try {
+    const [top, bottom] = read(typed);
+    const down = Number(top / bottom);
+    return {value: {down, up: down + Math.sign(Number(top % bottom))}};
+  } catch (error) {
+    return {problem: problemOf(error)};
+  }
 }
 
 function parse(
   typed: string,
   problemWith: (value: number) => Problem | undefined,
 ): Parsed<number> {
-  try {
-    const value = read(typed);
-    const refused = problemWith(value);
-    return refused ? {problem: refused} : {value};
-  } catch (error) {
-    return {problem: problemOf(error)};
+  const result = evaluateAmount(typed);
+  if (result.problem) {
+    return result;
   }
+  const {down, up} = result.value;
+  const refused =
+    problemWith(up) ??
+    (down === up
+      ? undefined
+      : problem('typing.amountFraction', {down: grouped(down), up: grouped(up)}));
+  return refused ? {problem: refused} : {value: down};
 }
 
 /** Any whole number of yen, zero and below included. Empty is zero. */

@@ -1,0 +1,91 @@
+import type {Account} from '../chart/account';
+import {defaultAccountId} from '../chart/defaultChart';
+import {memo} from '../memo';
+import type {TaxCategory} from '../tax';
+import type {EverydayWord} from './dictionary';
+import type {WordGroup} from './wordGroup';
+import {wordsInText} from './wordsInText';
+
+export interface WordMatch<Item> {
+  account: Item;
+  /** The everyday word that led to it. */
+  word: string;
+}
+
+/** A weak word tips a word's second account over its first, and loses to any other word's first. */
+const WEIGHT = {first: 1, other: 0.6, weak: 0.45};
+/** In 電話 修理 and 家賃 振込手数料, the last word says what was paid for. */
+const LATER = 0.01;
+
+const lookUp = memo((accounts: readonly Account[]) => {
+  const byId = new Map(accounts.map(account => [account.id, account]));
+  const banks = accounts.filter(account => account.role === 'bank');
+  const firstOf = (codes: string): Account[] =>
+    codes
+      .split('|')
+      .flatMap(code => byId.get(defaultAccountId(code)) ?? [])
+      .slice(0, 1);
+  return memo((group: WordGroup) => {
+    const names = group.addedAs?.split(' ');
+    return [
+      ...new Set([
+        ...(names ? accounts.filter(({name}) => names.includes(name)) : []),
+        ...group.accounts
+          .split(' ')
+          .flatMap(codes => (codes === 'bank' ? banks : firstOf(codes))),
+      ]),
+    ];
+  });
+});
+
+/** Those of these accounts that a word points to, likeliest first. */
+export const accountsOfWord = <Item extends Account>(
+  accounts: readonly Item[],
+  {group}: EverydayWord,
+): Item[] => lookUp(accounts)(group) as Item[];
+
+/** The accounts that the words within a text point to, best first. */
+export function accountsInText<Item extends Account>(
+  accounts: readonly Item[],
+  text: string,
+  allowed: (account: Item) => boolean = () => true,
+): (WordMatch<Item> & {weak: boolean})[] {
+  const scores = new Map<Item, {word: string; best: number; total: number}>();
+  const counted = new Set<WordGroup>();
+  wordsInText(text).forEach((found, place) => {
+    const {word, group} = found;
+    // Two shops of one kind say no more than one.
+    if (counted.has(group)) {
+      return;
+    }
+    counted.add(group);
+    accountsOfWord(accounts, found)
+      .filter(allowed)
+      .forEach((account, rank) => {
+        const weight =
+          (rank ? WEIGHT.other : WEIGHT.first) * (group.weak ? WEIGHT.weak : 1) +
+          place * LATER;
+        const before = scores.get(account) ?? {word, best: 0, total: 0};
+        scores.set(account, {
+          word: weight > before.best ? word : before.word,
+          best: Math.max(weight, before.best),
+          total: before.total + weight,
+        });
+      });
+  });
+  return [...scores]
+    .sort(([, a], [, b]) => b.total - a.total)
+    .map(([account, {word, best}]) => ({account, word, weak: best < WEIGHT.other}));
+}
+
+/** The tax that a word within the text settles for this account. Of several, the last: 新聞 電子版. */
+export const taxInText = (
+  accounts: readonly Account[],
+  text: string,
+  accountId: string,
+): TaxCategory | undefined =>
+  wordsInText(text).findLast(
+    word =>
+      word.group.tax &&
+      accountsOfWord(accounts, word).some(({id}) => id === accountId),
+  )?.group.tax;
