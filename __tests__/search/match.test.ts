@@ -1,8 +1,14 @@
-import {matcher, matching, search, searchKey} from '@/domain/search/match';
+import {matcher, search, searchKey} from '@/domain/search/match';
+import {Searcher, searchable} from '@/domain/search/searcher';
 
-const finds = (query, ...fields) =>
-  matcher(query).matches(searchKey(...fields));
-const itemsOf = texts => texts.map(text => ({text, key: searchKey(text)}));
+/** A long list's search must agree with the pattern that decides. */
+function finds(query, ...fields) {
+  const found = matcher(query).matches(searchKey(...fields));
+  const inList = new Searcher([searchable(...fields)]).find(matcher(query));
+  expect(inList.length > 0).toBe(found);
+  return found;
+}
+const itemsOf = texts => texts.map(text => ({text, ...searchable(text)}));
 const textsOf = items => items.map(item => item.text);
 
 const SUPPLIES = ['728', '消耗品費', 'しょうもうひんひ', 'Supplies'];
@@ -127,8 +133,8 @@ test('a whole text comes first, then a start, then the rest in their order', () 
 test('an empty query keeps every item, and a limit keeps the first', () => {
   const items = itemsOf(['a1', 'b', 'a2', 'a3']);
   expect(search(items, ' 　')).toEqual(items);
-  expect(textsOf(matching(items, null, 2))).toEqual(['a1', 'b']);
-  expect(textsOf(matching(items, matcher('a'), 2))).toEqual(['a1', 'a2']);
+  expect(textsOf(new Searcher(items).find(null, 2))).toEqual(['a1', 'b']);
+  expect(textsOf(new Searcher(items).find(matcher('a'), 2))).toEqual(['a1', 'a2']);
 });
 
 test.each(['a', 'n', 'wo', 'ou'])(

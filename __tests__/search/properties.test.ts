@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import {toKatakana} from 'wanakana';
 import {searchAccounts} from '@/domain/chart/accountSearch';
 import {defaultChart} from '@/domain/chart/defaultChart';
-import {matcher, searchKey} from '@/domain/search/match';
+import {closestFirst, matcher, searchKey} from '@/domain/search/match';
+import {Searcher, searchable} from '@/domain/search/searcher';
 
 const RUNS = {seed: 1, numRuns: 150};
 
@@ -37,6 +38,26 @@ test('a word is found at every keystroke, however it is spelled', () => {
     }),
     RUNS,
   );
+});
+
+test('a long list gives, keystroke after keystroke, what a plain filter gives', () => {
+  const sample = fc.sample(words, {seed: 2, numRuns: 700});
+  const items = sample.map(([kana, hepburn], at) =>
+    searchable([kana, toKatakana(kana), `${hepburn} ${kana}`][at % 3]),
+  );
+  const searcher = new Searcher(items);
+  const queries = sample
+    .slice(0, 30)
+    .flatMap(([kana, hepburn, kunrei]) => [kana, hepburn, `${kunrei} か`])
+    .flatMap(prefixes);
+  for (const typed of queries) {
+    const found = matcher(typed);
+    const plain = items.filter(({key}) => found.matches(key)).slice(0, 20);
+    expect([typed, searcher.find(found, 20).map(({key}) => key).join()]).toEqual([
+      typed,
+      closestFirst(plain, found).map(({key}) => key).join(),
+    ]);
+  }
 });
 
 test('any text finds itself, and no query throws', () => {

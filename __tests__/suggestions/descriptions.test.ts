@@ -42,6 +42,8 @@ const texts = situation =>
 
 test('an account brings its phrases and its past lines, the likeliest first', () => {
   expect(texts(after({debitAccountId: account(726)}))).toEqual({
+    firmPhrases: [],
+    firmRest: [],
     accountPhrases: ['バス代'],
     generalPhrases: ['立替'],
     past: ['電車代', 'タクシー代', '新幹線'],

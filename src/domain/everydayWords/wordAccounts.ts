@@ -84,7 +84,7 @@ export const taxInText = (
   text: string,
   accountId: string,
 ): TaxCategory | undefined =>
-  wordsInText(text).findLast(
+  wordsInText(text).reverse().find(
     word =>
       word.group.tax &&
       accountsOfWord(accounts, word).some(({id}) => id === accountId),

@@ -66,7 +66,7 @@ export class TypedReadings {
   /** The reading of a text that was typed, spaces round it aside. Empty when none of it was converted from kana. */
   of(text: string): string {
     const [, parts = []] =
-      [...this.partsByText].findLast(([typed]) => typed.trim() === text.trim()) ?? [];
+      [...this.partsByText].reverse().find(([typed]) => typed.trim() === text.trim()) ?? [];
     return parts.some(part => part.kana) ? kanaOf(parts).trim() : '';
   }
 }
