@@ -28,8 +28,6 @@ export const entriesIn = (words: string): Entry[] =>
 /** A renamed account is still found by its default name, and by its name in the other chart. */
 const DEFAULT_NAMES: WordGroup[] = rows.map(row => ({
   accounts: row.code,
-  // Descriptions say 現金 and 商品 of all sorts of things.
-  weak: row.name.length === 2 && row.category === 'asset' ? true : undefined,
   words: `${row.name}:${row.reading} ${row.soleName ? `${row.soleName}:${row.soleReading}` : ''}`,
 }));
 

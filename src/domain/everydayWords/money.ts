@@ -59,6 +59,7 @@ export const MONEY: WordGroup[] = [
   {accounts: '411|412', words: `出資:しゅっし 増資:ぞうし 元手:もとで 開業資金:かいぎょうしきん`},
   {accounts: '431', words: `繰越利益:くりこしりえき 利益剰余金:りえきじょうよきん`},
   {accounts: '111', words: `手元現金:てもとげんきん 手許現金:てもとげんきん 釣銭:つりせん 釣り銭:つりせん つり銭:つりせん キャッシュ`},
+  {accounts: '111', weak: true, words: `現金:げんきん`},
   {accounts: '112', words: `小口:こぐち 手提げ金庫:てさげきんこ`},
   {accounts: '121 bank', words: `普通預金:ふつうよきん`},
   {accounts: 'bank', weak: true, words: `預金:よきん 貯金:ちょきん 銀行:ぎんこう 口座:こうざ 通帳:つうちょう 信金:しんきん 信用金庫:しんようきんこ ゆうちょ bank`},

@@ -107,6 +107,7 @@ export const RUNNING_COSTS: WordGroup[] = [
     words: `地代:ちだい 借地:しゃくち 土地代:とちだい 土地賃借料:とちちんしゃくりょう 社宅:しゃたく 社員寮:しゃいんりょう
       自宅家賃:じたくやちん 住宅家賃:じゅうたくやちん land_rent`,
   },
+  {accounts: '737', weak: true, words: `アパート マンション 大家:おおや 賃貸:ちんたい`},
   {accounts: '738 737', addedAs: '賃借料', words: `賃借料:ちんしゃくりょう`},
   {
     accounts: '738',
@@ -155,6 +156,7 @@ export const RUNNING_COSTS: WordGroup[] = [
       社会保険労務士:しゃかいほけんろうむし 弁理士:べんりし 診断士:しんだんし 決算料:けっさんりょう 記帳代行:きちょうだいこう コンサル
       相談料:そうだんりょう 原稿料:げんこうりょう 講演料:こうえんりょう 講師:こうし accountant lawyer attorney consultant consulting`,
   },
+  {accounts: '721', weak: true, words: `パートナー 協力会社:きょうりょくがいしゃ 作業代:さぎょうだい`},
   {accounts: '742', weak: true, words: `報酬:ほうしゅう 謝金:しゃきん`},
   {
     accounts: '735',

@@ -7,10 +7,11 @@ import {WordFinder, type Found} from './wordFinder';
 const SMALL = 'ぁぃぅぇぉゃゅょっ';
 const LARGE = 'あいうえおやゆよつ';
 
+const KATAKANA = /[ァ-ヶー]/;
 /** Each script, and the longest spelling in it that is too short to trust inside a longer word. */
 const SCRIPTS: [RegExp, number][] = [
   [/[a-z]/, Infinity],
-  [/[ァ-ヶー]/, 3],
+  [KATAKANA, 3],
   [/[ぁ-ゖ]/, 3],
   [/[\u3400-\u9FFF]/, 1],
 ];
@@ -50,15 +51,18 @@ function standsAlone(
   if (!script || spelling.length > tooShort) {
     return true;
   }
-  const [before, after] = [folded.charAt(start - 1), folded.charAt(end)];
-  const isCounter = spelling.length === 1 && /\d/.test(before);
-  // Three katakana may start a longer word of their own kind: インクジェット.
-  const mayGoOn = spelling.length === 3 && /[ァ-ヶ]/.test(spelling);
-  return (
-    !isCounter &&
-    !script.test(before) &&
-    (mayGoOn || !script.test(after) || ENDING.test(plain.slice(end)))
-  );
+  const isInScript = (at: number) => script.test(folded.charAt(at));
+  const opens = !isInScript(start - 1);
+  const closes = !isInScript(end) || ENDING.test(plain.slice(end));
+  // Three katakana may be half of a compound, as in バスタオル and インクジェット, but リース is not in フリース.
+  if (spelling.length === 3 && script === KATAKANA) {
+    return (
+      (opens && (closes || isInScript(end + 1))) ||
+      (closes && isInScript(start - 2))
+    );
+  }
+  const isCounter = spelling.length === 1 && /\d/.test(folded.charAt(start - 1));
+  return opens && closes && !isCounter;
 }
 
 /** The everyday words within a description, in its order. */

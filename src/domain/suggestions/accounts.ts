@@ -116,9 +116,8 @@ export function guessAccounts(situation: Situation, side: Side): Account[] {
         )
       : own;
   const past = shared.share > own.share ? shared : own;
-  const byWord = accountsInText(books.accounts, text, account =>
-    suitsWord(situation, side, account),
-  );
+  const suits = (account: Account) => suitsWord(situation, side, account);
+  const byWord = accountsInText(books.accounts, text, suits);
   const [best] = byWord;
   const sure = past.share === 1 || (past.share >= SIMILAR && (!best || best.weak));
   const habitual = sure
@@ -129,7 +128,7 @@ export function guessAccounts(situation: Situation, side: Side): Account[] {
   const byPhrase = [books.phrases, firmPhrases ?? []]
     .flatMap(phrases => (phrases.length ? phrasesInText(phrases, text) : []))
     .flatMap(phrase => findAccount(books, phrase.accountId) ?? [])
-    .filter(account => suitsWord(situation, side, account));
+    .filter(suits);
   const wordIds = byWord.map(({account}) => account.id);
   const facing = line[ACCOUNT_FIELD[opposite(side)]];
   // Only between its sub-accounts can one account stand on both sides.
