@@ -53,14 +53,14 @@ test('a name that a hidden account has says where that account went', () => {
   ).toThrow('chart.nameHidden');
 });
 
-test('a renamed account has its new name in both languages, and stays the kind that it was', () => {
+test('a renamed account has its new name in both languages, and its kind can be corrected', () => {
   const next = change(chart, 728, {
     name: '備品費',
     category: 'asset',
     role: 'cash',
   });
   const renamed = findAccount(next, account(728));
-  expect(renamed).toMatchObject({category: 'expense', role: 'other'});
+  expect(renamed).toMatchObject({category: 'asset', role: 'cash'});
   expect(accountName(renamed, 'en')).toBe('備品費');
   expect(accountName(findAccount(chart, account(728)), 'en')).toBe('Supplies');
 });

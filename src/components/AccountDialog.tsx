@@ -1,109 +1,126 @@
 import {useState, type ReactElement} from 'react';
+import type {Day} from '@/domain/calendar';
 import {
-  CATEGORIES,
   accountName,
   type Account,
   type Category,
   type Role,
 } from '@/domain/chart/account';
 import {ROLES_BY_CATEGORY, newAccount} from '@/domain/chart/editing';
-import {TAX_CATEGORIES} from '@/domain/tax';
+import {Refusal} from '@/domain/problem';
+import type {TypedName} from '@/domain/search/searchAids';
+import {TAX_CATEGORIES, categoriesOn, type TaxCategory} from '@/domain/tax';
 import {useWords} from '@/i18n/useWords';
+import {CategoryQuestion} from './CategoryQuestion';
 import {ChoiceChips} from './Chip';
 import {ErrorText, Field} from './Field';
 import {FormDialog} from './FormDialog';
+import {NameFields, isSameName} from './NameFields';
 
 interface Props {
   /** One of `accounts` to edit, or a new one to fill in. */
   account: Account;
   accounts: readonly Account[];
+  /** The place that a new account is for settles its category and role. Otherwise the user is asked, and nothing is preset. */
+  kindSettled?: boolean;
+  /** Limits the tax categories to those on offer that day. */
+  today?: Day;
   /** Rejects with why the account was refused. */
   onSave(account: Account): Promise<unknown>;
   onClose(): void;
 }
 
+interface Kind {
+  category: Category;
+  role: Role;
+}
+
 export function AccountDialog({
   account: first,
   accounts,
+  kindSettled,
+  today,
   onSave,
   onClose,
 }: Props): ReactElement {
   const {t, language} = useWords();
-  const [account, setAccount] = useState(first);
   const [isNew] = useState(!accounts.some(other => other.id === first.id));
-  const [typedCode, setTypedCode] = useState<string>();
-  const shownName = accountName(first, language);
-  const change = (fields: Partial<Account>) =>
-    setAccount({...account, ...fields});
-  const changeKind = (category: Category, role: Role) => {
-    const {code, defaultTax} = newAccount(accounts, category, role);
-    change({category, role, code, defaultTax});
+  const firstName = {
+    text: accountName(first, language),
+    reading: first.reading,
+    shortCode: first.shortCode,
   };
-  const roles = ROLES_BY_CATEGORY[account.category];
+  const [name, setName] = useState<TypedName>(firstName);
+  const [chosenKind, setKind] = useState<Kind>();
+  const [chosenTax, setTax] = useState<TaxCategory>();
+  const [typedCode, setTypedCode] = useState<string>();
+
+  const kind = chosenKind ?? (isNew && !kindSettled ? undefined : first);
+  const usual = kind && newAccount(accounts, kind.category, kind.role);
+  const code = (isNew && usual?.code) || first.code;
+  const recategorised = usual && (isNew || usual.category !== first.category);
+  const defaultTax = chosenTax ?? (recategorised ? usual : first).defaultTax;
+  const roles = kind && !kindSettled ? ROLES_BY_CATEGORY[kind.category] : [];
+  const taxes = new Set([...(today ? categoriesOn(today) : TAX_CATEGORIES), defaultTax]);
+
+  const store = async () => {
+    if (!kind) {
+      throw new Refusal('chart.categoryMissing');
+    }
+    await onSave({
+      ...first,
+      name: name.text === firstName.text ? first.name : name.text,
+      reading: name.reading ?? '',
+      shortCode: name.shortCode,
+      category: kind.category,
+      role: kind.role,
+      defaultTax,
+      code: typedCode ?? code,
+    });
+  };
   return (
     <FormDialog
       title={t(isNew ? 'chart.newAccount' : 'chart.editAccount')}
       action={isNew ? t('common.add') : undefined}
-      changed={
-        account.name !== first.name ||
-        account.reading !== first.reading ||
-        typedCode !== undefined
-      }
-      onSave={() => onSave({...account, code: typedCode ?? account.code})}
+      changed={!isSameName(name, firstName) || typedCode !== undefined}
+      onSave={store}
       onClose={onClose}>
       {({save, error}) => (
         <>
           {error && <ErrorText>{error}</ErrorText>}
-          <Field
-            label={t('chart.name')}
-            defaultValue={shownName}
-            onChangeText={name =>
-              change({name: name === shownName ? first.name : name})
-            }
-            onSubmitEditing={save}
-          />
-          <Field
-            label={t('chart.reading')}
-            defaultValue={first.reading}
-            onChangeText={reading => change({reading})}
-          />
-          {isNew && (
-            <ChoiceChips
-              label={t('chart.categoryLabel')}
-              options={CATEGORIES.map(value => ({
-                value,
-                label: t(`chart.category.${value}`),
-              }))}
-              value={account.category}
-              onChange={category => changeKind(category, 'other')}
+          <NameFields label={t('chart.name')} value={name} onChange={setName} onSubmit={save} />
+          {!kindSettled && (
+            <CategoryQuestion
+              value={kind?.category}
+              onChange={category =>
+                setKind({category, role: category === first.category ? first.role : 'other'})
+              }
             />
           )}
-          {isNew && roles.length > 1 && (
+          {kind && roles.length > 1 && (
             <ChoiceChips
               label={t('chart.roleLabel')}
-              options={roles.map(value => ({
-                value,
-                label: t(`chart.role.${value}`),
-              }))}
-              value={account.role}
-              onChange={role => changeKind(account.category, role)}
+              options={roles.map(value => ({value, label: t(`chart.role.${value}`)}))}
+              value={kind.role}
+              onChange={role => setKind({category: kind.category, role})}
             />
           )}
-          <ChoiceChips
-            label={t('chart.defaultTax')}
-            options={TAX_CATEGORIES.map(value => ({
-              value,
-              label: t(`slip.tax.${value}`),
-            }))}
-            value={account.defaultTax}
-            onChange={defaultTax => change({defaultTax})}
-          />
-          <Field
-            key={account.code}
-            label={t('chart.code')}
-            defaultValue={typedCode ?? account.code}
-            onChangeText={setTypedCode}
-          />
+          {kind && (
+            <>
+              <ChoiceChips
+                label={t('chart.defaultTax')}
+                options={[...taxes].map(value => ({value, label: t(`slip.tax.${value}`)}))}
+                value={defaultTax}
+                onChange={setTax}
+              />
+              <Field
+                key={code}
+                label={t('chart.code')}
+                defaultValue={typedCode ?? code}
+                onChangeText={setTypedCode}
+              />
+            </>
+          )}
         </>
       )}
     </FormDialog>

@@ -21,6 +21,7 @@ export function FormField<Form extends FieldValues>({
   control,
   name,
   check,
+  onChangeText,
   ...rest
 }: Props<Form>): ReactElement {
   const {explain} = useWords();
@@ -33,7 +34,10 @@ export function FormField<Form extends FieldValues>({
     <Field
       ref={field.ref}
       defaultValue={field.value}
-      onChangeText={field.onChange}
+      onChangeText={text => {
+ field.onChange(text);
+ onChangeText?.(text);
+}}
       onBlur={field.onBlur}
       error={fieldState.error?.message}
       {...rest}

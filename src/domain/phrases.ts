@@ -3,6 +3,7 @@ import {searchableText} from './everydayWords/knownReading';
 import {idSchema, newId} from './id';
 import {memo} from './memo';
 import {Refusal} from './problem';
+import {TakenCodes, checkedAids, type TypedName} from './search/searchAids';
 import {descriptionProblem} from './slips/rules';
 import {tidy} from './text';
 
@@ -35,23 +36,31 @@ export function phraseText(typed: string): string {
   return text;
 }
 
+export const shortCodesOf = (phrases: readonly Phrase[]): TakenCodes =>
+  new TakenCodes(phrases.map(phrase => [phrase.shortCode, phrase.text]));
+
 /** Empty lines, and phrases that the account already has, are passed over. */
 export function addPhrases(
   phrases: readonly Phrase[],
   accountId: string | null,
-  lines: readonly string[],
+  lines: readonly TypedName[],
 ): Phrase[] {
-  const texts = new Set(lines.filter(tidy).map(phraseText));
-  for (const phrase of phrases) {
-    if (phrase.accountId === accountId) {
-      texts.delete(phrase.text);
+  const all = phrases.slice();
+  const texts = new Set(
+    phrases.filter(phrase => phrase.accountId === accountId).map(({text}) => text),
+  );
+  const codes = shortCodesOf(phrases);
+  for (const line of lines.filter(({text}) => tidy(text))) {
+    const text = phraseText(line.text);
+    if (!texts.has(text)) {
+      const phrase = {id: newId(), accountId, text, ...checkedAids(line)};
+      codes.claim(phrase.shortCode, text);
+      texts.add(text);
+      all.push(phrase);
+    }
+    if (all.length > MAX_PHRASES) {
+      throw new Refusal('chart.tooManyPhrases', {limit: MAX_PHRASES});
     }
   }
-  if (phrases.length + texts.size > MAX_PHRASES) {
-    throw new Refusal('chart.tooManyPhrases', {limit: MAX_PHRASES});
-  }
-  return [
-    ...phrases,
-    ...Array.from(texts, text => ({id: newId(), accountId, text})),
-  ];
+  return all;
 }

@@ -20,7 +20,7 @@ export interface SetupAnswers {
   cash: number;
   pettyCash: number;
   /** The first is the chart's own deposit account, which may go unnamed. */
-  banks: {name: string; balance: number}[];
+  banks: {name: string; reading?: string; balance: number}[];
 }
 
 /** The books of a new business. */
@@ -36,7 +36,7 @@ export function startBooks(
     [withRole('cash').id, answers.cash],
     [withRole('pettyCash').id, answers.pettyCash],
   ]);
-  answers.banks.forEach(({name, balance}, index) => {
+  answers.banks.forEach(({name, reading = '', balance}, index) => {
     // 当座預金 is in the chart already, so that name means that account.
     const named = accounts.find(
       each =>
@@ -48,7 +48,7 @@ export function startBooks(
       named ??
       (index === 0 ? withRole('bank') : newAccount(accounts, 'asset', 'bank'));
     if (!named && (tidy(name) || (index > 0 && balance !== 0))) {
-      accounts = putAccount({accounts, subAccounts: []}, {...bank, name});
+      accounts = putAccount({accounts, subAccounts: []}, {...bank, name, reading});
     }
     balances.set(bank.id, balance);
   });

@@ -20,7 +20,7 @@ export const en = {
   noSubAccounts:
     'Sub-accounts split an account by customer, supplier or shop. Tap Add to make one.',
   newSubAccount: 'New sub-account',
-  editSubAccount: 'Rename sub-account',
+  editSubAccount: 'Edit sub-account',
   phrases: 'Phrases',
   phrase: 'Phrase',
   searchPhrases: 'Search phrases',
@@ -29,11 +29,15 @@ export const en = {
   newPhrases: 'Add phrases',
   editPhrase: 'Edit phrase',
   phraseList: 'Phrases, one a line',
-  phraseListHint:
-    'Type them, or paste a list or a spreadsheet column. Up to {{limit}} characters each.',
-  phrasesAdded: 'Phrases added: {{added}}',
-  phrasesPartlyAdded: 'Phrases added: {{added}}. Already there: {{known}}',
-  deletePhrase: 'Delete {{text}}',
+  subAccountList: 'Names, one a line',
+  addOne: 'One at a time',
+  addList: 'Paste a list',
+  listHint:
+    'Up to {{limit}} characters each. From a spreadsheet, a column of readings and then one of short codes may follow.',
+  added: 'Added: {{added}}',
+  partlyAdded: 'Added: {{added}}. Already there: {{known}}',
+  delete: 'Delete {{name}}',
+  deleted: '{{name}} deleted',
   phraseDeleted: 'Phrase deleted',
   display: 'Display',
   appearance: 'Dark mode',
@@ -49,10 +53,12 @@ export const en = {
     fiscalStartFixed:
       'The fiscal start is fixed now that slip numbers have been used.',
     accountMissing: 'Choose the account that it belongs to',
+    listEmpty: 'Type or paste at least one line',
+    listTooLong: 'This list is too long. At most 20,000 lines can be kept',
     lineTooLong:
       'Line {{line}} (“{{text}}…”) has {{length}} characters; the limit is {{limit}}',
     lineHasColumns:
-      'Line {{line}} (“{{text}}”) has several columns. Paste the column of phrases alone',
+      'Line {{line}} (“{{text}}”) has several columns. Only a reading in kana, and then a short code, may follow the text',
     lineGarbled:
       'Line {{line}} (“{{text}}”) has garbled characters. Open the list in the program that made it and copy it again',
   },
@@ -80,7 +86,7 @@ export const ja: typeof en = {
   noSubAccounts:
     '補助科目を使うと、勘定科目を得意先・仕入先・店舗ごとに分けられます。「追加」から登録します。',
   newSubAccount: '補助科目を追加',
-  editSubAccount: '補助科目の名前を変更',
+  editSubAccount: '補助科目を編集',
   phrases: '定型文',
   phrase: '定型文',
   searchPhrases: '定型文を検索',
@@ -89,11 +95,15 @@ export const ja: typeof en = {
   newPhrases: '定型文を追加',
   editPhrase: '定型文を編集',
   phraseList: '定型文（1行に1件）',
-  phraseListHint:
-    '一覧や表計算ソフトの1列を貼り付けることもできます。1件{{limit}}文字までです。',
-  phrasesAdded: '定型文を{{added}}件追加しました',
-  phrasesPartlyAdded: '定型文を{{added}}件追加しました（登録済み{{known}}件）',
-  deletePhrase: '「{{text}}」を削除',
+  subAccountList: '名前（1行に1つ）',
+  addOne: '1つずつ入力',
+  addList: '一覧を貼り付け',
+  listHint:
+    '1つ{{limit}}文字までです。表計算ソフトからは、よみがな・短縮コードの列も続けて貼り付けられます。',
+  added: '{{added}}件を追加しました',
+  partlyAdded: '{{added}}件を追加しました（{{known}}件は登録済み）',
+  delete: '「{{name}}」を削除',
+  deleted: '「{{name}}」を削除しました',
   phraseDeleted: '定型文を削除しました',
   display: '表示',
   appearance: 'ダークモード',
@@ -108,10 +118,12 @@ export const ja: typeof en = {
   problem: {
     fiscalStartFixed: '伝票番号を使い始めたため、期首の月は変更できません。',
     accountMissing: '勘定科目を選んでください',
+    listEmpty: '1行以上入力するか、貼り付けてください',
+    listTooLong: '一覧が長すぎます。登録できるのは20,000行までです',
     lineTooLong:
       '{{line}}行目（「{{text}}…」）は{{length}}文字あります。{{limit}}文字までです',
     lineHasColumns:
-      '{{line}}行目（「{{text}}」）に複数の列があります。定型文の列だけを貼り付けてください',
+      '{{line}}行目（「{{text}}」）に複数の列があります。続けて貼り付けられるのは、よみがなと短縮コードの列だけです',
     lineGarbled:
       '{{line}}行目（「{{text}}」）が文字化けしています。元のソフトで開いて、コピーし直してください',
   },

@@ -1,13 +1,12 @@
 import type {OpeningBalance} from '@/domain/business';
 import {without} from '@/domain/memo';
-import {addPhrases, type Phrase} from '@/domain/phrases';
+import type {Phrase} from '@/domain/phrases';
 import {changeBusiness, type BusinessDetails} from '@/domain/settings/business';
 import {putOpeningBalance} from '@/domain/settings/openingBalances';
 import {
   putPhrase,
-  readPhraseList,
   reinstatePhrase,
-} from '@/domain/settings/phraseList';
+} from '@/domain/settings/phraseEditing';
 import {edit} from './edit';
 import type {Thunk} from './state';
 
@@ -21,25 +20,6 @@ export const saveOpeningBalance = (
   edit(books => ({
     openingBalances: putOpeningBalance(books.openingBalances, place, typed),
   }));
-
-/** Resolves to how many lines became phrases, and how many were there already. */
-export const savePhraseList =
-  (
-    accountId: string | null,
-    pasted: string,
-  ): Thunk<Promise<{added: number; known: number}>> =>
-  async dispatch => {
-    const lines = readPhraseList(pasted);
-    let added = 0;
-    await dispatch(
-      edit(books => {
-        const phrases = addPhrases(books.phrases, accountId, lines);
-        added = phrases.length - books.phrases.length;
-        return added ? {phrases} : {};
-      }),
-    );
-    return {added, known: lines.length - added};
-  };
 
 export const savePhrase = (phrase: Phrase) =>
   edit(books => ({phrases: putPhrase(books.phrases, phrase)}));

@@ -13,7 +13,7 @@ type Names = Pick<Account, 'code' | 'name' | 'reading' | 'englishName' | 'shortC
 const MOST_BY_NAME = 100;
 const MOST_WORDS = 40;
 
-const accountSearchable = memo((account: Names): Searchable => {
+export const accountSearchable = memo((account: Names): Searchable => {
   const own = account.englishName
     ? searchable(account.name, account.reading, account.shortCode ?? '')
     : searchableText(account.name, account);

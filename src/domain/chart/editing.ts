@@ -2,10 +2,10 @@ import {newId} from '../id';
 import {upsert} from '../memo';
 import {Refusal, problem, refuse, type Problem} from '../problem';
 import {fold} from '../search/match';
+import {TakenCodes, checkedAids, type TypedName} from '../search/searchAids';
 import {NAME_LIMIT, compareText, lengthOf, tidy} from '../text';
 import {narrow} from '../typing/width';
 import {
-  accountsWithRole,
   findAccount,
   findSubAccount,
   isProfitAndLoss,
@@ -21,7 +21,14 @@ export const MAX_SUB_ACCOUNTS = 20_000;
 const CODE_LIMIT = 20;
 
 /** Without one of each, a type of slip could not be written. */
-const NEEDED_ROLES: readonly Role[] = ['cash', 'sales', 'purchase'];
+export const isNeededRole = (role: Role): boolean =>
+  role === 'cash' || role === 'sales' || role === 'purchase';
+
+export function refuseLastOfRole(left: readonly Account[], role: Role): void {
+  if (isNeededRole(role) && !left.some(each => each.role === role && !each.hidden)) {
+    throw new Refusal('chart.lastOfRole');
+  }
+}
 
 export const ROLES_BY_CATEGORY: Record<Category, readonly Role[]> = {
   asset: ['other', 'bank', 'cash', 'pettyCash'],
@@ -104,14 +111,13 @@ export const newAccount = (
 export function putAccount(chart: Chart, typed: Account): Account[] {
   const before = findAccount(chart, typed.id);
   const name = checkedName(typed.name);
+  const {reading = '', shortCode} = checkedAids(typed);
   const account: Account = {
     ...typed,
-    // Slips and totals already rest on what kind of account this is.
-    category: before?.category ?? typed.category,
-    role: before?.role ?? typed.role,
     code: tidy(narrow(typed.code)),
     name,
-    reading: tidy(typed.reading) && checkedName(typed.reading),
+    reading,
+    shortCode,
     englishName: before && before.name !== name ? '' : typed.englishName,
   };
   if (!account.code || account.code.length > CODE_LIMIT) {
@@ -124,6 +130,11 @@ export function putAccount(chart: Chart, typed: Account): Account[] {
   if (sameCode && before?.code !== account.code) {
     throw new Refusal('chart.codeTaken', {name: sameCode.name});
   }
+  if (shortCode) {
+    new TakenCodes(
+      others.flatMap(other => [[other.code, other.name], [other.shortCode, other.name]]),
+    ).claim(shortCode, name);
+  }
   if (before?.name !== name) {
     const key = nameKey(name);
     refuseTwin(
@@ -135,12 +146,7 @@ export function putAccount(chart: Chart, typed: Account): Account[] {
     throw new Refusal('chart.tooManyAccounts', {limit: MAX_ACCOUNTS});
   }
   const accounts = upsert(chart.accounts, account);
-  if (
-    NEEDED_ROLES.includes(account.role) &&
-    accountsWithRole({...chart, accounts}, account.role).length === 0
-  ) {
-    throw new Refusal('chart.lastOfRole');
-  }
+  refuseLastOfRole(accounts, (before ?? account).role);
   return accounts.sort((a, b) => compareText(a.code, b.code));
 }
 
@@ -151,29 +157,60 @@ export const newSubAccount = (accountId: string, name: string): SubAccount => ({
   hidden: false,
 });
 
-export function putSubAccount(chart: Chart, typed: SubAccount): SubAccount[] {
-  const before = findSubAccount(chart, typed.id);
-  const name = checkedName(typed.name);
-  // Slips name it together with its account, so it never moves to another.
-  const sub = {...typed, name, accountId: (before ?? typed).accountId};
-  if (!findAccount(chart, sub.accountId)) {
+/** An account's sub-accounts, with their short codes. */
+function siblingsIn(chart: Chart, accountId: string, exceptId?: string) {
+  if (!findAccount(chart, accountId)) {
     throw new Refusal('settings.accountMissing');
   }
-  if (before?.name !== name) {
-    const key = nameKey(name);
-    refuseTwin(
-      chart.subAccounts.find(
-        other =>
-          other.accountId === sub.accountId &&
-          other.id !== sub.id &&
-          nameKey(other.name) === key,
-      ),
-      name,
-    );
-  }
-  const subAccounts = upsert(chart.subAccounts, sub);
+  const siblings = chart.subAccounts.filter(
+    sub => sub.accountId === accountId && sub.id !== exceptId,
+  );
+  const codes = new TakenCodes(siblings.map(sub => [sub.shortCode, sub.name]));
+  return {siblings, codes};
+}
+
+function refuseTooMany(subAccounts: readonly SubAccount[]): void {
   if (subAccounts.length > MAX_SUB_ACCOUNTS) {
     throw new Refusal('chart.tooManySubAccounts', {limit: MAX_SUB_ACCOUNTS});
+  }
+}
+
+export function putSubAccount(chart: Chart, typed: SubAccount): SubAccount[] {
+  const before = findSubAccount(chart, typed.id);
+  // Slips name it together with its account, so it never moves to another.
+  const {accountId} = before ?? typed;
+  const {siblings, codes} = siblingsIn(chart, accountId, typed.id);
+  const name = checkedName(typed.name);
+  const sub = {...typed, name, accountId, ...checkedAids(typed)};
+  if (before?.name !== name) {
+    const key = nameKey(name);
+    refuseTwin(siblings.find(other => nameKey(other.name) === key), name);
+  }
+  codes.claim(sub.shortCode, name);
+  const subAccounts = upsert(chart.subAccounts, sub);
+  refuseTooMany(subAccounts);
+  return subAccounts;
+}
+
+/** Names that the account already has are passed over. */
+export function addSubAccounts(
+  chart: Chart,
+  accountId: string,
+  names: readonly TypedName[],
+): SubAccount[] {
+  const {siblings, codes} = siblingsIn(chart, accountId);
+  const keys = new Set(siblings.map(sub => nameKey(sub.name)));
+  const subAccounts = chart.subAccounts.slice();
+  for (const typed of names) {
+    const name = checkedName(typed.text);
+    const key = nameKey(name);
+    if (!keys.has(key)) {
+      const sub = {...newSubAccount(accountId, name), ...checkedAids(typed)};
+      codes.claim(sub.shortCode, name);
+      keys.add(key);
+      subAccounts.push(sub);
+      refuseTooMany(subAccounts);
+    }
   }
   return subAccounts;
 }

@@ -1,4 +1,6 @@
 import {once} from '../memo';
+import {hasKanji, hiragana} from '../search/kana';
+import type {SearchAids} from '../search/searchAids';
 import {searchable, type Searchable} from '../search/searcher';
 import {entriesIn, everydayWords} from './dictionary';
 import {NAME_PARTS} from './nameParts';
@@ -25,10 +27,10 @@ export function knownReading(text: string): string {
   return reading && reading + text.slice(from);
 }
 
-/** What the user may give a name or a phrase, to find it by. */
-export interface SearchAids {
-  reading?: string;
-  shortCode?: string;
+/** That reading, when it leaves no kanji unread. */
+export function fullReading(text: string): string {
+  const reading = knownReading(text);
+  return hasKanji(reading) ? '' : hiragana(reading);
 }
 
 /** A text that was pasted, or stored without a reading, is still found by the words in it that the app knows. */

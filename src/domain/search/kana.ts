@@ -20,6 +20,9 @@ export const hiragana = (text: string): string =>
   shifted(text, /[ァ-ヶ]/g, -TO_KATAKANA);
 const katakana = (text: string) => shifted(text, /[ぁ-ゖ]/g, TO_KATAKANA);
 
+export const hasKanji = (text: string): boolean =>
+  /[々\u3400-\u9FFF\uF900-\uFAFF\uD840-\uD87F]/.test(text);
+
 export function either(patterns: readonly string[]): string {
   const distinct = [...new Set(patterns)];
   return distinct.length === 1 ? distinct[0] : `(?:${distinct.join('|')})`;

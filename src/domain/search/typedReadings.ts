@@ -1,4 +1,4 @@
-import {hiragana} from './kana';
+import {hasKanji, hiragana} from './kana';
 import {fold} from './match';
 
 /** A stretch of a text, with the kana that it was converted from, if it was. */
@@ -7,10 +7,11 @@ interface Part {
   kana?: string;
 }
 
-/** More than the keystrokes of one slip. */
-const MOST_TEXTS = 2000;
+/** More than the keystrokes of one slip, or of a list typed by hand. */
+const MOST_CHARACTERS = 200_000;
+/** A longer text has been pasted, and is not worth following. */
+const LONGEST_TEXT = 3000;
 const KANA = /[ぁ-ゖァ-ヶｦ-ﾟ]/;
-const KANJI = /[々\u3400-\u9FFF\uF900-\uFAFF\uD840-\uD87F]/;
 const LATIN_WORD = /^[a-zａ-ｚ][^ぁ-ヶ]+$/i;
 
 const unconverted = (text: string): Part[] =>
@@ -22,6 +23,9 @@ const kanaOf = (parts: readonly Part[]): string =>
     /([ぁ-ゖ])n$/,
     '$1ん',
   );
+
+const readingOf = (parts: readonly Part[]): string =>
+  parts.some(part => part.kana) ? kanaOf(parts).trim() : '';
 
 /** The parts after an edit. Those that it left whole, at either end, stay as they were. */
 function edited(parts: readonly Part[], text: string): Part[] {
@@ -36,9 +40,10 @@ function edited(parts: readonly Part[], text: string): Part[] {
   const kana = kanaOf(replaced);
   const shortened = replaced[0]?.text.startsWith(middle);
   const converted =
-    (KANJI.test(middle) || LATIN_WORD.test(middle)) &&
+    (hasKanji(middle) || LATIN_WORD.test(middle)) &&
     KANA.test(kana) &&
-    !KANJI.test(kana) &&
+    !hasKanji(kana) &&
+    !middle.includes('\n') &&
     !shortened;
   return [
     ...parts.slice(0, first),
@@ -54,19 +59,49 @@ function edited(parts: readonly Part[], text: string): Part[] {
 export class TypedReadings {
   private readonly partsByText = new Map<string, Part[]>();
 
+  private characters = 0;
+
+  /** Starts from a text whose reading is known already, if there is one. */
+  constructor(text = '', kana = '') {
+    if (text && kana) {
+      this.partsByText.set(text, [{text, kana}]);
+    }
+  }
+
   /** For each change of the input's text. */
   follow(before: string, after: string): void {
+    if (Math.max(before.length, after.length) > LONGEST_TEXT) {
+      return;
+    }
     const parts = this.partsByText.get(before) ?? unconverted(before);
-    if (this.partsByText.size >= MOST_TEXTS) {
+    this.characters += after.length;
+    if (this.characters > MOST_CHARACTERS) {
       this.partsByText.clear();
+      this.characters = 0;
     }
     this.partsByText.set(after, edited(parts, after));
   }
 
   /** The reading of a text that was typed, spaces round it aside. Empty when none of it was converted from kana. */
   of(text: string): string {
-    const [, parts = []] =
-      [...this.partsByText].reverse().find(([typed]) => typed.trim() === text.trim()) ?? [];
-    return parts.some(part => part.kana) ? kanaOf(parts).trim() : '';
+    const typed = this.partsByText.has(text)
+      ? text
+      : [...this.partsByText.keys()].reverse().find(each => each.trim() === text);
+    return readingOf(this.partsByText.get(typed ?? '') ?? []);
+  }
+
+  /** For a list that was typed: each line's reading, by the line. */
+  ofLines(text: string): Map<string, string> {
+    const lines: Part[][] = [[]];
+    for (const part of this.partsByText.get(text) ?? []) {
+      if (part.text === '\n') {
+        lines.push([]);
+      } else {
+        lines[lines.length - 1].push(part);
+      }
+    }
+    return new Map(
+      lines.map(parts => [parts.map(part => part.text).join('').trim(), readingOf(parts)]),
+    );
   }
 }

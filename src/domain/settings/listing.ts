@@ -1,7 +1,14 @@
 import type {Account} from '../chart/account';
-import {accountKey} from '../chart/accountSearch';
-import {byId, memo} from '../memo';
-import {search, searchKey} from '../search/match';
+import {accountSearchable, findAccounts, type AccountMatch} from '../chart/accountSearch';
+import {byId} from '../memo';
+import {matcher} from '../search/match';
+import {Searcher, type Searchable} from '../search/searcher';
+
+export type ListedAccount = AccountMatch & {id: string};
+
+/** Each with the everyday word that found it, and an id for its row. */
+export const findListedAccounts = (accounts: readonly Account[], query: string): ListedAccount[] =>
+  findAccounts(accounts, query).map(match => ({...match, id: match.account.id}));
 
 export interface OfAccount {
   accountId: string | null;
@@ -17,22 +24,24 @@ export type Finder<Item> = (
  * account's, newest first, so that what was just added is in view.
  */
 export function finderBy<Item extends OfAccount>(
-  wordsOf: (item: Item) => string,
+  searchableOf: (item: Item) => Searchable,
 ): Finder<Item> {
-  const ownKey = memo((item: Item) => searchKey(wordsOf(item)));
   return (items, accounts) => {
     const newestFirst = [...items].reverse();
-    const known = byId(accounts);
-    let keyed: {item: Item; key: string}[] | undefined;
+    const withAccount = (item: Item) => {
+      const {key, outline} = searchableOf(item);
+      const account = byId(accounts).get(item.accountId ?? '');
+      const more = account ? accountSearchable(account) : {key: '', outline: ''};
+      return {item, key: key + more.key, outline: outline + more.outline};
+    };
+    let searcher: Searcher<Searchable & {item: Item}> | undefined;
     return query => {
-      if (!query.trim()) {
+      const found = matcher(query);
+      if (!found) {
         return newestFirst;
       }
-      keyed ??= newestFirst.map(item => {
-        const account = known.get(item.accountId ?? '');
-        return {item, key: ownKey(item) + (account ? accountKey(account) : '')};
-      });
-      return search(keyed, query).map(found => found.item);
+      searcher ??= new Searcher(newestFirst.map(withAccount));
+      return searcher.find(found).map(({item}) => item);
     };
   };
 }

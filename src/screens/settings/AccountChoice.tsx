@@ -4,9 +4,9 @@ import {Dialog} from '@/components/Dialog';
 import {Column, ListCard} from '@/components/layout';
 import {ListRow} from '@/components/ListRow';
 import {Text} from '@/components/Text';
-import {accountName, type Account} from '@/domain/chart/account';
-import {searchAccounts} from '@/domain/chart/accountSearch';
+import {accountName} from '@/domain/chart/account';
 import {byId} from '@/domain/memo';
+import {findListedAccounts, type ListedAccount} from '@/domain/settings/listing';
 import {useWords} from '@/i18n/useWords';
 import {useBooksPart} from '@/store/hooks';
 import {SearchList} from './SearchList';
@@ -14,7 +14,7 @@ import {SearchList} from './SearchList';
 interface Props {
   value: string | null;
   onChange(accountId: string | null): void;
-  /** No account is a choice too, and means any account. */
+  /** It may be left without an account, which means any. */
   optional?: boolean;
 }
 
@@ -37,18 +37,19 @@ export function AccountChoice({
   );
   const find = useCallback(
     (query: string) =>
-      searchAccounts(
+      findListedAccounts(
         accounts.filter(account => !account.hidden),
         query,
       ),
     [accounts],
   );
   const row = useCallback(
-    ({item}: {item: Account}) => (
+    ({item: {account, word}}: {item: ListedAccount}) => (
       <ListRow
-        title={accountName(item, language)}
-        detail={`${item.code} · ${t(`chart.category.${item.category}`)}`}
-        onPress={() => choose(item.id)}
+        title={accountName(account, language)}
+        detail={`${account.code} · ${t(`chart.category.${account.category}`)}`}
+        value={word && t('pickLists.matchedWord', {word})}
+        onPress={() => choose(account.id)}
       />
     ),
     [choose, language, t],

@@ -3,19 +3,22 @@ import {AccountDialog} from '@/components/AccountDialog';
 import {ListRow} from '@/components/ListRow';
 import {Screen, useHeader} from '@/components/Screen';
 import {accountName, type Account} from '@/domain/chart/account';
-import {searchAccounts} from '@/domain/chart/accountSearch';
 import {newAccount} from '@/domain/chart/editing';
 import {useWords} from '@/i18n/useWords';
 import {saveAccount} from '@/store/chart';
-import {useAppDispatch, useBooksPart} from '@/store/hooks';
+import {useAppDispatch, useBooksPart, useToday} from '@/store/hooks';
+import {DeleteFromChart} from './DeleteFromChart';
 import {HideToggle} from './HideToggle';
+import {findListedAccounts, type ListedAccount} from '@/domain/settings/listing';
 import {SearchList} from './SearchList';
 
 const AccountRow = memo(function Row({
   account,
+  word,
   onEdit,
 }: {
   account: Account;
+  word?: string;
   onEdit(account: Account): void;
 }) {
   const {t, language} = useWords();
@@ -29,13 +32,14 @@ const AccountRow = memo(function Row({
         t(`chart.category.${account.category}`),
         t(`slip.tax.${account.defaultTax}`),
       ].join(' · ')}
+      value={word ? t('pickLists.matchedWord', {word}) : account.shortCode}
       onPress={() => onEdit(account)}
       after={
-        <HideToggle
+<><HideToggle
           name={name}
           hidden={account.hidden}
           onChange={hidden => dispatch(saveAccount({...account, hidden}))}
-        />
+        /><DeleteFromChart id={account.id} name={name} /></>
       }
     />
   );
@@ -45,15 +49,16 @@ export function AccountsScreen(): ReactElement {
   const {t} = useWords();
   const dispatch = useAppDispatch();
   const accounts = useBooksPart('accounts');
+  const today = useToday();
   const [editing, setEditing] = useState<Account | null>(null);
   useHeader(t('settings.accounts'));
   const find = useCallback(
-    (query: string) => searchAccounts(accounts, query),
+    (query: string) => findListedAccounts(accounts, query),
     [accounts],
   );
   const row = useCallback(
-    ({item}: {item: Account}) => (
-      <AccountRow account={item} onEdit={setEditing} />
+    ({item}: {item: ListedAccount}) => (
+      <AccountRow account={item.account} word={item.word} onEdit={setEditing} />
     ),
     [],
   );
@@ -69,6 +74,7 @@ export function AccountsScreen(): ReactElement {
         <AccountDialog
           account={editing}
           accounts={accounts}
+          today={today}
           onSave={account => dispatch(saveAccount(account))}
           onClose={() => setEditing(null)}
         />

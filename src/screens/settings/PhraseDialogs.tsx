@@ -1,52 +1,31 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {Field} from '@/components/Field';
+import {ErrorText} from '@/components/Field';
 import {FormDialog} from '@/components/FormDialog';
-import {useToast} from '@/components/Toast';
-import {grouped} from '@/domain/money';
+import {NameFields, isSameName} from '@/components/NameFields';
+import {fullReading} from '@/domain/everydayWords/knownReading';
+import {newId} from '@/domain/id';
 import type {Phrase} from '@/domain/phrases';
+import type {TypedName} from '@/domain/search/searchAids';
 import {DESCRIPTION_LIMIT, lengthOf} from '@/domain/text';
 import {useWords} from '@/i18n/useWords';
+import {addPhraseList} from '@/store/chart';
 import {useAppDispatch} from '@/store/hooks';
-import {savePhrase, savePhraseList} from '@/store/settings';
+import {savePhrase} from '@/store/settings';
 import {AccountChoice} from './AccountChoice';
+import {AddNamesDialog} from './AddNamesDialog';
 
 export function NewPhrasesDialog({onClose}: {onClose(): void}): ReactElement {
   const {t} = useWords();
   const dispatch = useAppDispatch();
-  const toast = useToast();
-  const [accountId, setAccountId] = useState<string | null>(null);
-  const [pasted, setPasted] = useState('');
-  const store = async () => {
-    const {added, known} = await dispatch(savePhraseList(accountId, pasted));
-    toast({
-      text: t(known ? 'settings.phrasesPartlyAdded' : 'settings.phrasesAdded', {
-        added: grouped(added),
-        known: grouped(known),
-      }),
-    });
-  };
   return (
-    <FormDialog
+    <AddNamesDialog
+      anyAccount
       title={t('settings.newPhrases')}
-      action={t('common.add')}
-      changed={pasted !== ''}
-      onSave={store}
-      onClose={onClose}>
-      {({error}) => (
-        <>
-          <AccountChoice optional value={accountId} onChange={setAccountId} />
-          <Field
-            multiline
-            label={t('settings.phraseList')}
-            hint={t('settings.phraseListHint', {limit: DESCRIPTION_LIMIT})}
-            error={error}
-            style={styles.list}
-            onChangeText={setPasted}
-          />
-        </>
-      )}
-    </FormDialog>
+      labels={{one: t('settings.phrase'), list: t('settings.phraseList')}}
+      onAddOne={(accountId, name) => dispatch(savePhrase({...name, id: newId(), accountId}))}
+      onAddList={(accountId, names) => dispatch(addPhraseList(accountId, names))}
+      onClose={onClose}
+    />
   );
 }
 
@@ -59,31 +38,28 @@ export function EditPhraseDialog({
 }): ReactElement {
   const {t} = useWords();
   const dispatch = useAppDispatch();
+  const first = {...phrase, reading: phrase.reading ?? fullReading(phrase.text)};
   const [accountId, setAccountId] = useState(phrase.accountId);
-  const [text, setText] = useState(phrase.text);
+  const [name, setName] = useState<TypedName>(first);
   return (
     <FormDialog
       title={t('settings.editPhrase')}
-      changed={text !== phrase.text}
-      onSave={() => dispatch(savePhrase({...phrase, accountId, text}))}
+      changed={!isSameName(name, first)}
+      onSave={() => dispatch(savePhrase({...phrase, ...name, accountId}))}
       onClose={onClose}>
       {({save, error}) => (
         <>
           <AccountChoice optional value={accountId} onChange={setAccountId} />
-          <Field
+          {error && <ErrorText>{error}</ErrorText>}
+          <NameFields
             label={t('settings.phrase')}
-            defaultValue={phrase.text}
-            hint={`${lengthOf(text)} / ${DESCRIPTION_LIMIT}`}
-            error={error}
-            onChangeText={setText}
-            onSubmitEditing={save}
+            hint={`${lengthOf(name.text)} / ${DESCRIPTION_LIMIT}`}
+            value={name}
+            onChange={setName}
+            onSubmit={save}
           />
         </>
       )}
     </FormDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {height: 168, textAlignVertical: 'top'},
-});

@@ -5,7 +5,7 @@ import {ListRow} from '@/components/ListRow';
 import {Screen, useHeader} from '@/components/Screen';
 import {useToast} from '@/components/Toast';
 import {useReported} from '@/components/useAttempt';
-import type {Phrase} from '@/domain/phrases';
+import {searchablePhrase, type Phrase} from '@/domain/phrases';
 import {finderBy} from '@/domain/settings/listing';
 import {useWords} from '@/i18n/useWords';
 import {useAppDispatch, useBooksPart} from '@/store/hooks';
@@ -13,7 +13,7 @@ import {deletePhrase} from '@/store/settings';
 import {ByAccountList, type RowProps} from './ByAccountList';
 import {EditPhraseDialog, NewPhrasesDialog} from './PhraseDialogs';
 
-const finder = finderBy((phrase: Phrase) => phrase.text);
+const finder = finderBy(searchablePhrase);
 
 const PhraseRow = memo(function Row({
   item: phrase,
@@ -35,12 +35,13 @@ const PhraseRow = memo(function Row({
     <ListRow
       title={phrase.text}
       detail={account || t('settings.anyAccount')}
+      value={phrase.shortCode}
       onPress={() => onEdit(phrase)}
       after={
         <IconButton
           icon="delete-outline"
           tone="muted"
-          label={t('settings.deletePhrase', {text: phrase.text})}
+          label={t('settings.delete', {name: phrase.text})}
           onPress={() => reported(remove)}
         />
       }

@@ -1,52 +1,57 @@
 import {useState, type ReactElement} from 'react';
-import {Field} from '@/components/Field';
+import {ErrorText} from '@/components/Field';
 import {FormDialog} from '@/components/FormDialog';
+import {NameFields, isSameName} from '@/components/NameFields';
 import type {SubAccount} from '@/domain/chart/account';
 import {newSubAccount} from '@/domain/chart/editing';
-import {Refusal} from '@/domain/problem';
+import type {TypedName} from '@/domain/search/searchAids';
 import {useWords} from '@/i18n/useWords';
-import {saveSubAccount} from '@/store/chart';
+import {saveSubAccount, saveSubAccounts} from '@/store/chart';
 import {useAppDispatch} from '@/store/hooks';
-import {AccountChoice} from './AccountChoice';
+import {AddNamesDialog} from './AddNamesDialog';
 
 interface Props {
-  /** To rename. It stays with its account, which its slips name too. */
+  /** To edit. It stays with its account, which its slips name too. */
   sub?: SubAccount;
   onClose(): void;
+}
+
+const named = (sub: SubAccount, {text, reading, shortCode}: TypedName) =>
+  saveSubAccount({...sub, name: text, reading, shortCode});
+
+function EditSubAccount({sub, onClose}: Required<Props>): ReactElement {
+  const {t} = useWords();
+  const dispatch = useAppDispatch();
+  const first = {...sub, text: sub.name};
+  const [name, setName] = useState<TypedName>(first);
+  return (
+    <FormDialog
+      title={t('settings.editSubAccount')}
+      changed={!isSameName(name, first)}
+      onSave={() => dispatch(named(sub, name))}
+      onClose={onClose}>
+      {({save, error}) => (
+        <>
+          {error && <ErrorText>{error}</ErrorText>}
+          <NameFields label={t('chart.name')} value={name} onChange={setName} onSubmit={save} />
+        </>
+      )}
+    </FormDialog>
+  );
 }
 
 export function SubAccountDialog({sub, onClose}: Props): ReactElement {
   const {t} = useWords();
   const dispatch = useAppDispatch();
-  const [accountId, setAccountId] = useState(sub?.accountId ?? null);
-  const [name, setName] = useState(sub?.name ?? '');
-  const store = async () => {
-    if (!accountId) {
-      throw new Refusal('settings.accountMissing');
-    }
-    await dispatch(
-      saveSubAccount(sub ? {...sub, name} : newSubAccount(accountId, name)),
-    );
-  };
-  return (
-    <FormDialog
-      title={t(sub ? 'settings.editSubAccount' : 'settings.newSubAccount')}
-      action={sub ? undefined : t('common.add')}
-      changed={name !== (sub?.name ?? '')}
-      onSave={store}
-      onClose={onClose}>
-      {({save, error}) => (
-        <>
-          {!sub && <AccountChoice value={accountId} onChange={setAccountId} />}
-          <Field
-            label={t('chart.name')}
-            defaultValue={name}
-            error={error}
-            onChangeText={setName}
-            onSubmitEditing={save}
-          />
-        </>
-      )}
-    </FormDialog>
+  return sub ? (
+    <EditSubAccount sub={sub} onClose={onClose} />
+  ) : (
+    <AddNamesDialog
+      title={t('settings.newSubAccount')}
+      labels={{one: t('chart.name'), list: t('settings.subAccountList')}}
+      onAddOne={(accountId, name) => dispatch(named(newSubAccount(accountId ?? '', ''), name))}
+      onAddList={(accountId, names) => dispatch(saveSubAccounts(accountId ?? '', names))}
+      onClose={onClose}
+    />
   );
 }

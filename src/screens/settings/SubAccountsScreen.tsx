@@ -3,15 +3,17 @@ import {EmptyState} from '@/components/EmptyState';
 import {ListRow} from '@/components/ListRow';
 import {Screen, useHeader} from '@/components/Screen';
 import type {SubAccount} from '@/domain/chart/account';
+import {searchableSub} from '@/domain/chart/accountSearch';
 import {finderBy} from '@/domain/settings/listing';
 import {useWords} from '@/i18n/useWords';
 import {saveSubAccount} from '@/store/chart';
 import {useAppDispatch, useBooksPart} from '@/store/hooks';
 import {ByAccountList, type RowProps} from './ByAccountList';
+import {DeleteFromChart} from './DeleteFromChart';
 import {HideToggle} from './HideToggle';
 import {SubAccountDialog} from './SubAccountDialog';
 
-const finder = finderBy((sub: SubAccount) => sub.name);
+const finder = finderBy(searchableSub);
 
 const SubAccountRow = memo(function Row({
   item: sub,
@@ -23,13 +25,14 @@ const SubAccountRow = memo(function Row({
     <ListRow
       title={sub.name}
       detail={account}
+      value={sub.shortCode}
       onPress={() => onEdit(sub)}
       after={
-        <HideToggle
+<><HideToggle
           name={sub.name}
           hidden={sub.hidden}
           onChange={hidden => dispatch(saveSubAccount({...sub, hidden}))}
-        />
+        /><DeleteFromChart id={sub.id} name={sub.name} /></>
       }
     />
   );

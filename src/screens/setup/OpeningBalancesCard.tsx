@@ -1,10 +1,11 @@
-import type {ReactElement} from 'react';
-import {useFieldArray, type Control} from 'react-hook-form';
+import {useRef, useState, type ReactElement} from 'react';
+import {useController, useFieldArray, type Control} from 'react-hook-form';
 import {Button, IconButton} from '@/components/Button';
 import {FormField} from '@/components/FormField';
 import {Card, Row} from '@/components/layout';
 import {Heading, Text} from '@/components/Text';
 import {nameProblem} from '@/domain/chart/editing';
+import {TypedReadings} from '@/domain/search/typedReadings';
 import {tidy} from '@/domain/text';
 import {parseBalance} from '@/domain/typing/amount';
 import {useWords} from '@/i18n/useWords';
@@ -17,6 +18,36 @@ const BALANCE = {
   check: (text: string) => parseBalance(text).problem,
 } as const;
 
+/** The kana typed for the name become its reading, which shows below it. */
+function BankName({control, index}: {control: Control<SetupForm>; index: number}): ReactElement {
+  const {t} = useWords();
+  const {field: reading} = useController({control, name: `banks.${index}.reading`});
+  const [readings] = useState(() => new TypedReadings());
+  const lastName = useRef('');
+  const follow = (name: string) => {
+    readings.follow(lastName.current, name);
+    lastName.current = name;
+    reading.onChange(readings.of(name));
+  };
+  // The first bank has the chart's own name to fall back on, and an empty row is ignored.
+  const check = (name: string, form: SetupForm) =>
+    tidy(name) || (index > 0 && parseBalance(form.banks[index].balance).value)
+      ? nameProblem(name)
+      : undefined;
+  return (
+    <FormField
+      grow
+      control={control}
+      name={`banks.${index}.name`}
+      label={t('setup.bankName', {number: index + 1})}
+      placeholder={t('setup.bankExample')}
+      hint={reading.value && t('chart.readAs', {reading: reading.value})}
+      check={check}
+      onChangeText={follow}
+    />
+  );
+}
+
 export function OpeningBalancesCard({
   control,
 }: {
@@ -24,11 +55,6 @@ export function OpeningBalancesCard({
 }): ReactElement {
   const {t} = useWords();
   const {fields, append, remove} = useFieldArray({control, name: 'banks'});
-  // The first bank has the chart's own name to fall back on, and an empty row is ignored.
-  const checkName = (index: number) => (name: string, form: SetupForm) =>
-    tidy(name) || (index > 0 && parseBalance(form.banks[index].balance).value)
-      ? nameProblem(name)
-      : undefined;
   return (
     <Card>
       <Heading>{t('setup.openingBalances')}</Heading>
@@ -49,14 +75,7 @@ export function OpeningBalancesCard({
       </Row>
       {fields.map((bank, index) => (
         <Row key={bank.id} align="flex-start" gap={12}>
-          <FormField
-            grow
-            control={control}
-            name={`banks.${index}.name`}
-            label={t('setup.bankName', {number: index + 1})}
-            placeholder={t('setup.bankExample')}
-            check={checkName(index)}
-          />
+          <BankName control={control} index={index} />
           <FormField
             control={control}
             name={`banks.${index}.balance`}

@@ -9,7 +9,7 @@ export interface SetupForm {
   fiscalStartMonth: number;
   cash: string;
   pettyCash: string;
-  banks: {name: string; balance: string}[];
+  banks: {name: string; reading?: string; balance: string}[];
 }
 
 const balanceOf = (typed: string) => parseBalance(typed).value as number;
@@ -19,8 +19,9 @@ export const answersOf = (form: SetupForm): SetupAnswers => ({
   ...form,
   cash: balanceOf(form.cash),
   pettyCash: balanceOf(form.pettyCash),
-  banks: form.banks.map(({name, balance}) => ({
+  banks: form.banks.map(({name, reading, balance}) => ({
     name,
+    reading,
     balance: balanceOf(balance),
   })),
 });
