@@ -10,7 +10,7 @@ import {
 } from '@/domain/chart/removing';
 import {addPhrases} from '@/domain/phrases';
 import type {TypedName} from '@/domain/search/searchAids';
-import {loadMonths} from './commit';
+import {loadMonths, loadOldMonths} from './commit';
 import {edit} from './edit';
 import {selectBooks, type Thunk} from './state';
 
@@ -60,14 +60,16 @@ export const savePhrases = (accountId: string | null, texts: readonly string[]) 
 export const deleteFromChart =
   (id: string): Thunk<Promise<() => Promise<unknown>>> =>
   async (dispatch, getState) => {
-    const sub = findSubAccount(selectBooks(getState()), id);
+    const before = selectBooks(getState());
+    const sub = findSubAccount(before, id);
     if (sub) {
-      await dispatch(loadMonths(monthsUsing(selectBooks(getState()), sub.accountId)));
+      await dispatch(loadMonths(monthsUsing(before, sub.accountId)));
     }
+    await dispatch(loadOldMonths(Object.keys(before.oldBooks.months)));
     let removed: Removed;
     await dispatch(
       edit(books => {
-        removed = removable(books, id, []);
+        removed = removable(books, id);
         return withRemoved(books, removed);
       }),
     );

@@ -1,10 +1,10 @@
-import {NO_SLIPS, recent, storedMonths, type Books} from '@/domain/books';
+import {NO_SLIPS, prepareLookup, recent, storedMonths, type Books} from '@/domain/books';
 import {accountKey, searchableSub, searchableWords} from '@/domain/chart/accountSearch';
 import {SLIPS_A_STEP, type Steps} from '@/domain/copying/steps';
 import {everydayWords} from '@/domain/everydayWords/dictionary';
 import {readingFinder} from '@/domain/everydayWords/knownReading';
 import {spellingFinder} from '@/domain/everydayWords/wordsInText';
-import {byId, memo} from '@/domain/memo';
+import {memo} from '@/domain/memo';
 import {searchablePhrase} from '@/domain/phrases';
 import {matcher} from '@/domain/search/match';
 import {withShortCode} from '@/domain/search/shortCodes';
@@ -73,7 +73,7 @@ export const learnHistory =
         // A month that cannot be read says so where it is asked for.
         yield dispatch(loadMonths([month])).catch(() => {});
         // The first Save looks for its slip in every recent month.
-        byId(books().months[month] ?? NO_SLIPS);
+        prepareLookup(books().months[month] ?? NO_SLIPS);
         while (!history.follow(books(), SLIPS_A_STEP)) {
           yield;
           history.likeliest();

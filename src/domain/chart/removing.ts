@@ -47,8 +47,8 @@ function refuseIfInDocuments(books: Books, {id, name}: Account | SubAccount): vo
   }
 }
 
-/** The account or sub-account with what belongs to it, if nothing uses it. `oldSlips` are those from the old software. */
-export function removable(books: Books, id: string, oldSlips: readonly Slip[]): Removed {
+/** The account or sub-account with what belongs to it, if nothing uses it. The old software's slips must be in memory. */
+export function removable(books: Books, id: string): Removed {
   const [account, sub] = [findAccount(books, id), findSubAccount(books, id)];
   const item = account ?? sub;
   if (!item) {
@@ -59,7 +59,9 @@ export function removable(books: Books, id: string, oldSlips: readonly Slip[]): 
         slipsOf(books, month).some(slip => isOn(slip, id)),
       )
     : monthsUsing(books, id).length > 0;
-  if (onSlips || oldSlips.some(slip => isOn(slip, id))) {
+  const onOldSlips = () =>
+ Object.values(books.oldMonths ?? {}).some(slips => slips.some(slip => isOn(slip, id)));
+  if (onSlips || onOldSlips()) {
     throw new Refusal('chart.usedOnSlips', {name: item.name});
   }
   refuseIfInDocuments(books, item);

@@ -5,7 +5,7 @@ import type {Situation} from '../suggestions/accounts';
 import {lastAmount} from '../suggestions/descriptions';
 import type {TaxCategory} from '../tax';
 import {evaluateAmount, parseAmount, parseBalance} from '../typing/amount';
-import {withTaxAdded} from './addedTax';
+import {withTaxAdded, type DraftLine} from './addedTax';
 import type {PickItem, PickItems} from './choices';
 
 type Action =
@@ -25,7 +25,7 @@ export const amountItem = (action: Action, movesOn = false): AmountItem => ({
 });
 
 /** The receipt's total less the lines. Undefined when no total was given, or they agree. */
-export function totalDifference(draft: Draft): number | undefined {
+export function totalDifference(draft: Draft & {receiptTotal?: string}): number | undefined {
   const total = draft.receiptTotal && parseAmount(draft.receiptTotal).value;
   return (total && total - draftTotal(draft)) || undefined;
 }
@@ -97,7 +97,7 @@ export function withAmountItem(
     return withTaxAdded(draft, at, item.category);
   }
   const amount = grouped(item.amount);
-  const lines = draft.lines.slice();
+  const lines: DraftLine[] = draft.lines.slice();
   if (item.action !== 'takeOff') {
     lines[at] = {...lines[at], amount, addedTax: undefined};
     return {...draft, lines};

@@ -1,7 +1,7 @@
 import {NO_SLIPS, loadedMonths, recent, type Books} from '../books';
 import type {Month} from '../calendar';
-import type {Side, Slip, SlipType} from '../slips/slip';
-import {merged} from '../sorted';
+import {compareSlips, type Side, type Slip, type SlipType} from '../slips/slip';
+import {changedItems, merged} from '../sorted';
 import {
   addUse,
   likeliestFirst,
@@ -99,16 +99,13 @@ export class History {
     if (before.slips === slips) {
       return before;
     }
+    const {removed, added} = changedItems(before.slips, slips, compareSlips);
     // By their lines, which stay the same when only a slip's status changes.
-    const known = new Map(before.slips.map(slip => [slip.lines, slip]));
-    before.waiting.forEach(slip => known.delete(slip.lines));
-    const lesson = {
-      slips,
-      waiting: slips.filter(slip => !known.delete(slip.lines)),
-    };
-    known.forEach(slip =>
-      slip.lines.forEach(line => this.forget({slip, line})),
-    );
+    const gone = new Map(removed.map(slip => [slip.lines, slip]));
+    const fresh = added.filter(slip => !gone.delete(slip.lines));
+    const waiting = before.waiting.filter(slip => !gone.delete(slip.lines));
+    const lesson = {slips, waiting: waiting.concat(fresh)};
+    gone.forEach(slip => slip.lines.forEach(line => this.forget({slip, line})));
     this.lessons.set(month, lesson);
     return lesson;
   }
