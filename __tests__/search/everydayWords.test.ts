@@ -17,7 +17,9 @@ import {paid, situationAfter} from '../suggestions/support';
 const GROUPS = [GOODS, MONEY, PEOPLE, RUNNING_COSTS].flat();
 
 test('each word is listed once, has a reading if it has kanji, and names real accounts', () => {
-  const words = GROUPS.flatMap(group => entriesIn(group.words)).map(each => each.word);
+  const words = GROUPS.flatMap(group => entriesIn(group.words)).map(
+    each => each.word,
+  );
   expect(words.filter((word, at) => words.indexOf(word) !== at)).toEqual([]);
   expect(
     everydayWords().filter(({word, reading}) =>
@@ -26,12 +28,16 @@ test('each word is listed once, has a reading if it has kanji, and names real ac
   ).toEqual([]);
   const codes = ['bank', ...everyDefaultAccount().map(each => each.code)];
   expect(
-    GROUPS.flatMap(group => group.accounts.split(/[ |]/)).filter(code => !codes.includes(code)),
+    GROUPS.flatMap(group => group.accounts.split(/[ |]/)).filter(
+      code => !codes.includes(code),
+    ),
   ).toEqual([]);
 });
 
 const found = (typed, accounts = defaultChart('corporation')) =>
-  findAccounts(accounts, typed).map(each => [each.account.code, each.word].join(' ').trim());
+  findAccounts(accounts, typed).map(each =>
+    [each.account.code, each.word].join(' ').trim(),
+  );
 
 test.each([
   ['源泉', '315 源泉'],
@@ -51,18 +57,39 @@ test.each([
 
 test('a sole proprietor’s words lead to that chart’s accounts', () => {
   const first = typed => found(typed, defaultChart('sole'))[0].slice(0, 3);
-  expect(['国民年金', 'ボーナス', '文房具', '借り入れ'].map(first)).toEqual(['291', '712', '728', '322']);
+  expect(['国民年金', 'ボーナス', '文房具', '借り入れ'].map(first)).toEqual([
+    '291',
+    '712',
+    '728',
+    '322',
+  ]);
 });
 
 test('a bank named in Setup is still 普通預金, and is found by the reading of its name', () => {
-  const banks = ['三井住友銀行', '城南信用金庫'].map(name => ({name, balance: 0}));
+  const banks = ['三井住友銀行', '城南信用金庫'].map(name => ({
+    name,
+    balance: 0,
+  }));
   const {accounts} = startBooks(
-    {name: '店', entityType: 'sole', fiscalStartMonth: 1, cash: 0, pettyCash: 0, banks},
+    {
+      name: '店',
+      entityType: 'sole',
+      fiscalStartMonth: 1,
+      cash: 0,
+      pettyCash: 0,
+      banks,
+    },
     'ja',
     '2027-01-06T00:00:00.000Z',
   );
-  expect(found('普通預金', accounts).slice(0, 2)).toEqual(['121 普通預金', '122 普通預金']);
-  expect([found('みつい', accounts)[0], found('jounan', accounts)[0]]).toEqual(['121', '122']);
+  expect(found('普通預金', accounts).slice(0, 2)).toEqual([
+    '121 普通預金',
+    '122 普通預金',
+  ]);
+  expect([found('みつい', accounts)[0], found('jounan', accounts)[0]]).toEqual([
+    '121',
+    '122',
+  ]);
 });
 
 test('a text without a reading is read by the words that the app knows', () => {
@@ -109,7 +136,12 @@ test.each([
 
 test('money coming in is not taken for an expense', () => {
   const texts = ['利息', '持続化補助金', '売掛金の入金', '電気代'];
-  expect(texts.map(text => guessed(text, [], 'receipt'))).toEqual(['811', '812 outOfScope', '151', '']);
+  expect(texts.map(text => guessed(text, [], 'receipt'))).toEqual([
+    '811',
+    '812 outOfScope',
+    '151',
+    '',
+  ]);
 });
 
 test('the business’s own habit beats a word, and a word beats a chance likeness', () => {
@@ -124,7 +156,10 @@ test('the business’s own habit beats a word, and a word beats a chance likenes
 
 test('an account that the user added for the purpose comes first', () => {
   const chart = defaultChart('corporation');
-  const accounts = [...chart, {...newAccount(chart, 'expense'), name: '研修費'}];
+  const accounts = [
+    ...chart,
+    {...newAccount(chart, 'expense'), name: '研修費'},
+  ];
   expect(guessed('簿記セミナー', [], 'payment', {accounts})).toBe('751');
 });
 
@@ -138,5 +173,7 @@ test.each([
   ['電話加入権', undefined],
   ['', undefined],
 ])('another program’s “%s” is account %s', (name, code) => {
-  expect(matchAccount({accounts: defaultChart('sole')}, name)?.id).toBe(code && account(code));
+  expect(matchAccount({accounts: defaultChart('sole')}, name)?.id).toBe(
+    code && account(code),
+  );
 });

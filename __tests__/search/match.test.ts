@@ -134,7 +134,10 @@ test('an empty query keeps every item, and a limit keeps the first', () => {
   const items = itemsOf(['a1', 'b', 'a2', 'a3']);
   expect(search(items, ' 　')).toEqual(items);
   expect(textsOf(new Searcher(items).find(null, 2))).toEqual(['a1', 'b']);
-  expect(textsOf(new Searcher(items).find(matcher('a'), 2))).toEqual(['a1', 'a2']);
+  expect(textsOf(new Searcher(items).find(matcher('a'), 2))).toEqual([
+    'a1',
+    'a2',
+  ]);
 });
 
 test.each(['a', 'n', 'wo', 'ou'])(

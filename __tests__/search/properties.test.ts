@@ -53,9 +53,17 @@ test('a long list gives, keystroke after keystroke, what a plain filter gives', 
   for (const typed of queries) {
     const found = matcher(typed);
     const plain = items.filter(({key}) => found.matches(key)).slice(0, 20);
-    expect([typed, searcher.find(found, 20).map(({key}) => key).join()]).toEqual([
+    expect([
       typed,
-      closestFirst(plain, found).map(({key}) => key).join(),
+      searcher
+        .find(found, 20)
+        .map(({key}) => key)
+        .join(),
+    ]).toEqual([
+      typed,
+      closestFirst(plain, found)
+        .map(({key}) => key)
+        .join(),
     ]);
   }
 });

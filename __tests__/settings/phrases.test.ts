@@ -9,7 +9,7 @@ import {startApp} from '~/support/standIns/testApp';
 
 const readPhraseList = pasted => readPastedList(pasted).map(({text}) => text);
 const savePhraseList = (accountId, pasted) => async dispatch =>
- dispatch(addPhraseList(accountId, readPastedList(pasted)));
+  dispatch(addPhraseList(accountId, readPastedList(pasted)));
 
 const LIST = ['コピー用紙', '㈱みどり ①', 'Tea, 2 cups'];
 
@@ -58,7 +58,9 @@ test.each([
 });
 
 test('a column of kana is the reading, and one after it the short code', () => {
-  expect(readPastedList('珊瑚商店\tｻﾝｺﾞ\tS1\r\n翡翠堂\tひすいどう\t\r\n')).toEqual([
+  expect(
+    readPastedList('珊瑚商店\tｻﾝｺﾞ\tS1\r\n翡翠堂\tひすいどう\t\r\n'),
+  ).toEqual([
     {text: '珊瑚商店', reading: 'さんご', shortCode: 'S1'},
     {text: '翡翠堂', reading: 'ひすいどう'},
   ]);

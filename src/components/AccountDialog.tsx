@@ -61,7 +61,10 @@ export function AccountDialog({
   const recategorised = usual && (isNew || usual.category !== first.category);
   const defaultTax = chosenTax ?? (recategorised ? usual : first).defaultTax;
   const roles = kind && !kindSettled ? ROLES_BY_CATEGORY[kind.category] : [];
-  const taxes = new Set([...(today ? categoriesOn(today) : TAX_CATEGORIES), defaultTax]);
+  const taxes = new Set([
+    ...(today ? categoriesOn(today) : TAX_CATEGORIES),
+    defaultTax,
+  ]);
 
   const store = async () => {
     if (!kind) {
@@ -88,19 +91,30 @@ export function AccountDialog({
       {({save, error}) => (
         <>
           {error && <ErrorText>{error}</ErrorText>}
-          <NameFields label={t('chart.name')} value={name} onChange={setName} onSubmit={save} />
+          <NameFields
+            label={t('chart.name')}
+            value={name}
+            onChange={setName}
+            onSubmit={save}
+          />
           {!kindSettled && (
             <CategoryQuestion
               value={kind?.category}
               onChange={category =>
-                setKind({category, role: category === first.category ? first.role : 'other'})
+                setKind({
+                  category,
+                  role: category === first.category ? first.role : 'other',
+                })
               }
             />
           )}
           {kind && roles.length > 1 && (
             <ChoiceChips
               label={t('chart.roleLabel')}
-              options={roles.map(value => ({value, label: t(`chart.role.${value}`)}))}
+              options={roles.map(value => ({
+                value,
+                label: t(`chart.role.${value}`),
+              }))}
               value={kind.role}
               onChange={role => setKind({category: kind.category, role})}
             />
@@ -109,7 +123,10 @@ export function AccountDialog({
             <>
               <ChoiceChips
                 label={t('chart.defaultTax')}
-                options={[...taxes].map(value => ({value, label: t(`slip.tax.${value}`)}))}
+                options={[...taxes].map(value => ({
+                  value,
+                  label: t(`slip.tax.${value}`),
+                }))}
                 value={defaultTax}
                 onChange={setTax}
               />

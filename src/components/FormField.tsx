@@ -35,9 +35,9 @@ export function FormField<Form extends FieldValues>({
       ref={field.ref}
       defaultValue={field.value}
       onChangeText={text => {
- field.onChange(text);
- onChangeText?.(text);
-}}
+        field.onChange(text);
+        onChangeText?.(text);
+      }}
       onBlur={field.onBlur}
       error={fieldState.error?.message}
       {...rest}

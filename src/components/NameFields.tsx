@@ -20,10 +20,18 @@ export const isSameName = (a: TypedName, b: TypedName): boolean =>
   (a.shortCode ?? '') === (b.shortCode ?? '');
 
 /** A name, its reading and its short code. The reading follows the kana typed for the name, until the user edits it. */
-export function NameFields({label, hint, value, onChange, onSubmit}: Props): ReactElement {
+export function NameFields({
+  label,
+  hint,
+  value,
+  onChange,
+  onSubmit,
+}: Props): ReactElement {
   const {t} = useWords();
   const [first] = useState(value);
-  const [readings] = useState(() => new TypedReadings(first.text, first.reading));
+  const [readings] = useState(
+    () => new TypedReadings(first.text, first.reading),
+  );
   const [filledIn, setFilledIn] = useState(first.reading ?? '');
   const edited = useRef(false);
   const lastText = useRef(first.text);

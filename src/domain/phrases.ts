@@ -47,7 +47,9 @@ export function addPhrases(
 ): Phrase[] {
   const all = phrases.slice();
   const texts = new Set(
-    phrases.filter(phrase => phrase.accountId === accountId).map(({text}) => text),
+    phrases
+      .filter(phrase => phrase.accountId === accountId)
+      .map(({text}) => text),
   );
   const codes = shortCodesOf(phrases);
   for (const line of lines.filter(({text}) => tidy(text))) {

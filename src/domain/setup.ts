@@ -48,7 +48,10 @@ export function startBooks(
       named ??
       (index === 0 ? withRole('bank') : newAccount(accounts, 'asset', 'bank'));
     if (!named && (tidy(name) || (index > 0 && balance !== 0))) {
-      accounts = putAccount({accounts, subAccounts: []}, {...bank, name, reading});
+      accounts = putAccount(
+        {accounts, subAccounts: []},
+        {...bank, name, reading},
+      );
     }
     balances.set(bank.id, balance);
   });

@@ -49,13 +49,19 @@ export const en = {
     codeTaken: '{{name}} already has this code',
     categoryMissing: 'Choose what this account is',
     readingTooLong: 'A reading has at most {{limit}} characters',
-    shortCodeLength: 'A short code has at most {{limit}} characters, and no spaces',
-    lastOfRole: 'The last cash, sales or purchase account cannot be hidden, deleted or made another kind',
-    roleInUse: 'Slips use {{name}} as their cash, sales or purchase account, so it must stay one',
-    hasOpeningBalance: '{{name}} has an opening balance. Set that to 0 first, under Opening balances',
-    usedOnSlips: '{{name}} is on a slip, so it cannot be deleted. You can hide it',
+    shortCodeLength:
+      'A short code has at most {{limit}} characters, and no spaces',
+    lastOfRole:
+      'The last cash, sales or purchase account cannot be hidden, deleted or made another kind',
+    roleInUse:
+      'Slips use {{name}} as their cash, sales or purchase account, so it must stay one',
+    hasOpeningBalance:
+      '{{name}} has an opening balance. Set that to 0 first, under Opening balances',
+    usedOnSlips:
+      '{{name}} is on a slip, so it cannot be deleted. You can hide it',
     usedInDraft: '{{name}} is on a draft. Change or delete the draft first',
-    usedElsewhere: '{{name}} is still used by a favourite, a recurring or ready-made slip, or another record. You can hide it',
+    usedElsewhere:
+      '{{name}} is still used by a favourite, a recurring or ready-made slip, or another record. You can hide it',
     tooManyAccounts: 'A chart has at most {{limit}} accounts',
     tooManySubAccounts: 'A chart has at most {{limit}} sub-accounts',
     phraseEmpty: 'Enter a phrase',
@@ -116,12 +122,18 @@ export const ja: typeof en = {
     categoryMissing: '何の科目かを選んでください',
     readingTooLong: 'よみがなは{{limit}}文字までです',
     shortCodeLength: '短縮コードは空白なしの{{limit}}文字までです',
-    lastOfRole: '現金・売上・仕入の最後の科目は、非表示・削除・種類の変更ができません',
-    roleInUse: '「{{name}}」は現金・売上・仕入の科目として伝票で使われているため、種類を変更できません',
-    hasOpeningBalance: '「{{name}}」には開始残高があります。先に「開始残高」で0にしてください',
-    usedOnSlips: '「{{name}}」は伝票で使われているため削除できません。非表示にはできます',
-    usedInDraft: '「{{name}}」は下書きで使われています。先に下書きを直すか削除してください',
-    usedElsewhere: '「{{name}}」はお気に入り、定期の伝票、定型伝票などで使われています。非表示にはできます',
+    lastOfRole:
+      '現金・売上・仕入の最後の科目は、非表示・削除・種類の変更ができません',
+    roleInUse:
+      '「{{name}}」は現金・売上・仕入の科目として伝票で使われているため、種類を変更できません',
+    hasOpeningBalance:
+      '「{{name}}」には開始残高があります。先に「開始残高」で0にしてください',
+    usedOnSlips:
+      '「{{name}}」は伝票で使われているため削除できません。非表示にはできます',
+    usedInDraft:
+      '「{{name}}」は下書きで使われています。先に下書きを直すか削除してください',
+    usedElsewhere:
+      '「{{name}}」はお気に入り、定期の伝票、定型伝票などで使われています。非表示にはできます',
     tooManyAccounts: '勘定科目は{{limit}}件までです',
     tooManySubAccounts: '補助科目は{{limit}}件までです',
     phraseEmpty: '定型文を入力してください',

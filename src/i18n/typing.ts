@@ -14,7 +14,8 @@ export const en = {
     amountUnits:
       'This could mean more than one amount. Write it as 15,000 or 1万5千',
     amountPercent: 'Use % after × or ÷, as in 1,000×10%',
-    amountFraction: 'This leaves a fraction of a yen. Choose {{down}} or {{up}}',
+    amountFraction:
+      'This leaves a fraction of a yen. Choose {{down}} or {{up}}',
     amountUnfinished: 'The calculation is missing a number',
     amountDivideByZero: 'Cannot divide by zero',
     dateMissing: 'Enter a date',
@@ -42,7 +43,8 @@ export const ja: typeof en = {
     amountUnits:
       '金額が一つに決まりません。15,000 や 1万5千 のように入力してください',
     amountPercent: '% は 1,000×10% のように、× か ÷ と一緒に使います',
-    amountFraction: '1円未満の端数が出ます。{{down}} か {{up}} を選んでください',
+    amountFraction:
+      '1円未満の端数が出ます。{{down}} か {{up}} を選んでください',
     amountUnfinished: '計算式に数字が足りません',
     amountDivideByZero: '0では割れません',
     dateMissing: '日付を入力してください',

@@ -1,5 +1,13 @@
-import {findSubAccount, type Account, type SubAccount} from '@/domain/chart/account';
-import {addSubAccounts, putAccount, putSubAccount} from '@/domain/chart/editing';
+import {
+  findSubAccount,
+  type Account,
+  type SubAccount,
+} from '@/domain/chart/account';
+import {
+  addSubAccounts,
+  putAccount,
+  putSubAccount,
+} from '@/domain/chart/editing';
 import {
   monthsUsing,
   refuseChangeOfKind,
@@ -40,7 +48,10 @@ export const saveSubAccounts =
 
 /** Resolves to how many were new. */
 export const addPhraseList =
-  (accountId: string | null, texts: readonly TypedName[]): Thunk<Promise<number>> =>
+  (
+    accountId: string | null,
+    texts: readonly TypedName[],
+  ): Thunk<Promise<number>> =>
   async dispatch => {
     let added = 0;
     await dispatch(
@@ -53,8 +64,14 @@ export const addPhraseList =
     return added;
   };
 
-export const savePhrases = (accountId: string | null, texts: readonly string[]) =>
-  addPhraseList(accountId, texts.map(text => ({text})));
+export const savePhrases = (
+  accountId: string | null,
+  texts: readonly string[],
+) =>
+  addPhraseList(
+    accountId,
+    texts.map(text => ({text})),
+  );
 
 /** Deletes an account or sub-account that nothing uses. Resolves to the way to undo it. */
 export const deleteFromChart =

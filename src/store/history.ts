@@ -1,5 +1,15 @@
-import {NO_SLIPS, prepareLookup, recent, storedMonths, type Books} from '@/domain/books';
-import {accountKey, searchableSub, searchableWords} from '@/domain/chart/accountSearch';
+import {
+  NO_SLIPS,
+  prepareLookup,
+  recent,
+  storedMonths,
+  type Books,
+} from '@/domain/books';
+import {
+  accountKey,
+  searchableSub,
+  searchableWords,
+} from '@/domain/chart/accountSearch';
 import {SLIPS_A_STEP, type Steps} from '@/domain/copying/steps';
 import {everydayWords} from '@/domain/everydayWords/dictionary';
 import {readingFinder} from '@/domain/everydayWords/knownReading';
@@ -27,7 +37,10 @@ export const currentHistory =
     return history;
   };
 
-function* eachInSteps<Item>(items: readonly Item[], prepare: (item: Item) => unknown): Steps {
+function* eachInSteps<Item>(
+  items: readonly Item[],
+  prepare: (item: Item) => unknown,
+): Steps {
   for (const item of items) {
     prepare(item);
     yield;
@@ -36,7 +49,12 @@ function* eachInSteps<Item>(items: readonly Item[], prepare: (item: Item) => unk
 
 /** Works out ahead what the first keystroke would otherwise wait for. */
 function* prepareSearch({accounts, subAccounts, phrases}: Books): Steps {
-  for (const prepare of [everydayWords, readingFinder, spellingFinder, searchableWords]) {
+  for (const prepare of [
+    everydayWords,
+    readingFinder,
+    spellingFinder,
+    searchableWords,
+  ]) {
     prepare();
     yield;
   }

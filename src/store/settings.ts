@@ -3,10 +3,7 @@ import {without} from '@/domain/memo';
 import type {Phrase} from '@/domain/phrases';
 import {changeBusiness, type BusinessDetails} from '@/domain/settings/business';
 import {putOpeningBalance} from '@/domain/settings/openingBalances';
-import {
-  putPhrase,
-  reinstatePhrase,
-} from '@/domain/settings/phraseEditing';
+import {putPhrase, reinstatePhrase} from '@/domain/settings/phraseEditing';
 import {edit} from './edit';
 import type {Thunk} from './state';
 

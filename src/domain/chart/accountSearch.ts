@@ -7,7 +7,10 @@ import {withShortCode} from '../search/shortCodes';
 import {Searcher, searchable, type Searchable} from '../search/searcher';
 import type {Account, SubAccount} from './account';
 
-type Names = Pick<Account, 'code' | 'name' | 'reading' | 'englishName' | 'shortCode'>;
+type Names = Pick<
+  Account,
+  'code' | 'name' | 'reading' | 'englishName' | 'shortCode'
+>;
 
 /** More than any panel shows; further typing finds the rest. */
 const MOST_BY_NAME = 100;
@@ -34,7 +37,9 @@ export const searchableWords = once(() =>
   everydayWords()
     .map(word => ({
       word,
-      ...(word.reading ? searchable(word.word, word.reading) : searchable(word.word)),
+      ...(word.reading
+        ? searchable(word.word, word.reading)
+        : searchable(word.word)),
     }))
     .sort((a, b) => a.word.word.length - b.word.word.length),
 );
@@ -58,7 +63,11 @@ export class AccountFinder<Item extends Account> {
     private readonly offered: readonly Item[] = accounts,
   ) {}
 
-  find(query: string, found: Matcher, limit = MOST_BY_NAME): AccountMatch<Item>[] {
+  find(
+    query: string,
+    found: Matcher,
+    limit = MOST_BY_NAME,
+  ): AccountMatch<Item>[] {
     this.byName ??= new Searcher(
       this.offered.map(account => {
         const {key, outline} = accountSearchable(account);
@@ -88,12 +97,16 @@ export class AccountFinder<Item extends Account> {
       word,
       by: 'within',
     }));
-    const named = new Set([0, 2, 5].flatMap(rank => ranks[rank]).map(each => each.account));
+    const named = new Set(
+      [0, 2, 5].flatMap(rank => ranks[rank]).map(each => each.account),
+    );
     const left = new Set(this.offered);
     return ranks
       .flat()
       .filter(({account}) => left.delete(account))
-      .map(match => (named.has(match.account) ? {account: match.account, by: 'name'} : match));
+      .map(match =>
+        named.has(match.account) ? {account: match.account, by: 'name'} : match,
+      );
   }
 }
 

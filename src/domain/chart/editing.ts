@@ -25,7 +25,10 @@ export const isNeededRole = (role: Role): boolean =>
   role === 'cash' || role === 'sales' || role === 'purchase';
 
 export function refuseLastOfRole(left: readonly Account[], role: Role): void {
-  if (isNeededRole(role) && !left.some(each => each.role === role && !each.hidden)) {
+  if (
+    isNeededRole(role) &&
+    !left.some(each => each.role === role && !each.hidden)
+  ) {
     throw new Refusal('chart.lastOfRole');
   }
 }
@@ -132,7 +135,10 @@ export function putAccount(chart: Chart, typed: Account): Account[] {
   }
   if (shortCode) {
     new TakenCodes(
-      others.flatMap(other => [[other.code, other.name], [other.shortCode, other.name]]),
+      others.flatMap(other => [
+        [other.code, other.name],
+        [other.shortCode, other.name],
+      ]),
     ).claim(shortCode, name);
   }
   if (before?.name !== name) {
@@ -184,7 +190,10 @@ export function putSubAccount(chart: Chart, typed: SubAccount): SubAccount[] {
   const sub = {...typed, name, accountId, ...checkedAids(typed)};
   if (before?.name !== name) {
     const key = nameKey(name);
-    refuseTwin(siblings.find(other => nameKey(other.name) === key), name);
+    refuseTwin(
+      siblings.find(other => nameKey(other.name) === key),
+      name,
+    );
   }
   codes.claim(sub.shortCode, name);
   const subAccounts = upsert(chart.subAccounts, sub);

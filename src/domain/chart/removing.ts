@@ -5,8 +5,18 @@ import {byId} from '../memo';
 import type {Phrase} from '../phrases';
 import {Refusal} from '../problem';
 import type {Slip} from '../slips/slip';
-import {findAccount, findSubAccount, type Account, type SubAccount} from './account';
-import {isNeededRole, putAccount, putSubAccount, refuseLastOfRole} from './editing';
+import {
+  findAccount,
+  findSubAccount,
+  type Account,
+  type SubAccount,
+} from './account';
+import {
+  isNeededRole,
+  putAccount,
+  putSubAccount,
+  refuseLastOfRole,
+} from './editing';
 
 /** What a deletion took out of the books. */
 export interface Removed {
@@ -35,15 +45,22 @@ const isOn = (slip: Slip, id: string): boolean =>
 const OWN_LISTS = ['accounts', 'subAccounts', 'phrases'];
 
 /** Ids are unique, so the text of a document shows whether it has one, whatever its shape. */
-function refuseIfInDocuments(books: Books, {id, name}: Account | SubAccount): void {
+function refuseIfInDocuments(
+  books: Books,
+  {id, name}: Account | SubAccount,
+): void {
   const user = DOCUMENT_NAMES.find(
-    each => !OWN_LISTS.includes(each) && JSON.stringify(books[each]).includes(id),
+    each =>
+      !OWN_LISTS.includes(each) && JSON.stringify(books[each]).includes(id),
   );
   if (user === 'openingBalances') {
     throw new Refusal('chart.hasOpeningBalance', {name});
   }
   if (user) {
-    throw new Refusal(user === 'drafts' ? 'chart.usedInDraft' : 'chart.usedElsewhere', {name});
+    throw new Refusal(
+      user === 'drafts' ? 'chart.usedInDraft' : 'chart.usedElsewhere',
+      {name},
+    );
   }
 }
 
@@ -60,24 +77,33 @@ export function removable(books: Books, id: string): Removed {
       )
     : monthsUsing(books, id).length > 0;
   const onOldSlips = () =>
- Object.values(books.oldMonths ?? {}).some(slips => slips.some(slip => isOn(slip, id)));
+    Object.values(books.oldMonths ?? {}).some(slips =>
+      slips.some(slip => isOn(slip, id)),
+    );
   if (onSlips || onOldSlips()) {
     throw new Refusal('chart.usedOnSlips', {name: item.name});
   }
   refuseIfInDocuments(books, item);
   if (account) {
-    refuseLastOfRole(books.accounts.filter(other => other !== account), account.role);
+    refuseLastOfRole(
+      books.accounts.filter(other => other !== account),
+      account.role,
+    );
   }
   return {
     account,
-    subAccounts: books.subAccounts.filter(each => each === sub || each.accountId === id),
+    subAccounts: books.subAccounts.filter(
+      each => each === sub || each.accountId === id,
+    ),
     phrases: books.phrases.filter(phrase => phrase.accountId === id),
   };
 }
 
 /** The same list when nothing leaves it, so that it is not written again. */
-const less = <Item extends {id: string}>(items: Item[], gone: readonly Item[]) =>
-  gone.length ? items.filter(item => !byId(gone).has(item.id)) : items;
+const less = <Item extends {id: string}>(
+  items: Item[],
+  gone: readonly Item[],
+) => (gone.length ? items.filter(item => !byId(gone).has(item.id)) : items);
 
 export const withRemoved = (books: Books, removed: Removed): Change => ({
   accounts: less(books.accounts, removed.account ? [removed.account] : []),
@@ -86,9 +112,14 @@ export const withRemoved = (books: Books, removed: Removed): Change => ({
 });
 
 /** Undoes a deletion, unless its name or code has been taken since. */
-export function withReinstated(books: Books, {account, subAccounts, phrases}: Removed): Change {
+export function withReinstated(
+  books: Books,
+  {account, subAccounts, phrases}: Removed,
+): Change {
   if (!account) {
-    return {subAccounts: subAccounts[0] && putSubAccount(books, subAccounts[0])};
+    return {
+      subAccounts: subAccounts[0] && putSubAccount(books, subAccounts[0]),
+    };
   }
   return {
     accounts: putAccount(books, account),
@@ -105,7 +136,11 @@ export function refuseChangeOfKind(books: Books, typed: Account): void {
   }
   const {id, name, role, category} = before;
   // Such an account stands on the fixed side of its slips, which no other kind may.
-  if (role !== typed.role && isNeededRole(role) && monthsUsing(books, id).length) {
+  if (
+    role !== typed.role &&
+    isNeededRole(role) &&
+    monthsUsing(books, id).length
+  ) {
     throw new Refusal('chart.roleInUse', {name});
   }
   if (

@@ -25,7 +25,9 @@ export const amountItem = (action: Action, movesOn = false): AmountItem => ({
 });
 
 /** The receipt's total less the lines. Undefined when no total was given, or they agree. */
-export function totalDifference(draft: Draft & {receiptTotal?: string}): number | undefined {
+export function totalDifference(
+  draft: Draft & {receiptTotal?: string},
+): number | undefined {
   const total = draft.receiptTotal && parseAmount(draft.receiptTotal).value;
   return (total && total - draftTotal(draft)) || undefined;
 }
@@ -62,7 +64,9 @@ export function roundingItems(typed: string): AmountItem[] {
     {action: 'roundUp', amount: up},
   ] as const;
   return actions
-    .filter(({amount}) => down !== up && amount && Math.abs(amount) <= MAX_AMOUNT)
+    .filter(
+      ({amount}) => down !== up && amount && Math.abs(amount) <= MAX_AMOUNT,
+    )
     .map(action => amountItem(action));
 }
 
@@ -81,8 +85,12 @@ export function amountItems(
   const typed = parseAmount(line.amount).value;
   const [rest, last] = [restFor(draft, at), lastAmount(situation)];
   const chips = [
-    ...(rest && rest !== typed ? [amountItem({action: 'rest', amount: rest})] : []),
-    ...(last && last !== typed ? [amountItem({action: 'last', amount: last})] : []),
+    ...(rest && rest !== typed
+      ? [amountItem({action: 'rest', amount: rest})]
+      : []),
+    ...(last && last !== typed
+      ? [amountItem({action: 'last', amount: last})]
+      : []),
   ];
   const takesRest = rest && !line.amount && !isEmptyLine(line, draft.preset);
   return {chips, list: [], preferred: takesRest ? 0 : -1};

@@ -1,5 +1,9 @@
 import {CATEGORIES, type Account, type SubAccount} from '../chart/account';
-import {AccountFinder, searchableSub, type AccountMatch} from '../chart/accountSearch';
+import {
+  AccountFinder,
+  searchableSub,
+  type AccountMatch,
+} from '../chart/accountSearch';
 import {defaultAccountId} from '../chart/defaultChart';
 import {nameKey} from '../chart/editing';
 import {matcher} from '../search/match';
@@ -187,7 +191,12 @@ function descriptionChooser(situation: Situation): Chooser {
       ? accountChoices(guesses.slice(0, 3), open, 'guessed')
       : [];
     const chips = searching || guessed.length ? guessed : wordings.usual();
-    const fitting = ['firmPhrases', 'accountPhrases', 'generalPhrases', 'past'] as const;
+    const fitting = [
+      'firmPhrases',
+      'accountPhrases',
+      'generalPhrases',
+      'past',
+    ] as const;
     const list = searching
       ? wordings.find(typed, matcher(typed), [...fitting, 'firmRest', 'rest'])
       : wordings.find('', null, [...fitting]);
@@ -213,7 +222,10 @@ export function chooserFor(
   if (field === 'taxCategory') {
     return () => ({
       ...NO_ITEMS,
-      chips: (situation.date ? categoriesOn(situation.date) : TAX_CATEGORIES).map(category => ({
+      chips: (situation.date
+        ? categoriesOn(situation.date)
+        : TAX_CATEGORIES
+      ).map(category => ({
         kind: 'tax',
         category,
         group: 'tax',

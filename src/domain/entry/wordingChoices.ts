@@ -19,7 +19,9 @@ const LISTED_UNSEARCHED = 100;
 /** The phrases and earlier lines on offer for one cell. */
 export class WordingLists {
   private readonly lists: Wordings;
-  private readonly searchers: Partial<Record<keyof Wordings, Searcher<Wording>>> = {};
+  private readonly searchers: Partial<
+    Record<keyof Wordings, Searcher<Wording>>
+  > = {};
 
   constructor(private readonly situation: Situation) {
     this.lists = wordingsFor(situation);
@@ -35,12 +37,18 @@ export class WordingLists {
   }
 
   /** What matches in each of these lists, after any phrase whose short code was typed. */
-  find(typed: string, found: Matcher | null, order: (keyof Wordings)[]): PickItem[] {
+  find(
+    typed: string,
+    found: Matcher | null,
+    order: (keyof Wordings)[],
+  ): PickItem[] {
     const coded = withShortCode(this.situation.books.phrases, typed);
     return this.itemsOf([
       ['shortCode', coded.map(phraseWording)],
       ...order.map((name): [Group, readonly Wording[]] => {
-        const searcher = (this.searchers[name] ??= new Searcher(this.lists[name]));
+        const searcher = (this.searchers[name] ??= new Searcher(
+          this.lists[name],
+        ));
         return [name, searcher.find(found, found ? LISTED : LISTED_UNSEARCHED)];
       }),
     ]);

@@ -34,7 +34,13 @@ const DEFAULT_NAMES: WordGroup[] = rows.map(row => ({
 /** Each word once: a list that names a default account again says more about it. */
 export const everydayWords = once((): EverydayWord[] => {
   const words = new Map<string, EverydayWord>();
-  for (const group of [DEFAULT_NAMES, RUNNING_COSTS, GOODS, PEOPLE, MONEY].flat()) {
+  for (const group of [
+    DEFAULT_NAMES,
+    RUNNING_COSTS,
+    GOODS,
+    PEOPLE,
+    MONEY,
+  ].flat()) {
     for (const {word, reading} of entriesIn(group.words)) {
       words.set(word, {word, reading, group});
     }

@@ -47,7 +47,10 @@ export const GOODS: WordGroup[] = [
       伝票:でんぴょう 帳簿:ちょうぼ タイムカード カレンダー 名刺:めいし コピー 印刷:いんさつ プリント のし袋:のしぶくろ 祝儀袋:しゅうぎぶくろ
       香典袋:こうでんぶくろ pen pens pencil notebook paper envelope envelopes ink toner stapler business_cards office_supplies printing`,
   },
-  {accounts: '729|728', words: `事務用品費:じむようひんひ 事務用消耗品費:じむようしょうもうひんひ 事務消耗品費:じむしょうもうひんひ 事務費:じむひ stationery`},
+  {
+    accounts: '729|728',
+    words: `事務用品費:じむようひんひ 事務用消耗品費:じむようしょうもうひんひ 事務消耗品費:じむしょうもうひんひ 事務費:じむひ stationery`,
+  },
   {
     accounts: '728',
     weak: true,
@@ -69,7 +72,11 @@ export const GOODS: WordGroup[] = [
     tax: 'reduced8',
     words: `新聞:しんぶん 日経:にっけい 日本経済新聞:にほんけいざいしんぶん 朝刊:ちょうかん 夕刊:ゆうかん newspaper`,
   },
-  {accounts: '733', tax: 'taxable10', words: `電子版:でんしばん デジタル版:でじたるばん`},
+  {
+    accounts: '733',
+    tax: 'taxable10',
+    words: `電子版:でんしばん デジタル版:でじたるばん`,
+  },
   {
     accounts: '733',
     weak: true,
@@ -91,7 +98,11 @@ export const GOODS: WordGroup[] = [
     accounts: '213',
     words: `器具備品:きぐびひん 什器:じゅうき 什器備品:じゅうきびひん 固定資産:こていしさん 機械:きかい 応接セット:おうせつせっと 厨房機器:ちゅうぼうきき equipment`,
   },
-  {accounts: '738 213', weak: true, words: `コピー機:こぴーき 複合機:ふくごうき copier`},
+  {
+    accounts: '738 213',
+    weak: true,
+    words: `コピー機:こぴーき 複合機:ふくごうき copier`,
+  },
   {accounts: '213 211 728', weak: true, words: `エアコン`},
   {
     accounts: '212',
@@ -103,7 +114,17 @@ export const GOODS: WordGroup[] = [
     words: `建物付属設備:たてものふぞくせつび 附属設備:ふぞくせつび 付属設備:ふぞくせつび 内装:ないそう 改装:かいそう 電気工事:でんきこうじ
       空調設備:くうちょうせつび 給排水:きゅうはいすい 間仕切り:まじきり fit-out`,
   },
-  {accounts: '612 161', weak: true, words: `商品:しょうひん 卸:おろし 業務スーパー:ぎょうむすーぱー`},
-  {accounts: '161 611 613', words: `在庫:ざいこ 棚卸:たなおろし inventory stocktaking`},
-  {accounts: '161', words: `棚卸資産:たなおろししさん 繰越商品:くりこししょうひん`},
+  {
+    accounts: '612 161',
+    weak: true,
+    words: `商品:しょうひん 卸:おろし 業務スーパー:ぎょうむすーぱー`,
+  },
+  {
+    accounts: '161 611 613',
+    words: `在庫:ざいこ 棚卸:たなおろし inventory stocktaking`,
+  },
+  {
+    accounts: '161',
+    words: `棚卸資産:たなおろししさん 繰越商品:くりこししょうひん`,
+  },
 ];

@@ -39,8 +39,15 @@ export const PEOPLE: WordGroup[] = [
       お年賀:おねんが 祝花:いわいばな 祝い花:いわいばな 供花:きょうか 花束:はなたば 花代:はなだい 花輪:はなわ 生花:せいか 胡蝶蘭:こちょうらん
       カタログギフト gift gifts golf client_dinner flowers souvenir`,
   },
-  {accounts: '724', tax: 'reduced8', words: `菓子折:かしおり 菓子折り:かしおり`},
-  {accounts: '724 717', words: `差し入れ:さしいれ 差入れ:さしいれ ディナー 寿司:すし 焼肉:やきにく dinner`},
+  {
+    accounts: '724',
+    tax: 'reduced8',
+    words: `菓子折:かしおり 菓子折り:かしおり`,
+  },
+  {
+    accounts: '724 717',
+    words: `差し入れ:さしいれ 差入れ:さしいれ ディナー 寿司:すし 焼肉:やきにく dinner`,
+  },
   {
     accounts: '724 717 612 725',
     tax: 'taxable10',
@@ -79,7 +86,11 @@ export const PEOPLE: WordGroup[] = [
       食事補助:しょくじほじょ 制服:せいふく ユニフォーム ウォーターサーバー スポーツクラブ 永年勤続:えいねんきんぞく レクリエーション
       health_check staff_party uniform first_aid`,
   },
-  {accounts: '717', tax: 'exempt', words: `中退共:ちゅうたいきょう 退職金共済:たいしょくきんきょうさい`},
+  {
+    accounts: '717',
+    tax: 'exempt',
+    words: `中退共:ちゅうたいきょう 退職金共済:たいしょくきんきょうさい`,
+  },
   {
     accounts: '717',
     weak: true,
@@ -102,16 +113,28 @@ export const PEOPLE: WordGroup[] = [
     words: `アルバイト バイト パート パート給与:ぱーときゅうよ アルバイト給与:あるばいときゅうよ 日雇:ひやとい 日給:にっきゅう 時給:じきゅう タイミー part-time`,
   },
   {accounts: '713|712', words: `雑給:ざっきゅう`},
-  {accounts: '714|712', words: `賞与:しょうよ 賞与手当:しょうよてあて ボーナス bonus`},
-  {accounts: '711', words: `役員給与:やくいんきゅうよ 社長給与:しゃちょうきゅうよ 取締役報酬:とりしまりやくほうしゅう director_pay`},
-  {accounts: '715', words: `専従者:せんじゅうしゃ 青色専従者給与:あおいろせんじゅうしゃきゅうよ 家族給与:かぞくきゅうよ`},
+  {
+    accounts: '714|712',
+    words: `賞与:しょうよ 賞与手当:しょうよてあて ボーナス bonus`,
+  },
+  {
+    accounts: '711',
+    words: `役員給与:やくいんきゅうよ 社長給与:しゃちょうきゅうよ 取締役報酬:とりしまりやくほうしゅう director_pay`,
+  },
+  {
+    accounts: '715',
+    words: `専従者:せんじゅうしゃ 青色専従者給与:あおいろせんじゅうしゃきゅうよ 家族給与:かぞくきゅうよ`,
+  },
   {
     accounts: '716 315',
     words: `社会保険:しゃかいほけん 社会保険料:しゃかいほけんりょう 社保:しゃほ 健康保険:けんこうほけん 健保:けんぽ 協会けんぽ:きょうかいけんぽ
       厚生年金:こうせいねんきん 年金:ねんきん 介護保険:かいごほけん 雇用保険:こようほけん 労働保険:ろうどうほけん social_insurance
       health_insurance pension`,
   },
-  {accounts: '716', words: `労災:ろうさい 労災保険:ろうさいほけん 拠出金:きょしゅつきん`},
+  {
+    accounts: '716',
+    words: `労災:ろうさい 労災保険:ろうさいほけん 拠出金:きょしゅつきん`,
+  },
   {
     accounts: '745|291 749',
     tax: 'outOfScope',

@@ -69,8 +69,15 @@ export const RUNNING_COSTS: WordGroup[] = [
       NURO IIJ JCOM ジェイコム USEN さくらインターネット エックスサーバー ロリポップ お名前.com:おなまえどっとこむ phone telephone mobile
       internet broadband postage stamps postcard hosting domain server`,
   },
-  {accounts: '727 722', words: `レターパック スマートレター メール便:めーるびん バイク便:ばいくびん`},
-  {accounts: '727 722', weak: true, words: `郵便局:ゆうびんきょく 日本郵便:にっぽんゆうびん post_office`},
+  {
+    accounts: '727 722',
+    words: `レターパック スマートレター メール便:めーるびん バイク便:ばいくびん`,
+  },
+  {
+    accounts: '727 722',
+    weak: true,
+    words: `郵便局:ゆうびんきょく 日本郵便:にっぽんゆうびん post_office`,
+  },
   {
     accounts: '727 735 728',
     words: `クラウド サブスク サブスクリプション AWS Azure Zoom:ずーむ Slack:すらっく Dropbox Chatwork Notion ChatGPT GitHub iCloud
@@ -84,7 +91,11 @@ export const RUNNING_COSTS: WordGroup[] = [
       ゆうパック ゆうパケット ゆうメール クリックポスト ネコポス ヤマト クロネコ 佐川:さがわ 西濃:せいのう 福山通運:ふくやまつううん
       日通:にっつう 赤帽:あかぼう DHL FedEx shipping courier parcel freight delivery`,
   },
-  {accounts: '722', tax: 'outOfScope', words: `EMS 国際郵便:こくさいゆうびん 国際便:こくさいびん`},
+  {
+    accounts: '722',
+    tax: 'outOfScope',
+    words: `EMS 国際郵便:こくさいゆうびん 国際便:こくさいびん`,
+  },
   {
     accounts: '722 728',
     words: `梱包:こんぽう 段ボール:だんぼーる ダンボール 緩衝材:かんしょうざい プチプチ エアキャップ 包装:ほうそう packaging cardboard`,
@@ -107,7 +118,11 @@ export const RUNNING_COSTS: WordGroup[] = [
     words: `地代:ちだい 借地:しゃくち 土地代:とちだい 土地賃借料:とちちんしゃくりょう 社宅:しゃたく 社員寮:しゃいんりょう
       自宅家賃:じたくやちん 住宅家賃:じゅうたくやちん land_rent`,
   },
-  {accounts: '737', weak: true, words: `アパート マンション 大家:おおや 賃貸:ちんたい`},
+  {
+    accounts: '737',
+    weak: true,
+    words: `アパート マンション 大家:おおや 賃貸:ちんたい`,
+  },
   {accounts: '738 737', addedAs: '賃借料', words: `賃借料:ちんしゃくりょう`},
   {
     accounts: '738',
@@ -156,7 +171,11 @@ export const RUNNING_COSTS: WordGroup[] = [
       社会保険労務士:しゃかいほけんろうむし 弁理士:べんりし 診断士:しんだんし 決算料:けっさんりょう 記帳代行:きちょうだいこう コンサル
       相談料:そうだんりょう 原稿料:げんこうりょう 講演料:こうえんりょう 講師:こうし accountant lawyer attorney consultant consulting`,
   },
-  {accounts: '721', weak: true, words: `パートナー 協力会社:きょうりょくがいしゃ 作業代:さぎょうだい`},
+  {
+    accounts: '721',
+    weak: true,
+    words: `パートナー 協力会社:きょうりょくがいしゃ 作業代:さぎょうだい`,
+  },
   {accounts: '742', weak: true, words: `報酬:ほうしゅう 謝金:しゃきん`},
   {
     accounts: '735',
@@ -171,7 +190,11 @@ export const RUNNING_COSTS: WordGroup[] = [
     tax: 'exempt',
     words: `海外送金手数料:かいがいそうきんてすうりょう 保証料:ほしょうりょう 加盟店手数料:かめいてんてすうりょう`,
   },
-  {accounts: '735', weak: true, words: `利用料:りようりょう 使用料:しようりょう fee`},
+  {
+    accounts: '735',
+    weak: true,
+    words: `利用料:りようりょう 使用料:しようりょう fee`,
+  },
   {
     accounts: '739',
     words: `保険:ほけん 支払保険料:しはらいほけんりょう 火災保険:かさいほけん 地震保険:じしんほけん 自動車保険:じどうしゃほけん 任意保険:にんいほけん
@@ -189,12 +212,20 @@ export const RUNNING_COSTS: WordGroup[] = [
       自治会:じちかい 商店会:しょうてんかい 商工会:しょうこうかい 商工会議所:しょうこうかいぎしょ 法人会:ほうじんかい
       青色申告会:あおいろしんこくかい 同友会:どうゆうかい 青年会議所:せいねんかいぎしょ 賦課金:ふかきん membership dues`,
   },
-  {accounts: '734', weak: true, words: `協会:きょうかい 組合:くみあい 学会:がっかい 商店街:しょうてんがい`},
+  {
+    accounts: '734',
+    weak: true,
+    words: `協会:きょうかい 組合:くみあい 学会:がっかい 商店街:しょうてんがい`,
+  },
   {
     accounts: '749',
     words: `ごみ ゴミ処理:ごみしょり 粗大ごみ:そだいごみ 廃棄:はいき 産廃:さんぱい 処分:しょぶん 清掃:せいそう クリーニング ダスキン
       害虫駆除:がいちゅうくじょ 警備:けいび セコム ALSOK:あるそっく 引越:ひっこし 引っ越し:ひっこし 除雪:じょせつ 剪定:せんてい
       雑支出:ざつししゅつ 諸経費:しょけいひ cleaning laundry waste miscellaneous misc`,
   },
-  {accounts: '749', tax: 'outOfScope', words: `キャンセル料:きゃんせるりょう cancellation_fee`},
+  {
+    accounts: '749',
+    tax: 'outOfScope',
+    words: `キャンセル料:きゃんせるりょう cancellation_fee`,
+  },
 ];

@@ -63,7 +63,8 @@ export function accountsInText<Item extends Account>(
       .filter(allowed)
       .forEach((account, rank) => {
         const weight =
-          (rank ? WEIGHT.other : WEIGHT.first) * (group.weak ? WEIGHT.weak : 1) +
+          (rank ? WEIGHT.other : WEIGHT.first) *
+            (group.weak ? WEIGHT.weak : 1) +
           place * LATER;
         const before = scores.get(account) ?? {word, best: 0, total: 0};
         scores.set(account, {
@@ -75,7 +76,11 @@ export function accountsInText<Item extends Account>(
   });
   return [...scores]
     .sort(([, a], [, b]) => b.total - a.total)
-    .map(([account, {word, best}]) => ({account, word, weak: best < WEIGHT.other}));
+    .map(([account, {word, best}]) => ({
+      account,
+      word,
+      weak: best < WEIGHT.other,
+    }));
 }
 
 /** The tax that a word within the text settles for this account. Of several, the last: 新聞 電子版. */
@@ -84,8 +89,10 @@ export const taxInText = (
   text: string,
   accountId: string,
 ): TaxCategory | undefined =>
-  wordsInText(text).reverse().find(
-    word =>
-      word.group.tax &&
-      accountsOfWord(accounts, word).some(({id}) => id === accountId),
-  )?.group.tax;
+  wordsInText(text)
+    .reverse()
+    .find(
+      word =>
+        word.group.tax &&
+        accountsOfWord(accounts, word).some(({id}) => id === accountId),
+    )?.group.tax;

@@ -47,7 +47,9 @@ function standsAlone(
 ): boolean {
   const spelling = folded.slice(start, end);
   const [script, tooShort = 0] =
-    SCRIPTS.find(([letters]) => [...spelling].every(each => letters.test(each))) ?? [];
+    SCRIPTS.find(([letters]) =>
+      [...spelling].every(each => letters.test(each)),
+    ) ?? [];
   if (!script || spelling.length > tooShort) {
     return true;
   }
@@ -61,7 +63,8 @@ function standsAlone(
       (closes && isInScript(start - 2))
     );
   }
-  const isCounter = spelling.length === 1 && /\d/.test(folded.charAt(start - 1));
+  const isCounter =
+    spelling.length === 1 && /\d/.test(folded.charAt(start - 1));
   return opens && closes && !isCounter;
 }
 

@@ -77,6 +77,9 @@ export function search<Item extends {key: string}>(
 ): readonly Item[] {
   const found = matcher(query);
   return found
-    ? closestFirst(items.filter(item => found.matches(item.key)), found)
+    ? closestFirst(
+        items.filter(item => found.matches(item.key)),
+        found,
+      )
     : items;
 }

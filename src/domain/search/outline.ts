@@ -68,6 +68,7 @@ export function wordNeedles(word: string, ending?: string): string[] {
     ]),
   ];
   return needles.filter(
-    needle => !needles.some(other => other !== needle && needle.includes(other)),
+    needle =>
+      !needles.some(other => other !== needle && needle.includes(other)),
   );
 }

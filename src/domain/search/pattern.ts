@@ -6,6 +6,8 @@ import {soundsOf} from './romaji';
  * The word bends so that the thousands of texts searched need not.
  */
 export function wordPattern(word: string): string {
-  const kana = soundsOf(word)?.map(sound => sound.pattern).join('');
+  const kana = soundsOf(word)
+    ?.map(sound => sound.pattern)
+    .join('');
   return kana ? either([literal(word), kana]) : literal(word);
 }

@@ -86,7 +86,9 @@ export class TypedReadings {
   of(text: string): string {
     const typed = this.partsByText.has(text)
       ? text
-      : [...this.partsByText.keys()].reverse().find(each => each.trim() === text);
+      : [...this.partsByText.keys()]
+          .reverse()
+          .find(each => each.trim() === text);
     return readingOf(this.partsByText.get(typed ?? '') ?? []);
   }
 
@@ -101,7 +103,13 @@ export class TypedReadings {
       }
     }
     return new Map(
-      lines.map(parts => [parts.map(part => part.text).join('').trim(), readingOf(parts)]),
+      lines.map(parts => [
+        parts
+          .map(part => part.text)
+          .join('')
+          .trim(),
+        readingOf(parts),
+      ]),
     );
   }
 }

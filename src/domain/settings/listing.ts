@@ -1,5 +1,9 @@
 import type {Account} from '../chart/account';
-import {accountSearchable, findAccounts, type AccountMatch} from '../chart/accountSearch';
+import {
+  accountSearchable,
+  findAccounts,
+  type AccountMatch,
+} from '../chart/accountSearch';
 import {byId} from '../memo';
 import {matcher} from '../search/match';
 import {Searcher, type Searchable} from '../search/searcher';
@@ -7,8 +11,14 @@ import {Searcher, type Searchable} from '../search/searcher';
 export type ListedAccount = AccountMatch & {id: string};
 
 /** Each with the everyday word that found it, and an id for its row. */
-export const findListedAccounts = (accounts: readonly Account[], query: string): ListedAccount[] =>
-  findAccounts(accounts, query).map(match => ({...match, id: match.account.id}));
+export const findListedAccounts = (
+  accounts: readonly Account[],
+  query: string,
+): ListedAccount[] =>
+  findAccounts(accounts, query).map(match => ({
+    ...match,
+    id: match.account.id,
+  }));
 
 export interface OfAccount {
   accountId: string | null;
@@ -31,7 +41,9 @@ export function finderBy<Item extends OfAccount>(
     const withAccount = (item: Item) => {
       const {key, outline} = searchableOf(item);
       const account = byId(accounts).get(item.accountId ?? '');
-      const more = account ? accountSearchable(account) : {key: '', outline: ''};
+      const more = account
+        ? accountSearchable(account)
+        : {key: '', outline: ''};
       return {item, key: key + more.key, outline: outline + more.outline};
     };
     let searcher: Searcher<Searchable & {item: Item}> | undefined;

@@ -10,7 +10,11 @@ const hasTwin = (phrases: readonly Phrase[], {id, accountId, text}: Phrase) =>
   );
 
 export function putPhrase(phrases: readonly Phrase[], typed: Phrase): Phrase[] {
-  const phrase = {...typed, text: phraseText(typed.text), ...checkedAids(typed)};
+  const phrase = {
+    ...typed,
+    text: phraseText(typed.text),
+    ...checkedAids(typed),
+  };
   const others = without(phrases, phrase.id);
   if (hasTwin(phrases, phrase)) {
     throw new Refusal('chart.nameTaken', {name: phrase.text});

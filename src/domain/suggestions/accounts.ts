@@ -84,10 +84,17 @@ const accountsOf = (
 const SIMILAR = 0.35;
 
 /** What a word may suggest here: no income on the debit side, and on a sale or a purchase only how it was paid. */
-function suitsWord(situation: Situation, side: Side, account: Account): boolean {
+function suitsWord(
+  situation: Situation,
+  side: Side,
+  account: Account,
+): boolean {
   const {type, line} = situation;
   const {id, category} = account;
-  if (!offeredOn(situation, side, account) || id === line[ACCOUNT_FIELD[opposite(side)]]) {
+  if (
+    !offeredOn(situation, side, account) ||
+    id === line[ACCOUNT_FIELD[opposite(side)]]
+  ) {
     return false;
   }
   if (FIXED_SIDE[type] && FIXED_SIDE[type].role !== 'cash') {
@@ -119,7 +126,8 @@ export function guessAccounts(situation: Situation, side: Side): Account[] {
   const suits = (account: Account) => suitsWord(situation, side, account);
   const byWord = accountsInText(books.accounts, text, suits);
   const [best] = byWord;
-  const sure = past.share === 1 || (past.share >= SIMILAR && (!best || best.weak));
+  const sure =
+    past.share === 1 || (past.share >= SIMILAR && (!best || best.weak));
   const habitual = sure
     ? past.accountIds
     : [...past.accountIds, ...shared.accountIds]

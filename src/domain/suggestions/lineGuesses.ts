@@ -10,16 +10,25 @@ import {latestOf, type Habit} from './habits';
 const ACCOUNTS_PAYABLE = defaultAccountId('311');
 
 /** As this description was last entered on this account, or else as a word in it settles. */
-export function guessTax({books, history, type, line}: Situation): TaxCategory | undefined {
+export function guessTax({
+  books,
+  history,
+  type,
+  line,
+}: Situation): TaxCategory | undefined {
   const accountId = mainAccountId(books, type, line);
   if (!accountId) {
     return undefined;
   }
   const earlier = history
     .withAlikeDescription(line.description)
-    .filter(habit => mainAccountId(books, habit.type, habit.line) === accountId);
+    .filter(
+      habit => mainAccountId(books, habit.type, habit.line) === accountId,
+    );
   // Digits may be all that tells 食品 8% from 食品 10%.
-  const same = earlier.filter(habit => habit.line.description === line.description.trim());
+  const same = earlier.filter(
+    habit => habit.line.description === line.description.trim(),
+  );
   return earlier.length
     ? latestOf(same.length ? same : earlier).line.taxCategory
     : taxInText(books.accounts, line.description, accountId);
@@ -52,7 +61,8 @@ export function guessNoInvoice(situation: Situation): boolean {
     .filter(
       habit =>
         isTaxed(habit) &&
-        habit.line.debitAccountId === (line.debitAccountId ?? habit.line.debitAccountId),
+        habit.line.debitAccountId ===
+          (line.debitAccountId ?? habit.line.debitAccountId),
     );
   const sellers =
     line.debitSubId || line.creditSubId

@@ -17,7 +17,10 @@ export const phraseFinder = memo(
 );
 
 /** The phrases that have an account and stand within the text, in its order. */
-export const phrasesInText = (phrases: readonly Phrase[], text: string): Phrase[] =>
+export const phrasesInText = (
+  phrases: readonly Phrase[],
+  text: string,
+): Phrase[] =>
   phraseFinder(phrases)
     .findIn(fold(text))
     .map(found => found.value);

@@ -1,5 +1,11 @@
 import {grouped} from '../money';
-import {Refusal, problem, problemOf, type Parsed, type Problem} from '../problem';
+import {
+  Refusal,
+  problem,
+  problemOf,
+  type Parsed,
+  type Problem,
+} from '../problem';
 import {amountProblem} from '../slips/rules';
 import {asKeyed} from './width';
 
@@ -68,7 +74,8 @@ function readTerm(text: string, decimalAllowed: boolean, unit = 0): Fraction {
   return plus(value, rest);
 }
 
-const isFactorSign = (operator?: string) => operator === '*' || operator === '/';
+const isFactorSign = (operator?: string) =>
+  operator === '*' || operator === '/';
 
 /** Calculators disagree on 1000+10%, so a percentage must be a factor. */
 function readPercentage(term: string, isFactor: boolean): Fraction {
@@ -162,7 +169,10 @@ function parse(
     problemWith(up) ??
     (down === up
       ? undefined
-      : problem('typing.amountFraction', {down: grouped(down), up: grouped(up)}));
+      : problem('typing.amountFraction', {
+          down: grouped(down),
+          up: grouped(up),
+        }));
   return refused ? {problem: refused} : {value: down};
 }
 

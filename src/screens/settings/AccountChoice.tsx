@@ -6,7 +6,10 @@ import {ListRow} from '@/components/ListRow';
 import {Text} from '@/components/Text';
 import {accountName} from '@/domain/chart/account';
 import {byId} from '@/domain/memo';
-import {findListedAccounts, type ListedAccount} from '@/domain/settings/listing';
+import {
+  findListedAccounts,
+  type ListedAccount,
+} from '@/domain/settings/listing';
 import {useWords} from '@/i18n/useWords';
 import {useBooksPart} from '@/store/hooks';
 import {SearchList} from './SearchList';

@@ -9,7 +9,10 @@ import {saveAccount} from '@/store/chart';
 import {useAppDispatch, useBooksPart, useToday} from '@/store/hooks';
 import {DeleteFromChart} from './DeleteFromChart';
 import {HideToggle} from './HideToggle';
-import {findListedAccounts, type ListedAccount} from '@/domain/settings/listing';
+import {
+  findListedAccounts,
+  type ListedAccount,
+} from '@/domain/settings/listing';
 import {SearchList} from './SearchList';
 
 const AccountRow = memo(function Row({
@@ -35,11 +38,14 @@ const AccountRow = memo(function Row({
       value={word ? t('pickLists.matchedWord', {word}) : account.shortCode}
       onPress={() => onEdit(account)}
       after={
-<><HideToggle
-          name={name}
-          hidden={account.hidden}
-          onChange={hidden => dispatch(saveAccount({...account, hidden}))}
-        /><DeleteFromChart id={account.id} name={name} /></>
+        <>
+          <HideToggle
+            name={name}
+            hidden={account.hidden}
+            onChange={hidden => dispatch(saveAccount({...account, hidden}))}
+          />
+          <DeleteFromChart id={account.id} name={name} />
+        </>
       }
     />
   );

@@ -43,7 +43,10 @@ export function AddNamesDialog({
   const [readings] = useState(() => new TypedReadings());
   const addList = async () => {
     const typed = readings.ofLines(list);
-    const names = readPastedList(list).map(each => ({reading: typed.get(each.text), ...each}));
+    const names = readPastedList(list).map(each => ({
+      reading: typed.get(each.text),
+      ...each,
+    }));
     const added = await onAddList(accountId, names);
     const known = names.length - added;
     toast({
@@ -72,7 +75,11 @@ export function AddNamesDialog({
             value={asList}
             onChange={setAsList}
           />
-          <AccountChoice optional={anyAccount} value={accountId} onChange={setAccountId} />
+          <AccountChoice
+            optional={anyAccount}
+            value={accountId}
+            onChange={setAccountId}
+          />
           {error && <ErrorText>{error}</ErrorText>}
           {asList ? (
             <Field
@@ -87,7 +94,12 @@ export function AddNamesDialog({
               }}
             />
           ) : (
-            <NameFields label={labels.one} value={name} onChange={setName} onSubmit={save} />
+            <NameFields
+              label={labels.one}
+              value={name}
+              onChange={setName}
+              onSubmit={save}
+            />
           )}
         </>
       )}

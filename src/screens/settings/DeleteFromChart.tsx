@@ -7,7 +7,13 @@ import {deleteFromChart} from '@/store/chart';
 import {useAppDispatch} from '@/store/hooks';
 
 /** Deletes an account or a sub-account, with Undo, or says what still uses it. */
-export function DeleteFromChart({id, name}: {id: string; name: string}): ReactElement {
+export function DeleteFromChart({
+  id,
+  name,
+}: {
+  id: string;
+  name: string;
+}): ReactElement {
   const {t} = useWords();
   const dispatch = useAppDispatch();
   const reported = useReported();

@@ -22,8 +22,12 @@ export function NewPhrasesDialog({onClose}: {onClose(): void}): ReactElement {
       anyAccount
       title={t('settings.newPhrases')}
       labels={{one: t('settings.phrase'), list: t('settings.phraseList')}}
-      onAddOne={(accountId, name) => dispatch(savePhrase({...name, id: newId(), accountId}))}
-      onAddList={(accountId, names) => dispatch(addPhraseList(accountId, names))}
+      onAddOne={(accountId, name) =>
+        dispatch(savePhrase({...name, id: newId(), accountId}))
+      }
+      onAddList={(accountId, names) =>
+        dispatch(addPhraseList(accountId, names))
+      }
       onClose={onClose}
     />
   );
@@ -38,7 +42,10 @@ export function EditPhraseDialog({
 }): ReactElement {
   const {t} = useWords();
   const dispatch = useAppDispatch();
-  const first = {...phrase, reading: phrase.reading ?? fullReading(phrase.text)};
+  const first = {
+    ...phrase,
+    reading: phrase.reading ?? fullReading(phrase.text),
+  };
   const [accountId, setAccountId] = useState(phrase.accountId);
   const [name, setName] = useState<TypedName>(first);
   return (

@@ -33,7 +33,12 @@ function EditSubAccount({sub, onClose}: Required<Props>): ReactElement {
       {({save, error}) => (
         <>
           {error && <ErrorText>{error}</ErrorText>}
-          <NameFields label={t('chart.name')} value={name} onChange={setName} onSubmit={save} />
+          <NameFields
+            label={t('chart.name')}
+            value={name}
+            onChange={setName}
+            onSubmit={save}
+          />
         </>
       )}
     </FormDialog>
@@ -49,8 +54,12 @@ export function SubAccountDialog({sub, onClose}: Props): ReactElement {
     <AddNamesDialog
       title={t('settings.newSubAccount')}
       labels={{one: t('chart.name'), list: t('settings.subAccountList')}}
-      onAddOne={(accountId, name) => dispatch(named(newSubAccount(accountId ?? '', ''), name))}
-      onAddList={(accountId, names) => dispatch(saveSubAccounts(accountId ?? '', names))}
+      onAddOne={(accountId, name) =>
+        dispatch(named(newSubAccount(accountId ?? '', ''), name))
+      }
+      onAddList={(accountId, names) =>
+        dispatch(saveSubAccounts(accountId ?? '', names))
+      }
       onClose={onClose}
     />
   );

@@ -28,11 +28,14 @@ const SubAccountRow = memo(function Row({
       value={sub.shortCode}
       onPress={() => onEdit(sub)}
       after={
-<><HideToggle
-          name={sub.name}
-          hidden={sub.hidden}
-          onChange={hidden => dispatch(saveSubAccount({...sub, hidden}))}
-        /><DeleteFromChart id={sub.id} name={sub.name} /></>
+        <>
+          <HideToggle
+            name={sub.name}
+            hidden={sub.hidden}
+            onChange={hidden => dispatch(saveSubAccount({...sub, hidden}))}
+          />
+          <DeleteFromChart id={sub.id} name={sub.name} />
+        </>
       }
     />
   );

@@ -19,9 +19,18 @@ const BALANCE = {
 } as const;
 
 /** The kana typed for the name become its reading, which shows below it. */
-function BankName({control, index}: {control: Control<SetupForm>; index: number}): ReactElement {
+function BankName({
+  control,
+  index,
+}: {
+  control: Control<SetupForm>;
+  index: number;
+}): ReactElement {
   const {t} = useWords();
-  const {field: reading} = useController({control, name: `banks.${index}.reading`});
+  const {field: reading} = useController({
+    control,
+    name: `banks.${index}.reading`,
+  });
   const [readings] = useState(() => new TypedReadings());
   const lastName = useRef('');
   const follow = (name: string) => {

@@ -30,7 +30,11 @@ function amountLabel({t}: Words, offer: AmountOffer): string {
   }
 }
 
-export function choiceWords(words: Words, chart: Chart, choice: PickItem): ChoiceWords {
+export function choiceWords(
+  words: Words,
+  chart: Chart,
+  choice: PickItem,
+): ChoiceWords {
   const {t, language} = words;
   switch (choice.kind) {
     case 'account': {
@@ -41,7 +45,10 @@ export function choiceWords(words: Words, chart: Chart, choice: PickItem): Choic
       };
     }
     case 'sub':
-      return {label: choice.sub?.name ?? t('pickLists.noSub'), detail: choice.sub?.shortCode};
+      return {
+        label: choice.sub?.name ?? t('pickLists.noSub'),
+        detail: choice.sub?.shortCode,
+      };
     case 'tax':
       return {label: t(`slip.tax.${choice.category}`)};
     case 'amount':
@@ -51,7 +58,9 @@ export function choiceWords(words: Words, chart: Chart, choice: PickItem): Choic
       return {
         label: textOf(wording),
         detail: postingName(chart, accountIdOf(chart, wording), null, language),
-        amount: wording.line ? yen(wording.line.amount) : wording.phrase.shortCode,
+        amount: wording.line
+          ? yen(wording.line.amount)
+          : wording.phrase.shortCode,
       };
     }
     case 'asDescription':
@@ -69,4 +78,6 @@ const isCategory = (group: Group): group is Category =>
   CATEGORIES.includes(group as Category);
 
 export const groupName = ({t}: Words, group: Group): string =>
-  isCategory(group) ? t(`chart.category.${group}`) : t(`pickLists.group.${group}`);
+  isCategory(group)
+    ? t(`chart.category.${group}`)
+    : t(`pickLists.group.${group}`);
