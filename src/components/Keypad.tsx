@@ -13,6 +13,9 @@ export interface Key {
   label?: string;
   icon?: IconName;
   primary?: boolean;
+  /** Takes the room of two keys. */
+  wide?: boolean;
+  disabled?: boolean;
 }
 
 export const BACKSPACE = 'backspace';
@@ -46,34 +49,38 @@ export const Keypad = memo(function Pad({rows, onKey, fill}: Props) {
       style={[styles.pad, !fill && styles.capped]}>
       {rows.map((row, index) => (
         <View key={index} style={styles.row}>
-          {row.map(keyOf).map(({value, label, icon, primary}) => {
-            const digits = /^\d+$/.test(value);
-            return (
-              <Touchable
-                key={value}
-                tabIndex={-1}
-                repeatable={!primary}
-                aria-label={label ?? value}
-                onPress={() => onKey(value)}
-                style={[
-                  styles.key,
-                  !digits && styles.sign,
-                  primary && styles.primary,
-                ]}>
-                {icon ? (
-                  <Icon name={icon} tone={primary ? 'onPrimary' : 'accent'} />
-                ) : (
-                  <Text
-                    size={label ? 'small' : 'title'}
-                    bold={!!label}
-                    align="center"
-                    tone={primary ? 'onPrimary' : digits ? 'text' : 'accent'}>
-                    {label ?? value}
-                  </Text>
-                )}
-              </Touchable>
-            );
-          })}
+          {row
+            .map(keyOf)
+            .map(({value, label, icon, primary, wide, disabled}) => {
+              const digits = /^\d+$/.test(value);
+              return (
+                <Touchable
+                  key={value}
+                  tabIndex={-1}
+                  repeatable={!primary}
+                  aria-label={label ?? value}
+                  disabled={disabled}
+                  onPress={() => onKey(value)}
+                  style={[
+                    styles.key,
+                    !digits && styles.sign,
+                    primary && styles.primary,
+                    wide && styles.wide,
+                  ]}>
+                  {icon ? (
+                    <Icon name={icon} tone={primary ? 'onPrimary' : 'accent'} />
+                  ) : (
+                    <Text
+                      size={label ? 'small' : 'title'}
+                      bold={!!label}
+                      align="center"
+                      tone={primary ? 'onPrimary' : digits ? 'text' : 'accent'}>
+                      {label ?? value}
+                    </Text>
+                  )}
+                </Touchable>
+              );
+            })}
         </View>
       ))}
     </View>
@@ -94,6 +101,7 @@ const useStyles = themedStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.input,
   },
+  wide: {flexGrow: 2, flexBasis: 8},
   sign: {backgroundColor: colors.accentTint, borderColor: colors.accentTint},
   primary: {backgroundColor: colors.primary, borderColor: colors.primary},
 }));

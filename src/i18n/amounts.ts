@@ -5,6 +5,7 @@ export const en = {
   totalHint:
     'Type the total on the receipt. Rest then gives a line what is left.',
   restKey: 'Rest',
+  nothingLeft: 'The other lines leave nothing of the receipt’s total.',
   rest: 'Rest {{amount}}',
   last: 'Last time {{amount}}',
   roundDown: 'Round down {{amount}}',
@@ -20,6 +21,7 @@ export const ja: typeof en = {
   totalHint:
     '領収書の合計を入力します。「残り」キーで、残額をその行に入れられます。',
   restKey: '残り',
+  nothingLeft: 'ほかの行だけで領収書の合計に達しています。',
   rest: '残り {{amount}}',
   last: '前回 {{amount}}',
   roundDown: '切り捨て {{amount}}',

@@ -15,14 +15,15 @@ import {everydayWords} from '@/domain/everydayWords/dictionary';
 import {readingFinder} from '@/domain/everydayWords/knownReading';
 import {spellingFinder} from '@/domain/everydayWords/wordsInText';
 import {memo} from '@/domain/memo';
+import {withOldSlips} from '@/domain/oldBooks/withOldSlips';
 import {searchablePhrase} from '@/domain/phrases';
 import {matcher} from '@/domain/search/match';
 import {withShortCode} from '@/domain/search/shortCodes';
 import {phraseWordings} from '@/domain/suggestions/descriptions';
 import {History} from '@/domain/suggestions/history';
 import {phraseFinder} from '@/domain/suggestions/phraseIndex';
-import {loadMonths} from './commit';
 import {runInSlices} from './inSlices';
+import {loadPastMonths} from './oldBooks';
 import {selectBooks, type Context, type Thunk} from './state';
 
 /** What a cell waits for when the history is behind. */
@@ -33,7 +34,7 @@ const slotOf = memo((_context: Context) => ({history: new History()}));
 export const currentHistory =
   (): Thunk<History> => (_dispatch, getState, context) => {
     const {history} = slotOf(context);
-    history.follow(selectBooks(getState()), SLIPS_AT_ONCE);
+    history.follow(withOldSlips(selectBooks(getState())), SLIPS_AT_ONCE);
     return history;
   };
 
@@ -77,7 +78,7 @@ function* prepareSearch({accounts, subAccounts, phrases}: Books): Steps {
 export const learnHistory =
   (done = () => {}): Thunk<() => void> =>
   (dispatch, getState, context) => {
-    const books = () => selectBooks(getState());
+    const books = () => withOldSlips(selectBooks(getState()));
     // After a restore, starting again is quicker than forgetting.
     const history = (slotOf(context).history = new History());
     function* steps(): Steps {
@@ -89,9 +90,9 @@ export const learnHistory =
       yield* prepareSearch(books());
       for (const month of recent(storedMonths(books()))) {
         // A month that cannot be read says so where it is asked for.
-        yield dispatch(loadMonths([month])).catch(() => {});
+        yield dispatch(loadPastMonths([month])).catch(() => {});
         // The first Save looks for its slip in every recent month.
-        prepareLookup(books().months[month] ?? NO_SLIPS);
+        prepareLookup(selectBooks(getState()).months[month] ?? NO_SLIPS);
         while (!history.follow(books(), SLIPS_A_STEP)) {
           yield;
           history.likeliest();

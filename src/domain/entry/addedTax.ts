@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {grouped} from '../money';
 import type {Draft, DraftLine as Line} from '../slips/draft';
+import {withCells} from '../slips/origins';
 import {taxCategorySchema, withTax, type TaxCategory} from '../tax';
 import {parseBalance} from '../typing/amount';
 
@@ -45,7 +46,7 @@ export function withTaxShared(draft: Draft): Draft {
 }
 
 /** What a tax key adds to: after another tax key, still the price that was typed. */
-export const priceOf = (line: DraftLine): number | undefined =>
+const priceOf = (line: DraftLine): number | undefined =>
   addedTaxOf(line)?.price ?? (parseBalance(line.amount).value || undefined);
 
 export function withTaxAdded(
@@ -57,8 +58,7 @@ export function withTaxAdded(
     const price = index === at && priceOf(line);
     return price
       ? {
-          ...line,
-          taxCategory: category,
+          ...withCells(line, {taxCategory: category}, 'user'),
           addedTax: {price, category, amount: line.amount},
         }
       : line;

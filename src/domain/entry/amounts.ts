@@ -25,9 +25,7 @@ export const amountItem = (action: Action, movesOn = false): AmountItem => ({
 });
 
 /** The receipt's total less the lines. Undefined when no total was given, or they agree. */
-export function totalDifference(
-  draft: Draft & {receiptTotal?: string},
-): number | undefined {
+export function totalDifference(draft: Draft): number | undefined {
   const total = draft.receiptTotal && parseAmount(draft.receiptTotal).value;
   return (total && total - draftTotal(draft)) || undefined;
 }
@@ -40,7 +38,7 @@ export function restFor(draft: Draft, at: number): number | undefined {
 }
 
 /** For a negative amount: the nearest line above that has the same accounts and is large enough. */
-export function takeOffItem(draft: Draft, at: number): AmountItem | undefined {
+function takeOffItem(draft: Draft, at: number): AmountItem | undefined {
   const line = draft.lines[at];
   const discount = -(parseBalance(line.amount).value ?? 0);
   for (let target = at - 1; discount > 0 && target >= 0; target--) {
@@ -57,7 +55,7 @@ export function takeOffItem(draft: Draft, at: number): AmountItem | undefined {
 }
 
 /** For a calculation that leaves a fraction of a yen. */
-export function roundingItems(typed: string): AmountItem[] {
+function roundingItems(typed: string): AmountItem[] {
   const {down = 0, up = 0} = evaluateAmount(typed).value ?? {};
   const actions = [
     {action: 'roundDown', amount: down},
@@ -70,6 +68,12 @@ export function roundingItems(typed: string): AmountItem[] {
     .map(action => amountItem(action));
 }
 
+/** The ways to put right a line's amount that would be refused. */
+export function correctionItems(draft: Draft, at: number): AmountItem[] {
+  const takeOff = takeOffItem(draft, at);
+  return takeOff ? [takeOff] : roundingItems(draft.lines[at].amount);
+}
+
 /** What is offered beside the keypad for this line's amount as it is typed now. */
 export function amountItems(
   situation: Situation,
@@ -77,10 +81,9 @@ export function amountItems(
   at: number,
 ): PickItems {
   const line = draft.lines[at];
-  const takeOff = takeOffItem(draft, at);
-  const remedies = takeOff ? [takeOff] : roundingItems(line.amount);
-  if (remedies.length) {
-    return {chips: remedies, list: [], preferred: -1};
+  const corrections = correctionItems(draft, at);
+  if (corrections.length) {
+    return {chips: corrections, list: [], preferred: -1};
   }
   const typed = parseAmount(line.amount).value;
   const [rest, last] = [restFor(draft, at), lastAmount(situation)];

@@ -41,6 +41,20 @@ type Offer =
 
 export type PickItem = Offer & {group: Group};
 
+/** An account's or a sub-account's own id, and for the rest a text that no other item of a list has. */
+export function itemId(item: PickItem): string {
+  switch (item.kind) {
+    case 'account':
+      return item.account.id;
+    case 'sub':
+      return item.sub?.id ?? 'none';
+    case 'wording':
+      return (item.wording.line ?? item.wording.phrase).id;
+    default:
+      return item.kind;
+  }
+}
+
 export interface PickItems {
   chips: PickItem[];
   list: PickItem[];

@@ -64,7 +64,7 @@ function accountChooser(
     !fixed &&
     !line.description &&
     !line[ACCOUNT_FIELD[side]] &&
-    side === freeSides(type)[0];
+    (!!situation.bankId || side === freeSides(type)[0]);
   const wordings = blank ? new WordingLists(situation) : undefined;
   const finder = new AccountFinder(books.accounts, ranked);
   const listed = [

@@ -100,6 +100,10 @@ function suitsWord(
   if (FIXED_SIDE[type] && FIXED_SIDE[type].role !== 'cash') {
     return type === 'sales' ? category === 'asset' : !isProfitAndLoss(category);
   }
+  // A passbook slip turns In or Out to suit its account.
+  if (situation.bankId) {
+    return true;
+  }
   return side === 'debit'
     ? category !== 'revenue' || id === SALES_RETURNS
     : category !== 'expense';

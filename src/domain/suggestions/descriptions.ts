@@ -2,6 +2,7 @@ import {findAccount, findSubAccount, type Chart} from '../chart/account';
 import {memo} from '../memo';
 import {searchablePhrase, type Phrase} from '../phrases';
 import type {Searchable} from '../search/searcher';
+import {isChosen} from '../slips/origins';
 import type {Sides} from '../slips/rules';
 import {
   ACCOUNT_FIELD,
@@ -77,17 +78,64 @@ function isUsable(chart: Chart, type: SlipType, line: SlipLine): boolean {
   );
 }
 
+/** The account that the offers must agree with, once there is one. On a passbook slip a guessed one may still change. */
+function settledAccountId({
+  books,
+  type,
+  line,
+  bankId,
+}: Situation): string | null {
+  if (!bankId) {
+    return mainAccountId(books, type, line);
+  }
+  const field =
+    line.debitAccountId === bankId ? 'creditAccountId' : 'debitAccountId';
+  return isChosen(line, field) ? line[field] : null;
+}
+
+/** Earlier lines by how well they suit this one. Decided for each route, of which there are far fewer than habits. */
+function pastWordings(
+  situation: Situation,
+  main: string | null,
+  natural: ReadonlySet<string>,
+): Pick<Wordings, 'past' | 'rest'> {
+  const {books, history, type, line, bankId} = situation;
+  const [past, shared, rest]: Wording[][] = [[], [], []];
+  const lists = history.routes.map(route => {
+    const {debitAccountId: debit, creditAccountId: credit} = route;
+    const own = bankId
+      ? debit === bankId || credit === bankId
+      : route.type === type;
+    const paidAlike =
+      !!bankId ||
+      type !== 'transfer' ||
+      !line.creditAccountId ||
+      credit === line.creditAccountId;
+    if (main ? debit === main || credit === main : own && paidAlike) {
+      return own ? past : shared;
+    }
+    if (
+      !main &&
+      natural.has(debit) &&
+      isSharedExpense(books, type, route.type, debit)
+    ) {
+      return shared;
+    }
+    return own || (bankId && route.type === type) ? rest : undefined;
+  });
+  const habits = history.likeliest();
+  for (let at = 0, count = habits.length; at < count; at++) {
+    const list = lists[habits[at].route.index];
+    if (list && list.length < MOST_PAST) {
+      list[list.length] = habits[at];
+    }
+  }
+  return {past: shared.length ? past.concat(shared) : past, rest};
+}
+
 export function wordingsFor(situation: Situation): Wordings {
-  const {books, history, type, line} = situation;
-  const found: Wordings = {
-    firmPhrases: [],
-    firmRest: [],
-    accountPhrases: [],
-    generalPhrases: [],
-    past: [],
-    rest: [],
-  };
-  const main = mainAccountId(books, type, line);
+  const {books, type, firmPhrases = []} = situation;
+  const main = settledAccountId(situation);
   const spending = type !== 'receipt';
   const natural = new Set(
     books.accounts
@@ -96,48 +144,25 @@ export function wordingsFor(situation: Situation): Wordings {
       )
       .map(each => each.id),
   );
-  const shared: Wording[] = [];
-  // Decided for each route, of which there are far fewer than habits.
-  const lists = history.routes.map(past => {
-    const own = past.type === type;
-    const agrees = main
-      ? past.debitAccountId === main || past.creditAccountId === main
-      : own &&
-        (type !== 'transfer' ||
-          !line.creditAccountId ||
-          past.creditAccountId === line.creditAccountId);
-    if (agrees) {
-      return own ? found.past : shared;
-    }
-    const debit = past.debitAccountId;
-    return !main &&
-      natural.has(debit) &&
-      isSharedExpense(books, type, past.type, debit)
-      ? shared
-      : own && found.rest;
-  });
-  history.likeliest().forEach(habit => {
-    const list = lists[habit.route.index];
-    if (list && list.length < MOST_PAST) {
-      list.push(habit);
-    }
-  });
-  found.past = found.past.concat(shared);
+  const suited = main ? new Set([main]) : natural;
+  const found: Wordings = {
+    firmPhrases: [],
+    firmRest: [],
+    accountPhrases: [],
+    generalPhrases: [],
+    ...pastWordings(situation, main, natural),
+  };
   for (const wording of phraseWordings(books.phrases)) {
     const {accountId} = wording.phrase;
     if (!accountId) {
       found.generalPhrases.push(wording);
     } else {
-      found[
-        (main ? accountId === main : natural.has(accountId))
-          ? 'accountPhrases'
-          : 'rest'
-      ].push(wording);
+      (suited.has(accountId) ? found.accountPhrases : found.rest).push(wording);
     }
   }
-  for (const wording of phraseWordings(situation.firmPhrases ?? [])) {
+  for (const wording of phraseWordings(firmPhrases)) {
     const {accountId} = wording.phrase;
-    if (!accountId || (main ? accountId === main : natural.has(accountId))) {
+    if (!accountId || suited.has(accountId)) {
       found.firmPhrases.push(wording);
     } else if (findAccount(books, accountId)?.hidden === false) {
       found.firmRest.push(wording);
