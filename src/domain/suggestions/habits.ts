@@ -19,7 +19,6 @@ export interface Route extends Pick<SlipLine, keyof Sides> {
   /** Of all its habits together. */
   weight: number;
   uses: number;
-  habits: Habit[];
 }
 
 export interface Use {
@@ -56,15 +55,12 @@ export const newRoute = ({slip, line}: Use, index: number): Route => ({
   index,
   weight: 0,
   uses: 0,
-  habits: [],
 });
 
 export function newHabit({slip, line}: Use, route: Route): Habit {
   const {key, outline} = searchableText(line.description);
   const {type} = slip;
-  const habit = {slip, line, type, route, weight: 0, key, outline, uses: []};
-  route.habits.push(habit);
-  return habit;
+  return {slip, line, type, route, weight: 0, key, outline, uses: []};
 }
 
 /** Negative when the first was entered later. */

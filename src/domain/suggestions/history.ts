@@ -1,5 +1,6 @@
 import {NO_SLIPS, loadedMonths, recent, type Books} from '../books';
 import type {Month} from '../calendar';
+import {addTo} from '../copying/steps';
 import {compareSlips, type Side, type Slip, type SlipType} from '../slips/slip';
 import {changedItems, merged} from '../sorted';
 import {
@@ -33,6 +34,7 @@ export class History {
   private readonly routesByName = new Map<string, Route>();
   private readonly lessons = new Map<Month, Lesson>();
   private readonly byDescription = new Map<string, Habit[]>();
+  private readonly byRoute = new Map<Route, Habit[]>();
   private readonly votes = new Votes();
   /** In order, without those that have changed since and wait in `moved`. */
   private habits: Habit[] = [];
@@ -70,6 +72,10 @@ export class History {
 
   withDescription(description: string): readonly Habit[] {
     return (description && this.byDescription.get(description)) || [];
+  }
+
+  onRoute(route: Route): Habit[] {
+    return (this.byRoute.get(route) ?? []).filter(({uses}) => uses.length);
   }
 
   /** Accounts that stood on this side beside similar text, best first. */
@@ -129,6 +135,7 @@ export class History {
     if (!habit) {
       habit = newHabit(use, route);
       alike.push(habit);
+      addTo(this.byRoute, route, habit);
       this.byDescription.set(use.line.description, alike);
       this.votes.count(habit, 1);
     } else if (use.line.description && !this.moved.has(habit)) {

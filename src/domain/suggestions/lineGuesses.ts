@@ -50,8 +50,7 @@ function isSameSeller({books, line}: Situation, past: Sides): boolean {
 }
 
 /** Only a taxed line could have had the mark. */
-const isTaxed = ({uses, line}: Habit): boolean =>
-  uses.length > 0 && TAX_RATES[line.taxCategory] > 0;
+const isTaxed = ({line}: Habit): boolean => TAX_RATES[line.taxCategory] > 0;
 
 /** Whether the last purchase with this sub-account or description had no qualified invoice. */
 export function guessNoInvoice(situation: Situation): boolean {
@@ -68,7 +67,7 @@ export function guessNoInvoice(situation: Situation): boolean {
     line.debitSubId || line.creditSubId
       ? history.routes
           .filter(route => isSameSeller(situation, route))
-          .flatMap(route => route.habits.filter(isTaxed))
+          .flatMap(route => history.onRoute(route).filter(isTaxed))
       : [];
   const sellerId = (sides: Sides) =>
     sides.debitSubId ??
