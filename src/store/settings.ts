@@ -4,6 +4,7 @@ import type {Phrase} from '@/domain/phrases';
 import {changeBusiness, type BusinessDetails} from '@/domain/settings/business';
 import {putOpeningBalance} from '@/domain/settings/openingBalances';
 import {putPhrase, reinstatePhrase} from '@/domain/settings/phraseEditing';
+import {addPhraseList} from './chart';
 import {edit} from './edit';
 import type {Thunk} from './state';
 
@@ -39,3 +40,6 @@ export const deletePhrase =
         })),
       );
   };
+
+export const savePhraseList = (accountId: string | null, text: string) =>
+  addPhraseList(accountId, [{text}]);
