@@ -21,6 +21,8 @@ export interface Toast {
   text: string;
   action?: Action;
   failed?: boolean;
+  /** Called once when it leaves, for whatever reason. */
+  onGone?(): void;
 }
 
 /** Returns the way to put that toast away, which leaves a later one alone. */
@@ -43,7 +45,10 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
         () => setToast(null),
         toast.action || toast.failed ? 10_000 : 3000,
       );
-      return () => clearTimeout(timer);
+      return () => {
+        clearTimeout(timer);
+        toast.onGone?.();
+      };
     }
   }, [toast]);
   const show = useCallback<ShowToast>(shown => {

@@ -12,6 +12,8 @@ import {noneOfTheseSchema} from './guided/lineFields';
 import {deletionSchema} from './sending/descent';
 import {conflictSchema} from './sending/conflict';
 import {givenSchema} from './readyMade/memory';
+import {recurringSchema} from './recurring/recurring';
+import {copyGridSchema} from './copyGrid/grid';
 
 /** The parts of the books that are stored whole, each as one value. */
 export const documentsSchema = z.object({
@@ -33,6 +35,8 @@ export const documentsSchema = z.object({
   deletions: z.array(deletionSchema),
   conflicts: z.array(conflictSchema),
   readyMade: z.array(givenSchema),
+  recurring: z.array(recurringSchema),
+  copyGrid: copyGridSchema.nullable(),
 });
 export type Documents = z.infer<typeof documentsSchema>;
 
@@ -55,4 +59,6 @@ export const emptyDocuments = (): Omit<Documents, 'business' | 'accounts'> => ({
   deletions: [],
   conflicts: [],
   readyMade: [],
+  recurring: [],
+  copyGrid: null,
 });
