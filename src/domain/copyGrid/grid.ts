@@ -10,7 +10,7 @@ const gridRowSchema = z.object({
   included: z.boolean().nullable(),
   /** The amount has varied before, and the user has not yet typed or confirmed it. */
   unconfirmed: z.boolean(),
-  /** The cells that the user has typed in, such as "date" or "description 0". */
+  /** The cells that the user has typed in, by `cellName`. */
   typed: z.array(z.string()),
 });
 export type GridRow = z.infer<typeof gridRowSchema>;
