@@ -55,8 +55,8 @@ describe.each(['yayoi.txt', 'money-forward.csv', 'freee.csv'])('%s', name => {
   test.each(['UTF-8', 'CP932', "Excel's Unicode text"])(
     'loses nothing between the pieces of a long file in %s',
     form => {
-      const lastRow = sampleText(name).trim().split('\r\n').pop();
-      const text = sampleText(name).repeat(150) + lastRow.replace('5500', 'x');
+      const [rent] = /.*132000.*/.exec(sampleText(name));
+      const text = sampleText(name).repeat(150) + rent.replace('132000', 'x');
       const file = SAVED_AS[form](text);
       const rows = text.split('\r\n').length;
       expect(entriesIn(file)).toEqual(Array(150).fill(expected).flat());

@@ -100,3 +100,22 @@ export function readTax(cells: string): Tax {
     net: taxed && text.includes('外') && !text.includes('対象外'),
   };
 }
+
+/** Where a row stands in its entry, by Yayoi's flags and JDL's. */
+export type Place = 'only' | 'first' | 'middle' | 'last';
+const PLACES: Record<number, Place> = {
+  2000: 'only',
+  2111: 'only',
+  2110: 'first',
+  2100: 'middle',
+  2101: 'last',
+  1000: 'only',
+  1111: 'only',
+  1110: 'first',
+  1100: 'middle',
+  1101: 'last',
+};
+
+/** A spreadsheet may have given the flag a thousands comma. */
+export const placeOf = (flag: string): Place | undefined =>
+  PLACES[+flag || (readAmount(flag) ?? 0)];

@@ -4,25 +4,10 @@ import {problem, type Problem} from '../problem';
 import {SIDES, opposite, type Side} from '../slips/slip';
 import {fromCellText} from '../spreadsheet';
 import {tidy} from '../text';
-import {readAmount, readDay, readTax} from './cells';
+import {placeOf, readAmount, readDay, readTax, type Place} from './cells';
 import type {Posting} from './entry';
 import type {Layout} from './layout';
 import type {Row} from './rows';
-
-/** Where a row stands in its entry, by Yayoi's flags and JDL's. */
-export type Place = 'only' | 'first' | 'middle' | 'last';
-const PLACES: Record<number, Place> = {
-  2000: 'only',
-  2111: 'only',
-  2110: 'first',
-  2100: 'middle',
-  2101: 'last',
-  1000: 'only',
-  1111: 'only',
-  1110: 'first',
-  1100: 'middle',
-  1101: 'last',
-};
 
 const OPENING = '開始仕訳';
 /** Not #REF! or ####, which a spreadsheet leaves in place of a value. */
@@ -95,7 +80,7 @@ export class RowReader {
     const description = this.text(cellAt(cells, columns.description));
     const row: JournalRow = {
       row: source.number,
-      place: PLACES[+cellAt(cells, columns.flag)],
+      place: placeOf(cellAt(cells, columns.flag)),
       slipType: cellAt(cells, columns.slipType),
       number: cellAt(cells, columns.number),
       date: this.day(dateCell) ?? '',
@@ -134,7 +119,7 @@ export class RowReader {
       broken ||
       cellAt(cells, columns.debit.account) ||
       cellAt(cells, columns.credit.account) ||
-      PLACES[+cellAt(cells, columns.flag)] ||
+      placeOf(cellAt(cells, columns.flag)) ||
       this.day(date),
     );
   }

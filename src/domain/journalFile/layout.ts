@@ -1,12 +1,12 @@
 import {Refusal} from '../problem';
+import {placeOf} from './cells';
 import {YAYOI_HEADER, columnsOf, missingColumns, type Columns} from './columns';
 import {RowSplitter, type Row} from './rows';
 import type {Piece} from './text';
 
-const DELIMITERS = [', ', ',', '\t', ';'];
+const DELIMITERS = [',', '\t', ';'];
 /** How far down the header may stand. */
 const TITLE_ROWS = 50;
-const YAYOI_FLAG = /^\s*2(000|111|110|100|101)(\.0)?\s*$/;
 
 export interface Layout {
   delimiter: string;
@@ -23,8 +23,8 @@ export function findLayout(head: Piece): Layout {
     for (const row of rows) {
       const {cells} = row;
       if (
-        cells.length >= YAYOI_HEADER.length - 2 &&
-        YAYOI_FLAG.test(cells[0])
+        cells.length >= YAYOI_HEADER.indexOf('貸方税金額') &&
+        placeOf(cells[0])
       ) {
         return {delimiter, columns: columnsOf(YAYOI_HEADER), header: null};
       }

@@ -12,9 +12,14 @@ export interface Row {
   broken: boolean;
 }
 
-/** Papa takes one kind of line end. A last CR may be half of a CRLF. */
-const withLineFeeds = (text: string): string =>
-  text.replace(/\r\n|\r(?!$)/g, '\n');
+/** A last CR may be half of a CRLF. */
+const LINE_END = /\r\n|\r(?!$)/g;
+/** Before a quoted cell, and not before a doubled mark inside one. */
+const SPACE_BEFORE_QUOTES = /, (?=""[,\n]|"(?:"")*[^"])/g;
+
+/** Papa takes one kind of line end, and a quotation mark only straight after the comma. */
+const forPapa = (text: string): string =>
+  text.replace(LINE_END, '\n').replace(SPACE_BEFORE_QUOTES, ',');
 
 /** Splits text into rows as it arrives. */
 export class RowSplitter {
@@ -25,7 +30,7 @@ export class RowSplitter {
 
   add({text, fraction}: Piece): Row[] {
     const last = fraction === 1;
-    this.text = withLineFeeds(this.text + text + (last ? '\n' : ''));
+    this.text = forPapa(this.text + text + (last ? '\n' : ''));
     const held = last ? 0 : LONGEST_ROW;
     const rows: Row[] = [];
     while (this.text.length > held) {
