@@ -14,6 +14,7 @@ import {openContext, type Context} from '~/server/context';
 import {SQLITE_FILE} from '~/server/db/open';
 import type {Login} from '@/domain/api/auth';
 import type {OwnFirm} from '@/domain/api/firm';
+import {exportCommand} from './adminExport';
 import {DATABASE_HELP, dataOption, dataOptions} from './options';
 
 function printFirm({id, name, inviteCode}: OwnFirm): void {
@@ -46,7 +47,9 @@ async function list(context: Context): Promise<void> {
 
 export function adminCommand(): Command {
   const admin = new Command('admin')
-    .description('manage firms and logins; the server may be running')
+    .description(
+      'manage firms and logins, and export slips; the server may be running',
+    )
     .addOption(dataOption())
     .configureHelp({showGlobalOptions: true})
     .addHelpText('afterAll', DATABASE_HELP);
@@ -108,5 +111,5 @@ export function adminCommand(): Command {
     .description('show firms, invite codes, staff and clients')
     .action(() => run(list));
 
-  return admin;
+  return admin.addCommand(exportCommand(run).copyInheritedSettings(admin));
 }

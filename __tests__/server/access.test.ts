@@ -42,6 +42,10 @@ const EXPECTED = {
   'GET /clients/accounts': [403, 403, 403, 403, 200, 200],
   'POST /clients/{id}/password': [403, 403, 403, 403, 200, 404],
   'DELETE /clients/{id}': [403, 403, 403, 403, 204, 404],
+  'GET /clients/{id}/export': [403, 403, 403, 403, 200, 404],
+  'PUT /clients/{id}/export/names': [403, 403, 403, 403, 204, 404],
+  // The batch has not been accepted.
+  'POST /clients/{id}/export/marks': [403, 403, 403, 403, 404, 404],
   'POST /batches': [200, 403, 403, 403, 403, 403],
   'GET /batches': [200, 200, 200, 200, 403, 403],
   'GET /batches/sent': [200, 200, 200, 200, 403, 403],
@@ -123,6 +127,12 @@ describe.each(ENGINES)('who may do what on %s', engine => {
         },
         'PUT /firm/phrases': {baseVersion: 0, phrases: []},
         'PUT /templates': {...template, baseVersion: 1},
+        'PUT /clients/{id}/export/names': {id: account.id, name: '別名'},
+        'POST /clients/{id}/export/marks': {
+          from: batch.periodFrom,
+          to: batch.periodTo,
+          batchIds: [batch.id],
+        },
         'POST /batches': batch,
         'POST /batches/{id}/return': {note: '確認'},
         'PUT /media/{key}': file.body,
@@ -143,6 +153,7 @@ describe.each(ENGINES)('who may do what on %s', engine => {
         api.clients(),
         api.templates(),
         api.inbox(),
+        api.exportPlan(owner.business.id),
         owner.api.profile(),
       ]);
     return {callers, call, snapshot};

@@ -4,6 +4,7 @@ import {serializerCompiler} from 'fastify-type-provider-zod';
 import {MAX_BODY_BYTES} from '@/domain/api/limits';
 import type {Context} from '../context';
 import {reviewRoutes} from '../review/routes';
+import {exportRoutes} from '../export/routes';
 import {authRoutes} from '../routes/auth';
 import {batchRoutes} from '../routes/batches';
 import {clientRoutes} from '../routes/clients';
@@ -41,6 +42,7 @@ const ROUTES = [
   batchRoutes,
   reviewRoutes,
   mediaRoutes,
+  exportRoutes,
 ];
 
 export function addRoutes(app: FastifyInstance, context: Context): void {

@@ -2,11 +2,8 @@ import Encoding from 'encoding-japanese';
 import {problem, type Problem} from '../problem';
 
 export const toCp932 = (text: string): Uint8Array =>
-  Uint8Array.from(
-    Encoding.convert(Encoding.stringToCode(text), {
-      from: 'UNICODE',
-      to: 'SJIS',
-    }),
+  new Uint8Array(
+    Encoding.convert(text, {from: 'UNICODE', to: 'SJIS', type: 'arraybuffer'}),
   );
 
 /** What a reader of the file would see. The library gives `?` for a character that CP932 lacks. */

@@ -54,7 +54,7 @@ export type ExportName = z.infer<typeof exportNameSchema>;
 
 /** Says that these batches' slips of this period have been saved to a file. */
 export const exportMarkSchema = periodSchema.extend({
-  batchIds: z.array(idSchema).max(20_000),
+  batchIds: z.array(idSchema).min(1).max(20_000),
 });
 export type ExportMark = z.infer<typeof exportMarkSchema>;
 

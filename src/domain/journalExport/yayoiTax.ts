@@ -33,10 +33,7 @@ function sidesBearingTax(accounts: Record<Side, Account>): readonly Side[] {
 
 function invoiceWord(line: SlipLine, date: Day): string {
   const share = deductibleShare(date);
-  if (share === 100) {
-    return '';
-  }
-  if (!line.noInvoice) {
+  if (!line.noInvoice || share === 100) {
     return '適格';
   }
   return share ? `区分${share}%` : '区分控不';

@@ -20,6 +20,7 @@ import {pageSchema} from '@/domain/api/paging';
 import {API_VERSION, versionSchema} from '@/domain/api/version';
 import {firmPhrasesSchema} from '@/domain/guided/firmPhrases';
 import {templateSchema} from '@/domain/guided/template';
+import {exportPlanSchema} from '@/domain/journalExport/plan';
 import {problem} from '@/domain/problem';
 import {resendSchema} from '@/domain/review/resend';
 import {FirmApiError, type FirmApi, type FirmApiOptions} from './firmApi';
@@ -173,5 +174,17 @@ export function createFirmApi(options: FirmApiOptions): FirmApi {
       const giveBack = () => post(batchSummarySchema, url, {note, slipNotes});
       return slipNotes?.length ? onCurrentServer(giveBack) : giveBack();
     },
+    exportPlan: id =>
+      onCurrentServer(() =>
+        get(exportPlanSchema, `/clients/${part(id)}/export`),
+      ),
+    setExportName: (id, data) =>
+      call(nothing, {
+        method: 'put',
+        url: `/clients/${part(id)}/export/names`,
+        data,
+      }),
+    markExported: (id, mark) =>
+      post(nothing, `/clients/${part(id)}/export/marks`, mark),
   };
 }

@@ -23,6 +23,11 @@ import type {
 import type {StoredMedia} from '@/domain/api/media';
 import type {Page, PageQuery} from '@/domain/api/paging';
 import type {FirmPhrases, PhrasePublication} from '@/domain/guided/firmPhrases';
+import type {
+  ExportMark,
+  ExportName,
+  ExportPlan,
+} from '@/domain/journalExport/plan';
 import type {Template} from '@/domain/guided/template';
 import type {ReturnNotes} from '@/domain/review/returning';
 import type {Resend} from '@/domain/review/resend';
@@ -140,4 +145,10 @@ export interface FirmApi {
     note: string,
     slipNotes?: SlipNotes,
   ): Promise<BatchSummary>;
+  /** What `exportJournal` starts from, for a client or a former one; else 404 `api.notFound`. */
+  exportPlan(businessId: string): Promise<ExportPlan>;
+  /** See `exportNameProblem`. */
+  setExportName(businessId: string, name: ExportName): Promise<void>;
+  /** Call it once the files are saved. A repeat is harmless. */
+  markExported(businessId: string, mark: ExportMark): Promise<void>;
 }
