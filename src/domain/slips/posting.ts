@@ -8,8 +8,10 @@ import {moveReceipts, receiptIdsOf} from '../receipts/linking';
 import {nextRevisions, withDeletion} from '../sending/descent';
 import {parseAmount} from '../typing/amount';
 import {filledLines, type Draft, type DraftLine} from './draft';
-import {draftProblems, taxCategoryOf} from './draftCheck';
+import {draftProblems} from './draftCheck';
+import {hasNoInvoice, taxCategoryOf} from './lineTax';
 import {countersAfter, numberFor} from './numbering';
+import {savedOrigins} from './origins';
 import {refuseSecondReversal} from './reversal';
 import {
   MAX_LINES,
@@ -56,8 +58,8 @@ function postedLine(
     amount: amount.value,
     taxCategory: taxCategoryOf(books, line),
     ...answersToSave(books, line),
-    noInvoice: line.noInvoice || undefined,
-    filledBy: undefined,
+    noInvoice: hasNoInvoice(books, line) || undefined,
+    filledBy: savedOrigins(line),
   };
 }
 
@@ -135,7 +137,7 @@ export function postAll(
       batchId: undefined,
       returnNote: undefined,
       slipNote: undefined,
-      settles: saved?.settles,
+      settles: saved?.settles ?? draft.settles,
       old: undefined,
     };
     counters = countersAfter(numbering, [slip]);

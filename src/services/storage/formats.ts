@@ -1,4 +1,5 @@
-import {emptyDocuments} from '@/domain/documents';
+import {documentsSchema, emptyDocuments} from '@/domain/documents';
+import {withInferredOrigins} from '@/domain/slips/draft';
 
 export type Json = Record<string, unknown>;
 
@@ -30,7 +31,14 @@ function documentsFromFormat1(stored: Json): Json {
   for (const name of FORMAT_1_DOCUMENTS) {
     documents[name] = stored[name];
   }
-  return documents;
+  const {data} = documentsSchema.safeParse(documents);
+  // Documents that do not parse go on as they are, to be named by the caller's check.
+  return data
+    ? {
+        ...data,
+        drafts: data.drafts.map(each => withInferredOrigins(data, each)),
+      }
+    : documents;
 }
 
 /** From format 1 on. Add one whenever a stored shape changes: that raises `FORMAT`. */
