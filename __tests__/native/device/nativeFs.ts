@@ -10,12 +10,14 @@ import {Platform} from 'react-native';
  */
 export const root = disk.mkdtempSync(join(tmpdir(), 'voucher 端末 '));
 export const DocumentDirectoryPath = join(root, 'Documents');
+export const LibraryDirectoryPath = join(root, 'Library');
 export const CachesDirectoryPath = join(root, 'Caches');
 export const MainBundlePath = join(__dirname, '../../../src/assets/fonts');
-export const state = {full: false};
+export const state = {full: false, excludedFromBackup: new Set()};
 
 export function reset() {
   state.full = false;
+  state.excludedFromBackup.clear();
   for (const folder of [DocumentDirectoryPath, CachesDirectoryPath]) {
     disk.rmSync(folder, {recursive: true, force: true});
     disk.mkdirSync(folder);
@@ -59,8 +61,12 @@ export async function unlink(path) {
   disk.rmSync(path, {recursive: true});
 }
 
-export async function mkdir(path) {
+export async function mkdir(path, options) {
   disk.mkdirSync(path, {recursive: true});
+  const excluded = options?.NSURLIsExcludedFromBackupKey;
+  if (ios() && excluded !== undefined) {
+    state.excludedFromBackup[excluded ? 'add' : 'delete'](path);
+  }
 }
 
 export const exists = async path => disk.existsSync(path);
@@ -75,6 +81,7 @@ export const getFSInfo = async () => ({
 export const readDir = async path =>
   disk.readdirSync(path, {withFileTypes: true}).map(entry => ({
     name: entry.name,
+    path: join(path, entry.name),
     size: disk.statSync(join(path, entry.name)).size,
     isFile: () => entry.isFile(),
   }));

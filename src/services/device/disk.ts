@@ -4,6 +4,9 @@ import {detailOf, Refusal} from '@/domain/problem';
 /** With less than this left after a failed write, the cause is the disk. */
 const LOW_SPACE_BYTES = 32 * 1024 * 1024;
 
+/** Scratch files and thumbnails stay out of iCloud's backups; receipts go in. */
+const REBUILT_FILES = /^(tmp|thumbnails)\//;
+
 export const absolute = (path: string): string =>
   `${fs.DocumentDirectoryPath}/files/${path}`;
 
@@ -36,7 +39,9 @@ export async function writeTo(
 ): Promise<void> {
   const target = absolute(path);
   try {
-    await fs.mkdir(parentOf(target));
+    await fs.mkdir(parentOf(target), {
+      NSURLIsExcludedFromBackupKey: REBUILT_FILES.test(path),
+    });
     await write(target);
   } catch (error) {
     throw await explainWrite(error);
