@@ -5,6 +5,13 @@ export const en = {
   importing: 'Importing {{number}} of {{total}}…',
   added: 'Receipts added: {{number}}',
   refused: 'Files not imported: {{number}}',
+  duplicateOn: {
+    linked: 'Already here, on {{type}} No. {{number}} of {{day}}',
+    draft: 'Already here, in a draft of {{day}}',
+    unlinked: 'Already here since {{day}}, not on a slip yet',
+  },
+  duplicateWarning: 'Entering the same receipt again would count it twice.',
+  addAnyway: 'Add anyway',
   empty: 'No receipts yet. Photograph one, or import a scanned image or PDF.',
   noneRecent: 'No receipts in recent months.',
   earlier: 'Show earlier receipts',
@@ -46,6 +53,8 @@ export const en = {
     wrongKind: 'The file is neither an image nor a PDF',
     tiff: 'TIFF cannot be shown on every device. Scan it as PDF or JPEG',
     damaged: 'The file is damaged or incomplete. Scan or download it again',
+    password:
+      'This PDF needs a password, so neither the app nor the firm could open it. Open it with the password, save or print it as a PDF without one, and import that',
     cannotConvert:
       'This device cannot open the image. Save it as JPEG, then import that',
     tooManyPixels:
@@ -63,7 +72,14 @@ export const ja: typeof en = {
   import: 'スキャンを取り込む',
   importing: '取り込み中… {{number}} / {{total}}',
   added: '証憑を{{number}}件追加しました',
-  refused: '取り込めなかったファイル（{{number}}件）',
+  refused: '取り込まなかったファイル（{{number}}件）',
+  duplicateOn: {
+    linked: '取り込み済みです（{{day}}の{{type}} No. {{number}}に添付）',
+    draft: '取り込み済みです（{{day}}の下書きに添付）',
+    unlinked: '{{day}}に取り込み済みです（伝票には未添付）',
+  },
+  duplicateWarning: '同じ証憑をもう一度入力すると、二重計上になります。',
+  addAnyway: 'それでも追加',
   empty:
     '証憑はまだありません。領収書を撮影するか、スキャンした画像やPDFを取り込んでください。',
   noneRecent: '最近の証憑はありません。',
@@ -108,6 +124,8 @@ export const ja: typeof en = {
     tiff: 'TIFFは表示できない端末があります。PDFかJPEGでスキャンしてください',
     damaged:
       'ファイルが壊れているか、途中で切れています。スキャンやダウンロードをやり直してください',
+    password:
+      'パスワードが必要なPDFのため、アプリでも会計事務所でも開けません。パスワードで開いてから、パスワードなしのPDFとして保存し直して取り込んでください',
     cannotConvert:
       'この端末では開けない画像です。JPEGで保存してから取り込んでください',
     tooManyPixels:

@@ -1,4 +1,4 @@
-import {useEffect, useImperativeHandle} from 'react';
+import {useEffect, useImperativeHandle, useMemo, useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
@@ -12,34 +12,65 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import type {ZoomableProps} from './types';
-import {FITTED, keptInFrame, zoomedAt, type Placement} from './zoomGeometry';
+import type {Size} from '@/domain/receipts/imageSize';
+import {rotatedBox, turnedSize} from './rotatedBox';
+import type {ImageViewProps} from './types';
+import {
+  FITTED,
+  fittedSize,
+  keptInFrame,
+  refitted,
+  zoomedAt,
+  type Placement,
+} from './zoomGeometry';
 
 const DOUBLE_TAP_ZOOM = 2.5;
 const UNKNOWN = {width: 1, height: 1};
 
 /** Pinch, pan and double tap run on the UI thread, so typing beside them stays smooth. */
-export function ImageView({uri, label, ref, onZoom, onError}: ZoomableProps) {
+export function ImageView({
+  uri,
+  label,
+  rotation,
+  fitsWidth,
+  ref,
+  onZoom,
+  onError,
+}: ImageViewProps) {
+  const [pixels, setPixels] = useState<Size>();
+  const [frame, setFrame] = useState(UNKNOWN);
+  const fitted = useMemo(
+    () =>
+      pixels
+        ? fittedSize(turnedSize(pixels, rotation), frame, fitsWidth)
+        : frame,
+    [pixels, rotation, frame, fitsWidth],
+  );
   const placement = useSharedValue(FITTED);
-  const image = useSharedValue(UNKNOWN);
-  const frame = useSharedValue(UNKNOWN);
+  const bounds = useSharedValue({fitted, frame});
 
   useEffect(() => {
     // A failure reaches `onError` through the Image below.
     Image.getSize(
       uri,
-      (width, height) => image.set({width, height}),
+      (width, height) => setPixels({width, height}),
       () => {},
     );
-  }, [uri, image]);
+  }, [uri]);
+
+  useEffect(() => {
+    const next = {fitted, frame};
+    placement.set(refitted(placement.get(), bounds.get(), next));
+    bounds.set(next);
+  }, [fitted, frame, placement, bounds]);
 
   const place = (wanted: Placement) => {
     'worklet';
-    placement.set(keptInFrame(wanted, image.get(), frame.get()));
+    placement.set(keptInFrame(wanted, bounds.get()));
   };
   const zoomAt = (zoom: number, x: number, y: number) => {
     'worklet';
-    const {width, height} = frame.get();
+    const {width, height} = bounds.get().frame;
     place(zoomedAt(placement.get(), zoom, x - width / 2, y - height / 2));
   };
   const report = () => {
@@ -95,10 +126,8 @@ export function ImageView({uri, label, ref, onZoom, onError}: ZoomableProps) {
         style={styles.frame}
         collapsable={false}
         onLayout={({nativeEvent: {layout}}) => {
-          const size = {width: layout.width, height: layout.height};
-          frame.set(size);
-          if (size.width > 0 && size.height > 0) {
-            placement.set(keptInFrame(placement.get(), image.get(), size));
+          if (layout.width > 0 && layout.height > 0) {
+            setFrame({width: layout.width, height: layout.height});
           }
         }}>
         <Animated.View style={[StyleSheet.absoluteFill, moved]}>
@@ -106,7 +135,7 @@ export function ImageView({uri, label, ref, onZoom, onError}: ZoomableProps) {
             source={{uri}}
             accessible
             accessibilityLabel={label}
-            style={StyleSheet.absoluteFill}
+            style={rotatedBox(fitted, frame, rotation)}
             resizeMode="contain"
             // Android would otherwise keep only the pixels that fit the frame.
             resizeMethod="none"

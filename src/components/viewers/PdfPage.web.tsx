@@ -1,6 +1,7 @@
 import type {PDFDocumentProxy, RenderTask} from 'pdfjs-dist';
 import {useEffect, useRef, useState} from 'react';
 import {scaledDown} from '@/domain/receipts/imageSize';
+import type {Rotation} from '@/domain/receipts/receipt';
 
 const MAX_CANVAS_PIXELS = 16_000_000;
 const A4 = 210 / 297;
@@ -8,13 +9,14 @@ const A4 = 210 / 297;
 interface Props {
   pdf: PDFDocumentProxy;
   number: number;
+  rotation: Rotation;
   /** In device pixels. */
   width: number;
   onError?(): void;
 }
 
 /** Drawn only while it is near the view, so that hundreds of pages fit in memory. */
-export function PdfPage({pdf, number, width, onError}: Props) {
+export function PdfPage({pdf, number, rotation, width, onError}: Props) {
   const sheet = useRef<HTMLDivElement>(null);
   const [near, setNear] = useState(false);
   const [aspectRatio, setAspectRatio] = useState(A4);
@@ -42,7 +44,8 @@ export function PdfPage({pdf, number, width, onError}: Props) {
       if (!wanted) {
         return;
       }
-      const natural = page.getViewport({scale: 1});
+      const turn = {rotation: page.rotate + (rotation ?? 0)};
+      const natural = page.getViewport({...turn, scale: 1});
       const ratio = natural.width / natural.height;
       setAspectRatio(ratio);
       const canvas = document.createElement('canvas');
@@ -53,7 +56,10 @@ export function PdfPage({pdf, number, width, onError}: Props) {
       canvas.style.cssText = 'display:block;width:100%;height:100%';
       task = page.render({
         canvasContext: canvas.getContext('2d')!,
-        viewport: page.getViewport({scale: canvas.width / natural.width}),
+        viewport: page.getViewport({
+          ...turn,
+          scale: canvas.width / natural.width,
+        }),
       });
       await task.promise;
       // The last drawing stays until this one is whole, so zooming never flashes.
@@ -64,7 +70,7 @@ export function PdfPage({pdf, number, width, onError}: Props) {
       wanted = false;
       task?.cancel();
     };
-  }, [pdf, number, near, width]);
+  }, [pdf, number, rotation, near, width]);
 
   const style = {aspectRatio, background: 'white', marginBottom: 8};
   return <div ref={sheet} data-page={number} style={style} />;

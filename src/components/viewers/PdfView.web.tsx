@@ -25,6 +25,7 @@ const SCROLLER: CSSProperties = {
 export function PdfView({
   uri,
   label,
+  rotation,
   onPage,
   onError,
   ...zooming
@@ -80,6 +81,7 @@ export function PdfView({
               key={index}
               pdf={pdf}
               number={index + 1}
+              rotation={rotation}
               width={width}
               onError={onError}
             />

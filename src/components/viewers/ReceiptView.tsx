@@ -1,6 +1,13 @@
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {View} from 'react-native';
 import {isPdf} from '@/domain/receipts/importRules';
+import {turned, type Rotation} from '@/domain/receipts/receipt';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
 import {TOUCH} from '@/theme/theme';
@@ -14,11 +21,19 @@ import {PdfView} from './PdfView';
 import {MAX_ZOOM, type Zoomer} from './types';
 
 const STEP = 1.5;
+/** A narrower bar with actions has no room for the percentage. */
+const FULL_BAR_WIDTH = 7 * TOUCH;
 
 interface Props {
   uri: string;
   mime: string;
   label: string;
+  /** For an image; a PDF always does. */
+  fitsWidth?: boolean;
+  /** Shows the Rotate button. A turn lasts while the file is shown, unless `onRotate` stores it. */
+  rotatable?: boolean;
+  rotation?: Rotation;
+  onRotate?(rotation: Rotation): void;
   /** Icon buttons, after the zoom buttons. */
   actions?: ReactNode;
 }
@@ -28,7 +43,16 @@ export const ReceiptView = (props: Props): ReactElement => (
   <Viewer key={props.uri} {...props} />
 );
 
-function Viewer({uri, mime, label, actions}: Props) {
+function Viewer({
+  uri,
+  mime,
+  label,
+  fitsWidth,
+  rotatable,
+  rotation: given,
+  onRotate,
+  actions,
+}: Props) {
   const {t} = useWords();
   const styles = useStyles();
   const zoomer = useRef<Zoomer>(null);
@@ -36,9 +60,20 @@ function Viewer({uri, mime, label, actions}: Props) {
   const [page, setPage] = useState(1);
   const [pages, setPages] = useState(1);
   const [failed, setFailed] = useState(false);
+  const [narrow, setNarrow] = useState(false);
+  const [rotation, setRotation] = useState(given);
+  // Another view of the same receipt may have turned it.
+  useEffect(() => setRotation(given), [given]);
+  const rotate = () => {
+    const next = turned(rotation);
+    zoomer.current?.zoomTo(1);
+    setRotation(next);
+    onRotate?.(next);
+  };
   const shared = {
     uri,
     label,
+    rotation,
     ref: zoomer,
     onZoom,
     onError: () => setFailed(true),
@@ -50,36 +85,53 @@ function Viewer({uri, mime, label, actions}: Props) {
   const percent = Math.round(zoom * 100);
   return (
     <Fill>
-      <View style={styles.backdrop}>
+      <View
+        style={styles.backdrop}
+        onLayout={({nativeEvent}) =>
+          setNarrow(nativeEvent.layout.width < FULL_BAR_WIDTH)
+        }>
         {failed ? (
           <EmptyState icon="file-alert-outline" text={t('viewer.cannotShow')} />
         ) : isPdf({mime}) ? (
           <PdfView {...shared} onPage={onPage} />
         ) : (
-          <ImageView {...shared} />
+          <ImageView {...shared} fitsWidth={fitsWidth} />
         )}
       </View>
       <Row gap={0} justify="center" style={styles.bar}>
         <IconButton
+          repeatable
           icon="magnify-minus-outline"
           label={t('viewer.zoomOut')}
           disabled={failed || percent <= 100}
           onPress={() => zoomer.current?.zoomTo(zoom / STEP)}
         />
-        <Touchable
-          aria-label={t('viewer.fit', {percent})}
-          style={styles.percent}
-          onPress={() => zoomer.current?.zoomTo(1)}>
-          <Text size="small" tone="accent" align="center">
-            {percent}%
-          </Text>
-        </Touchable>
+        {!(narrow && actions) && (
+          <Touchable
+            aria-label={t('viewer.fit', {percent})}
+            style={styles.percent}
+            onPress={() => zoomer.current?.zoomTo(1)}>
+            <Text size="small" tone="accent" align="center">
+              {percent}%
+            </Text>
+          </Touchable>
+        )}
         <IconButton
+          repeatable
           icon="magnify-plus-outline"
           label={t('viewer.zoomIn')}
           disabled={failed || zoom >= MAX_ZOOM}
           onPress={() => zoomer.current?.zoomTo(zoom * STEP)}
         />
+        {rotatable && (
+          <IconButton
+            repeatable
+            icon="rotate-right"
+            label={t('viewer.rotate')}
+            disabled={failed}
+            onPress={rotate}
+          />
+        )}
         {pages > 1 && (
           <Text
             size="small"

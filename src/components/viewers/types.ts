@@ -1,4 +1,5 @@
 import type {Ref} from 'react';
+import type {Rotation} from '@/domain/receipts/receipt';
 
 export const MAX_ZOOM = 6;
 
@@ -22,9 +23,15 @@ export interface Zoomer {
 export interface ZoomableProps {
   uri: string;
   label: string;
+  rotation?: Rotation;
   ref?: Ref<Zoomer>;
   onZoom?(zoom: number): void;
   onError?(): void;
+}
+
+export interface ImageViewProps extends ZoomableProps {
+  /** Opens as wide as its frame and at its top, as a PDF does, rather than whole. */
+  fitsWidth?: boolean;
 }
 
 export interface PdfViewProps extends ZoomableProps {

@@ -1,3 +1,5 @@
+import {latin1toString} from '@exodus/bytes/single-byte.js';
+
 /** How much of a file's start `kindOf` needs. */
 export const HEAD_BYTES = 1024;
 /** How much of its end `isWholePdf` needs; some scanners pad after the marker. */
@@ -18,16 +20,13 @@ const SIGNATURES = {
 };
 export type FileKind = keyof typeof SIGNATURES;
 
-const asText = (bytes: Uint8Array): string =>
-  Array.from(bytes, byte => String.fromCharCode(byte)).join('');
-
 /** From the bytes, since pickers and file names get it wrong. Null for anything else. */
 export function kindOf(head: Uint8Array): FileKind | null {
-  const text = asText(head.subarray(0, HEAD_BYTES));
+  const text = latin1toString(head.subarray(0, HEAD_BYTES));
   const kinds = Object.keys(SIGNATURES) as FileKind[];
   return kinds.find(kind => SIGNATURES[kind].test(text)) ?? null;
 }
 
 /** False for a PDF whose download or scan was cut short. */
 export const isWholePdf = (tail: Uint8Array): boolean =>
-  asText(tail).includes('%%EOF');
+  latin1toString(tail).includes('%%EOF');

@@ -2,15 +2,17 @@ import {
   loadedMonths,
   storedMonths,
   unloaded,
+  withSlips,
   type Books,
   type Change,
 } from '../books';
 import type {Month} from '../calendar';
-import {byId, memo, without} from '../memo';
+import {byId, memo, upsert, without} from '../memo';
 import {Refusal} from '../problem';
+import {nextRevisions} from '../sending/descent';
 import type {Draft} from '../slips/draft';
-import type {Slip} from '../slips/slip';
-import type {Receipt} from './receipt';
+import {lockOf, type Slip} from '../slips/slip';
+import type {Receipt, Rotation} from './receipt';
 
 /** A receipt with what holds it. A draft only names it, so it is unlinked until Save. */
 export interface Filed {
@@ -59,13 +61,20 @@ export const shelvesOf = (books: Holdings): Shelf[] =>
       .reverse(),
   ].filter(shelf => shelf.items.length > 0);
 
-export function findFiled(books: Holdings, id: string): Filed | undefined {
+/** The first receipt in memory that passes the test. */
+export function findFiledBy(
+  books: Holdings,
+  wanted: (receipt: Receipt) => boolean,
+): Filed | undefined {
   let found: Filed | undefined;
   for (const {items} of shelvesOf(books)) {
-    found ??= items.find(({receipt}) => receipt.id === id);
+    found ??= items.find(({receipt}) => wanted(receipt));
   }
   return found;
 }
+
+export const findFiled = (books: Holdings, id: string): Filed | undefined =>
+  findFiledBy(books, receipt => receipt.id === id);
 
 /** The next year's worth of months that are still on disk. */
 export const earlierMonths = (
@@ -85,11 +94,34 @@ export function withoutReceipt(books: Books, id: string): Change {
   }
   return {
     unlinkedReceipts: without(books.unlinkedReceipts, id),
-    drafts: books.drafts.map(draft => ({
-      ...draft,
-      receiptIds: draft.receiptIds.filter(other => other !== id),
-    })),
+    drafts: books.drafts.map(draft =>
+      draft.receiptIds.includes(id)
+        ? {
+            ...draft,
+            receiptIds: draft.receiptIds.filter(other => other !== id),
+          }
+        : draft,
+    ),
   };
+}
+
+/** A slip that the firm has, or is about to have, stays exactly as it was sent. */
+export function withRotation(
+  books: Books,
+  id: string,
+  rotation: Rotation,
+): Change {
+  const {receipt, slip} = findFiled(books, id) ?? {};
+  if (!receipt || (slip && lockOf(slip))) {
+    return {};
+  }
+  const rotated = {...receipt, rotation};
+  if (!slip) {
+    return {unlinkedReceipts: upsert(books.unlinkedReceipts, rotated)};
+  }
+  const receipts = upsert(slip.receipts ?? [], rotated);
+  const put = [{...slip, receipts, revisions: nextRevisions(slip)}];
+  return {months: withSlips(books, {put})};
 }
 
 /** What a form shows. Another slip may have taken a receipt since its draft named it. */

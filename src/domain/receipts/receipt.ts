@@ -27,3 +27,14 @@ export const receiptSchema = z.object({
   rotation: z.literal([90, 180, 270]).optional(),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
+
+/** Undefined is upright. */
+export type Rotation = Receipt['rotation'];
+
+const QUARTER_TURNS: Rotation[] = [undefined, 90, 180, 270];
+
+export const turned = (rotation: Rotation): Rotation =>
+  QUARTER_TURNS[(QUARTER_TURNS.indexOf(rotation) + 1) % 4];
+
+export const isSideways = (rotation: Rotation): boolean =>
+  rotation === 90 || rotation === 270;

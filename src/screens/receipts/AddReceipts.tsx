@@ -16,9 +16,9 @@ import {
 } from '@/store/receipts';
 import {useLayout} from '@/theme/styles';
 import {ConfirmPhoto} from './ConfirmPhoto';
-import {RefusedFiles} from './RefusedFiles';
+import {ImportReport} from './ImportReport';
 
-/** Capture and Import scan. `onAdded` gets what is stored, once the user has seen any refusals. */
+/** Capture and Import scan. `onAdded` gets what is stored, once the user has seen what was not. */
 export function AddReceipts({
   onAdded,
 }: {
@@ -71,9 +71,12 @@ export function AddReceipts({
   const pick = () =>
     run(async () => {
       const files = await fileDialogs.pickScans();
+      if (files.length === 0) {
+        return;
+      }
       const imported = await dispatch(importScans(files, setProgress));
       setProgress(undefined);
-      if (imported.refused.length > 0) {
+      if (imported.refused.length + imported.duplicates.length > 0) {
         setReport(imported);
       } else {
         finish(imported.added);
@@ -129,6 +132,7 @@ export function AddReceipts({
       {photo && (
         <ConfirmPhoto
           photo={photo}
+          onRotate={rotation => setPhoto({...photo, rotation})}
           onUse={() => keepPhoto(photo)}
           onRetake={() => {
             dropPhoto(photo);
@@ -137,9 +141,7 @@ export function AddReceipts({
           onClose={() => dropPhoto(photo)}
         />
       )}
-      {report && (
-        <RefusedFiles {...report} onClose={() => finish(report.added)} />
-      )}
+      {report && <ImportReport {...report} onClose={finish} />}
     </Column>
   );
 }

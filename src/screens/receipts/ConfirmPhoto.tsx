@@ -3,12 +3,13 @@ import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {Dialog} from '@/components/Dialog';
 import {useAttempt} from '@/components/useAttempt';
-import type {Receipt} from '@/domain/receipts/receipt';
+import type {Receipt, Rotation} from '@/domain/receipts/receipt';
 import {useWords} from '@/i18n/useWords';
 import {StoredReceipt} from './StoredReceipt';
 
 interface Props {
   photo: Receipt;
+  onRotate(rotation: Rotation): void;
   onUse(): Promise<void>;
   onRetake(): void;
   onClose(): void;
@@ -17,6 +18,7 @@ interface Props {
 /** Stays open when the photo cannot be stored, since the paper may be gone by then. */
 export function ConfirmPhoto({
   photo,
+  onRotate,
   onUse,
   onRetake,
   onClose,
@@ -45,7 +47,7 @@ export function ConfirmPhoto({
         </>
       }>
       {error && <Banner tone="danger" text={error} />}
-      <StoredReceipt receipt={photo} />
+      <StoredReceipt receipt={photo} onRotate={onRotate} />
     </Dialog>
   );
 }

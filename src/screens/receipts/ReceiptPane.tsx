@@ -1,5 +1,5 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {View, useWindowDimensions, type ScaledSize} from 'react-native';
 import {IconButton} from '@/components/Button';
 import {Dialog} from '@/components/Dialog';
 import {Icon} from '@/components/Icon';
@@ -34,6 +34,10 @@ interface Props {
   onChange(receiptIds: string[]): void;
 }
 
+/** Above the slip, a phone can spare less than a tablet. */
+const heightAbove = ({height}: ScaledSize) =>
+  height < 700 ? '20%' : height < 950 ? '27%' : '34%';
+
 /** Without a receipt it leaves the room to the slip. */
 export function ReceiptPane({
   receiptIds,
@@ -48,6 +52,7 @@ export function ReceiptPane({
 }: Props): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
+  const window = useWindowDimensions();
   const toast = useToast();
   const unlinked = useBooksPart('unlinkedReceipts');
   const shown = useMemo(
@@ -92,9 +97,14 @@ export function ReceiptPane({
   return (
     <>
       {current && !folded && (
-        <View style={[styles.pane, tall ? styles.beside : styles.above]}>
+        <View
+          style={[
+            styles.pane,
+            tall ? styles.beside : styles.above,
+            !tall && {height: heightAbove(window)},
+          ]}>
           <Fill style={!tall && styles.wide}>
-            <StoredReceipt receipt={current} actions={actions} />
+            <StoredReceipt receipt={current} fitsWidth actions={actions} />
             {(add || shown.length > 1) && (
               <ThumbnailStrip
                 receipts={shown}
@@ -145,7 +155,7 @@ const useStyles = themedStyles(({colors}) => ({
     overflow: 'hidden',
   },
   beside: {width: '30%', borderLeftWidth: 1},
-  above: {height: '27%', borderBottomWidth: 1},
+  above: {borderBottomWidth: 1},
   wide: {flexDirection: 'row'},
   reason: {flexShrink: 1},
 }));

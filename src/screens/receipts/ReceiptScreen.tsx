@@ -15,8 +15,9 @@ import {problem} from '@/domain/problem';
 import {findFiled} from '@/domain/receipts/gallery';
 import {refOf} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
-import {useAppDispatch, useGetBooks} from '@/store/hooks';
+import {useAppDispatch, useAppSelector} from '@/store/hooks';
 import {deleteReceipt} from '@/store/receipts';
+import {selectBooks} from '@/store/state';
 import type {EntryParams} from '../slips/entry/params';
 import {NewSlipDialog} from '../slips/NewSlipDialog';
 import {captionOf} from './captionOf';
@@ -31,10 +32,9 @@ export function ReceiptScreen({
   const dispatch = useAppDispatch();
   const toast = useToast();
   const reported = useReported();
-  const getBooks = useGetBooks();
+  const books = useAppSelector(selectBooks);
   const {id} = route.params;
-  // Whatever changes the receipt also leaves this screen.
-  const filed = useMemo(() => findFiled(getBooks(), id), [getBooks, id]);
+  const filed = useMemo(() => findFiled(books, id), [books, id]);
   const [asking, setAsking] = useState<'type' | 'delete' | null>(null);
   const name = filed?.receipt.name ?? t('receipts.receipt');
   useHeader(filed ? `${captionOf(filed, words)} · ${name}` : name);

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
+import {rotatedBy} from '@/components/viewers/rotatedBox';
 import {isPdf} from '@/domain/receipts/importRules';
 import type {Receipt} from '@/domain/receipts/receipt';
 import {themedStyles} from '@/theme/styles';
@@ -24,7 +25,7 @@ export function Thumbnail({
         <Image
           source={{uri}}
           resizeMode="contain"
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, rotatedBy(receipt.rotation)]}
         />
       ) : null}
       {uri === null && (

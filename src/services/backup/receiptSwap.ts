@@ -1,8 +1,8 @@
 import type {Files} from '../device/types';
+import {receiptSizes} from '../receipts/receiptFiles';
 import {THUMBNAIL_FOLDER} from '../receipts/thumbnails';
 import {reached, type Job} from './job';
 import type {StagedBackup} from './stageBackup';
-import {receiptSizes} from './writeBackup';
 
 /**
  * Brings a backup's receipt files in beside those of the present books. No file

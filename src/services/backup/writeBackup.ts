@@ -7,7 +7,6 @@ import {
   DOCUMENTS,
   LABEL,
   LOST_MONTHS,
-  RECEIPTS_FOLDER,
   monthEntry,
   type Label,
   type LostMonths,
@@ -19,6 +18,7 @@ import {sum} from '@/domain/money';
 import type {Slip} from '@/domain/slips/slip';
 import type {SlipKind} from '@/domain/slips/storedSlip';
 import type {Files} from '../device/types';
+import {receiptSizes} from '../receipts/receiptFiles';
 import {FORMAT} from '../storage/formats';
 import {ArchiveWriter} from './archiveWriter';
 import {reached, type Job} from './job';
@@ -42,14 +42,6 @@ export interface Holdings {
   lostMonths: LostMonths;
   /** Damaged months of the slips from the user's old software. */
   lostOldMonths: Month[];
-}
-
-/** The size of each file in the receipts folder, by its path. */
-export async function receiptSizes(files: Files): Promise<Map<string, number>> {
-  const listed = await files.list(RECEIPTS_FOLDER);
-  return new Map(
-    listed.map(({name, size}) => [`${RECEIPTS_FOLDER}/${name}`, size]),
-  );
 }
 
 export async function writeBackup(

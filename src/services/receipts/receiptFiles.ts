@@ -1,3 +1,4 @@
+import {RECEIPTS_FOLDER} from '@/domain/backup/layout';
 import {newId} from '@/domain/id';
 import {Refusal} from '@/domain/problem';
 import {
@@ -17,7 +18,13 @@ import {
   type StoredKind,
 } from '@/domain/receipts/importRules';
 import type {Receipt} from '@/domain/receipts/receipt';
-import {TEMP_FOLDER, type Device, type PickedFile} from '../device/types';
+import {
+  TEMP_FOLDER,
+  type Device,
+  type Files,
+  type PickedFile,
+} from '../device/types';
+import {needsPassword} from './pdfPassword';
 import {makeThumbnail, thumbnailPath} from './thumbnails';
 
 /** A decoder's own complaint means nothing to the user; a full disk does. */
@@ -44,8 +51,12 @@ async function prepare(
 
   if (kind === 'pdf') {
     const from = Math.max(0, bytes - TAIL_BYTES);
-    if (!isWholePdf(await files.read(path, from, TAIL_BYTES))) {
+    const tail = await files.read(path, from, TAIL_BYTES);
+    if (!isWholePdf(tail)) {
       throw new Refusal('receipts.damaged');
+    }
+    if (await needsPassword(files, {path, size: bytes}, tail)) {
+      throw new Refusal('receipts.password');
     }
     return {kind, width: 0, height: 0};
   }
@@ -90,7 +101,7 @@ export async function takeIn(
     const {mime, extension} = STORED_FORMS[kind];
     const receipt = {
       id,
-      localPath: `receipts/${id}.${extension}`,
+      localPath: `${RECEIPTS_FOLDER}/${id}.${extension}`,
       remoteKey: null,
       name: origin.source === 'scan' ? shownName(picked.name) : undefined,
       mime,
@@ -125,4 +136,29 @@ export async function removeFiles(
 ): Promise<void> {
   await discard(device, receipt.localPath);
   await discard(device, thumbnailPath(receipt));
+}
+
+/** Whether one of these files has the receipt's content. Only those of its size are read. */
+export async function hasIdenticalFile(
+  files: Files,
+  sizes: ReadonlyMap<string, number>,
+  receipt: Receipt,
+): Promise<boolean> {
+  for (const [path, size] of sizes) {
+    if (
+      size === receipt.bytes &&
+      (await files.sha256(path)) === receipt.sha256
+    ) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** The size of each file in the receipts folder, by its path. */
+export async function receiptSizes(files: Files): Promise<Map<string, number>> {
+  const listed = await files.list(RECEIPTS_FOLDER);
+  return new Map(
+    listed.map(({name, size}) => [`${RECEIPTS_FOLDER}/${name}`, size]),
+  );
 }
