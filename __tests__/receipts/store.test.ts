@@ -57,7 +57,7 @@ test('good files go in beside refused ones, and outlive a restart', async () => 
 
 test('whichever device call fails, no record is left without its whole file', async () => {
   const outcomes = [];
-  for (let failing = 1; failing <= 16; failing++) {
+  for (let failing = 1; failing <= 18; failing++) {
     const files = await picked({'a.heic': SAMPLES.heic});
     let calls = 0;
     app.device.fake.before = () => {
@@ -65,9 +65,12 @@ test('whichever device call fails, no record is left without its whole file', as
         throw new Error('I/O error');
       }
     };
-    const {added, refused} = await app.dispatch(importScans(files));
+    const {added, refused, duplicates} = await app.dispatch(importScans(files));
     app.device.fake.before = () => {};
-    expect(added.length + refused.length).toBe(1);
+    for (const {staged} of duplicates) {
+      await app.dispatch(keepReceipt(staged));
+    }
+    expect(added.length + refused.length + duplicates.length).toBe(1);
     outcomes.push(added.length);
   }
   expect(new Set(outcomes)).toEqual(new Set([0, 1]));

@@ -108,14 +108,20 @@ export function prepareLookup(slips: readonly Slip[]): void {
   indexOf(slips);
 }
 
+/** For a month's slips. Unlike `byId`, it does not go through them again after each Save. */
+export const slipWithId = (
+  slips: readonly Slip[],
+  id: string,
+): Slip | undefined => indexOf(slips).get(id);
+
 /** Looks in the month of `date`, then in the recent months in memory in case it has moved. */
 export function findSlip(
   books: SlipsByMonth,
   {id, date}: SlipRef,
 ): Slip | undefined {
-  let found = indexOf(slipsOf(books, monthOf(date))).get(id);
+  let found = slipWithId(slipsOf(books, monthOf(date)), id);
   for (const month of recent(loadedMonths(books))) {
-    found ??= indexOf(books.months[month]).get(id);
+    found ??= slipWithId(books.months[month], id);
   }
   return found;
 }
@@ -128,7 +134,7 @@ function withoutSlips(slips: readonly Slip[], gone: Slip[]): readonly Slip[] {
     const unwanted = new Set(gone);
     return slips.filter(slip => !unwanted.has(slip));
   }
-  const kept = slips.slice();
+  const kept = slips.concat();
   gone.forEach(slip => kept.splice(kept.indexOf(slip), 1));
   return kept;
 }

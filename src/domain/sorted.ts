@@ -7,7 +7,8 @@ export function merged<Item>(
   more: readonly Item[],
   compare: (a: Item, b: Item) => number,
 ): Item[] {
-  const all = sorted.slice();
+  // Hermes copies with `concat` some ten times faster than with `slice`.
+  const all = sorted.concat();
   let low = 0;
   for (const item of [...more].sort(compare)) {
     for (let high = all.length; low < high;) {
