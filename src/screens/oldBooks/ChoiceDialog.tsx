@@ -1,0 +1,53 @@
+import type {TFunction} from 'i18next';
+import type {ReactElement} from 'react';
+import {Button} from '@/components/Button';
+import {ChoiceChips} from '@/components/Chip';
+import {Dialog} from '@/components/Dialog';
+import {CATEGORIES} from '@/domain/chart/account';
+import type {Choice, NewKind} from '@/domain/oldBooks/matching';
+import {useWords} from '@/i18n/useWords';
+import {AccountChoice} from '../settings/AccountChoice';
+
+const KINDS: readonly NewKind[] = ['bank', ...CATEGORIES];
+
+export const kindName = (t: TFunction, kind: NewKind): string =>
+  t(kind === 'bank' ? 'oldBooks.bank' : `chart.category.${kind}`);
+
+interface Props {
+  title: string;
+  choice: Choice;
+  onChoose(choice: Choice): void;
+  onClose(): void;
+}
+
+/** One of the old software's accounts: use one of ours, add it, or leave it out. */
+export function ChoiceDialog({
+  title,
+  choice,
+  onChoose,
+  onClose,
+}: Props): ReactElement {
+  const {t} = useWords();
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <AccountChoice
+        value={choice.to === 'account' ? choice.accountId : null}
+        onChange={accountId =>
+          accountId && onChoose({to: 'account', accountId})
+        }
+      />
+      <ChoiceChips<NewKind | null>
+        label={t('oldBooks.addAs')}
+        options={KINDS.map(value => ({value, label: kindName(t, value)}))}
+        value={choice.to === 'new' ? choice.kind : null}
+        onChange={kind => kind && onChoose({to: 'new', kind})}
+      />
+      <Button
+        kind="clear"
+        icon="minus-circle-outline"
+        title={t('oldBooks.toNowhere')}
+        onPress={() => onChoose({to: 'nowhere'})}
+      />
+    </Dialog>
+  );
+}
