@@ -62,7 +62,7 @@ export async function keyIn(page: Page, ...texts: string[]) {
   }
 }
 
-/** What each of the named cells of a line holds, whether or not the pen is in it. */
+/** What each of the named cells of a line holds, whether or not it is the active one. */
 export async function expectLine(
   page: Page,
   cells: Record<string, string>,
@@ -82,4 +82,21 @@ export async function expectLine(
       )
       .toBe(words);
   }
+}
+
+/** `take` gives the number of touches since it was last called. */
+export async function countTaps(page: Page) {
+  const count = await page.evaluateHandle(() => {
+    const seen = {taps: 0};
+    addEventListener('touchstart', () => seen.taps++, true);
+    return seen;
+  });
+  return {
+    take: () =>
+      count.evaluate(seen => {
+        const {taps} = seen;
+        seen.taps = 0;
+        return taps;
+      }),
+  };
 }

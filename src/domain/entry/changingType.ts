@@ -79,11 +79,11 @@ export function paymentsFor(chart: Chart, draft: Draft): Payment[] {
     subId: null,
   }));
   const paidOut = paidSideOf(chart, draft) === 'credit';
-  for (const {way, account} of waysToPay(chart)) {
+  for (const {way, account, sub} of waysToPay(chart)) {
     if (way !== 'card' && way !== 'owner') {
       payments.push({accountId: account.id, subId: null});
     } else if (paidOut) {
-      payments.push({accountId: account.id, subId: null, way});
+      payments.push({accountId: account.id, subId: sub?.id ?? null, way});
     }
   }
   const code = ON_ACCOUNT[draft.type];

@@ -3,7 +3,7 @@ import {Chip, Chips, ChoiceChips} from '@/components/Chip';
 import {Dialog} from '@/components/Dialog';
 import {Column} from '@/components/layout';
 import {Text} from '@/components/Text';
-import {postingName} from '@/domain/chart/account';
+import {findSubAccount, postingName} from '@/domain/chart/account';
 import {paidSideOf, paymentOf, paymentsFor} from '@/domain/entry/changingType';
 import {SLIP_TYPES} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
@@ -38,11 +38,11 @@ export function ChangeTypeDialog({form, onClose}: Props): ReactElement {
             <Chip
               key={`${accountId}${subId}`}
               label={
-                way && !subId
-                  ? t(`entry.way.${way}`)
-                  : postingName(chart, accountId, subId, language)
+                findSubAccount(chart, subId)?.name ??
+                (way
+ ? t(`entry.way.${way}`) : postingName(chart, accountId, null, language))
               }
-              selected={accountId === now.accountId && subId === now.subId}
+              selected={accountId === now.accountId && (!subId || subId === now.subId)}
               onPress={() => {
                 onClose();
                 changePayment(form, accountId, subId);

@@ -20,6 +20,7 @@ interface Props {
   saved: Slip | undefined;
   saving: Saving;
   autosave: Autosave;
+  onDiscard(): void;
   /** More drafts wait after this one. */
   reviewing: boolean;
   show(params: EntryParams): void;
@@ -29,6 +30,7 @@ export const EntryFooter = memo(function Buttons({
   saved,
   saving,
   autosave,
+  onDiscard,
   reviewing,
   show,
 }: Props): ReactElement {
@@ -111,9 +113,10 @@ export const EntryFooter = memo(function Buttons({
               icon: 'delete-outline',
               danger: true,
               label: t(saved ? 'entry.discardChanges' : 'entry.discard'),
-              onPress: leaveAfter(() =>
-                dispatch(discardDraft(form.state.draft.id)),
-              ),
+              onPress: leaveAfter(async () => {
+                await dispatch(discardDraft(form.state.draft.id));
+                onDiscard();
+              }),
             },
           ]}
         />

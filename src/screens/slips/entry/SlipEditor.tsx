@@ -68,7 +68,7 @@ export function SlipEditor({
   });
   const autosave = useAutosave(form, saved);
   const saving = useSaving(form, autosave, next, show);
-  const clearLine = useClearedLines(form, saved);
+  const clearedLines = useClearedLines(form, saved);
   useKeyCommands(form, saving.save);
 
   const [short, setShort] = useState(false);
@@ -91,6 +91,7 @@ export function SlipEditor({
             saved={saved}
             saving={saving}
             autosave={autosave}
+            onDiscard={clearedLines.withdrawUndo}
             reviewing={!!next?.length}
             show={show}
           />
@@ -110,7 +111,7 @@ export function SlipEditor({
               ]}>
               <NoticesAbove saved={saved} />
               <PassbookBar />
-              <Paper saved={saved} save={saving.save} onClearLine={clearLine} />
+              <Paper saved={saved} save={saving.save} onClearLine={clearedLines.clear} />
               {!form.readOnly && (
                 <NoticeRows
                   saved={saved}

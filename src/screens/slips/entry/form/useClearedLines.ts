@@ -1,9 +1,10 @@
-import {useCallback, useEffect, useRef} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {useToast} from '@/components/Toast';
 import {useReported} from '@/components/useAttempt';
-import {withLinesRestored, type ClearedLine} from '@/domain/entry/edits';
+import {freeLineCount, withLinesRestored, type ClearedLine} from '@/domain/entry/edits';
 import {draftFingerprint, holdsWork} from '@/domain/entry/resuming';
 import {byId} from '@/domain/memo';
+import type {Draft} from '@/domain/slips/draft';
 import type {Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useAppDispatch} from '@/store/hooks';
@@ -14,58 +15,78 @@ import type {SlipForm} from './SlipForm';
 /** By slip. An Undo outlives the form that offered it, and the slip may be open again by then. */
 const openForms = new Map<string, SlipForm>();
 
+export interface ClearedLines {
+  clear(line: number): void;
+  /** For when the work that the lines belong to is discarded. */
+  withdrawUndo(): void;
+}
+
+interface Run {
+  cleared: ClearedLine[];
+  /** The draft straight after the last of them. */
+  after: Draft;
+  dismiss(): void;
+}
+
+const canRestore = (draft: Draft, {cleared, after}: Run): boolean =>
+  draft.type === after.type && freeLineCount(draft) >= cleared.length;
+
 /** Clears a line, and offers one Undo for all that were cleared in a row, also after the form is left. */
 export function useClearedLines(
   form: SlipForm,
   saved: Slip | undefined,
-): (line: number) => void {
+): ClearedLines {
   const {t} = useWords();
   const toast = useToast();
   const reported = useReported();
   const dispatch = useAppDispatch();
-  const run = useRef({cleared: [] as ClearedLine[], fingerprint: ''});
+  const run = useRef<Run>(undefined);
   const {id} = form.state.draft;
 
   useEffect(() => {
     openForms.set(id, form);
+    const stop = form.subscribe(() => {
+      if (run.current && !canRestore(form.state.draft, run.current)) {
+        run.current.dismiss();
+        run.current = undefined;
+      }
+    });
     return () => {
+      stop();
       if (openForms.get(id) === form) {
         openForms.delete(id);
       }
     };
   }, [form, id]);
 
-  return useCallback(
-    line => {
-      const undo = async (cleared: ClearedLine[]) => {
-        const open = openForms.get(id);
-        if (open) {
-          restoreLines(open, cleared);
-          return;
-        }
-        const left = byId(form.books().drafts).get(id) ?? form.draftToKeep();
-        const draft = withLinesRestored(left, cleared);
-        const differs = holdsWork(form.books(), draft, saved);
-        await dispatch(differs ? keepDraft(draft) : discardDraft(id));
-      };
+  return useMemo(() => {
+    const undo = async (cleared: ClearedLine[]) => {
+      const open = openForms.get(id);
+      if (open) {
+        restoreLines(open, cleared);
+        return;
+      }
+      const left = byId(form.books().drafts).get(id) ?? form.draftToKeep();
+      const draft = withLinesRestored(left, cleared);
+      const differs = holdsWork(form.books(), draft, saved);
+      await dispatch(differs ? keepDraft(draft) : discardDraft(id));
+    };
+    const clear = (line: number) => {
+      const last = run.current;
       const inARow =
-        run.current.fingerprint === draftFingerprint(form.state.draft);
-      const cleared = [
-        ...(inARow ? run.current.cleared : []),
-        clearLine(form, line),
-      ];
-      run.current = {cleared, fingerprint: draftFingerprint(form.state.draft)};
-      toast({
-        text: t(
-          cleared.length > 1 ? 'entry.linesCleared' : 'entry.lineCleared',
-          {n: cleared.length},
-        ),
+        last &&
+        draftFingerprint(last.after) === draftFingerprint(form.state.draft);
+      const cleared = [...(inARow ? last.cleared : []), clearLine(form, line)];
+      const n = cleared.length;
+      const dismiss = toast({
+        text: t(n > 1 ? 'entry.linesCleared' : 'entry.lineCleared', {n}),
         action: {
           label: t('common.undo'),
           onPress: () => reported(() => undo(cleared)),
         },
       });
-    },
-    [dispatch, form, id, reported, saved, t, toast],
-  );
+      run.current = {cleared, after: form.state.draft, dismiss};
+    };
+    return {clear, withdrawUndo: () => run.current?.dismiss()};
+  }, [dispatch, form, id, reported, saved, t, toast]);
 }
