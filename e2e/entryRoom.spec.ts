@@ -12,7 +12,9 @@ const seed = () =>
     slip(
       'payment',
       TODAY,
-      [1, 2, 3, 4, 5, 6, 7].map(at => line(725, 111, at * 9000, `Dinner ${at}`)),
+      [1, 2, 3, 4, 5, 6, 7].map(at =>
+        line(725, 111, at * 9000, `Dinner ${at}`),
+      ),
       {status: 'returned', returnNote: NOTE},
     ),
   ]);

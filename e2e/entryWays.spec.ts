@@ -56,9 +56,14 @@ test('@entry 25 passbook lines take at most 3 taps each, and the foot agrees aft
     await button(page, String(amount)).tap();
     balance += debit === 121 ? amount : -amount;
     await expect(
-      page.getByRole('radio', {name: debit === 121 ? 'In' : 'Out', exact: true}),
+      page.getByRole('radio', {
+        name: debit === 121 ? 'In' : 'Out',
+        exact: true,
+      }),
     ).toBeChecked();
-    await expect(text(page, new RegExp(`after this slip ${yen(balance)}$`))).toBeVisible();
+    await expect(
+      text(page, new RegExp(`after this slip ${yen(balance)}$`)),
+    ).toBeVisible();
     await button(page, 'Save and new').tap();
     await expect(text(page, `No. ${known.length + at + 2}`)).toBeVisible();
     expect((await taps.take()) - 1).toBeLessThanOrEqual(3);
@@ -123,9 +128,16 @@ test('@entry Save and new works through a pile of receipts', async ({
   await tab(page, 'Receipts').click();
   await importScans(
     page,
-    await Promise.all(['a', 'b', 'c'].map(name => photo(page, `${name}.jpg`, {sideways: name === 'b'}))),
+    await Promise.all(
+      ['a', 'b', 'c'].map(name =>
+        photo(page, `${name}.jpg`, {sideways: name === 'b'}),
+      ),
+    ),
   );
-  await page.getByLabel(/a\.jpg/).first().click();
+  await page
+    .getByLabel(/a\.jpg/)
+    .first()
+    .click();
   await button(page, /^New slip from this/).click();
   await button(page, 'Payment slip').click();
   for (const left of [2, 1, 0]) {

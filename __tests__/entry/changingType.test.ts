@@ -3,7 +3,10 @@ import {draftAfter} from '@/domain/entry/nextSlip';
 import {newId} from '@/domain/id';
 import {draftOf} from '@/domain/slips/draft';
 import {SLIP_TYPES} from '@/domain/slips/slip';
-import {changePayment, changeType} from '@/screens/slips/entry/form/slipActions';
+import {
+  changePayment,
+  changeType,
+} from '@/screens/slips/entry/form/slipActions';
 import {account, line, seedWith, slip} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
 import {reopen, saveForm} from './support';
@@ -11,7 +14,12 @@ import {reopen, saveForm} from './support';
 const chart = seedWith().documents;
 const codeOf = id => chart.accounts.find(each => each.id === id)?.code ?? '-';
 const outline = ({type, lines}) =>
-  [type, ...lines.map(each => `${codeOf(each.debitAccountId)}/${codeOf(each.creditAccountId)}`)].join(' ');
+  [
+    type,
+    ...lines.map(
+      each => `${codeOf(each.debitAccountId)}/${codeOf(each.creditAccountId)}`,
+    ),
+  ].join(' ');
 const draft = text => {
   const [type, ...pairs] = text.split(' ');
   const lines = pairs.map(pair => {
@@ -32,7 +40,9 @@ test.each([
   ['transfer 111/121', 'receipt 111/121'],
   ['transfer 121/812', 'sales 121/511'],
 ])('%s becomes %s', (before, after) => {
-  expect(outline(withType(chart, draft(before), after.split(' ')[0]))).toBe(after);
+  expect(outline(withType(chart, draft(before), after.split(' ')[0]))).toBe(
+    after,
+  );
 });
 
 test.each([
@@ -43,7 +53,9 @@ test.each([
   ['sales 111/511', 151, 'sales 151/511'],
   ['transfer 712/121 712/315', 111, 'transfer 712/111 712/315'],
 ])('%s, paid through %i, becomes %s', (before, code, after) => {
-  expect(outline(withPayment(chart, draft(before), account(code), null))).toBe(after);
+  expect(outline(withPayment(chart, draft(before), account(code), null))).toBe(
+    after,
+  );
 });
 
 const receipt = () => ({
@@ -58,7 +70,11 @@ test('every change of type keeps descriptions, amounts and receipts', () => {
   for (const type of SLIP_TYPES) {
     expect(withType(chart, before, type)).toMatchObject({
       receiptIds: before.receiptIds,
-      lines: before.lines.map(({id}) => ({id, description: '品', amount: '1,000'})),
+      lines: before.lines.map(({id}) => ({
+        id,
+        description: '品',
+        amount: '1,000',
+      })),
     });
   }
 });
@@ -73,7 +89,10 @@ test('a saved slip takes its new type’s next number, and its old one is not us
   expect(saved).toMatchObject({id: paid.id, type: 'transfer', number: 2});
   const again = reopen(app, saved);
   changeType(again, 'payment');
-  expect(await saveForm(app, again)).toMatchObject({type: 'payment', number: 2});
+  expect(await saveForm(app, again)).toMatchObject({
+    type: 'payment',
+    number: 2,
+  });
   expect(app.books().months['2027-01']).toHaveLength(2);
 });
 
@@ -85,6 +104,8 @@ test('after a slip begun from a receipt, the next takes the first that no draft 
     unlinkedReceipts: [held, first, second],
     drafts: [{...saved, receiptIds: [held.id]}],
   } as never;
-  expect(draftAfter(books, {...saved, fromReceipt: true}).receiptIds).toEqual([first.id]);
+  expect(draftAfter(books, {...saved, fromReceipt: true}).receiptIds).toEqual([
+    first.id,
+  ]);
   expect(draftAfter(books, saved).receiptIds).toEqual([]);
 });

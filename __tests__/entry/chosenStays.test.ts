@@ -3,7 +3,12 @@ import {BAND} from '@/domain/entry/cells';
 import {newId} from '@/domain/id';
 import {filledLines, isEmptyLine} from '@/domain/slips/draft';
 import {hasNoInvoice, taxCategoryOf} from '@/domain/slips/lineTax';
-import {ACCOUNT_FIELD, SLIP_TYPES, SUB_FIELD, freeSides} from '@/domain/slips/slip';
+import {
+  ACCOUNT_FIELD,
+  SLIP_TYPES,
+  SUB_FIELD,
+  freeSides,
+} from '@/domain/slips/slip';
 import {TAX_CATEGORIES} from '@/domain/tax';
 import * as actions from '@/screens/slips/entry/form/lineActions';
 import {stepDate} from '@/screens/slips/entry/form/slipActions';
@@ -24,12 +29,24 @@ const seed = () =>
   seedWith(
     [
       past('payment', 717, 111, '前 お茶', {taxCategory: 'reduced8'}),
-      past('payment', 728, 111, '前 紙', {debitSubId: subs[4].id, noInvoice: true}),
-      past('receipt', 111, 151, '前 回収', {creditSubId: subs[0].id, taxCategory: 'outOfScope'}),
+      past('payment', 728, 111, '前 紙', {
+        debitSubId: subs[4].id,
+        noInvoice: true,
+      }),
+      past('receipt', 111, 151, '前 回収', {
+        creditSubId: subs[0].id,
+        taxCategory: 'outOfScope',
+      }),
       past('sales', 151, 511, '前 青木', {debitSubId: subs[0].id}),
-      past('sales', 151, 511, '前 井上', {debitSubId: subs[1].id, creditSubId: subs[3].id}),
+      past('sales', 151, 511, '前 井上', {
+        debitSubId: subs[1].id,
+        creditSubId: subs[3].id,
+      }),
       past('sales', 111, 511, '前 店頭', {taxCategory: 'reduced8'}),
-      past('purchase', 612, 311, '前 豆', {creditSubId: subs[2].id, taxCategory: 'reduced8'}),
+      past('purchase', 612, 311, '前 豆', {
+        creditSubId: subs[2].id,
+        taxCategory: 'reduced8',
+      }),
       past('transfer', 731, 121, '前 電気'),
       past('transfer', 737, 312, '前 家賃', {taxCategory: 'exempt'}),
     ],
@@ -92,7 +109,9 @@ class Session {
 
   check() {
     for (const each of this.lines()) {
-      for (const [field, value] of Object.entries(this.chosen.get(each.id) ?? {})) {
+      for (const [field, value] of Object.entries(
+        this.chosen.get(each.id) ?? {},
+      )) {
         if (value !== undefined) {
           const held = field === 'noInvoice' ? !!each[field] : each[field];
           expect([field, held]).toEqual([field, value]);
@@ -112,14 +131,28 @@ const sideField = (session, fields, n) => {
 const step = fc.oneof(
   {
     weight: 4,
-    arbitrary: fc.tuple(row, nth).map(([at, n]) => s => s.pick(at, 'description', 'wording', n, '前')),
+    arbitrary: fc.tuple(row, nth).map(
+      ([at, n]) =>
+        s =>
+          s.pick(at, 'description', 'wording', n, '前'),
+    ),
   },
-  fc.tuple(row, nth).map(([at, n]) => s => s.pick(at, sideField(s, ACCOUNT_FIELD, n), 'account', n)),
-  fc.tuple(row, nth).map(([at, n]) => s => s.pick(at, sideField(s, SUB_FIELD, n), 'sub', n)),
-  fc.tuple(row, fc.constantFrom(...TAX_CATEGORIES)).map(([at, taxCategory]) => s => {
-    actions.chooseTax(s.form, at, taxCategory);
-    s.record(at, {taxCategory});
-  }),
+  fc.tuple(row, nth).map(
+    ([at, n]) =>
+      s =>
+        s.pick(at, sideField(s, ACCOUNT_FIELD, n), 'account', n),
+  ),
+  fc.tuple(row, nth).map(
+    ([at, n]) =>
+      s =>
+        s.pick(at, sideField(s, SUB_FIELD, n), 'sub', n),
+  ),
+  fc
+    .tuple(row, fc.constantFrom(...TAX_CATEGORIES))
+    .map(([at, taxCategory]) => s => {
+      actions.chooseTax(s.form, at, taxCategory);
+      s.record(at, {taxCategory});
+    }),
   fc.tuple(row, fc.boolean()).map(([at, noInvoice]) => s => {
     actions.markNoInvoice(s.form, at, noInvoice);
     s.record(at, {noInvoice});
@@ -133,19 +166,27 @@ const step = fc.oneof(
       s.record(at, {amount: '900'});
     }),
   },
-  fc.tuple(row, fc.constantFrom('香典', '新聞', '前 お茶')).map(([at, text]) => s => {
-    s.form.moveTo({line: at, field: 'description'});
-    s.form.type(text);
-    s.form.goOn();
-  }),
-  fc.tuple(row, row).map(([from, to]) => s => actions.moveLine(s.form, from, to)),
+  fc
+    .tuple(row, fc.constantFrom('香典', '新聞', '前 お茶'))
+    .map(([at, text]) => s => {
+      s.form.moveTo({line: at, field: 'description'});
+      s.form.type(text);
+      s.form.goOn();
+    }),
+  fc.tuple(row, row).map(
+    ([from, to]) =>
+      s =>
+        actions.moveLine(s.form, from, to),
+  ),
   row.map(at => s => {
     const {draft} = s.form.state;
     if (!isEmptyLine(draft.lines[at], draft.preset)) {
       s.cleared.push(actions.clearLine(s.form, at));
     }
   }),
-  fc.constant(s => s.cleared.length && actions.restoreLines(s.form, s.cleared.splice(0))),
+  fc.constant(
+    s => s.cleared.length && actions.restoreLines(s.form, s.cleared.splice(0)),
+  ),
   fc.constant(s => stepDate(s.form, -1)),
   fc.constant(s => {
     s.form = restarted(s.app, s.form);

@@ -21,7 +21,7 @@ const start = () =>
     seed: seedWith(
       [
         slip('payment', '2026-12-01', [
-          line(717, 111, 1080, 'お茶', {taxCategory: 'reduced8'}),
+          line(717, 111, 1080, '山田屋', {taxCategory: 'reduced8'}),
         ]),
         slip('purchase', '2026-12-02', [
           line(612, 311, 8000, '豆', {creditSubId: shop.id}),
@@ -87,7 +87,7 @@ test('Tab visits every cell from the receipt’s total to the first spare line, 
 test('a past entry fills what is empty or only a default', async () => {
   const app = await start();
   const payment = openForm(app, 'payment');
-  pickPastLine(payment, 'お茶');
+  pickPastLine(payment, '山田屋');
   expect(lineOf(payment)).toMatchObject({
     debitAccountId: account(717),
     taxCategory: 'reduced8',
@@ -105,7 +105,7 @@ test('a past entry never overwrites what the user chose', async () => {
   const app = await start();
   const payment = openForm(app, 'payment');
   keyIn(payment, '725');
-  pickPastLine(payment, 'お茶');
+  pickPastLine(payment, '山田屋');
   expect(lineOf(payment)).toMatchObject({
     debitAccountId: account(725),
     taxCategory: null,
@@ -205,9 +205,15 @@ test('Save takes a half-typed account, and refuses one that matches nothing', as
 
 test('text in the account box that is no account becomes the description', async () => {
   const form = openForm(await start(), 'payment');
-  keyIn(form, '町内会の祭り協賛');
-  expect(lineOf(form).description).toBe('町内会の祭り協賛');
+  keyIn(form, '山本さんの件');
+  expect(lineOf(form).description).toBe('山本さんの件');
   expect(activeCellOf(form)).toBe('1 debitAccountId');
+  const known = openForm(await start(), 'payment');
+  keyIn(known, 'コンビニで切手');
+  expect(lineOf(known)).toMatchObject({
+    description: 'コンビニで切手',
+    debitAccountId: account(727),
+  });
 });
 
 test('after any run of edits, Save stores what the form shows or points at a problem', async () => {
@@ -220,7 +226,7 @@ test('after any run of edits, Save stores what the form shows or points at a pro
         '121',
         '311',
         '青',
-        'お茶',
+        '山田屋',
         '1200',
         '3+4',
         '1/5',

@@ -6,7 +6,15 @@ import {clearLine, restoreLines} from '@/screens/slips/entry/form/lineActions';
 import {setDate} from '@/screens/slips/entry/form/slipActions';
 import {account, line, seedWith, slip} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
-import {activeCellOf, formOf, keyIn, lineOf, openForm, reopen, restarted} from './support';
+import {
+  activeCellOf,
+  formOf,
+  keyIn,
+  lineOf,
+  openForm,
+  reopen,
+  restarted,
+} from './support';
 
 const start = (...slips) => startApp({seed: seedWith(slips)});
 const typeKeys = (form, text) =>
@@ -39,7 +47,9 @@ test('an impossible date leaves the slip’s own, not one passed on the way', as
 });
 
 test('a new number is foreseen only across fiscal years', async () => {
-  const saved = slip('payment', '2026-04-02', [line(728, 111, 100)], {number: 8});
+  const saved = slip('payment', '2026-04-02', [line(728, 111, 100)], {
+    number: 8,
+  });
   const app = await start(saved);
   const form = reopen(app, saved);
   const numberOn = day => {
@@ -52,18 +62,25 @@ test('a new number is foreseen only across fiscal years', async () => {
 test.each([
   ['a tap on the amount', form => form.moveTo({line: 0, field: 'amount'})],
   ['Enter', form => form.goOn()],
-])('a new sub-account’s name is neither dropped nor added by %s', async (_, leave) => {
-  const app = await start();
-  const form = openForm(app, 'payment');
-  keyIn(form, '728');
-  form.moveTo({line: 0, field: 'debitSubId'});
-  form.type('山田商店');
-  leave(form);
-  expect(form.state.adding).toBeNull();
-  expect(restarted(app, form).state.problems).toMatchObject([
-    {field: 'debitSubId', code: 'entry.notInChart', values: {name: '山田商店'}},
-  ]);
-});
+])(
+  'a new sub-account’s name is neither dropped nor added by %s',
+  async (_, leave) => {
+    const app = await start();
+    const form = openForm(app, 'payment');
+    keyIn(form, '728');
+    form.moveTo({line: 0, field: 'debitSubId'});
+    form.type('山田商店');
+    leave(form);
+    expect(form.state.adding).toBeNull();
+    expect(restarted(app, form).state.problems).toMatchObject([
+      {
+        field: 'debitSubId',
+        code: 'entry.notInChart',
+        values: {name: '山田商店'},
+      },
+    ]);
+  },
+);
 
 test('a draft reopens in the cell where work stopped, with its search', async () => {
   const app = await start();
@@ -111,5 +128,7 @@ test('lines cleared in a row all come back to their places, once', async () => {
   const cleared = [clearLine(form, 1), clearLine(form, 2), clearLine(form, 0)];
   restoreLines(form, cleared);
   restoreLines(form, cleared);
-  expect(form.state.draft.lines.map(each => each.description).join('')).toBe('abcd');
+  expect(form.state.draft.lines.map(each => each.description).join('')).toBe(
+    'abcd',
+  );
 });

@@ -27,7 +27,7 @@ const [aoki, inoue] = ['青木商事', '井上工業'].map(name => ({
 }));
 const paper = slip('payment', '2026-12-01', [line(728, 111, 3300, '用紙')]);
 const tea = slip('payment', '2026-12-01', [
-  line(717, 111, 1080, 'お茶', {taxCategory: 'reduced8'}),
+  line(717, 111, 1080, '山田屋', {taxCategory: 'reduced8'}),
 ]);
 const soldTo = ({id, name}) =>
   slip('sales', '2026-12-02', [
@@ -87,7 +87,7 @@ describe('a tax that the app filled in follows the account', () => {
   test('on a slip that took it from a past entry and was saved', async () => {
     const app = await start();
     const form = openForm(app, 'payment');
-    pickPastLine(form, 'お茶');
+    pickPastLine(form, '山田屋');
     keyIn(form, '540');
     const again = reopen(app, await saveForm(app, form));
     expect(taxOf(again)).toBe('reduced8');
@@ -97,7 +97,7 @@ describe('a tax that the app filled in follows the account', () => {
 
   test('but not the way of paying', async () => {
     const form = openForm(await start(), 'transfer');
-    pickPastLine(form, 'お茶');
+    pickPastLine(form, '山田屋');
     keyInAt(form, 'creditAccountId', '121');
     expect(taxOf(form)).toBe('reduced8');
   });
@@ -132,7 +132,7 @@ test('a second past entry replaces all that the first brought', async () => {
     debitSubId: inoue.id,
   });
   const payment = openForm(app, 'payment');
-  pickPastLine(payment, 'お茶');
+  pickPastLine(payment, '山田屋');
   pickPastLine(payment, '用紙');
   expect(lineOf(payment).debitAccountId).toBe(account(728));
   expect(taxOf(payment)).toBe('taxable10');
@@ -181,4 +181,29 @@ test('the no-invoice mark is saved on a taxed purchase alone, and is copied', as
   const saved = await saveForm(app, form);
   expect(saved.lines.map(each => each.noInvoice)).toEqual([true, undefined]);
   expect(copyOf(app.books(), saved, TODAY).lines[0].noInvoice).toBe(true);
+});
+
+test('a tax that a word settled outlasts an added word, and goes with the word', async () => {
+  const form = openForm(await start(), 'payment');
+  keyIn(form, '交際費', '香典');
+  expect(taxOf(form)).toBe('outOfScope');
+  keyInAt(form, 'description', '手土産の花');
+  expect(taxOf(form)).toBe('taxable10');
+  pickPastLine(form, '山田屋', 1);
+  keyInAt(form, 'description', '山田屋 来客用', 1);
+  expect(lineOf(form, 1).taxCategory).toBe('reduced8');
+});
+
+test('the mark comes back with its description, unless the user takes it off', async () => {
+  const app = await start();
+  const first = openForm(app, 'payment');
+  keyIn(first, '726', '個人タクシー', '1500');
+  markNoInvoice(first, 0, true);
+  await saveForm(app, first);
+  const second = openForm(app, 'payment');
+  keyIn(second, '726', '個人タクシー');
+  expect(lineOf(second).noInvoice).toBe(true);
+  markNoInvoice(second, 0, false);
+  pickPastLine(second, '個人タクシー');
+  expect(lineOf(second).noInvoice).toBe(false);
 });

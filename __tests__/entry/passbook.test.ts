@@ -4,7 +4,14 @@ import {balanceAfterSlip} from '@/domain/entry/warnings';
 import {chooseDirection} from '@/screens/slips/entry/form/slipActions';
 import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
-import {activeCellOf, formOf, keyIn, keyInAt, pickPastLine, saveForm} from './support';
+import {
+  activeCellOf,
+  formOf,
+  keyIn,
+  keyInAt,
+  pickPastLine,
+  saveForm,
+} from './support';
 
 const moved = (debit, credit, words, type = 'transfer') =>
   slip(type as 'transfer', '2026-12-01', [line(debit, credit, 1000, words)]);
@@ -30,9 +37,16 @@ async function open(code = '122') {
   const codeOf = id => accounts.find(each => each.id === id).code;
   const save = async form =>
     (await saveForm(app, form)).lines
-      .map(each => `${codeOf(each.debitAccountId)}/${codeOf(each.creditAccountId)}`)
+      .map(
+        each =>
+          `${codeOf(each.debitAccountId)}/${codeOf(each.creditAccountId)}`,
+      )
       .join(' ');
-  return {app, save, form: formOf(app, passbookDraft(app.books(), TODAY, bank.id))};
+  return {
+    app,
+    save,
+    form: formOf(app, passbookDraft(app.books(), TODAY, bank.id)),
+  };
 }
 
 test('an expense once paid from another bank goes out of this one', async () => {
@@ -40,7 +54,9 @@ test('an expense once paid from another bank goes out of this one', async () => 
   pickPastLine(form, '電気代');
   expect(activeCellOf(form)).toBe('1 amount');
   keyIn(form, '8000');
-  expect(balanceAfterSlip(app.books(), form.state.draft, undefined).balance).toBe(42_000);
+  expect(
+    balanceAfterSlip(app.books(), form.state.draft, undefined).balance,
+  ).toBe(42_000);
   expect(await save(form)).toBe('731/122');
 });
 
@@ -58,7 +74,9 @@ test('a known description brings its direction, slip after slip', async () => {
     expect(await save(form)).toBe(accounts);
     form = formOf(app, draftAfter(app.books(), form.state.draft));
   }
-  expect(balanceAfterSlip(app.books(), form.state.draft, undefined).balance).toBe(-1000);
+  expect(
+    balanceAfterSlip(app.books(), form.state.draft, undefined).balance,
+  ).toBe(-1000);
 });
 
 test('a direction that the user chose stays, as for a refund', async () => {

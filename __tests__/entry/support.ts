@@ -2,6 +2,7 @@ import {draftOf, draftSchema, newDraft} from '@/domain/slips/draft';
 import {SlipForm} from '@/screens/slips/entry/form/SlipForm';
 import {currentHistory} from '@/store/history';
 import {saveSlip} from '@/store/slips';
+import {selectFirmPhrases} from '@/store/templates';
 import {TODAY} from '~/support/books/seeds';
 
 export const formOf = (app, draft, saved?) =>
@@ -11,6 +12,7 @@ export const formOf = (app, draft, saved?) =>
       books: app.books,
       history: () => app.dispatch(currentHistory()),
       today: () => TODAY,
+      firmPhrases: () => selectFirmPhrases(app.getState()),
       saved: () => saved,
     },
     false,

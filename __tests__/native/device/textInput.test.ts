@@ -31,9 +31,15 @@ function nativeField() {
     runCommands,
     runScript,
     key(key) {
-      const text = field.text.slice(0, field.start) + key + field.text.slice(field.end);
+      const text =
+        field.text.slice(0, field.start) + key + field.text.slice(field.end);
       const eventCount = field.eventCount + 1;
-      Object.assign(field, {text, eventCount, start: field.start + 1, end: field.start + 1});
+      Object.assign(field, {
+        text,
+        eventCount,
+        start: field.start + 1,
+        end: field.start + 1,
+      });
       events.push(() => {
         control.count(eventCount);
         cells[cells.length - 1] = control.read(text);
@@ -58,19 +64,22 @@ test.each([
   ['ab ⏎ 1 sn 2 sn', '3,300', ['ab', '12']],
   ['1 sn ⏎ sn 1 sn 2 sn', '', ['1', '12']],
   ['ab ⏎ 1 ⏎ 2 sn sn', '', ['ab', '1', '2']],
-])('no key goes astray in “%s” before a cell that holds “%s”', (steps, held, cells) => {
-  const input = nativeField();
-  for (const step of steps.replace(/ /g, '')) {
-    if (step === 's') {
-      input.runScript();
-    } else if (step === 'n') {
-      input.runCommands();
-    } else if (step === '⏎') {
-      input.enter(held, true);
-    } else {
-      input.key(step);
+])(
+  'no key goes astray in “%s” before a cell that holds “%s”',
+  (steps, held, cells) => {
+    const input = nativeField();
+    for (const step of steps.replace(/ /g, '')) {
+      if (step === 's') {
+        input.runScript();
+      } else if (step === 'n') {
+        input.runCommands();
+      } else if (step === '⏎') {
+        input.enter(held, true);
+      } else {
+        input.key(step);
+      }
     }
-  }
-  expect(input.cells).toEqual(cells);
-  expect(input.field.text).toBe(cells.at(-1));
-});
+    expect(input.cells).toEqual(cells);
+    expect(input.field.text).toBe(cells.at(-1));
+  },
+);

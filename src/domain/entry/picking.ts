@@ -16,6 +16,7 @@ import {
   opposite,
 } from '../slips/slip';
 import {broughtBy, textOf, type Wording} from '../suggestions/descriptions';
+import {withAmountItem} from './amounts';
 import {BAND} from './cells';
 import type {PickItem} from './choices';
 import {changeLine, changeSides, lineAbove} from './edits';
@@ -103,13 +104,20 @@ export function withPicked(
   switch (item.kind) {
     case 'account': {
       const cells = {[ACCOUNT_FIELD[item.side]]: item.account.id};
-      const picked = changeSides(draft, at, line => choose(chart, line, cells));
+      const described = item.description
+        ? changeLine(draft, at, {description: item.description})
+        : draft;
+      const picked = changeSides(described, at, line =>
+        choose(chart, line, cells),
+      );
       return at === BAND ? picked : turnedForAccount(picked, at, item.account);
     }
     case 'sub': {
       const cells = {[SUB_FIELD[item.side]]: item.sub?.id ?? null};
       return changeSides(draft, at, line => choose(chart, line, cells));
     }
+    case 'amount':
+      return withAmountItem(draft, at, item);
     case 'wording':
       return withWording(chart, draft, at, item.wording);
     case 'asDescription':

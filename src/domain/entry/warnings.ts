@@ -89,9 +89,3 @@ export function newNumberOf(
     fiscalYearOf(draft.date, start) === fiscalYearOf(saved.date, start);
   return stays ? undefined : numberFor(books, draft.type, draft.date, saved);
 }
-
-/** The receipt's total less the lines', when they differ. */
-export function totalDifference(draft: Draft): number | undefined {
-  const total = parseAmount(draft.receiptTotal ?? '').value;
-  return (total && total - draftTotal(draft)) || undefined;
-}

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {daySchema, type Day} from '../calendar';
 import {accountsWithRole, type Chart} from '../chart/account';
+import {addedTaxSchema} from '../entry/addedTax';
 import type {EveryField} from '../everyField';
 import {answersToDraft, copiedAnswers} from '../guided/lineAnswers';
 import {guidedDraftFields, type GuidedDraftFields} from '../guided/lineFields';
@@ -67,6 +68,7 @@ const draftLineSchema = sidesSchema.extend({
   id: idSchema,
   /** As typed. */
   amount: z.string(),
+  addedTax: addedTaxSchema.optional(),
   description: z.string(),
   /** Null while the account's default applies. */
   taxCategory: taxCategorySchema.nullable(),
@@ -229,6 +231,7 @@ export const toDraftLine = (line: SlipLine): OwnFields & GuidedDraftFields => ({
   typed: undefined,
   id: line.id,
   amount: grouped(line.amount),
+  addedTax: undefined,
   description: line.description,
   taxCategory: line.taxCategory,
   ...answersToDraft(line),

@@ -40,9 +40,12 @@ export function ChangeTypeDialog({form, onClose}: Props): ReactElement {
               label={
                 findSubAccount(chart, subId)?.name ??
                 (way
- ? t(`entry.way.${way}`) : postingName(chart, accountId, null, language))
+                  ? t(`entry.way.${way}`)
+                  : postingName(chart, accountId, null, language))
               }
-              selected={accountId === now.accountId && (!subId || subId === now.subId)}
+              selected={
+                accountId === now.accountId && (!subId || subId === now.subId)
+              }
               onPress={() => {
                 onClose();
                 changePayment(form, accountId, subId);

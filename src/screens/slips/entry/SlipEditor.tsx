@@ -6,6 +6,7 @@ import {lockOf, type Slip, type SlipRef} from '@/domain/slips/slip';
 import {currentHistory} from '@/store/history';
 import {useAppDispatch, useGetBooks} from '@/store/hooks';
 import {refreshToday} from '@/store/opening';
+import {selectFirmPhrases} from '@/store/templates';
 import {themedStyles} from '@/theme/styles';
 import {AddToChart} from './AddToChart';
 import {EntryFooter} from './EntryFooter';
@@ -57,6 +58,8 @@ export function SlipEditor({
         books: getBooks,
         history: () => dispatch(currentHistory()),
         today: () => dispatch(refreshToday()),
+        firmPhrases: () =>
+          dispatch((_, getState) => selectFirmPhrases(getState())),
         saved: () => saved,
       },
       !!saved && !!lockOf(saved),
@@ -74,7 +77,7 @@ export function SlipEditor({
   const [short, setShort] = useState(false);
   const receipts = useReceiptPane(form, saved);
   const beside = layout === 'landscape' || sideways;
-  const panel = !form.readOnly && <Panel />;
+  const panel = !form.readOnly && <Panel short={short} />;
   return (
     <SlipFormContext value={form}>
       <SlipHeader
@@ -111,7 +114,11 @@ export function SlipEditor({
               ]}>
               <NoticesAbove saved={saved} />
               <PassbookBar />
-              <Paper saved={saved} save={saving.save} onClearLine={clearedLines.clear} />
+              <Paper
+                saved={saved}
+                save={saving.save}
+                onClearLine={clearedLines.clear}
+              />
               {!form.readOnly && (
                 <NoticeRows
                   saved={saved}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Menu} from '@/components/Dialog';
-import {totalDifference} from '@/domain/entry/warnings';
+import {totalDifference} from '@/domain/entry/amounts';
 import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from './form/context';
 import {dropReceiptTotal} from './form/slipActions';

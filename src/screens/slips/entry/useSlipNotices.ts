@@ -4,12 +4,12 @@ import type {IconName} from '@/components/Icon';
 import type {Books} from '@/domain/books';
 import {formatShortDay, type Day} from '@/domain/calendar';
 import {accountName} from '@/domain/chart/account';
+import {totalDifference} from '@/domain/entry/amounts';
 import {freeLineCount} from '@/domain/entry/edits';
 import {
   balanceAfterSlip,
   lookAlike,
   newNumberOf,
-  totalDifference,
 } from '@/domain/entry/warnings';
 import {byId} from '@/domain/memo';
 import {yen} from '@/domain/money';
@@ -29,7 +29,7 @@ export interface Notice {
 }
 
 export const differenceText = ({t}: Words, difference: number): string =>
-  t(difference > 0 ? 'entry.linesShort' : 'entry.linesOver', {
+  t(difference > 0 ? 'amounts.short' : 'amounts.over', {
     amount: yen(Math.abs(difference)),
   });
 

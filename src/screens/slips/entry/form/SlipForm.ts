@@ -1,5 +1,6 @@
 import type {Books} from '@/domain/books';
-import type {Day} from '@/domain/calendar';
+import {withTaxShared} from '@/domain/entry/addedTax';
+import {correctionItems} from '@/domain/entry/amounts';
 import {
   textOfCell,
   withCellSettled,
@@ -14,16 +15,26 @@ import {
   nextCell,
   type Cell,
 } from '@/domain/entry/cells';
-import {NO_ITEMS, type Chooser, type PickItem} from '@/domain/entry/choices';
-import {chooserFor} from '@/domain/entry/choosers';
+import {NO_ITEMS, type PickItem} from '@/domain/entry/choices';
 import {withLines} from '@/domain/entry/edits';
-import {withAmountsFollowed} from '@/domain/entry/following';
+import {
+  withAmountsFollowed,
+  withGuessesRenewed,
+} from '@/domain/entry/following';
+import {bankIdOf} from '@/domain/entry/passbook';
 import {withPaymentFromAbove, withPicked} from '@/domain/entry/picking';
 import {draftToKeep, openingCell} from '@/domain/entry/resuming';
 import {Unfinished} from '@/domain/guided/unfinished';
-import {emptyLine, isEmptyLine, type Draft} from '@/domain/slips/draft';
+import {TypedReadings} from '@/domain/search/typedReadings';
+import {
+  emptyLine,
+  isEmptyLine,
+  type Draft,
+  type DraftLine,
+} from '@/domain/slips/draft';
 import {ACCOUNT_FIELD} from '@/domain/slips/slip';
 import type {Situation} from '@/domain/suggestions/accounts';
+import {cellList, type CellList} from './cellList';
 import {draftValues, type DraftValues} from './draftValues';
 import type {Editing, FormSources, FormState} from './formState';
 import {cellProblems, shownProblems, type CellProblem} from './shownProblems';
@@ -33,8 +44,6 @@ export type {FormState} from './formState';
 const isAddition = (item: PickItem): item is NonNullable<Editing['adding']> =>
   item.kind === 'newAccount' || item.kind === 'newSub';
 
-const listsNothing: Chooser = () => NO_ITEMS;
-
 /**
  * The slip being written, and which cell is active. It draws nothing and stores nothing.
  * Views call its methods and the actions beside this file; only those actions call `edit`.
@@ -42,9 +51,10 @@ const listsNothing: Chooser = () => NO_ITEMS;
 export class SlipForm {
   state: FormState;
   readonly interviews = new Unfinished();
+  readonly readings = new TypedReadings();
   private readonly values: DraftValues;
   private readonly listeners = new Set<() => void>();
-  private chooser = listsNothing;
+  private list: CellList = () => ({choices: NO_ITEMS, highlighted: -1});
   /** The draft as it was before the typing in the active cell. */
   private entered: Draft;
 
@@ -93,12 +103,10 @@ export class SlipForm {
     draft = this.state.draft,
     line = this.state.cell?.line ?? BAND,
   ): Situation {
-    return {
-      books: this.books(),
-      history: this.sources.history(),
-      type: draft.type,
-      line: draft.lines[line] ?? emptyLine(draft.preset),
-    };
+    return this.situationOf(
+      draft,
+      draft.lines[line] ?? emptyLine(draft.preset),
+    );
   }
 
   draftToKeep(): Draft {
@@ -113,6 +121,7 @@ export class SlipForm {
 
   /** The whole text of the active cell, as the user types it. */
   type(text: string): void {
+    this.readings.follow(this.state.text, text);
     this.takeText(text, this.state.revision);
   }
 
@@ -136,6 +145,8 @@ export class SlipForm {
     const {cell} = this.state;
     if (isAddition(item)) {
       this.update({adding: item});
+    } else if (cell && item.kind === 'amount' && !item.movesOn) {
+      this.enter(this.withItem(item, cell), cell);
     } else if (cell) {
       let {field} = cell;
       if (item.kind === 'wording' || item.kind === 'asDescription') {
@@ -153,6 +164,11 @@ export class SlipForm {
     const item = this.highlightedItem();
     if (item) {
       this.choose(item);
+    } else if (
+      cell?.field === 'amount' &&
+      correctionItems(draft, cell.line).length > 0
+    ) {
+      this.highlight(0);
     } else if (
       cell?.field === 'description' &&
       cell.line > 0 &&
@@ -209,6 +225,18 @@ export class SlipForm {
     return valid;
   }
 
+  private situationOf(draft: Draft, line: DraftLine): Situation {
+    return {
+      books: this.books(),
+      history: this.sources.history(),
+      firmPhrases: this.sources.firmPhrases(),
+      type: draft.type,
+      date: draft.date,
+      bankId: bankIdOf(draft),
+      line,
+    };
+  }
+
   private check(draft: Draft): CellProblem[] {
     const {books, saved, today} = this.sources;
     return cellProblems(books(), draft, saved(), today());
@@ -241,22 +269,15 @@ export class SlipForm {
   private takeText(text: string, revision: number): void {
     const {draft, cell} = this.state;
     if (cell) {
-      const shownDate: Day = this.entered.date;
-      this.update(
-        {...this.listFor(text), fresh: false, panelHidden: false, revision},
+      const typed =
         cell.field === 'date'
-          ? withTypedDate(draft, text, shownDate)
-          : withCellText(draft, cell, text),
+          ? withTypedDate(draft, text, this.entered.date)
+          : withCellText(draft, cell, text);
+      this.update(
+        {...this.list(text, typed), fresh: false, panelHidden: false, revision},
+        typed,
       );
     }
-  }
-
-  /** A sub-account is added without a dialog, so Enter adds one only once the user has gone to that row. */
-  private listFor(text: string): Pick<Editing, 'choices' | 'highlighted'> {
-    const choices = this.chooser(text);
-    const {chips, list, preferred} = choices;
-    const adds = list[preferred - chips.length]?.kind === 'newSub';
-    return {choices, highlighted: adds ? -1 : preferred};
   }
 
   private highlightedItem(): PickItem | undefined {
@@ -297,23 +318,20 @@ export class SlipForm {
     wanted: Cell | null,
     how: Partial<Editing> = {},
   ): void {
-    let draft = withLines(changed, changed.lines);
+    let draft = withGuessesRenewed(
+      this.entered,
+      withTaxShared(withLines(changed, changed.lines)),
+      line => this.situationOf(changed, line),
+    );
     const cell = wanted && cellOf(draft, wanted);
     if (cell && cell.line !== BAND) {
       draft = withPaymentFromAbove(this.books(), draft, cell.line);
     }
-    this.chooser =
-      cell && !isAmountField(cell.field) && cell.field !== 'date'
-        ? chooserFor(
-            this.situation(draft, cell.line),
-            cell.field,
-            cell.line === BAND,
-          )
-        : listsNothing;
+    this.list = cellList(cell, this.situation(draft, cell?.line ?? BAND));
     this.entered = draft;
     this.update(
       {
-        ...this.listFor(cell ? textOfCell(draft, cell) : ''),
+        ...this.list(cell ? textOfCell(draft, cell) : '', draft),
         cell,
         revision: this.state.revision + 1,
         fresh: true,

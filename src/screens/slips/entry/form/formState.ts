@@ -4,6 +4,7 @@ import type {Cell} from '@/domain/entry/cells';
 import type {PickItem, PickItems} from '@/domain/entry/choices';
 import type {Draft} from '@/domain/slips/draft';
 import type {Slip} from '@/domain/slips/slip';
+import type {Situation} from '@/domain/suggestions/accounts';
 import type {History} from '@/domain/suggestions/history';
 import type {CellProblem} from './shownProblems';
 
@@ -41,5 +42,6 @@ export interface FormSources {
   books(): Books;
   history(): History;
   today(): Day;
+  firmPhrases(): Situation['firmPhrases'];
   saved(): Slip | undefined;
 }

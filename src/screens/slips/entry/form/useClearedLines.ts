@@ -1,7 +1,11 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {useToast} from '@/components/Toast';
 import {useReported} from '@/components/useAttempt';
-import {freeLineCount, withLinesRestored, type ClearedLine} from '@/domain/entry/edits';
+import {
+  freeLineCount,
+  withLinesRestored,
+  type ClearedLine,
+} from '@/domain/entry/edits';
 import {draftFingerprint, holdsWork} from '@/domain/entry/resuming';
 import {byId} from '@/domain/memo';
 import type {Draft} from '@/domain/slips/draft';

@@ -1,5 +1,6 @@
 import {cellBeside, type Cell} from '@/domain/entry/cells';
 import {MAX_LINES} from '@/domain/slips/slip';
+import {parseAmount} from '@/domain/typing/amount';
 import {useKeyCommand} from '@/screens/useKeyCommand';
 import {sameAsAbove} from './lineActions';
 import type {SlipForm} from './SlipForm';
@@ -8,11 +9,16 @@ import type {SlipForm} from './SlipForm';
 const END: Cell = {line: MAX_LINES, field: 'amount'};
 const LAST_AMOUNT: Cell = {line: MAX_LINES - 1, field: 'amount'};
 
-/** Arrows move in the list; in an amount that has none, they move between lines. */
+/** Arrows move in the list. From an amount they move between lines, once past the offers for an empty or unusable one. */
 function arrow(form: SlipForm, by: number): void {
-  const {cell, choices} = form.state;
+  const {cell, choices, highlighted, text} = form.state;
   const {line, field} = cell ?? END;
-  if (field !== 'amount' || choices.chips.length > 0) {
+  const offered = highlighted >= 0 || !parseAmount(text).value;
+  const wanted = highlighted + by;
+  if (
+    field !== 'amount' ||
+    (offered && wanted >= -1 && wanted < choices.chips.length)
+  ) {
     form.moveHighlight(by);
   } else if (line + by >= 0 && line + by < MAX_LINES) {
     form.moveTo({line: line + by, field});

@@ -3,7 +3,7 @@ import {useCallback, useMemo, useState} from 'react';
 import {useToast} from '@/components/Toast';
 import {useQuickAttempt} from '@/components/useAttempt';
 import {draftAfter} from '@/domain/entry/nextSlip';
-import {totalDifference} from '@/domain/entry/warnings';
+import {totalDifference} from '@/domain/entry/amounts';
 import {answerStateOf} from '@/domain/guided/lineAnswers';
 import {refOf, type SlipRef} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';

@@ -24,7 +24,7 @@ function CellTools({cell}: {cell: Cell}): ReactElement {
 }
 
 /** Under the slip, never over it: chips, a list, the keypad, the calendar or Guided. */
-export const Panel = memo(function CellPanel() {
+export const Panel = memo(function CellPanel({short}: {short: boolean}) {
   const {t} = useWords();
   const styles = useStyles();
   const {layout, sideways} = useEntryLayout();
@@ -46,7 +46,7 @@ export const Panel = memo(function CellPanel() {
       testID="panel"
       style={[
         styles.panel,
-        layout === 'phone' && !keypad && styles.phone,
+        layout === 'phone' && !keypad && !short && styles.phone,
         keypad && !sideways && styles.keypad,
         cell?.field === 'date' && styles.tall,
         !cell && styles.idle,

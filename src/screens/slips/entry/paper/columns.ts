@@ -50,7 +50,14 @@ export function nameIn(
 export const isLongName = (name: string): boolean =>
   textWidth(name, 1) > 6 * TEXT_SCALE;
 
-/** What the longest name in each of `SIDE_FIELDS` needs to stand on one line. */
+/** A name may take two lines, but breaks only at a space. */
+function widthNeeded(name: string): number {
+  const size = isLongName(name) ? 13 : 15;
+  const words = name.split(' ').map(word => textWidth(word, size));
+  return Math.max(...words, textWidth(name, size) * 0.6);
+}
+
+/** What the longest name in each of `SIDE_FIELDS` needs. */
 export function nameWidths(
   chart: Chart,
   {lines}: Draft,
@@ -60,7 +67,7 @@ export function nameWidths(
     let widest = 0;
     for (const line of lines) {
       const name = line[field] ? nameIn(chart, line, field, language) : '';
-      widest = Math.max(widest, textWidth(name, isLongName(name) ? 13 : 15));
+      widest = Math.max(widest, widthNeeded(name));
     }
     const least = isAccountField(field) ? 112 : 48;
     const steps = Math.ceil((widest + CELL_PADDING) / WIDTH_STEP);

@@ -1,0 +1,30 @@
+import {amountItems} from '@/domain/entry/amounts';
+import {BAND, type Cell} from '@/domain/entry/cells';
+import {NO_ITEMS, type PickItems} from '@/domain/entry/choices';
+import {chooserFor} from '@/domain/entry/choosers';
+import type {Draft} from '@/domain/slips/draft';
+import type {Situation} from '@/domain/suggestions/accounts';
+import type {Editing} from './formState';
+
+type Listed = Pick<Editing, 'choices' | 'highlighted'>;
+
+/** What a cell offers for its text. `draft` has that text in it already. */
+export type CellList = (text: string, draft: Draft) => Listed;
+
+/** A sub-account is added without a dialog, so Enter adds one only once the user has gone to that row. */
+function listed(choices: PickItems): Listed {
+  const {chips, list, preferred} = choices;
+  const adds = list[preferred - chips.length]?.kind === 'newSub';
+  return {choices, highlighted: adds ? -1 : preferred};
+}
+
+export function cellList(cell: Cell | null, situation: Situation): CellList {
+  if (!cell || cell.field === 'date' || cell.field === 'receiptTotal') {
+    return () => listed(NO_ITEMS);
+  }
+  if (cell.field === 'amount') {
+    return (_text, draft) => listed(amountItems(situation, draft, cell.line));
+  }
+  const search = chooserFor(situation, cell.field, cell.line === BAND);
+  return text => listed(search(text));
+}
