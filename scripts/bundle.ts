@@ -1,10 +1,11 @@
 /** Everything about the native apps that can be checked without Xcode or the Android SDK. */
 import {execFileSync} from 'node:child_process';
-import {existsSync, mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
+import {mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {join} from 'node:path';
-import {devDependencies} from '~/package.json';
+import {dependencies, devDependencies} from '~/package.json';
 import {HERMESC, RELEASE_FLAGS} from '~/support/programs/hermesc';
 import {gapsIn} from './native/hermesGaps';
+import {hasNativeCode, packagesIn} from './native/libraries';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const OUT = 'dist/native';
@@ -19,16 +20,17 @@ const reactNative = (command: string, options: Record<string, string> = {}) =>
     ...Object.entries(options).map(([name, value]) => `--${name}=${value}`),
   ]);
 
+/** Both of package.json's lists, and whatever they bring into the bundles. */
+const shipped = new Set(Object.keys({...dependencies, ...devDependencies}));
+
 function unlinkedLibraries(): string[] {
-  const {dependencies} = JSON.parse(reactNative('config'));
-  const native = Object.keys(devDependencies).filter(name =>
-    ['build.gradle', 'build.gradle.kts'].some(file =>
-      existsSync(`node_modules/${name}/android/${file}`),
-    ),
+  const linked = JSON.parse(reactNative('config')).dependencies;
+  const native = [...shipped].filter(name =>
+    hasNativeCode(`node_modules/${name}`),
   );
   console.log(`${native.length} native libraries`);
   return native.flatMap(name =>
-    PLATFORMS.filter(platform => !dependencies[name]?.platforms[platform]).map(
+    PLATFORMS.filter(platform => !linked[name]?.platforms[platform]).map(
       platform => `${name} is not linked on ${platform}`,
     ),
   );
@@ -54,13 +56,12 @@ function build(platform: string): string[] {
   console.log(
     `${bytecode}: ${(statSync(bytecode).size / 2 ** 20).toFixed(1)} MB`,
   );
-  return gapsIn(
-    readFileSync(bundle, 'utf8'),
-    JSON.parse(readFileSync(map, 'utf8')),
-  );
+  const sourceMap = JSON.parse(readFileSync(map, 'utf8'));
+  packagesIn(sourceMap.sources).forEach(name => shipped.add(name));
+  return gapsIn(readFileSync(bundle, 'utf8'), sourceMap);
 }
 
 rmSync(OUT, {recursive: true, force: true});
-const faults = new Set([...unlinkedLibraries(), ...PLATFORMS.flatMap(build)]);
+const faults = new Set([...PLATFORMS.flatMap(build), ...unlinkedLibraries()]);
 faults.forEach(fault => console.error(fault));
 process.exitCode = faults.size > 0 ? 1 : 0;
