@@ -83,6 +83,7 @@ function withSide(books: Books, side: PlannedSide, language: Language): Books {
         : {
             ...newSubAccount(accountId, sub.name[language]),
             id: sub.id,
+            reading: sub.reading,
           },
     );
   }

@@ -1,7 +1,9 @@
 import {useMemo, type ReactElement} from 'react';
 import {Chip, Chips} from '@/components/Chip';
+import {searchableSub} from '@/domain/chart/accountSearch';
 import {defaultAccountId} from '@/domain/chart/defaultChart';
-import {search, searchKey} from '@/domain/search/match';
+import {matcher} from '@/domain/search/match';
+import {Searcher} from '@/domain/search/searcher';
 import {useBooksPart} from '@/store/hooks';
 
 const MOST_SHOWN = 8;
@@ -17,17 +19,17 @@ export function NameOffers({code, typed, onPick}: Props): ReactElement {
   const subAccounts = useBooksPart('subAccounts');
   const offered = useMemo(() => {
     const accountId = defaultAccountId(code);
-    return subAccounts
-      .filter(sub => sub.accountId === accountId && !sub.hidden)
-      .map(sub => ({sub, key: searchKey(sub.name)}));
+    return new Searcher(
+      subAccounts
+        .filter(sub => sub.accountId === accountId && !sub.hidden)
+        .map(searchableSub),
+    );
   }, [subAccounts, code]);
   return (
     <Chips scroll>
-      {search(offered, typed)
-        .slice(0, MOST_SHOWN)
-        .map(({sub: {id, name}}) => (
-          <Chip key={id} label={name} onPress={() => onPick(name)} />
-        ))}
+      {offered.find(matcher(typed), MOST_SHOWN).map(({sub: {id, name}}) => (
+        <Chip key={id} label={name} onPress={() => onPick(name)} />
+      ))}
     </Chips>
   );
 }
