@@ -1,5 +1,6 @@
+import {Badge as ElementsBadge} from '@rneui/themed';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {SlipStatus, SlipType} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useTheme} from '@/theme/styles';
@@ -18,11 +19,14 @@ export function Badge({
   const backgroundColor =
     tone === 'muted' ? colors.input : colors[`${tone}Tint`];
   return (
-    <View style={[styles.badge, {backgroundColor}]}>
-      <Text size="small" tone={tone} numberOfLines={1}>
-        {label}
-      </Text>
-    </View>
+    <ElementsBadge
+      badgeStyle={[styles.badge, {backgroundColor}]}
+      value={
+        <Text size="small" tone={tone} numberOfLines={1}>
+          {label}
+        </Text>
+      }
+    />
   );
 }
 
@@ -48,15 +52,25 @@ export function TypeBadge({type}: {type: SlipType}): ReactElement {
   const {t} = useWords();
   const {bands} = useTheme();
   return (
-    <View style={[styles.badge, styles.type, {backgroundColor: bands[type]}]}>
-      <Text size="small" tone="onPrimary" bold numberOfLines={1}>
-        {t(`slip.type.${type}`)}
-      </Text>
-    </View>
+    <ElementsBadge
+      badgeStyle={[styles.badge, styles.type, {backgroundColor: bands[type]}]}
+      value={
+        <Text size="small" tone="onPrimary" bold numberOfLines={1}>
+          {t(`slip.type.${type}`)}
+        </Text>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {paddingHorizontal: 8, paddingVertical: 2, borderRadius: 11},
+  badge: {
+    height: 'auto',
+    maxWidth: '100%',
+    borderWidth: 0,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: 11,
+  },
   type: {borderRadius: 4},
 });

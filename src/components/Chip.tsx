@@ -24,6 +24,7 @@ interface Props {
   even?: boolean;
 }
 
+/** Not React Native Elements' chip, which takes twice as long to draw: these are redrawn at each keystroke. */
 export const Chip = memo(function Pill({
   label,
   onPress,

@@ -1,8 +1,9 @@
-import type {ReactElement, ReactNode} from 'react';
+import {ListItem} from '@rneui/themed';
+import type {Component, ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {themedStyles} from '@/theme/styles';
 import {Icon, type IconName} from './Icon';
-import {Column} from './layout';
+import {Row} from './layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -34,33 +35,31 @@ export function ListRow({
   chevron,
 }: Props): ReactElement {
   const styles = useStyles();
-  const content = (
-    <>
-      {icon && <Icon name={icon} tone={danger ? 'danger' : 'accent'} />}
-      <Column gap={0} grow>
-        <Text tone={danger ? 'danger' : 'text'} bold>
-          {title}
-        </Text>
-        {detail ? (
-          <Text size="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
-      {value ? <Text tone="muted">{value}</Text> : null}
-      {chevron && <Icon name="chevron-right" tone="muted" />}
-    </>
-  );
   return (
     <View style={styles.row}>
       {before}
-      {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.main}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.main}>{content}</View>
-      )}
+      <ListItem
+        Component={(onPress ? Touchable : View) as typeof Component}
+        onPress={onPress && (() => onPress())}
+        pad={0}
+        style={styles.main}
+        containerStyle={styles.content}>
+        <Row grow gap={12}>
+          {icon && <Icon name={icon} tone={danger ? 'danger' : 'accent'} />}
+          <ListItem.Content>
+            <Text tone={danger ? 'danger' : 'text'} bold>
+              {title}
+            </Text>
+            {detail ? (
+              <Text size="small" tone="muted">
+                {detail}
+              </Text>
+            ) : null}
+          </ListItem.Content>
+          {value ? <Text tone="muted">{value}</Text> : null}
+          {chevron && <Icon name="chevron-right" tone="muted" />}
+        </Row>
+      </ListItem>
       {after ? <View style={styles.after}>{after}</View> : null}
     </View>
   );
@@ -73,14 +72,12 @@ const useStyles = themedStyles(({colors}) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  main: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
+  main: {flex: 1},
+  content: {
     minHeight: 52,
     paddingHorizontal: 12,
     paddingVertical: 6,
+    backgroundColor: 'transparent',
   },
   after: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: 8},
 }));

@@ -1,8 +1,9 @@
+import {Tab} from '@rneui/themed';
 import {useRef, type ReactElement} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {themedStyles} from '@/theme/styles';
+import {TOUCH} from '@/theme/theme';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 interface Props<Value> {
   tabs: readonly {value: Value; label: string}[];
@@ -35,19 +36,23 @@ export function TopTabs<Value extends string>({
       style={styles.bar}
       contentContainerStyle={styles.tabs}>
       {tabs.map(tab => (
-        <Touchable
+        <View
           key={tab.value}
-          role="tab"
-          aria-selected={tab.value === value}
-          onPress={() => choose(tab.value)}
           onLayout={event =>
             lefts.current.set(tab.value, event.nativeEvent.layout.x)
           }
-          style={[styles.tab, tab.value === value && styles.current]}>
-          <Text bold tone={tab.value === value ? 'accent' : 'muted'}>
-            {tab.label}
-          </Text>
-        </Touchable>
+          style={[styles.place, tab.value === value && styles.current]}>
+          <Tab.Item
+            active={tab.value === value}
+            aria-selected={tab.value === value}
+            onPress={() => choose(tab.value)}
+            containerStyle={styles.item}
+            buttonStyle={styles.tab}>
+            <Text bold tone={tab.value === value ? 'accent' : 'muted'}>
+              {tab.label}
+            </Text>
+          </Tab.Item>
+        </View>
       ))}
     </ScrollView>
   );
@@ -62,14 +67,8 @@ const useStyles = themedStyles(({colors}) => ({
     borderColor: colors.border,
   },
   tabs: {flexGrow: 1},
-  tab: {
-    flexGrow: 1,
-    minHeight: 46,
-    paddingHorizontal: 14,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderBottomWidth: 3,
-    borderColor: 'transparent',
-  },
+  place: {flexGrow: 1, borderBottomWidth: 3, borderColor: 'transparent'},
+  item: {flex: 0, flexBasis: 'auto'},
+  tab: {minHeight: TOUCH, paddingHorizontal: 14},
   current: {borderColor: colors.accent},
 }));
