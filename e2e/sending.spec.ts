@@ -75,9 +75,11 @@ test('acceptance 12: staff return a batch with a note, and the bookkeeper sees i
   const staff = await openApp();
   await signInAsStaff(staff, firm);
   await button(staff, /^喫茶みどり/).click();
+  await staff.getByTestId('sent-slip').click();
   await expect(staff.getByTestId('sent-sheet')).toContainText('Supplies');
   await expect(staff.locator('img[src^="blob:"]')).toHaveCount(1);
   await expectAccessible(staff);
+  await button(staff, 'Close').click();
   await button(staff, 'Return').click();
   await confirm(staff, 'Return');
   await expect(text(staff, /^Write a note/)).toBeVisible();

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
+import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {Dialog} from '@/components/Dialog';
 import {Icon} from '@/components/Icon';
@@ -12,7 +13,7 @@ import {returnedSlips} from '@/domain/review/returnedSlips';
 import {refOf, type Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useReading} from '../books/useReading';
-import {themedStyles} from '@/theme/styles';
+import {themedStyles, useLayout} from '@/theme/styles';
 import {ReturnedRow} from './ReturnedRow';
 
 /** Slips with notes that the card itself lists; the dialog has them all. */
@@ -23,6 +24,7 @@ export function ReturnedSlips({books}: {books: Books}): ReactElement | null {
   const {t} = useWords();
   const styles = useStyles();
   const navigation = useNavigation();
+  const phone = useLayout() === 'phone';
   const [listing, setListing] = useState(false);
   const {result} = useReading(books, returnedSlips);
   if (!result?.slips.length) {
@@ -34,6 +36,46 @@ export function ReturnedSlips({books}: {books: Books}): ReactElement | null {
     navigation.navigate('Entry', {open: refOf(slip)});
   };
   const notes = batchNotes.map(note => t('firm.note', {note})).join('\n');
+  const send = withNotes === 0 && (
+    <Button
+      kind="clear"
+      icon="send"
+      title={t('inbox.cameBack.send')}
+      onPress={() => {
+        setListing(false);
+        navigation.navigate('Send');
+      }}
+    />
+  );
+  const dialog = listing && (
+    <Dialog
+      large
+      title={t('inbox.cameBack.title')}
+      footer={send}
+      onClose={() => setListing(false)}>
+      <FlatList
+        data={slips}
+        ListHeaderComponent={<Text style={styles.notes}>{notes}</Text>}
+        renderItem={({item}) => <ReturnedRow slip={item} onOpen={open} />}
+      />
+    </Dialog>
+  );
+  if (phone) {
+    return (
+      <>
+        <Banner
+          tone="warning"
+          icon="undo-variant"
+          text={t('inbox.cameBack.title')}
+          action={{
+            label: t('inbox.cameBack.show'),
+            onPress: () => setListing(true),
+          }}
+        />
+        {dialog}
+      </>
+    );
+  }
   return (
     <ListCard testID="returned-slips" style={styles.card}>
       <Column gap={4} pad={12} role="status" style={styles.head}>
@@ -59,27 +101,9 @@ export function ReturnedSlips({books}: {books: Books}): ReactElement | null {
           title={t('inbox.cameBack.all', {n: grouped(slips.length)})}
           onPress={() => setListing(true)}
         />
-        {withNotes === 0 && (
-          <Button
-            kind="clear"
-            icon="send"
-            title={t('inbox.cameBack.send')}
-            onPress={() => navigation.navigate('Send')}
-          />
-        )}
+        {send}
       </Row>
-      {listing && (
-        <Dialog
-          large
-          title={t('inbox.cameBack.title')}
-          onClose={() => setListing(false)}>
-          <FlatList
-            data={slips}
-            ListHeaderComponent={<Text style={styles.notes}>{notes}</Text>}
-            renderItem={({item}) => <ReturnedRow slip={item} onOpen={open} />}
-          />
-        </Dialog>
-      )}
+      {dialog}
     </ListCard>
   );
 }

@@ -26,7 +26,7 @@ const loadClients = async (api: FirmApi) =>
     key: searchKey(client.name, client.email),
   }));
 
-function Choices({onChange}: Pick<Props, 'onChange'>): ReactElement {
+function ClientList({onChange}: Pick<Props, 'onChange'>): ReactElement {
   const {t} = useWords();
   const remote = useRemote(loadClients);
   const [query, setQuery] = useState('');
@@ -68,7 +68,7 @@ export function ClientFilter({client, onChange}: Props): ReactElement {
       />
       {open && (
         <Dialog large title={t('inbox.client')} onClose={() => setOpen(false)}>
-          <Choices
+          <ClientList
             onChange={chosen => {
               setOpen(false);
               onChange(chosen);

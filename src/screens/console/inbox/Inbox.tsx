@@ -1,40 +1,26 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {IconButton} from '@/components/Button';
 import {ChoiceChips} from '@/components/Chip';
 import {EmptyState, Pending} from '@/components/EmptyState';
 import {Fill, Row} from '@/components/layout';
 import {ShowMore} from '@/components/ShowMore';
-import {useAttempt} from '@/components/useAttempt';
 import {SERVER_STATUSES, type ServerStatus} from '@/domain/api/batch';
 import {useWords} from '@/i18n/useWords';
-import {useGetFirmApi, useRemote} from '@/store/sessionHooks';
 import {RemoteList} from '../RemoteList';
 import {ClientFilter, type ChosenClient} from './ClientFilter';
 import {InboxRow} from './InboxRow';
+import {useInboxPages} from './useInboxPages';
 
-/** The firm's batches, oldest first. `businessId` fixes it to one client. */
+/** The firm's batches. `businessId` fixes it to one client. */
 export function Inbox({businessId}: {businessId?: string}): ReactElement {
-  const {t} = useWords();
-  const getApi = useGetFirmApi();
+  const {t, explain} = useWords();
   const [status, setStatus] = useState<ServerStatus>('submitted');
   const [client, setClient] = useState<ChosenClient | null>(null);
   const shownId = businessId ?? client?.id;
-  const remote = useRemote(
-    useCallback(
-      api => api.inbox({status, businessId: shownId}),
-      [status, shownId],
-    ),
-  );
-  const {data: page, retry} = remote;
+  const {remote, showMore} = useInboxPages(status, shownId);
+  const {data: page, retry, problem} = remote;
   useFocusEffect(retry);
-  const more = useAttempt();
-  const showMore = () =>
-    more.run(async () => {
-      const cursor = page?.next ?? undefined;
-      const next = await getApi().inbox({status, businessId: shownId, cursor});
-      remote.setData({...next, items: [...(page?.items ?? []), ...next.items]});
-    });
   return (
     <Fill>
       <RemoteList
@@ -81,8 +67,8 @@ export function Inbox({businessId}: {businessId?: string}): ReactElement {
           page?.next ? (
             <ShowMore
               title={t('inbox.more')}
-              busy={more.busy}
-              error={more.error}
+              busy={remote.loading}
+              error={problem ? explain(problem) : undefined}
               onPress={showMore}
             />
           ) : undefined

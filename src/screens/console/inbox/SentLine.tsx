@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
 import {Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
-import {findAccount, postingName, type Chart} from '@/domain/chart/account';
+import type {Day} from '@/domain/calendar';
+import {findAccount, postingName} from '@/domain/chart/account';
 import {isOutdated} from '@/domain/guided/compose';
 import {promptOf, templateName} from '@/domain/guided/template';
+import {deductibleShare} from '@/domain/invoice';
 import {yen} from '@/domain/money';
 import {
   ACCOUNT_FIELD,
@@ -13,6 +15,7 @@ import {
 } from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
+import type {Review} from './loadReview';
 
 function Answers({line}: {line: SlipLine}): ReactElement | null {
   const {t, language} = useWords();
@@ -49,10 +52,12 @@ function Answers({line}: {line: SlipLine}): ReactElement | null {
 /** One line, under the client's own account names and codes. */
 export function SentLine({
   line,
-  chart,
+  date,
+  review: {chart},
 }: {
   line: SlipLine;
-  chart: Chart;
+  date: Day;
+  review: Review;
 }): ReactElement {
   const {t, language} = useWords();
   const styles = useStyles();
@@ -85,6 +90,11 @@ export function SentLine({
           );
         })}
       </Row>
+      {line.noInvoice && (
+        <Text size="small" tone="warning">
+          {t('inbox.noInvoice', {share: deductibleShare(date)})}
+        </Text>
+      )}
       <Answers line={line} />
     </Column>
   );

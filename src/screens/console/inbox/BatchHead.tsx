@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {Badge} from '@/components/Badge';
+import {Banner} from '@/components/Banner';
+import {Column, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import {grouped} from '@/domain/money';
+import type {ReviewedSlip} from '@/domain/review/batchReview';
+import {useWords} from '@/i18n/useWords';
+import {BatchTitle} from '@/screens/firm/BatchTitle';
+import {BATCH_TONES, dayText} from '@/screens/firm/batchWords';
+import type {Review} from './loadReview';
+
+/** The batch's period and status, its return note, and those of the returns that led to it. */
+export function BatchHead({review}: {review: Review}): ReactElement {
+  const words = useWords();
+  const {t} = words;
+  const {batch, returns, slips} = review;
+  const count = (change: ReviewedSlip['change']) =>
+    grouped(slips.filter(each => each.change === change).length);
+  return (
+    <Column>
+      <Row>
+        <BatchTitle batch={batch} />
+        <Badge
+          label={t(`inbox.status.${batch.status}`)}
+          tone={BATCH_TONES[batch.status]}
+        />
+      </Row>
+      {batch.note && (
+        <Banner
+          tone="warning"
+          icon="message-text-outline"
+          text={t('inbox.returnedWith', {note: batch.note})}
+        />
+      )}
+      {returns.map(({id, note, decidedAt, submittedAt}) => (
+        <Banner
+          key={id}
+          icon="history"
+          text={t('inbox.returnedBefore', {
+            day: dayText(words, decidedAt ?? submittedAt),
+            note,
+          })}
+        />
+      ))}
+      {returns.length > 0 && (
+        <Text bold>
+          {t('inbox.sinceThen', {
+            changed: count('changed'),
+            added: count('added'),
+            deleted: count('deleted'),
+          })}
+        </Text>
+      )}
+    </Column>
+  );
+}
