@@ -83,7 +83,9 @@ test('the journal holds each line of the period once, in order', () =>
 
 test("a ledger's every balance is the opening balance plus all that came before", () =>
   forAnyBooks(async ({read, lines, inside, chosen}) => {
-    const book = await read(books => ledger(books, account(111), chosen));
+    const book = await read(books =>
+      ledger(books, {accountId: account(111)}, chosen),
+    );
     const touching = inside.filter(
       l => debits([l], 111).length || credits([l], 111).length,
     );
@@ -100,8 +102,8 @@ test("a ledger's every balance is the opening balance plus all that came before"
       entries: touching.map(
         l => 100_000 + net(lines.slice(0, lines.indexOf(l) + 1), 111),
       ),
-      moneyIn: total(debits(inside, 111)),
-      moneyOut: total(credits(inside, 111)),
+      debits: total(debits(inside, 111)),
+      credits: total(credits(inside, 111)),
       closing:
         100_000 +
         net(
@@ -179,7 +181,8 @@ test('whole months are read from their summaries, and only a cut month is loaded
     ).revenue;
   expect(await revenue('2020-01-01', '2020-12-31')).toBe(1500);
   expect(
-    ledger(app.books(), account(111), monthPeriod('2027-01')).closing,
+    ledger(app.books(), {accountId: account(111)}, monthPeriod('2027-01'))
+      .closing,
   ).toBe(101_500);
   expect(app.books().months).toEqual({});
   expect(await revenue('2020-01-11', '2020-12-31')).toBe(1000);

@@ -10,8 +10,8 @@ const amount = fc.oneof(
   fc.integer({min: 1, max: 99}),
   fc.integer({min: 1, max: 999_999_999_999}),
 );
-const shapesOf = (chart, width = 800) =>
-  graphShapes(chart, {x: 0, y: 0, width, height: 300}, 12, lightTheme.colors);
+const shapesOf = (graph, width = 800) =>
+  graphShapes(graph, {x: 0, y: 0, width, height: 300}, 12, lightTheme.colors);
 
 /** The shoelace formula. */
 function areaOf({points}) {

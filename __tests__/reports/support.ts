@@ -9,21 +9,21 @@ import {startApp} from '~/support/standIns/testApp';
 
 export const JANUARY = monthPeriod('2027-01');
 export const CASH_BOOK: ReportRequest = {
-  kind: 'cash',
+  kind: 'ledger',
   accountId: account(111),
   period: JANUARY,
 };
 
 export async function reportOn(
   slips: Slip[],
-  choice: ReportRequest,
+  request: ReportRequest,
   language: Language = 'en',
   name = '喫茶みどり',
 ) {
   const app = await startApp({seed: seedWith(slips, {name})});
-  const wording = {t: i18n.getFixedT(language), language};
+  const translator = {t: i18n.getFixedT(language), language};
   return {
     device: app.device,
-    report: buildReport(app.books(), choice, wording),
+    report: buildReport(app.books(), request, translator),
   };
 }

@@ -1,5 +1,6 @@
 import {newId} from '@/domain/id';
-import {moneyBalances} from '@/domain/settings/openingBalances';
+import {balanceAfter} from '@/domain/balances';
+import {openingRows} from '@/domain/settings/openingBalances';
 import {saveBusiness, saveOpeningBalance} from '@/store/settings';
 import {deleteSlip} from '@/store/slips';
 import {payment, save} from '../storage/support';
@@ -25,6 +26,11 @@ test('the fiscal start can change until a number is used, even by a slip since d
   });
 });
 
+const balancesIn = books =>
+  openingRows(books)
+    .filter(row => row.amount)
+    .map(row => [row.account.code, row.amount]);
+
 test('an opening balance is set as typed, cleared by an empty field, and refused when unclear', async () => {
   const set = (code, typed) =>
     app.dispatch(
@@ -34,22 +40,39 @@ test('an opening balance is set as typed, cleared by an empty field, and refused
   await set(112, '¥3,000');
   await set(111, '');
   await expect(set(112, '1,23')).rejects.toThrow('typing.amountCommas');
-  const {accounts, openingBalances} = (await app.restart()).books();
-  expect(
-    moneyBalances(accounts, openingBalances).map(each => each.amount),
-  ).toEqual([0, 3000, -120_000, 0]);
+  await set(311, '50,000');
+  const books = (await app.restart()).books();
+  expect(balancesIn(books)).toEqual([
+    ['112', 3000],
+    ['121', -120_000],
+    ['311', 50_000],
+  ]);
+  expect(balanceAfter(books, account(311), '2027-01-31')).toBe(-50_000);
 });
 
-test('a hidden account is listed only with a balance, and a sub-account’s has its own row', () => {
-  const accounts = app
-    .books()
-    .accounts.map(each => ({...each, hidden: each.id !== account(121)}));
-  const ofSub = {accountId: account(121), subAccountId: newId(), amount: 5};
+test('every asset and liability is offered with its sub-accounts, and a hidden one only with a balance', () => {
+  const books = app.books();
+  expect(new Set(openingRows(books).map(row => row.account.category))).toEqual(
+    new Set(['asset', 'liability']),
+  );
+  const accounts = books.accounts.map(each => ({
+    ...each,
+    hidden: each.id !== account(151),
+  }));
+  const subAccounts = [false, true].map(hidden => ({
+    id: newId(),
+    accountId: account(151),
+    name: hidden ? '井上工業' : '青木商事',
+    hidden,
+  }));
   expect(
-    moneyBalances(accounts, [...app.books().openingBalances, ofSub]),
+    openingRows({...books, accounts, subAccounts}).map(row => [
+      row.sub?.name ?? row.account.code,
+      row.amount,
+    ]),
   ).toEqual([
-    {accountId: account(111), subAccountId: null, amount: 100_000},
-    {accountId: account(121), subAccountId: null, amount: 0},
-    ofSub,
+    ['111', 100_000],
+    ['151', 0],
+    ['青木商事', 0],
   ]);
 });

@@ -27,9 +27,12 @@ export async function expectClosing(page: Page, amount: string) {
   await expect(figure(page, 'Closing balance')).toHaveText(amount);
 }
 
+export const bookFrame = (page: Page) =>
+  page.locator('iframe:not([aria-hidden]):visible');
+
 /** The rows of the book in view, without its column heads. */
 export const bookRows = (page: Page) =>
-  page.frameLocator('iframe:not([aria-hidden])').locator('tbody tr');
+  bookFrame(page).contentFrame().locator('tbody tr');
 
 export async function choosePeriod(page: Page, shown: string, usual: string) {
   await page.getByRole('button', {name: shown}).click();

@@ -13,7 +13,11 @@ import {readBooks} from '@/store/reports';
 import {seedOf} from '~/support/cases/caseBooks';
 import type {Kind} from './kind';
 
-type Given = Period & {accountId: string; month: string};
+type Given = Period & {
+  accountId: string;
+  subAccountId?: string | null;
+  month: string;
+};
 type Figures = Record<string, unknown>;
 
 /** Days compare as text, so one in another spelling would select another period. */
@@ -24,7 +28,7 @@ const givenSchema = z
 const REPORTS = new Map<string, (books: Books, given: Given) => Figures>(
   Object.entries({
     ledger(stored: Books, given: Given) {
-      const book = ledger(stored, given.accountId, given);
+      const book = ledger(stored, given, given);
       return {...book, balances: book.entries.map(entry => entry.balance)};
     },
     revenueAndExpense: (stored: Books, given: Given) => ({
@@ -51,16 +55,28 @@ export const books: Kind<{
 }> = async (file, check) => {
   const {today} = z.object({today: daySchema.optional()}).parse(file);
   const app = await startApp({seed: seedOf(file.books), today});
-  for (const {report, accountId, from, to, month, ...wanted} of file.expect) {
+  for (const {
+    report,
+    accountId,
+    subAccountId,
+    from,
+    to,
+    month,
+    ...wanted
+  } of file.expect) {
     const figuresOf = REPORTS.get(report);
     if (!figuresOf) {
       throw new Error(`unknown report "${report}"`);
     }
     givenSchema.parse({from, to, month});
     const figures = await app.dispatch(
-      readBooks(stored => figuresOf(stored, {accountId, from, to, month})),
+      readBooks(stored =>
+        figuresOf(stored, {accountId, subAccountId, from, to, month}),
+      ),
     );
-    const name = [report, accountId, from, to, month].filter(Boolean).join(' ');
+    const name = [report, accountId, subAccountId, from, to, month]
+      .filter(Boolean)
+      .join(' ');
     for (const [field, value] of Object.entries(wanted)) {
       check(`${name}: ${field}`, figures[field], value);
     }

@@ -10,7 +10,8 @@ import {
 } from '@/domain/calendar';
 import {fiscalPeriod, fiscalYearOf} from '@/domain/fiscalYear';
 import {problem} from '@/domain/problem';
-import {parseDate, typedDay} from '@/domain/typing/date';
+import {stepPeriod} from '@/domain/reports/period';
+import {parsePeriodEnd, parsePeriodStart, typedDay} from '@/domain/typing/date';
 import {useWords} from '@/i18n/useWords';
 import {Button, IconButton} from './Button';
 import {Chip, Chips} from './Chip';
@@ -45,9 +46,10 @@ function PeriodDialog({
   const [picks, setPicks] = useState(0);
   const [calendar, setCalendar] = useState<keyof Period | null>(null);
   const [tried, setTried] = useState(false);
+  const start = parsePeriodStart(typed.from, today);
   const read = {
-    from: parseDate(typed.from, today),
-    to: parseDate(typed.to, today),
+    from: start,
+    to: parsePeriodEnd(typed.to, start.value ?? today),
   };
   const [from, to] = [read.from.value, read.to.value];
   const backwards =
@@ -119,7 +121,7 @@ function PeriodDialog({
   );
 }
 
-/** Steps by fiscal year when it shows one, and otherwise by month; opens to any two days. */
+/** Steps by the length of the period that it shows, and opens to any two days. */
 export function PeriodPicker(props: Props): ReactElement {
   const {period, fiscalStartMonth, onChange} = props;
   const {t, language} = useWords();
@@ -127,21 +129,16 @@ export function PeriodPicker(props: Props): ReactElement {
   const month = monthOf(period.from);
   const year = fiscalYearOf(period.from, fiscalStartMonth);
   const isYear = same(period, fiscalPeriod(year, fiscalStartMonth));
-  const span = same(period, monthPeriod(month))
+  const isMonth = same(period, monthPeriod(month));
+  const span = isMonth
     ? formatMonth(month, language)
     : formatPeriod(period, language);
   return (
     <>
       <Stepper
         label={isYear ? t('common.fiscalYear', {year}) : span}
-        unit={isYear ? 'Year' : 'Month'}
-        onStep={by =>
-          onChange(
-            isYear
-              ? fiscalPeriod(year + by, fiscalStartMonth)
-              : monthPeriod(addMonths(month, by)),
-          )
-        }
+        unit={isYear ? 'Year' : isMonth ? 'Month' : 'Period'}
+        onStep={by => onChange(stepPeriod(period, by))}
         onOpen={() => setOpen(true)}
       />
       {open && <PeriodDialog {...props} onClose={() => setOpen(false)} />}

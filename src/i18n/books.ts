@@ -3,6 +3,9 @@ export const en = {
     cash: 'Cash book',
     pettyCash: 'Petty-cash book',
     bank: 'Bank book',
+    balances: 'Balances',
+    ledger: 'Ledger',
+    subLedger: 'Sub-account ledger',
     journalList: 'Journal list',
     journalBook: 'Journal book',
     revenueAndExpense: 'Revenue and expenses',
@@ -13,8 +16,20 @@ export const en = {
   moneyIn: 'In',
   moneyOut: 'Out',
   balance: 'Balance',
-  broughtForward: 'Brought forward',
-  closing: 'Closing balance',
+  broughtForward: {
+    day: 'Brought forward',
+    month: 'Brought forward',
+    year: 'Brought forward',
+  },
+  closing: {
+    day: 'Closing balance',
+    month: 'Closing balance',
+    year: 'Closing balance',
+  },
+  balanceOn: 'Balance on {{day}}',
+  noSubAccount: 'No sub-account',
+  balancesNote:
+    'Revenue and expense accounts add up from the first slip, with no year-end closing.',
   debitAccount: 'Debit account',
   creditAccount: 'Credit account',
   debitAmount: 'Debit amount',
@@ -25,7 +40,11 @@ export const en = {
   revenueTotal: 'Total revenue',
   expensesTotal: 'Total expenses',
   profit: 'Approximate profit',
-  reducedNote: '※ Reduced tax rate (8%)',
+  reducedNote: '※ Reduced tax rate',
+  noInvoiceNote:
+    '{{mark}} No qualified invoice. Under the transitional measure, {{share}}% of the tax is deductible.',
+  notDeductibleNote:
+    '{{mark}} No qualified invoice. The tax is not deductible.',
   approximateNote:
     'Approximate: tax-inclusive totals of the slips. Closing adjustments, such as stock and depreciation, count only if entered as slips.',
   inYen: 'Amounts in yen',
@@ -45,9 +64,13 @@ export const en = {
   sendPdf: 'Send PDF',
   making: 'Making the PDF',
   pdfSaved: 'PDF saved',
-  problem: {
-    tooLongToPrint:
-      'This has {{pages}} pages, and up to {{limit}} can be printed at once. Choose a shorter period, or save the PDF and print that',
+  opening: {
+    label: 'Opening balance',
+    hint: 'What you held, were owed and owed before your first slip. A change here moves every balance in the books.',
+    search: 'Search accounts',
+    owed: 'Enter what you owed, without a minus sign.',
+    besideSubAccounts: 'Only what belongs to none of its sub-accounts.',
+    addSubAccount: 'Add a sub-account',
   },
 };
 
@@ -56,6 +79,9 @@ export const ja: typeof en = {
     cash: '現金出納帳',
     pettyCash: '小口現金出納帳',
     bank: '預金出納帳',
+    balances: '残高一覧',
+    ledger: '総勘定元帳',
+    subLedger: '補助元帳',
     journalList: '仕訳一覧',
     journalBook: '仕訳帳',
     revenueAndExpense: '収支表',
@@ -66,8 +92,12 @@ export const ja: typeof en = {
   moneyIn: '入金',
   moneyOut: '出金',
   balance: '残高',
-  broughtForward: '繰越残高',
-  closing: '最終残高',
+  broughtForward: {day: '前日繰越', month: '前月繰越', year: '前期繰越'},
+  closing: {day: '翌日繰越', month: '次月繰越', year: '次期繰越'},
+  balanceOn: '{{day}}の残高',
+  noSubAccount: '補助科目なし',
+  balancesNote:
+    '収益と費用の科目は、年度で締めずに最初の伝票から累計した金額です。',
   debitAccount: '借方科目',
   creditAccount: '貸方科目',
   debitAmount: '借方金額',
@@ -78,7 +108,10 @@ export const ja: typeof en = {
   revenueTotal: '収益合計',
   expensesTotal: '費用合計',
   profit: '概算利益',
-  reducedNote: '※は軽減税率（8%）対象',
+  reducedNote: '※は軽減税率対象',
+  noInvoiceNote:
+    '{{mark}}は適格請求書のない仕入れ（経過措置により{{share}}%控除対象）',
+  notDeductibleNote: '{{mark}}は適格請求書のない仕入れ（控除対象外）',
   approximateNote:
     '入力済みの伝票を税込で集計した概算です。棚卸や減価償却などの決算整理は、伝票として入力した分だけを含みます。',
   inYen: '単位: 円',
@@ -98,8 +131,12 @@ export const ja: typeof en = {
   sendPdf: 'PDF送信',
   making: 'PDFを作成中',
   pdfSaved: 'PDFを保存しました',
-  problem: {
-    tooLongToPrint:
-      '{{pages}}ページあります。一度に印刷できるのは{{limit}}ページまでです。期間を短くするか、PDFを保存して印刷してください',
+  opening: {
+    label: '開始残高',
+    hint: '最初の伝票より前の、資産と負債の残高です。ここを変えると、帳簿の残高がすべて変わります。',
+    search: '科目を検索',
+    owed: '負債の残高は、マイナスを付けずに入力してください。',
+    besideSubAccounts: 'どの補助科目にも属さない分だけを入力してください。',
+    addSubAccount: '補助科目を追加',
   },
 };

@@ -18,7 +18,9 @@ export const en = {
   cashNote:
     'Cash spending includes petty cash, and leaves out money moved between the two.',
   expenseNote:
-    'Expenses are net of refunds. An account at or below zero is left out.',
+    'Expenses are net of refunds. Stock-taking, and any account at or below zero, is left out.',
+  tieNote:
+    'This total {{total}} + stock-taking {{stockTaking}} + accounts below zero {{belowZero}} = {{expenses}}, the total expenses under Revenue and expenses.',
   picture: '{{title}}, {{period}}. The values are in the table that follows.',
   empty: {
     daily:
@@ -48,7 +50,10 @@ export const ja: typeof en = {
   other: 'その他',
   salesNote: '売上は返品・値引を差し引く前の金額です。',
   cashNote: '現金支出は小口現金を含み、現金と小口現金の間の移動は含みません。',
-  expenseNote: '費用は返金を差し引いた金額です。0円以下の科目は含みません。',
+  expenseNote:
+    '費用は返金を差し引いた金額です。期首・期末の商品棚卸高と、0円以下の科目は含みません。',
+  tieNote:
+    'この合計 {{total}} ＋ 棚卸高の差額 {{stockTaking}} ＋ マイナスの科目 {{belowZero}} ＝ 収支表の費用合計 {{expenses}}',
   picture: '{{title}}、{{period}}。金額は下の表にあります。',
   empty: {
     daily:

@@ -1,6 +1,7 @@
 import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '@/screens/auth/SignInScreen';
+import {LedgerScreen} from '@/screens/books/LedgerScreen';
 import {ReportPreviewScreen} from '@/screens/books/ReportPreviewScreen';
 import {BackupScreen} from '@/screens/backup/BackupScreen';
 import {ConsoleScreen} from '@/screens/console/ConsoleScreen';
@@ -45,6 +46,7 @@ export const RootStack = createNativeStackNavigator({
         Receipt: ReceiptScreen,
         Send: SendScreen,
 
+        Ledger: LedgerScreen,
         ReportPreview: ReportPreviewScreen,
 
         Settings: SettingsScreen,

@@ -8,6 +8,9 @@ import {printer} from '@/services/device/printer';
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  DocumentDirectoryPath: '/Documents',
+}));
 jest.mock('react-native-print', () => ({print: jest.fn()}));
 jest.mock('react-native-keychain', () => {
   const entries = new Map();
@@ -51,18 +54,17 @@ test('a network counts as connected until it is known not to be', () => {
   expect(heard).toEqual([true, false, true]);
 });
 
-test('a portrait job says so, since iOS remembers the last orientation', async () => {
-  await printer.print({html: '<p>帳簿</p>', title: '現金出納帳'});
+test('a PDF is printed by its plain path, the only form that both platforms read', async () => {
+  await printer.print({path: 'tmp/帳簿.pdf', title: '現金出納帳'});
   expect(RNPrint.print).toHaveBeenLastCalledWith({
-    html: '<p>帳簿</p>',
+    filePath: '/Documents/files/tmp/帳簿.pdf',
     jobName: '現金出納帳',
-    isLandscape: false,
   });
 });
 
 test('a failed print is a refusal that the user can read', async () => {
   RNPrint.print.mockRejectedValueOnce(new Error('No printer'));
-  await expect(printer.print({html: '', title: ''})).rejects.toMatchObject({
+  await expect(printer.print({path: '', title: ''})).rejects.toMatchObject({
     code: 'device.cannotPrint',
   });
 });

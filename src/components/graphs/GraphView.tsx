@@ -37,16 +37,16 @@ function draw(shape: Shape, key: number): ReactElement {
 }
 
 interface Props {
-  chart: Graph;
+  graph: Graph;
   label: string;
   height: number;
 }
 
 /** As wide as its parent. To a screen reader it is one picture, so give the values beside it. */
-export const GraphView = memo(function Picture({chart, label, height}: Props) {
+export const GraphView = memo(function Picture({graph, label, height}: Props) {
   const {colors} = useTheme();
   const [width, setWidth] = useState(0);
-  const size = chart.kind === 'pie' ? 14 : width < 500 ? 11 : 12;
+  const size = graph.kind === 'pie' ? 14 : width < 500 ? 11 : 12;
   return (
     <View
       accessible
@@ -57,7 +57,7 @@ export const GraphView = memo(function Picture({chart, label, height}: Props) {
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
       {width > 0 && (
         <Svg width="100%" height={height}>
-          {graphShapes(chart, {x: 0, y: 0, width, height}, size, colors).map(
+          {graphShapes(graph, {x: 0, y: 0, width, height}, size, colors).map(
             draw,
           )}
         </Svg>

@@ -1,14 +1,22 @@
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {WebView} from 'react-native-webview';
-import type {HtmlViewProps} from './types';
+import {rowScript, type HtmlViewProps} from './HtmlViewRows';
 
-export function HtmlView({html, title}: HtmlViewProps) {
+export function HtmlView({
+  html,
+  title,
+  currentTop,
+  onRowPress,
+}: HtmlViewProps): ReactElement {
   return (
     <WebView
       source={{html}}
       style={styles.clear}
       accessibilityLabel={title}
-      javaScriptEnabled={false}
+      // A page's policy does not bind what its host puts in.
+      injectedJavaScript={rowScript(currentTop)}
+      onMessage={({nativeEvent}) => onRowPress(JSON.parse(nativeEvent.data))}
       // An address outside this list would be handed to the browser, not refused.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({url}) => url === 'about:blank'}

@@ -1,5 +1,12 @@
 import {slipsOf, storedMonthsIn, type Books} from '../books';
-import {monthPeriod, within, type Month, type Period} from '../calendar';
+import {
+  dayIn,
+  monthEnd,
+  monthOf,
+  within,
+  type Month,
+  type Period,
+} from '../calendar';
 import type {Account} from '../chart/account';
 import {sum} from '../money';
 import {summarise, type MonthSummary} from '../summary';
@@ -15,13 +22,17 @@ export const sumOf = (rows: readonly AccountAmount[]): number =>
 
 /** Only a month that the period cuts has to be in memory. */
 function summaryOf(books: Books, month: Month, period: Period): MonthSummary {
-  const {from, to} = monthPeriod(month);
-  return within(from, period) && within(to, period)
+  const inner = month > monthOf(period.from) && month < monthOf(period.to);
+  return inner ||
+    (within(dayIn(month, 1), period) && within(monthEnd(month), period))
     ? books.summaries[month]
     : summarise(
         slipsOf(books, month).filter(slip => within(slip.date, period)),
       );
 }
+
+export const summariesIn = (books: Books, period: Period): MonthSummary[] =>
+  storedMonthsIn(books, period).map(month => summaryOf(books, month, period));
 
 /** Credits less debits for revenue, the reverse for expenses. By code, without accounts that net to nothing. */
 export function netAmounts(
@@ -29,9 +40,7 @@ export function netAmounts(
   category: 'revenue' | 'expense',
   period: Period,
 ): AccountAmount[] {
-  const summaries = storedMonthsIn(books, period).map(month =>
-    summaryOf(books, month, period),
-  );
+  const summaries = summariesIn(books, period);
   const sign = category === 'expense' ? 1 : -1;
   return books.accounts
     .filter(account => account.category === category)

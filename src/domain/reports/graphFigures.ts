@@ -1,6 +1,7 @@
 import {totalsByDay} from '../balances';
 import type {Books} from '../books';
 import {addMonths, type Month, type Period} from '../calendar';
+import {defaultAccountId} from '../chart/defaultChart';
 import {sum} from '../money';
 import {netAmounts, sumOf, type AccountAmount} from './accountTotals';
 
@@ -31,16 +32,32 @@ export function monthlySales(
   });
 }
 
-/** Net amounts above zero, largest first, ties by account code. */
+/** Opening and closing stock move a cost between years, and are no spending. */
+const STOCK_TAKING = ['611', '613'].map(defaultAccountId);
+
+/** Its four parts add up to the expenses of the revenue-and-expense table. */
+export interface ExpenseComposition {
+  /** Net amounts above zero, largest first, ties by account code. */
+  top: AccountAmount[];
+  other: number;
+  /** What the pie leaves out. */
+  stockTaking: number;
+  belowZero: number;
+}
+
 export function expenseComposition(
   books: Books,
   period: Period,
-): {top: AccountAmount[]; other: number} {
-  const ranked = netAmounts(books, 'expense', period)
+): ExpenseComposition {
+  const all = netAmounts(books, 'expense', period);
+  const spending = all.filter(row => !STOCK_TAKING.includes(row.account.id));
+  const ranked = spending
     .filter(row => row.amount > 0)
     .sort((a, b) => b.amount - a.amount);
   return {
     top: ranked.slice(0, PIE_ACCOUNTS),
     other: sumOf(ranked.slice(PIE_ACCOUNTS)),
+    stockTaking: sumOf(all) - sumOf(spending),
+    belowZero: sumOf(spending) - sumOf(ranked),
   };
 }

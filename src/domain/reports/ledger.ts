@@ -1,55 +1,66 @@
-import {broughtForward} from '../balances';
-import type {Books} from '../books';
-import type {Period} from '../calendar';
+import {balanceAfter} from '../balances';
+import {slipsIn, type Books} from '../books';
+import {addDays, type Period} from '../calendar';
 import type {Account, Chart} from '../chart/account';
-import {journal, type JournalEntry} from './journal';
+import {subAccountBalance, type LedgerSubject} from './balanceList';
+import type {JournalEntry} from './journal';
 
 const LEDGER_ROLES = ['cash', 'pettyCash', 'bank'] as const;
 export type LedgerRole = (typeof LEDGER_ROLES)[number];
 
-export const isLedger = (kind: string): kind is LedgerRole =>
-  LEDGER_ROLES.some(role => role === kind);
+export const isLedgerRole = (role: string): role is LedgerRole =>
+  LEDGER_ROLES.some(each => each === role);
 
-/** A line between two sub-accounts of the account is both in and out. */
+/** A line between two sub-accounts is both a debit and a credit of their account. */
 export interface LedgerEntry extends JournalEntry {
-  moneyIn: number;
-  moneyOut: number;
+  debit: number;
+  credit: number;
   balance: number;
 }
 
+/** Its balances are debits less credits, whatever the account. */
 export interface Ledger {
   broughtForward: number;
   entries: LedgerEntry[];
-  moneyIn: number;
-  moneyOut: number;
+  debits: number;
+  credits: number;
   closing: number;
 }
 
 export function ledger(
   books: Books,
-  accountId: string,
+  {accountId, subAccountId}: LedgerSubject,
   period: Period,
 ): Ledger {
-  const lines = journal(books, period);
-  const start = broughtForward(books, accountId, period.from);
-  const book: Ledger = {
-    broughtForward: start,
-    entries: [],
-    moneyIn: 0,
-    moneyOut: 0,
-    closing: start,
-  };
-  for (const {slip, line} of lines) {
-    const moneyIn = line.debitAccountId === accountId ? line.amount : 0;
-    const moneyOut = line.creditAccountId === accountId ? line.amount : 0;
-    if (moneyIn || moneyOut) {
-      book.moneyIn += moneyIn;
-      book.moneyOut += moneyOut;
-      book.closing += moneyIn - moneyOut;
-      book.entries.push({slip, line, moneyIn, moneyOut, balance: book.closing});
+  const slips = slipsIn(books, period);
+  const whole = subAccountId === undefined;
+  const eve = addDays(period.from, -1);
+  const broughtForward = whole
+    ? balanceAfter(books, accountId, eve)
+    : subAccountBalance(books, accountId, subAccountId, eve);
+  const entries: LedgerEntry[] = [];
+  let debits = 0;
+  let credits = 0;
+  for (const slip of slips) {
+    for (const line of slip.lines) {
+      const debited =
+        line.debitAccountId === accountId &&
+        (whole || line.debitSubId === subAccountId);
+      const credited =
+        line.creditAccountId === accountId &&
+        (whole || line.creditSubId === subAccountId);
+      if (debited || credited) {
+        const debit = debited ? line.amount : 0;
+        const credit = credited ? line.amount : 0;
+        debits += debit;
+        credits += credit;
+        const balance = broughtForward + debits - credits;
+        entries.push({slip, line, debit, credit, balance});
+      }
     }
   }
-  return book;
+  const closing = broughtForward + debits - credits;
+  return {broughtForward, entries, debits, credits, closing};
 }
 
 /** The accounts that this kind of book can show. A hidden one keeps its book, and comes last. */

@@ -1,10 +1,13 @@
 import type {Period} from '../calendar';
+import type {LedgerSubject} from './balanceList';
+import type {JournalEntry} from './journal';
 import type {LedgerRole} from './ledger';
 
 export const BOOK_KINDS = [
   'cash',
   'pettyCash',
   'bank',
+  'balances',
   'journalList',
   'journalBook',
   'revenueAndExpense',
@@ -20,7 +23,7 @@ export type GraphKind = (typeof GRAPH_KINDS)[number];
 
 /** What the user asked to see. */
 export type ReportRequest = {period: Period} & (
-  | {kind: LedgerRole; accountId: string}
+  | ({kind: 'ledger'} & LedgerSubject)
   | {kind: Exclude<BookKind, LedgerRole> | GraphKind}
 );
 
@@ -42,11 +45,16 @@ export interface Row {
   series?: number;
 }
 
+/** What a row of a book stands for, and a tap on it opens. */
+export type RowSource = JournalEntry | LedgerSubject;
+
 /** Rows are worded when they are asked for, so a year costs no more to show than its first page. */
 export interface Table {
   columns: Column[];
   length: number;
   row(index: number): Row;
+  /** Nothing for a heading or a total. */
+  sourceOf?(index: number): RowSource | undefined;
 }
 
 export const tableOf = (columns: Column[], rows: readonly Row[]): Table => ({
@@ -81,7 +89,7 @@ export interface Content {
   table: Table;
   /** The figures that a reader looks for first. */
   headline?: {label: string; value: string}[];
-  chart?: Graph;
+  graph?: Graph;
   notes: string[];
   /** Nothing happened in the period. */
   empty: boolean;

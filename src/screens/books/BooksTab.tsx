@@ -1,73 +1,93 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {useLayoutEffect, useMemo, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '@/components/Button';
 import {ChoiceChips} from '@/components/Chip';
 import {EmptyState} from '@/components/EmptyState';
-import {Column, ListCard} from '@/components/layout';
-import {PeriodPicker} from '@/components/PeriodPicker';
 import {Screen} from '@/components/Screen';
 import {TopTabs} from '@/components/TopTabs';
 import {monthOf, monthPeriod, type Period} from '@/domain/calendar';
 import {accountName} from '@/domain/chart/account';
-import {isLedger, ledgerAccounts} from '@/domain/reports/ledger';
+import {isLedgerRole, ledgerAccounts} from '@/domain/reports/ledger';
 import {
   BOOK_KINDS,
   type BookKind,
   type ReportRequest,
 } from '@/domain/reports/report';
 import {useWords} from '@/i18n/useWords';
-import {useBooksPart, useChart, useToday} from '@/store/hooks';
+import {useChart, useToday} from '@/store/hooks';
+import {BookCard} from './BookCard';
+import {BookMenu} from './BookMenu';
+import {BookPeriod} from './BookPeriod';
 import {BookView} from './BookView';
 import {ReportBar} from './ReportBar';
+import {useShortWindow} from './useShortWindow';
 
 export function BooksTab(): ReactElement {
   const {t, language} = useWords();
   const navigation = useNavigation();
-  const today = useToday();
   const chart = useChart();
-  const {fiscalStartMonth} = useBooksPart('business');
+  const short = useShortWindow();
+  const {top} = useSafeAreaInsets();
   const [kind, setKind] = useState<BookKind>('cash');
   const [chosenPeriod, setPeriod] = useState<Period>();
-  const [chosenIds, setChosenIds] = useState<Record<string, string>>({});
+  const [chosenIds, setChosenIds] = useState<Partial<Record<BookKind, string>>>(
+    {},
+  );
+  useLayoutEffect(
+    () => navigation.setOptions({headerShown: !short}),
+    [navigation, short],
+  );
 
   // Until a period is chosen it follows the calendar.
-  const month = monthOf(today);
+  const month = monthOf(useToday());
   const period = useMemo(
     () => chosenPeriod ?? monthPeriod(month),
     [chosenPeriod, month],
   );
-  const accounts = isLedger(kind) ? ledgerAccounts(chart, kind) : [];
+  const accounts = isLedgerRole(kind) ? ledgerAccounts(chart, kind) : [];
   const account =
     accounts.find(({id}) => id === chosenIds[kind]) ?? accounts[0];
   const accountId: string | undefined = account?.id;
-  const choice = useMemo((): ReportRequest | null => {
-    if (!isLedger(kind)) {
+  const request = useMemo((): ReportRequest | null => {
+    if (!isLedgerRole(kind)) {
       return {kind, period};
     }
-    return accountId ? {kind, period, accountId} : null;
+    return accountId ? {kind: 'ledger', period, accountId} : null;
   }, [kind, period, accountId]);
+
+  function show(book: BookKind, id = chosenIds[book]) {
+    setKind(book);
+    setChosenIds({...chosenIds, [book]: id});
+  }
 
   return (
     <Screen within="tab">
-      <TopTabs<BookKind>
-        tabs={BOOK_KINDS.map(value => ({
-          value,
-          label: t(`books.title.${value}`),
-        }))}
-        value={kind}
-        onChange={setKind}
-      />
-      <ReportBar choice={choice}>
-        <PeriodPicker
-          period={period}
-          today={today}
-          fiscalStartMonth={fiscalStartMonth}
-          onChange={setPeriod}
+      {short ? (
+        <View style={{height: top}} />
+      ) : (
+        <TopTabs<BookKind>
+          tabs={BOOK_KINDS.map(value => ({
+            value,
+            label: t(`books.title.${value}`),
+          }))}
+          value={kind}
+          onChange={book => show(book)}
         />
+      )}
+      <ReportBar request={request}>
+        {short && (
+          <BookMenu
+            kind={kind}
+            account={accounts.length > 1 ? account : undefined}
+            onChange={show}
+          />
+        )}
+        <BookPeriod period={period} onChange={setPeriod} />
       </ReportBar>
-      <Column grow gap={6} style={styles.page}>
-        {accounts.length > 1 && (
+      {accounts.length > 1 && !short && (
+        <View style={styles.accounts}>
           <ChoiceChips
             scroll
             hideLabel
@@ -80,27 +100,26 @@ export function BooksTab(): ReactElement {
               };
             })}
             value={accountId}
-            onChange={id => setChosenIds({...chosenIds, [kind]: id})}
+            onChange={id => show(kind, id)}
           />
+        </View>
+      )}
+      <BookCard>
+        {request ? (
+          <BookView request={request} />
+        ) : (
+          <EmptyState icon="book-open-variant" text={t('books.noAccount')}>
+            <Button
+              title={t('common.settings')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </EmptyState>
         )}
-        <ListCard style={styles.card}>
-          {choice ? (
-            <BookView choice={choice} />
-          ) : (
-            <EmptyState icon="book-open-variant" text={t('books.noAccount')}>
-              <Button
-                title={t('common.settings')}
-                onPress={() => navigation.navigate('Settings')}
-              />
-            </EmptyState>
-          )}
-        </ListCard>
-      </Column>
+      </BookCard>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  page: {paddingHorizontal: 8, paddingBottom: 8},
-  card: {flex: 1},
+  accounts: {paddingHorizontal: 8, paddingBottom: 6},
 });

@@ -6,9 +6,9 @@ import {themedStyles, useLayout} from '@/theme/styles';
 
 /** A book's main figures, in view wherever it is scrolled to. The last is the one that matters most. */
 export function Headline({
-  figures = [],
+  figures,
 }: {
-  figures: Report['headline'];
+  figures: NonNullable<Report['headline']>;
 }): ReactElement {
   const styles = useStyles();
   const phone = useLayout() === 'phone';

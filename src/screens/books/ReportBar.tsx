@@ -1,34 +1,39 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '@/components/Button';
 import {Row} from '@/components/layout';
 import type {ReportRequest} from '@/domain/reports/report';
 import {useWords} from '@/i18n/useWords';
+import {useShortWindow} from './useShortWindow';
 
 interface Props {
   /** Null when there is nothing to put on paper. */
-  choice: ReportRequest | null;
-  /** The control that sets the period. */
+  request: ReportRequest | null;
+  /** The controls that say what is shown. */
   children: ReactNode;
 }
 
-export function ReportBar({choice, children}: Props): ReactElement {
+export function ReportBar({request, children}: Props): ReactElement {
   const {t} = useWords();
   const navigation = useNavigation();
+  const short = useShortWindow();
   return (
-    <Row justify="space-between" pad={8}>
+    <Row justify="space-between" pad={short ? 2 : 8} style={styles.bar}>
       {children}
       <Row>
         <Button
           kind="outline"
           icon="share-variant"
           title={t('books.share')}
-          disabled={!choice}
+          disabled={!request}
           onPress={() =>
-            choice && navigation.navigate('ReportPreview', {choice})
+            request && navigation.navigate('ReportPreview', {request})
           }
         />
       </Row>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({bar: {paddingHorizontal: 8}});

@@ -74,10 +74,10 @@ function Ready({paper}: {paper: Paper}): ReactElement {
 /** Share: the pages as they will come out, with Print and Save PDF. */
 export function ReportPreviewScreen({
   route,
-}: StaticScreenProps<{choice: ReportRequest}>): ReactElement {
+}: StaticScreenProps<{request: ReportRequest}>): ReactElement {
   const {t} = useWords();
   const navigation = useNavigation();
-  const {paper, done, problem, retry} = usePaper(route.params.choice);
+  const {paper, done, problem, retry} = usePaper(route.params.request);
   useHeader(t('books.preview'));
   if (paper) {
     return <Ready paper={paper} />;

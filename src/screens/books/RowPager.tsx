@@ -7,9 +7,8 @@ import {useWords} from '@/i18n/useWords';
 import {ROWS_ON_SCREEN} from '@/services/reports/screenHtml';
 import {themedStyles} from '@/theme/styles';
 
-/** Where the last stretch of a book with this many rows starts. */
-export const lastStart = (total: number): number =>
-  Math.floor((total - 1) / ROWS_ON_SCREEN) * ROWS_ON_SCREEN;
+/** Where the stretch that holds this row starts. */
+export const startOf = (row: number): number => row - (row % ROWS_ON_SCREEN);
 
 interface Props {
   from: number;
@@ -20,9 +19,10 @@ interface Props {
 export function RowPager({from, total, onChange}: Props): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
-  const last = lastStart(total);
+  const last = startOf(total - 1);
   const leadingTo = (to: number) => ({
     disabled: to === from || to < 0 || to > last,
+    repeatable: true,
     onPress: () => onChange(to),
   });
   return (

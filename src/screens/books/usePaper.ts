@@ -15,7 +15,7 @@ interface Making {
 }
 
 /** Makes the PDF once, from the books as they are now. Leaving stops the work and removes the file. */
-export function usePaper(choice: ReportRequest): Making & {retry(): void} {
+export function usePaper(request: ReportRequest): Making & {retry(): void} {
   const words = useWords();
   const dispatch = useAppDispatch();
   const {device} = useServices();
@@ -28,7 +28,7 @@ export function usePaper(choice: ReportRequest): Making & {retry(): void} {
     const show = (state: Making) => signal.aborted || setMaking(state);
     show({done: 0});
     const made = dispatch(
-      readBooks(books => buildReport(books, choice, words)),
+      readBooks(books => buildReport(books, request, words)),
     ).then(report =>
       makePaper(device, report, {signal, onProgress: done => show({done})}),
     );
@@ -41,7 +41,7 @@ export function usePaper(choice: ReportRequest): Making & {retry(): void} {
       // A file that stays is cleared with the other scratch files at the next start.
       made.then(paper => paper.discard()).catch(() => {});
     };
-  }, [attempt, choice, device, dispatch, words]);
+  }, [attempt, request, device, dispatch, words]);
 
   return {...making, retry: () => setAttempt(attempt + 1)};
 }

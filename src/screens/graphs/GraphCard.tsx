@@ -11,18 +11,18 @@ import {useLayout} from '@/theme/styles';
 import {useReport} from '../books/useReport';
 
 export function GraphCard({
-  choice,
+  request,
 }: {
-  choice: ReportRequest & {kind: GraphKind};
+  request: ReportRequest & {kind: GraphKind};
 }): ReactElement {
   const {t} = useWords();
   const layout = useLayout();
-  const {report, problem, retry} = useReport(choice);
-  if (!report?.chart) {
+  const {report, problem, retry} = useReport(request);
+  if (!report?.graph) {
     return <Pending problem={problem} retry={retry} />;
   }
-  const {chart, title, period} = report;
-  const beside = chart.kind === 'pie' && layout === 'landscape';
+  const {graph, title, period} = report;
+  const beside = graph.kind === 'pie' && layout === 'landscape';
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
       <Card style={layout === 'phone' && styles.narrow}>
@@ -35,13 +35,13 @@ export function GraphCard({
         {report.empty ? (
           <EmptyState
             icon="chart-bar"
-            text={t(`graphs.empty.${choice.kind}`)}
+            text={t(`graphs.empty.${request.kind}`)}
           />
         ) : (
           <Column gap={16} style={beside && styles.beside}>
             <View style={beside && styles.half}>
               <GraphView
-                chart={chart}
+                graph={graph}
                 label={t('graphs.picture', {title, period})}
                 height={layout === 'phone' ? 300 : 400}
               />

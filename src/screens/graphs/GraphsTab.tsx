@@ -1,6 +1,5 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {MonthStepper, Stepper} from '@/components/MonthStepper';
-import {PeriodPicker} from '@/components/PeriodPicker';
 import {Screen} from '@/components/Screen';
 import {TopTabs} from '@/components/TopTabs';
 import {monthOf, monthPeriod, type Period} from '@/domain/calendar';
@@ -8,6 +7,7 @@ import {fiscalPeriod, fiscalYearOf} from '@/domain/fiscalYear';
 import {GRAPH_KINDS, type GraphKind} from '@/domain/reports/report';
 import {useWords} from '@/i18n/useWords';
 import {useBooksPart, useToday} from '@/store/hooks';
+import {BookPeriod} from '../books/BookPeriod';
 import {ReportBar} from '../books/ReportBar';
 import {GraphCard} from './GraphCard';
 
@@ -25,7 +25,7 @@ export function GraphsTab(): ReactElement {
     (kind === 'monthlySales'
       ? fiscalPeriod(fiscalYearOf(today, fiscalStartMonth), fiscalStartMonth)
       : monthPeriod(monthOf(today)));
-  const choice = useMemo(() => ({kind, period: {from, to}}), [kind, from, to]);
+  const request = useMemo(() => ({kind, period: {from, to}}), [kind, from, to]);
   const year = fiscalYearOf(from, fiscalStartMonth);
 
   return (
@@ -38,7 +38,7 @@ export function GraphsTab(): ReactElement {
         value={kind}
         onChange={setKind}
       />
-      <ReportBar choice={choice}>
+      <ReportBar request={request}>
         {kind === 'daily' ? (
           <MonthStepper
             month={monthOf(from)}
@@ -51,15 +51,10 @@ export function GraphsTab(): ReactElement {
             onStep={by => choose(fiscalPeriod(year + by, fiscalStartMonth))}
           />
         ) : (
-          <PeriodPicker
-            period={choice.period}
-            today={today}
-            fiscalStartMonth={fiscalStartMonth}
-            onChange={choose}
-          />
+          <BookPeriod period={request.period} onChange={choose} />
         )}
       </ReportBar>
-      <GraphCard key={kind} choice={choice} />
+      <GraphCard key={kind} request={request} />
     </Screen>
   );
 }

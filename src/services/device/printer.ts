@@ -1,12 +1,13 @@
 import RNPrint from 'react-native-print';
 import {detailOf, Refusal} from '@/domain/problem';
+import {absolute} from './disk';
 import type {Printer} from './types';
 
 export const printer: Printer = {
-  async print({html, title, landscape = false}) {
+  async print({path, title}) {
     try {
-      // iOS keeps the last job's orientation unless it is always given.
-      await RNPrint.print({html, jobName: title, isLandscape: landscape});
+      // A plain path: Android would fetch a file URI over HTTP, and iOS would not find it.
+      await RNPrint.print({filePath: absolute(path), jobName: title});
     } catch (error) {
       throw new Refusal('device.cannotPrint', {detail: detailOf(error)});
     }

@@ -90,9 +90,9 @@ export interface Images {
 }
 
 export interface PrintJob {
-  html: string;
+  /** Of a PDF file with upright pages. */
+  path: string;
   title: string;
-  landscape?: boolean;
 }
 
 export interface Printer {

@@ -1,6 +1,7 @@
 import type {Books} from '@/domain/books';
 import {formatPeriod} from '@/domain/calendar';
 import type {ReportRequest, Content, Report} from '@/domain/reports/report';
+import {balancesContent} from './balancesContent';
 import type {Translator} from './entryWords';
 import {compositionContent, dailyContent, monthlyContent} from './graphContent';
 import {journalContent} from './journalContent';
@@ -9,38 +10,38 @@ import {revenueContent} from './revenueContent';
 
 function reportContent(
   books: Books,
-  choice: ReportRequest,
-  wording: Translator,
+  request: ReportRequest,
+  translator: Translator,
 ): Content {
-  const {kind, period} = choice;
+  const {kind, period} = request;
   switch (kind) {
-    case 'cash':
-    case 'pettyCash':
-    case 'bank':
-      return ledgerContent(books, choice, wording);
+    case 'balances':
+      return balancesContent(books, period, translator);
+    case 'ledger':
+      return ledgerContent(books, request, translator);
     case 'journalList':
     case 'journalBook':
-      return journalContent(books, {kind, period}, wording);
+      return journalContent(books, {kind, period}, translator);
     case 'revenueAndExpense':
-      return revenueContent(books, period, wording);
+      return revenueContent(books, period, translator);
     case 'daily':
-      return dailyContent(books, period, wording);
+      return dailyContent(books, period, translator);
     case 'monthlySales':
-      return monthlyContent(books, period, wording);
+      return monthlyContent(books, period, translator);
     case 'expenseComposition':
-      return compositionContent(books, period, wording);
+      return compositionContent(books, period, translator);
   }
 }
 
 /** Throws `MonthsNotLoaded` for months that it needs and that are still on disk. */
 export const buildReport = (
   books: Books,
-  choice: ReportRequest,
-  wording: Translator,
+  request: ReportRequest,
+  translator: Translator,
 ): Report => ({
-  ...reportContent(books, choice, wording),
+  ...reportContent(books, request, translator),
   business: books.business.name,
-  period: formatPeriod(choice.period, wording.language),
-  unit: wording.t('books.inYen'),
-  language: wording.language,
+  period: formatPeriod(request.period, translator.language),
+  unit: translator.t('books.inYen'),
+  language: translator.language,
 });

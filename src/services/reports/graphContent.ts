@@ -25,11 +25,11 @@ function bars(
   names: string[],
   {labels, series}: Omit<BarGraph, 'kind'>,
   {t}: Translator,
-): Pick<Content, 'chart' | 'table' | 'empty'> {
+): Pick<Content, 'graph' | 'table' | 'empty'> {
   const totals = series.map(each => sum(each.values));
   const width = 100 / (series.length + 1);
   return {
-    chart: {kind: 'bars', labels, series},
+    graph: {kind: 'bars', labels, series},
     table: tableOf(
       [
         {label: head, width},
@@ -49,9 +49,9 @@ function bars(
 export function dailyContent(
   books: Books,
   period: Period,
-  wording: Translator,
+  translator: Translator,
 ): Content {
-  const {t, language} = wording;
+  const {t, language} = translator;
   const month = monthOf(period.from);
   const {sales, cashSpending} = daily(books, month);
   const names = sales
@@ -59,7 +59,7 @@ export function dailyContent(
     .map(
       day => `${formatShortDay(day, language)} (${weekdayOf(day, language)})`,
     );
-  const chart = {
+  const graph = {
     labels: sales.map((_, index) => String(index + 1)),
     series: [
       {name: t('graphs.sales'), values: sales},
@@ -68,7 +68,7 @@ export function dailyContent(
   };
   return {
     title: t('graphs.title.daily'),
-    ...bars(t('slip.date'), names, chart, wording),
+    ...bars(t('slip.date'), names, graph, translator),
     notes: [t('graphs.salesNote'), t('graphs.cashNote')],
   };
 }
@@ -76,18 +76,18 @@ export function dailyContent(
 export function monthlyContent(
   books: Books,
   period: Period,
-  wording: Translator,
+  translator: Translator,
 ): Content {
-  const {t, language} = wording;
+  const {t, language} = translator;
   const months = monthlySales(books, monthOf(period.from));
   const names = months.map(({month}) => formatMonth(month, language));
-  const chart = {
+  const graph = {
     labels: months.map(({month}) => monthName(monthNumberOf(month), language)),
     series: [{name: t('graphs.sales'), values: months.map(each => each.sales)}],
   };
   return {
     title: t('graphs.title.monthlySales'),
-    ...bars(t('graphs.month'), names, chart, wording),
+    ...bars(t('graphs.month'), names, graph, translator),
     notes: [t('graphs.salesNote')],
   };
 }
@@ -97,7 +97,10 @@ export function compositionContent(
   period: Period,
   {t, language}: Translator,
 ): Content {
-  const {top, other} = expenseComposition(books, period);
+  const {top, other, stockTaking, belowZero} = expenseComposition(
+    books,
+    period,
+  );
   const slices = top.map(({account, amount}) => ({
     name: accountName(account, language),
     amount,
@@ -109,7 +112,7 @@ export function compositionContent(
   const total = sum(values);
   return {
     title: t('graphs.title.expenseComposition'),
-    chart: {kind: 'pie', values, centre: [t('slip.total'), yen(total)]},
+    graph: {kind: 'pie', values, centre: [t('slip.total'), yen(total)]},
     table: tableOf(
       [
         {label: t('slip.account'), width: 47},
@@ -128,7 +131,15 @@ export function compositionContent(
         {cells: [t('slip.total'), grouped(total), ''], strong: true},
       ],
     ),
-    notes: [t('graphs.expenseNote')],
+    notes: [
+      t('graphs.expenseNote'),
+      t('graphs.tieNote', {
+        total: yen(total),
+        stockTaking: yen(stockTaking),
+        belowZero: yen(belowZero),
+        expenses: yen(total + stockTaking + belowZero),
+      }),
+    ],
     empty: total === 0,
   };
 }

@@ -3,7 +3,7 @@ import type {Period} from '@/domain/calendar';
 import {grouped, sum, yen} from '@/domain/money';
 import {journal, type JournalEntry} from '@/domain/reports/journal';
 import type {Column, Content} from '@/domain/reports/report';
-import {includedTax, TAX_CATEGORIES} from '@/domain/tax';
+import {TAX_CATEGORIES, taxByLine} from '@/domain/tax';
 import {entryWords, type Translator} from './entryWords';
 
 interface JournalColumn extends Column {
@@ -16,11 +16,11 @@ interface JournalColumn extends Column {
 export function journalContent(
   books: Books,
   {kind, period}: {kind: 'journalList' | 'journalBook'; period: Period},
-  wording: Translator,
+  translator: Translator,
 ): Content {
-  const {t} = wording;
+  const {t} = translator;
   const entries = journal(books, period);
-  const words = entryWords(books, wording);
+  const words = entryWords(books, translator);
   const total = sum(entries.map(entry => entry.line.amount));
   const slips = entries.filter(({slip, line}) => line === slip.lines[0]).length;
   const taxes = new Map(
@@ -87,8 +87,8 @@ export function journalContent(
             width: 9.5,
             phoneSpan: 4,
             figures: true,
-            cell: ({line}) =>
-              grouped(includedTax(line.amount, line.taxCategory)),
+            cell: ({slip: {lines}, line}) =>
+              grouped(taxByLine(lines)[lines.indexOf(line)]),
           },
           amount(t('slip.amount')),
         ];
@@ -106,6 +106,7 @@ export function journalContent(
         index < entries.length
           ? {cells: columns.map(column => column.cell(entries[index]))}
           : {cells: columns.map(column => column.total ?? ''), strong: true},
+      sourceOf: index => entries[index],
     },
     notes: words.notes(entries),
     empty: entries.length === 0,

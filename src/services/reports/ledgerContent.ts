@@ -1,8 +1,16 @@
 import type {Books} from '@/domain/books';
-import type {Period} from '@/domain/calendar';
-import {postingName} from '@/domain/chart/account';
+import {
+  addDays,
+  dayNumberOf,
+  monthNumberOf,
+  type Day,
+  type Period,
+} from '@/domain/calendar';
+import {findAccount, postingName, type Chart} from '@/domain/chart/account';
 import {grouped, yen} from '@/domain/money';
-import {ledger, type LedgerRole} from '@/domain/reports/ledger';
+import {usualSign, type LedgerSubject} from '@/domain/reports/balanceList';
+import {isLedgerRole, ledger} from '@/domain/reports/ledger';
+import {monthsIn} from '@/domain/reports/period';
 import type {Content, Row} from '@/domain/reports/report';
 import {entryWords, type Translator} from './entryWords';
 
@@ -13,28 +21,53 @@ const summary = (label: string, ...figures: string[]): Row => ({
   strong: true,
 });
 
+/** Japanese books name a balance by what it is carried between: days, months or fiscal years. */
+function carriedLabels(books: Books, period: Period, {t}: Translator) {
+  function between(first: Day) {
+    if (dayNumberOf(first) > 1) {
+      return 'day';
+    }
+    const startsYear = monthNumberOf(first) === books.business.fiscalStartMonth;
+    return startsYear && monthsIn(period) !== 1 ? 'year' : 'month';
+  }
+  return {
+    opening: t(`books.broughtForward.${between(period.from)}`),
+    closing: t(`books.closing.${between(addDays(period.to, 1))}`),
+  };
+}
+
+/** "売掛金 / 青木商事" */
+export function subjectName(
+  chart: Chart,
+  {accountId, subAccountId}: LedgerSubject,
+  {t, language}: Translator,
+): string {
+  const name = postingName(chart, accountId, subAccountId ?? null, language);
+  return subAccountId === null ? `${name} / ${t('books.noSubAccount')}` : name;
+}
+
+/** Cash and banks have money in and out, and other accounts debits and credits. */
 export function ledgerContent(
   books: Books,
-  {
-    kind,
-    accountId,
-    period,
-  }: {kind: LedgerRole; accountId: string; period: Period},
-  wording: Translator,
+  request: LedgerSubject & {period: Period},
+  translator: Translator,
 ): Content {
-  const {t, language} = wording;
-  const book = ledger(books, accountId, period);
+  const {t} = translator;
+  const account = findAccount(books, request.accountId);
+  const role = account && isLedgerRole(account.role) ? account.role : null;
+  const sign = account ? usualSign(account) : 1;
+  const book = ledger(books, request, request.period);
   const {entries} = book;
-  const words = entryWords(books, wording);
-  const first = summary(
-    t('books.broughtForward'),
-    '',
-    '',
-    grouped(book.broughtForward),
-  );
+  const words = entryWords(books, translator);
+  const carried = carriedLabels(books, request.period, translator);
+  const [debit, credit] = role
+    ? [t('books.moneyIn'), t('books.moneyOut')]
+    : [t('slip.side.debit'), t('slip.side.credit')];
+  const [opening, closing] = [sign * book.broughtForward, sign * book.closing];
+  const first = summary(carried.opening, '', '', grouped(opening));
   const last = [
-    summary(t('slip.total'), grouped(book.moneyIn), grouped(book.moneyOut), ''),
-    summary(t('books.closing'), '', '', grouped(book.closing)),
+    summary(t('slip.total'), grouped(book.debits), grouped(book.credits), ''),
+    summary(carried.closing, '', '', grouped(closing)),
   ];
 
   function entryRow(index: number): Row {
@@ -43,23 +76,24 @@ export function ledgerContent(
       cells: [
         words.date(entry),
         words.slip(entry),
-        words.account(entry, entry.moneyIn ? 'credit' : 'debit'),
+        words.account(entry, entry.debit ? 'credit' : 'debit'),
         words.description(entry),
-        unlessZero(entry.moneyIn),
-        unlessZero(entry.moneyOut),
-        grouped(entry.balance),
+        unlessZero(entry.debit),
+        unlessZero(entry.credit),
+        grouped(sign * entry.balance),
       ],
     };
   }
 
+  const general = request.subAccountId === undefined ? 'ledger' : 'subLedger';
   const amount = {figures: true, phoneSpan: 4};
   return {
-    title: `${t(`books.title.${kind}`)} (${postingName(books, accountId, null, language)})`,
+    title: `${t(`books.title.${role ?? general}`)} (${subjectName(books, request, translator)})`,
     headline: [
-      {label: t('books.broughtForward'), value: yen(book.broughtForward)},
-      {label: t('books.moneyIn'), value: yen(book.moneyIn)},
-      {label: t('books.moneyOut'), value: yen(book.moneyOut)},
-      {label: t('books.closing'), value: yen(book.closing)},
+      {label: carried.opening, value: yen(opening)},
+      {label: debit, value: yen(book.debits)},
+      {label: credit, value: yen(book.credits)},
+      {label: carried.closing, value: yen(closing)},
     ],
     table: {
       columns: [
@@ -67,8 +101,8 @@ export function ledgerContent(
         {label: t('books.slip'), width: 11.5, phoneSpan: 4},
         {label: t('books.otherAccount'), width: 18.5, phoneSpan: 5},
         {label: t('slip.description'), width: 26, phoneSpan: 12},
-        {label: t('books.moneyIn'), width: 11, ...amount},
-        {label: t('books.moneyOut'), width: 11, ...amount},
+        {label: debit, width: 11, ...amount},
+        {label: credit, width: 11, ...amount},
         {label: t('books.balance'), width: 12, ...amount},
       ],
       length: 1 + entries.length + last.length,
@@ -78,6 +112,7 @@ export function ledgerContent(
           : index > entries.length
             ? last[index - 1 - entries.length]
             : entryRow(index - 1),
+      sourceOf: index => entries[index - 1],
     },
     notes: words.notes(entries),
     empty: entries.length === 0,

@@ -1,11 +1,13 @@
 import {newId} from '@/domain/id';
 import type {Report} from '@/domain/reports/report';
 import {TEMP_FOLDER, type Device, type OutgoingFile} from '../device/types';
-import {printHtml} from './printHtml';
 import type {Pause} from './sheets';
 
-/** The longest that the screen waits for its turn, give or take one page. */
-const TURN_MS = 25;
+/** The longest that the screen waits for its turn, give or take one step of a few milliseconds. */
+const TURN_MS = 5;
+
+/** A device takes bytes as base64, which Hermes is slow to make. */
+const WRITE_BYTES = 48 * 1024;
 
 export interface Watcher {
   signal?: AbortSignal;
@@ -13,7 +15,7 @@ export interface Watcher {
   onProgress?(done: number): void;
 }
 
-/** A report as a PDF file, which the same sheets can also be printed from. */
+/** A report as a PDF file. */
 export interface Paper {
   file: OutgoingFile;
   uri: string;
@@ -25,9 +27,14 @@ export interface Paper {
 /** Rejects once the signal is aborted, which ends the work. */
 function pauser({signal, onProgress}: Watcher): Pause {
   let resumed = Date.now();
+  let told = -1;
   return async done => {
     if (Date.now() - resumed >= TURN_MS) {
-      onProgress?.(done);
+      // Each telling redraws the screen.
+      if (done - told >= 0.01) {
+        told = done;
+        onProgress?.(done);
+      }
       await new Promise<void>(resolve => setTimeout(resolve, 0));
       resumed = Date.now();
     }
@@ -48,19 +55,19 @@ export async function makePaper(
   font ??= await fonts.read('regular');
   // The PDF libraries are large, and most days need none.
   const {writePdf} = await import('./pdf/writePdf');
-  const {bytes, sheets} = await writePdf(report, font, pauser(watcher));
+  const pause = pauser(watcher);
+  await pause(0);
+  const {bytes, pages} = await writePdf(report, font, pause);
   const title = `${report.title} ${report.period}`;
   const path = `${TEMP_FOLDER}/${newId()}.pdf`;
-  await files.write(path, bytes);
+  for (let at = 0; at < bytes.length; at += WRITE_BYTES) {
+    await files.append(path, bytes.subarray(at, at + WRITE_BYTES));
+  }
   return {
     file: {path, name: `${title}.pdf`, mime: 'application/pdf'},
     uri: await files.uri(path),
-    pages: sheets.count,
-    print: async () =>
-      printer.print({
-        title,
-        html: await printHtml(report, sheets, pauser({signal: watcher.signal})),
-      }),
+    pages,
+    print: () => printer.print({path, title}),
     discard: () => files.remove(path),
   };
 }

@@ -1,71 +1,72 @@
-import type {Palette} from '@/domain/reports/drawing';
-import {rowsOf, type Column, type Report} from '@/domain/reports/report';
-import {escaped, FONT_FAMILY, htmlPage} from './html';
+import type {Report, Table} from '@/domain/reports/report';
+import {screenCss, type ScreenColors} from './screenCss';
 
 /** A longer book is shown this many rows at a time. */
 export const ROWS_ON_SCREEN = 500;
 
-/** Each column's rule at the two widths. Amounts widen their column before they would be cut. */
-const columnCss = (column: Column, index: number): string =>
-  `tr>:nth-child(${index + 1}){width:${column.width}%;grid-column:span ${column.phoneSpan};` +
-  (column.figures
-    ? 'text-align:right;justify-self:end;white-space:nowrap}'
-    : '}');
+export interface Stretch {
+  from?: number;
+  /** The row to scroll to. It is highlighted when it is the one that was looked for. */
+  current?: {row: number; found: boolean};
+  /** The title and the period stand above the rows. */
+  captioned?: boolean;
+}
 
-/** In a stacked row, the description and the amounts stand out from the rest. */
-const stackedCss = (column: Column, index: number, colors: Palette): string =>
-  `tr:not(.strong)>td:nth-child(${index + 1}){${
-    column.figures || column.phoneSpan === 12
-      ? 'font-weight:bold'
-      : `color:${colors.muted}`
-  }}`;
+/** For the text of an element. Looking first is far quicker on Hermes than replacing nothing. */
+const escaped = (text: string): string =>
+  text.includes('<') || text.includes('&')
+    ? text.replace(/[&<]/g, character => `&#${character.charCodeAt(0)};`)
+    : text;
 
-// `-apple-system-body` follows the text size set on iOS; Android's web view does so by itself.
-const css = (columns: Column[], colors: Palette): string => `
-html{font:-apple-system-body;-webkit-text-size-adjust:100%;background:${colors.card};color:${colors.text};scrollbar-color:${colors.muted} ${colors.card}}
-body{margin:0;font:.875rem/1.45 ${FONT_FAMILY};font-variant-numeric:tabular-nums}
-table{width:100%;border-spacing:0}
-table,p{max-width:${columns.length > 3 ? 'none' : '720px'};margin:auto;box-sizing:border-box}
-caption{padding:6px 8px;color:${colors.muted}}
-caption span{display:inline-block}
-th,td{box-sizing:border-box;padding:7px 8px;border-bottom:1px solid ${colors.border};text-align:left;vertical-align:top;overflow-wrap:anywhere}
-td:first-child{white-space:nowrap}
-th+th,td+td{border-left:1px solid ${colors.border}}
-thead{position:sticky;top:0}
-thead tr,.strong{background:${colors.input};font-weight:bold}
-th{color:${colors.muted}}
-p{padding:12px 8px;color:${colors.muted}}
-${columns.map(columnCss).join('')}
-@media (max-width:900px){body{font-size:.8125rem}th,td{padding:7px 4px}}
-@media (max-width:660px){
-table,caption,thead,tbody{display:block}
-tr{display:grid;grid-template-columns:repeat(12,minmax(0,1fr));padding:6px 8px;border-bottom:1px solid ${colors.border}}
-th,td{width:auto!important;padding:0 2px;border:0!important}
-td:first-child{white-space:normal}
-th{font-size:.75rem}
-${columns.length > 3 ? columns.map((column, index) => stackedCss(column, index, colors)).join('') : ''}
-}`;
+function rowHtml(table: Table, index: number, {current}: Stretch): string {
+  const {cells, strong} = table.row(index);
+  const whole = cells.join('');
+  const texts = escaped(whole) === whole ? [...cells] : cells.map(escaped);
+  let attributes = '';
+  if (table.sourceOf?.(index)) {
+    attributes = ` data-row="${index}"`;
+    // The slip's or the account's name, by which a keyboard or a screen reader opens the row.
+    texts[1] = `<button>${texts[1]}</button>`;
+  }
+  if (index === current?.row) {
+    attributes += ' id="current"';
+  }
+  const found = index === current?.row && current.found;
+  if (strong || found) {
+    attributes += ` class="${strong ? 'strong' : ''}${found ? ' found' : ''}"`;
+  }
+  return `<tr${attributes}><td>${texts.join('</td><td>')}</td></tr>`;
+}
 
-/** One stretch of a book's rows, in the screen's colours. On a phone each row stacks. */
+/** One stretch of a book's rows, as a document that may run and fetch nothing. On a phone each row stacks. */
 export function screenHtml(
   report: Report,
-  colors: Palette,
-  from: number,
+  colors: ScreenColors,
+  stretch: Stretch = {},
 ): string {
   const {table, notes} = report;
+  const {from = 0, captioned = true} = stretch;
+  const title = escaped(report.title);
   const heads = table.columns.map(
     column => `<th scope="col">${escaped(column.label)}</th>`,
   );
-  const rows = rowsOf(table, from, ROWS_ON_SCREEN).map(
-    ({cells, strong}) =>
-      `<tr${strong ? ' class="strong"' : ''}><td>${cells.map(escaped).join('</td><td>')}</td></tr>`,
-  );
-  return htmlPage(
-    report,
-    css(table.columns, colors),
-    `<table><caption><b>${escaped(report.title)}</b> <span>${report.period}</span></caption>` +
-      `<thead><tr>${heads.join('')}</tr></thead>` +
-      `<tbody>${rows.join('')}</tbody></table>` +
-      notes.map(note => `<p>${escaped(note)}</p>`).join(''),
-  );
+  const rows: string[] = [];
+  const end = Math.min(from + ROWS_ON_SCREEN, table.length);
+  for (let index = from; index < end; index++) {
+    rows.push(rowHtml(table, index, stretch));
+  }
+  return [
+    `<!doctype html><html lang="${report.language}"><head><meta charset="utf-8">`,
+    `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">`,
+    '<meta name="viewport" content="width=device-width,initial-scale=1">',
+    `<title>${title}</title><style>${screenCss(table.columns, colors)}</style></head><body><table>`,
+    captioned
+      ? `<caption><b>${title}</b> <span>${report.period}</span></caption>`
+      : '',
+    `<thead><tr>${heads.join('')}</tr></thead><tbody>`,
+    ...rows,
+    '</tbody></table>',
+    ...notes.map(note => `<p>${escaped(note)}</p>`),
+    '</body></html>',
+  ].join('');
 }

@@ -14,7 +14,7 @@ import {wrapText, type Measure} from './wrapText';
 /** Told the share of the work that is done; its promise lets the screen have a turn. */
 export type Pause = (done: number) => Promise<void>;
 
-/** A report on A4, the same for the printer and the PDF. */
+/** A report on A4. */
 export interface Sheets {
   count: number;
   shapesOf(index: number): Shape[];
@@ -24,6 +24,9 @@ const LEFT = SHEET.margin;
 const RIGHT = SHEET.width - SHEET.margin;
 const FOOT = SHEET.height - SHEET.margin;
 const SMALL = {size: 8, fill: INKS.muted};
+
+/** A row of characters that are all new takes a few milliseconds on Hermes. */
+const ROWS_IN_A_STEP = 2;
 
 const gap = (height: number): Block => ({height, draw: () => []});
 
@@ -43,14 +46,14 @@ function paragraph(
   };
 }
 
-function chartBlock(chart: Graph, height: number): Block {
+function graphBlock(graph: Graph, height: number): Block {
   return {
     height: height + 10,
     draw: y =>
       graphShapes(
-        chart,
+        graph,
         {x: LEFT, y, width: TEXT_WIDTH, height},
-        chart.kind === 'pie' ? 10 : 7,
+        graph.kind === 'pie' ? 10 : 7,
         INKS,
       ),
   };
@@ -74,9 +77,9 @@ export async function layOut(
   measure: Measure,
   pause: Pause,
 ): Promise<Sheets> {
-  const {table, chart} = report;
+  const {table, graph} = report;
   // A wide book needs small type, and so do a month's 31 rows under their graph.
-  const dense = chart ? table.length > 20 : table.columns.length > 3;
+  const dense = graph ? table.length > 20 : table.columns.length > 3;
   const setRow = rowSetter(table.columns, dense ? 8 : 10, measure);
   const plain = {size: 10, fill: INKS.text};
   const heading = [
@@ -93,7 +96,7 @@ export async function layOut(
   const notesTop = FOOT - 10 - heightOf(notes);
   const top = SHEET.margin + heightOf(heading);
   const picture =
-    chart && !report.empty ? [chartBlock(chart, dense ? 200 : 300)] : [];
+    graph && !report.empty ? [graphBlock(graph, dense ? 200 : 300)] : [];
 
   const parts = [{y: top + heightOf(picture), rows: [heads]}];
   let bottom = parts[0].y + heads.height;
@@ -102,6 +105,8 @@ export async function layOut(
     if (bottom + row.height > notesTop - 4) {
       parts.push({y: top, rows: [heads]});
       bottom = top + heads.height;
+    }
+    if (index % ROWS_IN_A_STEP === 0) {
       await pause(index / table.length);
     }
     parts[parts.length - 1].rows.push(row);
