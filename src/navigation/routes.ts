@@ -8,6 +8,7 @@ import {ConsoleScreen} from '@/screens/console/ConsoleScreen';
 import {BatchScreen} from '@/screens/console/inbox/BatchScreen';
 import {SendScreen} from '@/screens/firm/SendScreen';
 import {TemplateEditorScreen} from '@/screens/console/editor/TemplateEditorScreen';
+import {OldBooksScreen} from '@/screens/oldBooks/OldBooksScreen';
 import {ReceiptScreen} from '@/screens/receipts/ReceiptScreen';
 import {AccountsScreen} from '@/screens/settings/AccountsScreen';
 import {OpeningBalancesScreen} from '@/screens/settings/OpeningBalancesScreen';
@@ -55,6 +56,7 @@ export const RootStack = createNativeStackNavigator({
         SubAccounts: SubAccountsScreen,
         Phrases: PhrasesScreen,
         Backup: BackupScreen,
+        OldBooks: OldBooksScreen,
       },
     },
     New: {
