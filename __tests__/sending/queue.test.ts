@@ -1,4 +1,5 @@
 import {KEPT_BATCHES} from '@/domain/sending/batchLog';
+import {applyAnswer} from '@/domain/sending/queue';
 import {leftOut, sendableIn} from '@/domain/sending/unsent';
 import {draftOf, newDraft} from '@/domain/slips/draft';
 import {lockOf} from '@/domain/slips/slip';
@@ -169,6 +170,51 @@ test('returned slips can be moved, deleted and resent, and the old return stays 
     'submitted',
   ]);
   expect(app.books().recovery).toBeNull();
+});
+
+test.each([
+  ['acceptBatch', 'returned'],
+  ['acceptBatch', 'submitted'],
+  ['returnBatch', 'accepted'],
+  ['returnBatch', 'submitted'],
+])(
+  'after %s, the answer %s for the same batch changes nothing',
+  async (decide, status) => {
+    const app = await twoSlips();
+    const decided = await app.staff[decide]((await app.send()).id, 'note');
+    await app.sync();
+    expect(applyAnswer(app.books(), {...decided, status})).toEqual({});
+  },
+);
+
+test('a failure is no longer shown once its slips have gone', async () => {
+  const app = await twoSlips();
+  app.server.failNext(413, 'submitBatch');
+  await app.send();
+  await app.send({from: TODAY, to: TODAY});
+  expect(app.batches().map(batch => batch.status)).toEqual([
+    'failed',
+    'submitted',
+  ]);
+  await app.send();
+  expect(app.batches().map(batch => batch.status)).toEqual([
+    'submitted',
+    'submitted',
+  ]);
+});
+
+test('a keychain that cannot be read asks for sign-in, and the batch then goes', async () => {
+  const app = await twoSlips();
+  const {keychain} = app.dispatch((_dispatch, _getState, {device}) => device);
+  const get = jest
+    .spyOn(keychain, 'get')
+    .mockRejectedValue(new Error('E_CRYPTO_FAILED'));
+  expect((await app.send()).status).toBe('queued');
+  expect(app.state().firm).toMatchObject({asksSignIn: true, waiting: false});
+  get.mockRestore();
+  await app.signIn();
+  await app.sync();
+  expect(locks(app)).toEqual(['sent', 'sent']);
 });
 
 test('drafts and unsaved changes stay behind, and are counted', async () => {

@@ -1,9 +1,19 @@
 import {simulateSending} from '~/scripts/faults/sending';
 import {FAULTS} from '~/scripts/faults/sendingFaults';
 
-test('every slip reaches the real server exactly once, whatever fails', async () => {
-  const counts = await simulateSending({schedules: 40});
+test('the books end as the user meant, and the real server has each slip once, whatever fails', async () => {
+  const {counts, failures} = await simulateSending({
+    schedules: 36,
+    firstSeed: 1,
+  });
+  expect(failures).toEqual([]);
   expect(Object.keys(counts)).toEqual(
-    expect.arrayContaining([...FAULTS, 'killed', 'restore', 'giveBack']),
+    expect.arrayContaining([
+      ...FAULTS,
+      'killed',
+      'replace',
+      'restoreServer',
+      'damage',
+    ]),
   );
-}, 180_000);
+}, 300_000);

@@ -1,4 +1,6 @@
-import {simulateSending} from './sending';
+import {availableParallelism} from 'node:os';
+import {parseArgs} from 'node:util';
+import {simulateInProcesses} from './sending';
 import {killServers} from './serverKills';
 import {fillDisk, killApp} from './storageFaults';
 
@@ -7,10 +9,33 @@ type Suite = () => Promise<object>;
 
 const clusterUrl = process.env.TEST_DATABASE_URL;
 
+const {values: flags, positionals} = parseArgs({
+  allowPositionals: true,
+  options: {
+    schedules: {type: 'string', default: '1000'},
+    'first-seed': {type: 'string', default: '1'},
+    jobs: {type: 'string', default: String(availableParallelism())},
+  },
+});
+
+function wholeNumber(flag: keyof typeof flags): number {
+  if (!/^[1-9]\d*$/.test(flags[flag])) {
+    throw new Error(`--${flag} needs a whole number from 1`);
+  }
+  return Number(flags[flag]);
+}
+
 const SUITES: Record<string, Suite> = {
   'app killed at every write': () => killApp(),
   'disk full at every write': () => fillDisk(),
-  'sending under faults': () => simulateSending(),
+  'sending under faults': () =>
+    simulateInProcesses(
+      {
+        schedules: wholeNumber('schedules'),
+        firstSeed: wholeNumber('first-seed'),
+      },
+      wholeNumber('jobs'),
+    ),
   'server killed, on SQLite': () => killServers(),
   ...(clusterUrl && {
     'server killed, on PostgreSQL': () => killServers({clusterUrl}),
@@ -36,4 +61,4 @@ async function main(words: string[]): Promise<void> {
   process.exitCode = failed || !chosen.length ? 1 : 0;
 }
 
-void main(process.argv.slice(2));
+void main(positionals);

@@ -15,9 +15,9 @@ export const FAULTS = [
 ] as const;
 export type Fault = (typeof FAULTS)[number];
 
-export interface Weather {
+export interface Network {
   /** What happens to this call, if anything. */
-  faultFor(call: string): Fault | undefined;
+  faultFor(call: string, args: unknown[]): Fault | undefined;
   /** Ends the app's process, and throws. */
   kill(): never;
   /** Holds a request that the app has given up on, to deliver it later. */
@@ -31,17 +31,21 @@ const failure = (code: string, status?: number) =>
   new FirmApiError(problem(code), status);
 
 /** The real FirmApi, with a fault before or after some of its calls. */
-export function withFaults(api: FirmApi, weather: Weather): FirmApi {
-  async function attempt(name: string, call: () => Promise<unknown>) {
+export function withFaults(api: FirmApi, network: Network): FirmApi {
+  async function attempt(
+    name: string,
+    args: unknown[],
+    call: () => Promise<unknown>,
+  ) {
     const unheard = () => call().catch(() => {});
-    switch (weather.faultFor(name)) {
+    switch (network.faultFor(name, args)) {
       case 'requestLost':
         throw failure('api.unreachable');
       case 'replyLost':
         await unheard();
         throw failure('api.timeout');
       case 'arrivesLate':
-        weather.delay(unheard);
+        network.delay(unheard);
         throw failure('api.timeout');
       case 'serverError':
         throw failure('api.serverError', 503);
@@ -51,18 +55,18 @@ export function withFaults(api: FirmApi, weather: Weather): FirmApi {
         await api.logout().catch(() => {});
         return call();
       case 'killedBefore':
-        return weather.kill();
+        return network.kill();
       case 'killedAfter':
         await unheard();
-        return weather.kill();
+        return network.kill();
       case 'serverRestarted':
         await unheard();
-        await weather.restartServer();
+        await network.restartServer();
         throw failure('api.unreachable');
       case 'userActs': {
-        await weather.interrupt();
+        await network.interrupt();
         const reply = await call();
-        await weather.interrupt();
+        await network.interrupt();
         return reply;
       }
       default:
@@ -72,7 +76,7 @@ export function withFaults(api: FirmApi, weather: Weather): FirmApi {
   return Object.fromEntries(
     Object.entries(api).map(([name, call]) => [
       name,
-      (...args: unknown[]) => attempt(name, () => call(...args)),
+      (...args: unknown[]) => attempt(name, args, () => call(...args)),
     ]),
   ) as unknown as FirmApi;
 }

@@ -1,194 +1,233 @@
 import assert from 'node:assert/strict';
-import {fakeDevice} from '~/support/standIns/fakeDevice';
-import {memoryStore} from '~/support/standIns/memoryStore';
-import {seedWith, TODAY} from '~/support/books/seeds';
-import {startApp, type TestApp} from '~/support/standIns/testApp';
-import {seededRandom} from '~/support/books/sampleBooks';
 import {plant} from '~/support/books/plant';
-import {Refusal} from '@/domain/problem';
-import {sendableCount} from '@/domain/sending/unsent';
-import {createFirmApi} from '@/services/firmApi/createFirmApi';
+import {line, seedWith, slip} from '~/support/books/seeds';
+import {memoryStore} from '~/support/standIns/memoryStore';
+import {storedMonths} from '@/domain/books';
+import {problemOf, Refusal} from '@/domain/problem';
+import {loadMonths} from '@/store/commit';
 import {linkToFirm} from '@/store/firmLink';
-import {syncWithFirm} from '@/store/firmSync';
-import {register, signIn} from '@/store/session';
-import {createActions, type Action} from './sendingActions';
-import {checkAgreement, type Diary} from './sendingChecks';
-import {FAULTS, withFaults, type Fault} from './sendingFaults';
-import {PASSWORD, type SimulatedFirm} from './sendingFirm';
+import {register} from '@/store/session';
+import {createActions, type Action, type Actions} from './sendingActions';
+import {hasQuestions, noteQuestions, pausedOn} from './sendingAnswers';
+import {checkAgreement, EXPENSE, OLD_MONTH} from './sendingChecks';
+import type {SimulatedFirm} from './sendingFirm';
+import type {Tablet} from './sendingTablet';
+import {LOGIN, World} from './sendingWorld';
 
 const STEPS = 24;
-const WEIGHTS: Record<Action, number> = {
-  add: 5,
-  edit: 3,
-  remove: 1,
+type Weights = Partial<Record<Action, number>>;
+const WORK: Weights = {
+  add: 4,
+  edit: 4,
+  remove: 2,
   sendAll: 4,
   sendMonth: 1,
+  sendWaiting: 1,
   cancel: 1,
+  answer: 1,
   accept: 1,
   giveBack: 3,
-  backUp: 1,
-  restore: 1,
 };
-const weighted = (weights: Record<Action, number>) =>
-  Object.entries(weights).flatMap(([name, weight]) =>
-    Array<Action>(weight).fill(name as Action),
-  );
-/** Every other schedule restores often, and edits before it has caught up. */
-const MIXES = [
-  weighted(WEIGHTS),
-  weighted({...WEIGHTS, edit: 6, backUp: 2, restore: 4}),
-];
+const RESTORES: Weights = {backUp: 1, restore: 1, replace: 1};
+const SERVER_RESTORES: Weights = {backUpServer: 2, restoreServer: 2};
+const CLOCKS: Weights = {setClock: 2, setServerClock: 1};
 
-/** One business's days of work under seeded faults. Throws unless device and firm end in agreement. */
-export async function runSchedule(
-  firm: SimulatedFirm,
-  seed: number,
-  note: (event: string) => void,
-): Promise<void> {
-  const random = seededRandom(1 + ((seed * 2654435761) % 2147483646));
-  const pick = <Item>(items: readonly Item[]) =>
-    items[Math.floor(random() * items.length)];
-  const login = {email: `client${seed}@example.com`, password: PASSWORD};
-  const stored = new Map<string, string>();
-  const late: (() => Promise<unknown>)[] = [];
-  const diary: Diary = {
-    versions: new Map(),
-    latest: new Map(),
-    deleted: new Set(),
-    restored: false,
-  };
-  let clock = new Date(`${TODAY}T09:00:00`).getTime();
-  let stormy = false;
-  let roundDue = false;
-  let app!: TestApp;
-  let life = {over: false};
+/** Seeds take these in turn. One kind of trouble at a time makes a failure easy to read. */
+const MIXES = {
+  'tablet restores': {...WORK, ...RESTORES},
+  'server restores': {...WORK, ...SERVER_RESTORES},
+  'two tablets': {...WORK, ...CLOCKS},
+  'fiscal start': {...WORK, replace: 2, changeStart: 3, remove: 0},
+  'damaged month': {...WORK, ...RESTORES, damage: 1},
+  everything: {
+    ...WORK,
+    ...RESTORES,
+    ...SERVER_RESTORES,
+    ...CLOCKS,
+    changeStart: 1,
+  },
+} satisfies Record<string, Weights>;
+type Mix = keyof typeof MIXES;
 
-  function faultFor(call: string): Fault | undefined {
-    const chance = call === 'submitBatch' ? 0.5 : 0.08;
-    let fault = stormy && random() < chance ? pick(FAULTS) : undefined;
-    // A restart takes as long as a whole schedule.
-    if (fault === 'serverRestarted' && random() > 0.3) {
-      fault = 'userActs';
-    }
-    if (fault) {
-      note(`${fault} ${call}`);
-    }
-    return fault;
-  }
+export function mixOf(seed: number): Mix {
+  const names = Object.keys(MIXES) as Mix[];
+  return names[seed % names.length];
+}
 
-  /** A new process on the same device. The old one can no longer reach anything. */
-  async function launch() {
-    life = {over: false};
-    const own = life;
-    const kill = (): never => {
-      own.over = true;
-      throw new Refusal('killed.app');
-    };
-    const mayDie = (call: string, isWrite: boolean) => {
-      if (!own.over && isWrite && stormy && random() < 0.03) {
-        note(`killed ${call}`);
-        own.over = true;
-      }
-      return own.over && kill();
-    };
-    const keyValues = memoryStore(stored);
-    const device = fakeDevice();
-    app?.device.fake.disk.forEach((bytes, path) =>
-      device.fake.disk.set(path, bytes),
+/** These end the app's process, so they wait until it is not in a call. */
+const RELAUNCHING: Action[] = ['replace', 'damage'];
+
+class Schedule {
+  private readonly actions: Actions;
+  private readonly weighted: Action[];
+
+  constructor(
+    private readonly world: World,
+    mix: Mix,
+  ) {
+    this.actions = createActions(world);
+    this.weighted = Object.entries(MIXES[mix]).flatMap(([name, weight]) =>
+      Array<Action>(weight).fill(name as Action),
     );
-    // Settings are written on a timer, which no seed can repeat.
-    keyValues.before = (call, [key]) =>
-      mayDie(call, call === 'setMany' && key !== 'settings');
-    device.fake.before = call => mayDie(call, /write|move/.test(call));
-    app = await startApp({
-      keyValues,
-      device,
-      now: () => new Date((clock += 1000)),
-      createFirmApi: options =>
-        withFaults(createFirmApi(options), {
-          faultFor: call => (own.over ? 'killedBefore' : faultFor(call)),
-          kill,
-          delay: request => late.push(request),
-          restartServer: firm.restart,
-          interrupt: async () => (own.over ? undefined : act()),
-        }),
-    });
+    world.interrupt = async caller => {
+      const other = world.pick(world.tablets);
+      await (other.busy
+        ? this.act(
+            caller,
+            world.pick(
+              this.weighted.filter(name => !RELAUNCHING.includes(name)),
+            ),
+          )
+        : this.turn(other));
+    };
   }
 
-  async function calmly(job: () => Promise<unknown>) {
-    const before = stormy;
-    stormy = false;
-    await job().finally(() => (stormy = before));
-  }
-
-  const actions = createActions({
-    app: () => app,
-    staff: firm.staff,
-    diary,
-    pick,
-    calmly,
-  });
-
-  async function act(action = pick(MIXES[seed % 2])) {
-    note(action);
+  async act(tablet: Tablet, action: Action): Promise<void> {
+    const {world} = this;
+    world.note(`${action} ${tablet.name}`);
     try {
-      await actions[action]();
-      roundDue ||= action.startsWith('send');
+      await this.actions[action](tablet);
     } catch (error) {
       if (!(error instanceof Refusal)) {
         throw error;
       }
     }
+    tablet.look();
   }
 
-  const sync = () => app.dispatch(syncWithFirm());
+  /** Sending starts a round. It ends before the next turn, so that a seed repeats. */
+  async turn(
+    tablet: Tablet,
+    action = this.world.pick(this.weighted),
+  ): Promise<void> {
+    const {world} = this;
+    tablet.busy = true;
+    await this.act(tablet, action);
+    for (tablet.roundDue ||= world.random() < 0.25; tablet.roundDue;) {
+      tablet.roundDue = false;
+      await this.round(tablet);
+    }
+    if (tablet.process.over) {
+      await tablet.sync();
+      await tablet.launch();
+      await world.signIn(tablet);
+    } else if (!tablet.app.getState().session.profile && world.random() < 0.5) {
+      await world.signIn(tablet);
+    }
+    tablet.busy = false;
+  }
 
-  const revive = () =>
-    calmly(async () => {
-      const killed = life.over;
-      if (killed) {
-        await sync();
-        await launch();
+  /** With no more faults, the users answer and send and the firm accepts, until nothing is left to do. */
+  async finish(): Promise<void> {
+    const {world} = this;
+    const {staff} = world.firm;
+    world.faulty = false;
+    for (const tablet of world.tablets) {
+      await world.signIn(tablet);
+    }
+    for (let pass = 0, before = ''; ; pass++) {
+      assert.ok(pass < 40, 'The tablets and the firm never came to rest');
+      for (const tablet of world.tablets) {
+        await this.clear(tablet);
       }
-      if (killed || !app.getState().session.profile) {
-        await app.dispatch(signIn(firm.address, login));
+      for (const request of world.late.splice(0)) {
+        await request();
       }
-    });
+      const {items} = await staff.inbox({status: 'submitted'});
+      for (const {id} of items) {
+        await staff.acceptBatch(id);
+      }
+      const now = JSON.stringify(
+        world.tablets.map(({app}) => app.books().history),
+      );
+      if (
+        now === before &&
+        !items.length &&
+        !world.tablets.some(hasQuestions)
+      ) {
+        return;
+      }
+      before = now;
+    }
+  }
 
-  await plant(memoryStore(stored), seedWith());
-  await launch();
+  private async round(tablet: Tablet): Promise<void> {
+    this.world.note(`round ${tablet.name}`);
+    await tablet.sync();
+    tablet.look();
+    noteQuestions(this.world, tablet);
+  }
+
+  private async clear(tablet: Tablet): Promise<void> {
+    await this.round(tablet);
+    assert.equal(tablet.app.getState().firm.problem, null);
+    for (let tries = 0; tries < 10 && hasQuestions(tablet); tries++) {
+      await this.act(tablet, 'answer');
+    }
+    const {summaries} = tablet.app.books();
+    if (pausedOn(tablet).length) {
+      await this.act(tablet, 'sendWaiting');
+      await this.round(tablet);
+    } else if (Object.values(summaries).some(({unsent}) => unsent > 0)) {
+      await this.act(tablet, 'sendAll');
+      await this.round(tablet);
+    }
+  }
+}
+
+/** One business's days of work under seeded faults. Throws unless all ends as its user meant. */
+export async function runSchedule(
+  firm: SimulatedFirm,
+  seed: number,
+  note: (event: string) => void,
+): Promise<void> {
+  firm.reset();
+  const mix = mixOf(seed);
+  const world = new World(firm, seed, note);
+  const schedule = new Schedule(world, mix);
+  const oldSlips = (mix === 'damaged month' ? [1, 2] : []).map(amount => {
+    const date = `${OLD_MONTH}-1${amount}`;
+    world.model.facts.set(`${amount}`, {date, amount, images: []});
+    return slip('payment', date, [line(EXPENSE, 111, amount, `${amount}`)]);
+  });
+  const first = world.addTablet();
+  await plant(memoryStore(first.stored), seedWith(oldSlips));
+  await first.launch();
   const {inviteCode} = firm;
-  await app.dispatch(register(firm.address, {...login, inviteCode}));
-  await app.dispatch(linkToFirm(inviteCode));
-  await act('add');
-  await act('backUp');
+  await first.app.dispatch(register(firm.address, {...LOGIN, inviteCode}));
+  await first.app.dispatch(linkToFirm(inviteCode));
+  const opening: Action[] =
+    mix === 'fiscal start'
+      ? ['backUp', 'changeStart', 'add']
+      : ['backUp', 'add', 'add', 'backUp'];
+  for (const action of [...opening, 'backUpServer'] as Action[]) {
+    await schedule.act(first, action);
+  }
+  if (mix === 'two tablets' || mix === 'everything') {
+    await schedule.turn(world.addTablet(), 'replace');
+  }
 
-  stormy = true;
+  world.faulty = true;
   for (let step = 0; step < STEPS; step++) {
-    await act();
-    // Sending starts a round. It ends before the next step, so that a seed repeats.
-    for (roundDue ||= random() < 0.25; roundDue;) {
-      roundDue = false;
-      await sync();
+    await schedule.turn(world.pick(world.tablets));
+    if (world.random() < 0.3) {
+      await world.late.shift()?.();
     }
-    if (random() < 0.3) {
-      await late.shift()?.();
+  }
+  await schedule.finish();
+  for (const tablet of world.tablets) {
+    await tablet.launch();
+    for (const month of storedMonths(tablet.app.books())) {
+      await tablet.app.dispatch(loadMonths([month])).catch(error => {
+        assert.deepEqual(
+          [month, problemOf(error).code],
+          [OLD_MONTH, 'storage.corrupt'],
+        );
+      });
     }
-    await revive();
   }
-
-  stormy = false;
-  await sync();
-  if (sendableCount(app.books())) {
-    await actions.sendAll();
-  }
-  await sync();
-  for (const request of late) {
-    await request();
-  }
-  await sync();
-  assert.equal(app.getState().firm.problem, null);
-  life.over = true;
-  await launch();
-  await checkAgreement(app, firm.staff, diary);
+  await checkAgreement(
+    world,
+    oldSlips.map(({id}) => id),
+  );
 }

@@ -22,6 +22,9 @@ export const en = {
   currentPassword: 'Current password',
   newPassword: 'New password',
   passwordChanged: 'Password changed',
+  resetUnanswered:
+    'The password may have been reset all the same. Reset it again to get one that works.',
+  unlinkedClient: 'Unlinked',
   problem: {
     passwordMissing: 'Enter your password',
     booksFirst:
@@ -53,6 +56,9 @@ export const ja: typeof en = {
   currentPassword: '現在のパスワード',
   newPassword: '新しいパスワード',
   passwordChanged: 'パスワードを変更しました',
+  resetUnanswered:
+    'パスワードはすでに変更されている可能性があります。もう一度再発行してください。',
+  unlinkedClient: '連携解除済み',
   problem: {
     passwordMissing: 'パスワードを入力してください',
     booksFirst:

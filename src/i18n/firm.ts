@@ -37,21 +37,110 @@ export const en = {
   note: 'From the firm: {{note}}',
   stillUnsent: 'Its slips can be edited and sent again.',
   openSlip: 'Open {{slip}}',
-  catchingUp: 'Bringing back what was sent after this backup was made',
+  paused: {restored: 'Not sent', lost: 'Lost'},
+  whyPaused: {
+    restored:
+      'This batch was waiting to go when the backup was made, and you may have cancelled it since. It goes only if you send it.',
+    lost: 'The firm’s server has lost this batch, most likely in a restore. Your books have not changed.',
+  },
+  sendNow: 'Send now',
+  sendAgain: 'Send again',
+  lostBanner:
+    'The firm’s server has lost a batch that you sent (slips: {{n}}). Your books have not changed.',
+  damagedLeftOut:
+    'Slips of {{months}} are damaged and cannot be sent. The rest can.',
+  questionsLeftOut:
+    'Slips that wait for your answer to a question are left out.',
+  catchingUp: 'Bringing in slips that the firm has and this tablet lacks',
+  restored: {
+    signIn:
+      'Sign in before typing. Slips that you sent after this backup then come back from the firm.',
+    connect:
+      'Connect before typing. Slips that you sent after this backup then come back from the firm.',
+    ifLinked:
+      'If you sent slips to a firm after this backup, sign in before typing, on the Firm tab. They then come back.',
+  },
   recovery: {
-    banner: 'Slips sent after your backup have been brought back.',
+    banner:
+      'Slips sent after your backup, or from another tablet, have been brought back.',
+    unfinished:
+      'Some slips that the firm has are not in these books yet. Do not type them again; they come when the connection does.',
     details: 'Details',
     title: 'Brought back from the firm',
     summary:
-      'The firm had batches that these books did not know ({{batches}}). Slips put back into the books: {{added}}. If you have typed any of them in again, delete your copy before you send.',
-    renumbered: 'New numbers',
-    whyRenumbered:
-      'The firm already has slips with the old numbers. Nothing else on these slips has changed.',
+      'The firm had batches that these books did not know ({{batches}}). Slips put back into the books: {{added}}.',
+    fiscalStart: {
+      title: 'The fiscal year now starts in',
+      why: 'The slips that the firm has are numbered by that year.',
+    },
+    lookAlikes: {
+      title: 'Perhaps typed twice',
+      why: 'Each has an unsent slip here with the same date and total. You are asked about each.',
+    },
+    changed: {
+      title: 'Changed',
+      why: 'The books now show these as they were sent.',
+    },
+    removed: {
+      title: 'Taken out',
+      why: 'These were deleted after your backup, or on another tablet.',
+    },
+    renumbered: {
+      title: 'New numbers',
+      why: 'Other slips already have the old numbers. Nothing else on these slips has changed.',
+    },
     renumberedSlip: '{{type}} No. {{oldNumber}} is now No. {{number}}',
-    setAside: 'Changes that the firm does not have',
-    whySetAside:
-      'The books now show these slips as they were sent. Your version is kept beside each as unsaved changes.',
+    setAside: {
+      title: 'Drafts kept',
+      why: 'This tablet had a draft of each, which may be older or newer. It is kept beside the slip as unsaved changes.',
+    },
+    oldDrafts: {
+      title: 'Old drafts removed',
+      why: 'The backup held a draft of each, from before the slip was finished.',
+    },
+    unplaced: {
+      title: 'Not brought back',
+      why: 'These belong in a damaged month. Restore a backup from before the damage to get them.',
+    },
+    accounts: {
+      title: 'Accounts brought back',
+      why: 'The firm does not have opening balances. Check theirs in Settings.',
+    },
+    added: {title: 'Brought back', why: 'These books did not have them.'},
+    more: 'and {{n}} more',
     understood: 'Understood',
+  },
+  question: {
+    banner:
+      'Slips that may be wrong or in twice: {{n}}. They are not sent until you choose.',
+    answer: 'Choose',
+    title: 'Which is right? ({{n}} left)',
+    later: 'Decide later',
+    reason: {
+      changedTwice:
+        'This tablet and the firm have different copies of this slip, and the app cannot tell which you meant.',
+      changedAndDeleted:
+        'This slip was deleted on one side and changed on the other.',
+      firmHasEarlier:
+        'The firm holds this slip as it was before you changed or deleted it on this tablet.',
+      leftOut:
+        'The firm returned this slip, and it was not sent again with the others. Most likely you deleted it.',
+      lookAlike:
+        'A slip that came back from the firm has the same date and total as an unsent one here.',
+    },
+    own: {title: 'This tablet’s', choose: 'Use this tablet’s'},
+    firm: {title: 'The firm’s', choose: 'Use the firm’s'},
+    leftOut: {title: 'Deleted', choose: 'Leave it out'},
+    putBack: {title: 'As it was returned', choose: 'Put it back'},
+    typed: {title: 'Typed on this tablet', choose: 'They differ: keep both'},
+    broughtBack: {title: 'Brought back', choose: 'The same: keep only this'},
+    inBooks: 'In the books now',
+    deleted: 'No slip',
+    sides: 'Debit {{debit}}, credit {{credit}}',
+    noInvoice: 'No invoice',
+    total: 'Total {{total}} · Images: {{images}}',
+    corrects:
+      'The firm has accepted its copy, so that stays. New slips cancel it and book this instead; send them next.',
   },
   problem: {
     codeMissing: 'Enter the invite code that your firm gave you',
@@ -59,10 +148,15 @@ export const en = {
     fileMissing:
       'A receipt file is missing from this device. Unlink it from the slip, or add it again',
     overtaken:
-      'Stopped, because slips sent after your backup were brought back. Check the list, then send again',
-    lost: 'The server does not have this batch',
+      'Stopped, because slips that this tablet lacked came in from the firm. Check the list, then send again',
+    lost: 'The firm’s server has lost this batch. Check the list, then send again',
+    monthDamaged: 'Some of its slips are in a damaged month and cannot be read',
     catchingUp:
-      'Slips sent after your backup are being brought back. Send when that has finished',
+      'Slips are coming in from the firm. Send when that has finished',
+    underReview:
+      'The firm is reviewing its copy. Choose this once they have returned or accepted the batch',
+    alreadyCorrected:
+      'The firm’s copy has been reversed already. Use the firm’s, and edit the slip that corrects it',
     mayHaveArrived:
       'The firm may already have this batch. It can be cancelled only when the server answers',
     arrived: 'Too late to cancel: the firm already has this batch',
@@ -110,21 +204,111 @@ export const ja: typeof en = {
   note: '会計事務所から: {{note}}',
   stillUnsent: '伝票は未送信に戻っています。',
   openSlip: '{{slip}} を開く',
-  catchingUp: 'バックアップ後に送信した伝票を取り込んでいます',
+  paused: {restored: '送信保留', lost: '要再送信'},
+  whyPaused: {
+    restored:
+      'バックアップの時点で送信待ちだった伝票です。その後に取り消した可能性があるため、自動では送信しません。',
+    lost: 'この送信分が会計事務所のサーバーから失われています（サーバーが復元された可能性があります）。帳簿の内容は変わっていません。',
+  },
+  sendNow: '今すぐ送信',
+  sendAgain: '再送信',
+  lostBanner:
+    '送信済みの伝票{{n}}件が、会計事務所のサーバーから失われています。帳簿の内容は変わっていません。',
+  damagedLeftOut:
+    '{{months}}の伝票は破損しているため送信できません。ほかの月は送信できます。',
+  questionsLeftOut: '確認待ちの伝票は送信されません。',
+  catchingUp: 'この端末にない伝票を会計事務所から取り込んでいます',
+  restored: {
+    signIn:
+      '入力の前にログインしてください。バックアップ後に送信した伝票を会計事務所から取り込みます。',
+    connect:
+      '入力の前にサーバーに接続してください。バックアップ後に送信した伝票を会計事務所から取り込みます。',
+    ifLinked:
+      'バックアップ後に会計事務所へ送信した伝票がある場合は、入力の前に「会計事務所」タブでログインしてください。',
+  },
   recovery: {
-    banner: 'バックアップ後に送信した伝票を取り込みました。',
+    banner: 'バックアップ後や別の端末から送信した伝票を取り込みました。',
+    unfinished:
+      '会計事務所からの取り込みが終わっていません。残りはつながり次第取り込むので、入力し直さないでください。',
     details: '詳細',
     title: '会計事務所から取り込んだ伝票',
     summary:
-      'この帳簿に記録のない送信が{{batches}}回あり、伝票{{added}}件を帳簿に戻しました。同じ伝票を入力し直していた場合は、送信する前にそちらを削除してください。',
-    renumbered: '番号を振り直した伝票',
-    whyRenumbered:
-      '同じ番号の伝票がすでに送信されていたため、番号だけを変更しました。',
+      'この帳簿に記録のない送信が{{batches}}回あり、伝票{{added}}件を帳簿に戻しました。',
+    fiscalStart: {
+      title: '期首月を変更しました',
+      why: '送信済みの伝票は、この期首月で番号が振られています。',
+    },
+    lookAlikes: {
+      title: '二重入力の可能性がある伝票',
+      why: '日付と金額が同じ未送信の伝票がこの端末にあります。1件ずつ確認してください。',
+    },
+    changed: {
+      title: '内容が変わった伝票',
+      why: '帳簿を送信時の内容に合わせました。',
+    },
+    removed: {
+      title: '帳簿から除いた伝票',
+      why: 'バックアップ後、または別の端末で削除されています。',
+    },
+    renumbered: {
+      title: '番号を振り直した伝票',
+      why: '同じ番号の伝票がすでにあったため、番号だけを変更しました。',
+    },
     renumberedSlip: '{{type}} No. {{oldNumber}} → No. {{number}}',
-    setAside: '会計事務所に届いていない変更',
-    whySetAside:
-      '帳簿は送信時の内容に合わせました。この端末での内容は、未保存の変更として残してあります。',
+    setAside: {
+      title: '下書きを残した伝票',
+      why: 'この端末の下書きは、送信した内容より古いか新しいかが分かりません。未保存の変更として残してあります。',
+    },
+    oldDrafts: {
+      title: '古い下書きを除いた伝票',
+      why: 'バックアップに、伝票を仕上げる前の下書きが残っていました。',
+    },
+    unplaced: {
+      title: '取り込めなかった伝票',
+      why: '破損した月の伝票です。破損する前のバックアップを復元すると取り込めます。',
+    },
+    accounts: {
+      title: '取り込んだ勘定科目',
+      why: '開始残高は会計事務所に送信されていません。設定で確認してください。',
+    },
+    added: {title: '帳簿に戻した伝票', why: 'この帳簿になかった伝票です。'},
+    more: 'ほか{{n}}件',
     understood: '確認しました',
+  },
+  question: {
+    banner:
+      '内容の食い違いや重複の可能性がある伝票が{{n}}件あります。確認するまで送信されません。',
+    answer: '確認する',
+    title: 'どちらが正しいですか（残り{{n}}件）',
+    later: 'あとで決める',
+    reason: {
+      changedTwice:
+        'この端末と会計事務所で伝票の内容が違い、どちらが正しいか判断できません。',
+      changedAndDeleted:
+        'この伝票は、一方で削除され、もう一方で変更されています。',
+      firmHasEarlier:
+        '会計事務所には、この端末で変更または削除する前の内容が届いています。',
+      leftOut:
+        '差し戻されたあと、ほかの伝票と一緒に再送信されていません。削除した伝票と思われます。',
+      lookAlike:
+        '会計事務所から取り込んだ伝票と、日付・金額が同じ未送信の伝票があります。',
+    },
+    own: {title: 'この端末', choose: 'この端末の内容にする'},
+    firm: {title: '会計事務所', choose: '会計事務所の内容にする'},
+    leftOut: {title: '削除済み', choose: '削除したままにする'},
+    putBack: {title: '差し戻し時の内容', choose: '帳簿に戻す'},
+    typed: {title: 'この端末で入力', choose: '別の取引なので両方残す'},
+    broughtBack: {
+      title: '取り込んだ伝票',
+      choose: '同じ取引なのでこちらだけ残す',
+    },
+    inBooks: '現在の帳簿',
+    deleted: '伝票なし',
+    sides: '借方 {{debit}}／貸方 {{credit}}',
+    noInvoice: 'インボイスなし',
+    total: '合計 {{total}}・証憑 {{images}}件',
+    corrects:
+      '会計事務所が受理した伝票は残し、取消と訂正の伝票を新しく作ります。次の送信で届けてください。',
   },
   problem: {
     codeMissing: '会計事務所から案内された招待コードを入力してください',
@@ -132,10 +316,14 @@ export const ja: typeof en = {
     fileMissing:
       '証憑ファイルがこの端末にありません。伝票から外すか、取り込み直してください',
     overtaken:
-      'バックアップ後に送信した伝票を取り込んだため、送信を止めました。一覧を確認してから送信し直してください',
-    lost: 'この送信分がサーバーに見つかりません',
+      'この端末になかった伝票を取り込んだため、送信を止めました。一覧を確認してから送信し直してください',
+    lost: 'この送信分がサーバーから失われています。一覧を確認してから送信し直してください',
+    monthDamaged: '破損した月の伝票が含まれていて、読み込めません',
     catchingUp:
-      'バックアップ後に送信した伝票を取り込んでいます。終わってから送信してください',
+      '会計事務所から伝票を取り込んでいます。終わってから送信してください',
+    underReview: '会計事務所が確認中です。差し戻しか受理のあとで選べます',
+    alreadyCorrected:
+      'この伝票は取り消し済みです。会計事務所の内容を選び、訂正の伝票を編集してください',
     mayHaveArrived:
       'すでに会計事務所に届いている可能性があります。サーバーにつながってから取り消してください',
     arrived: 'すでに会計事務所に届いているため、取り消せません',

@@ -1,4 +1,5 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
+import type {Month} from '@/domain/calendar';
 import type {Problem} from '@/domain/problem';
 import {booksOpened} from './booksSlice';
 import {sessionExpired, signedIn, signedOut} from './sessionSlice';
@@ -11,6 +12,8 @@ export interface FirmState {
   asksSignIn: boolean;
   /** Batches that these books lack are being brought in, so nothing may be queued. */
   catchingUp: boolean;
+  /** The months that were found damaged, which sending goes on without. */
+  damagedMonths: Month[];
   /** Why the last round stopped short. */
   problem: Problem | null;
   /** That was for want of an answer, so it may mend itself. */
@@ -25,6 +28,7 @@ const initialState: FirmState = {
   generation: 0,
   asksSignIn: false,
   catchingUp: false,
+  damagedMonths: [],
   problem: null,
   waiting: false,
   linkProblem: null,

@@ -2,19 +2,19 @@ import {memo} from '@/domain/memo';
 import {problemOf} from '@/domain/problem';
 import {firmChanged, type FirmState} from './firmSlice';
 import {checkLink} from './sending/checkLink';
-import {readAnswers} from './sending/readAnswers';
+import {exchangeBatches} from './sending/exchangeBatches';
+import {noticeNewDevice} from './sending/newDevice';
 import {isUnreachable, startRound, type Round} from './sending/round';
-import {sendQueued} from './sending/sendQueued';
 import {dropStrayToken} from './session';
 import type {Context, State, Thunk} from './state';
 import {refreshTemplates} from './templates';
 
 /** A round's steps, in order. One that throws ends the round, which is tried again later. */
 const STEPS: ((round: Round) => Thunk<Promise<unknown>>)[] = [
+  noticeNewDevice,
   checkLink,
   refreshTemplates,
-  readAnswers,
-  sendQueued,
+  exchangeBatches,
 ];
 
 const FIRST_RETRY_MS = 2_000;

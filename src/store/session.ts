@@ -1,7 +1,7 @@
 import type {Login, Registration, Session} from '@/domain/api/auth';
-import {Refusal} from '@/domain/problem';
+import {problem, Refusal} from '@/domain/problem';
 import {isForOtherBooks} from '@/domain/sending/link';
-import type {FirmApi} from '@/services/firmApi/firmApi';
+import {FirmApiError, type FirmApi} from '@/services/firmApi/firmApi';
 import {sessionExpired, signedIn, signedOut} from './sessionSlice';
 import {holderOf, keepToken, readToken} from './sessionToken';
 import type {Thunk} from './state';
@@ -27,15 +27,21 @@ export const firmApi =
     if (!session.profile) {
       throw new Refusal('api.signInNeeded');
     }
+    function expire(): void {
+      if (holderOf(getState().session) === holderOf(session)) {
+        dispatch(sessionExpired());
+        void dispatch(clearToken());
+      }
+    }
     return createFirmApi({
       address: session.address,
-      token: () => readToken(device.keychain, session),
-      onUnauthorized() {
-        if (holderOf(getState().session) === holderOf(session)) {
-          dispatch(sessionExpired());
-          void dispatch(clearToken());
-        }
-      },
+      // An entry that cannot be read is of no more use than a token that has expired.
+      token: () =>
+        readToken(device.keychain, session).catch(() => {
+          expire();
+          throw new FirmApiError(problem('api.signInNeeded'), 401);
+        }),
+      onUnauthorized: expire,
     });
   };
 
@@ -85,8 +91,8 @@ export const signOut =
   async (dispatch, getState, {device}) => {
     const {session} = getState();
     const token = await readToken(device.keychain, session).catch(() => null);
-    await dispatch(clearToken());
     dispatch(signedOut());
+    await dispatch(clearToken());
     if (token) {
       dispatch(revoke(session.address, token));
     }

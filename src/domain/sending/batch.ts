@@ -2,7 +2,6 @@ import * as z from 'zod';
 import {
   batchSummarySchema,
   SERVER_STATUSES,
-  slipMarkSchema,
   type BatchSummary,
 } from '../api/batch';
 import {errorSchema} from '../api/errors';
@@ -53,25 +52,6 @@ export const batchLogSchema = z.object({
 export type BatchLog = z.infer<typeof batchLogSchema>;
 
 export const NO_BATCHES: BatchLog = {batches: [], knownUpTo: null};
-
-/** What catching up did to the books, kept until the user has read it. */
-export const recoverySchema = z.object({
-  batches: z.int(),
-  /** Slips that these books did not have. */
-  added: z.int(),
-  /** Unsent slips, under their new numbers. */
-  renumbered: z.array(slipMarkSchema.extend({oldNumber: z.int()})),
-  /** Sent slips that the user had changed here; the changes are now unsaved ones. */
-  setAside: z.array(slipMarkSchema),
-});
-export type Recovery = z.infer<typeof recoverySchema>;
-
-export const NO_RECOVERY: Recovery = {
-  batches: 0,
-  added: 0,
-  renumbered: [],
-  setAside: [],
-};
 
 export const periodOf = (
   batch: Pick<Batch, 'periodFrom' | 'periodTo'>,

@@ -1,147 +1,198 @@
-import {NIL, v5} from 'uuid';
-import type {BatchDetail, SentReceipt, SentSlip} from '../api/batch';
-import {markOf} from '../api/batchRules';
-import {requireMonths, withSlips, type Books, type Change} from '../books';
+import type {BatchDetail, SentSlip} from '../api/batch';
+import {slipContentOf} from '../api/batchRules';
+import {requireMonths, type Books, type Change} from '../books';
 import {monthOf} from '../calendar';
 import {byId} from '../memo';
-import {storedFormOf} from '../receipts/importRules';
 import type {Receipt} from '../receipts/receipt';
-import {draftOf} from '../slips/draft';
-import {countersAfter} from '../slips/numbering';
-import {lockOf, slipLineSchema, type Slip} from '../slips/slip';
-import {compareText} from '../text';
-import {fromSummary, NO_RECOVERY} from './batch';
-import {withBatch} from './batchLog';
+import {lockOf, totalOf, type Slip} from '../slips/slip';
+import {fromSummary} from './batch';
+import {findBatch, withBatch} from './batchLog';
+import {isAmong, revisionsOf, type SentDeletion} from './descent';
+import {asideOf, Merge} from './merge';
+import {outcomeOf, saySame, type Outcome} from './outcome';
 import {asAnswered} from './queue';
+import type {DamagedMonths} from './readable';
+import {listed} from './recovery';
+import {monthsSentIn, passedOverBy, type SentRecord} from './sentRecord';
 import {unsentMonths} from './unsent';
 
-/** Parsing puts the fields in one order. */
-const slipFingerprint = ({
-  date,
-  lines,
-  receipts = [],
-}: Slip | SentSlip): string =>
-  JSON.stringify([
-    date,
-    lines.map(line => slipLineSchema.parse(line)),
-    receipts.map(({sha256}) => sha256),
+/** The books' own copies, wherever their dates have moved them. */
+function ownCopies(books: Books, batch: BatchDetail, record: SentRecord) {
+  const months = new Set([
+    ...unsentMonths(books),
+    ...batch.slips.flatMap(({id}) => monthsSentIn(record, id)),
   ]);
-
-/** Whether the books hold work on this slip that the firm has not seen. */
-const isLaterWork = (own: Slip, sent: SentSlip): boolean =>
-  (own.status === 'saved'
-    ? own.updatedAt >= sent.updatedAt
-    : own.updatedAt > sent.updatedAt) &&
-  slipFingerprint(own) !== slipFingerprint(sent);
-
-/**
- * Under an id of its own, since these books may have the original on another
- * slip. The id is the same at every attempt, so a download is not repeated.
- */
-function recovered(batchId: string, {key, ...sent}: SentReceipt): Receipt {
-  const id = v5(batchId + sent.id, NIL);
-  const {mime, extension} = storedFormOf(sent.mime);
-  const localPath = `receipts/${id}.${extension}`;
-  return {...sent, id, mime, localPath, remoteKey: key};
+  requireMonths(books, [...months]);
+  return byId([...months].flatMap(month => books.months[month] ?? []));
 }
 
-function takeMatch(pool: Receipt[], sent: SentReceipt): Receipt | undefined {
-  const at = pool.findIndex(({sha256}) => sha256 === sent.sha256);
-  return at < 0 ? undefined : pool.splice(at, 1)[0];
-}
-
-function withMissing<Item extends {id: string}>(
-  own: Item[],
-  theirs: readonly Item[],
-): Item[] {
-  const missing = theirs.filter(item => !byId(own).has(item.id));
-  return missing.length ? [...own, ...missing] : own;
-}
-
-/** The books' own copies of the batch's slips, wherever their dates have moved them. */
-function ownCopies(books: Books, batch: BatchDetail): Map<string, Slip> {
-  requireMonths(books, [
-    ...new Set([
-      ...unsentMonths(books),
-      ...batch.slips.map(slip => monthOf(slip.date)),
-    ]),
-  ]);
-  const wanted = byId(batch.slips);
-  return byId(
-    Object.values(books.months).flatMap(slips =>
-      slips.filter(slip => wanted.has(slip.id)),
-    ),
+function takeFirms(
+  merge: Merge,
+  batch: BatchDetail,
+  sent: SentSlip,
+  own?: Slip,
+): Slip {
+  const taken = merge.receipts.take(sent.receipts, own?.receipts);
+  merge.receipts.release(own?.receipts?.filter(each => !taken.includes(each)));
+  const receipts = taken.map((receipt, at) => ({
+    ...receipt,
+    rotation: sent.receipts[at].rotation,
+  }));
+  const firm = asAnswered(
+    {
+      ...slipContentOf(sent),
+      status: 'sent',
+      receipts: receipts.length ? receipts : undefined,
+      settles: own?.settles,
+    },
+    batch,
   );
+  if (own && saySame(own, sent)) {
+    merge.confirm(own, firm);
+  } else {
+    merge.replace(own, firm);
+  }
+  return firm;
+}
+
+function askAboutFirms(
+  merge: Merge,
+  batch: BatchDetail,
+  sent: SentSlip,
+  own?: Slip,
+): void {
+  const receipts = merge.receipts.take(sent.receipts, own?.receipts);
+  merge.receipts.release(
+    receipts.filter(each => !own?.receipts?.includes(each)),
+  );
+  merge.ask(own ?? sent, 'firmAside', {
+    ...slipContentOf(sent),
+    receiptIds: receipts.map(({id}) => id),
+    batchId: batch.id,
+  });
+}
+
+function applyDeletion(
+  merge: Merge,
+  deletion: SentDeletion,
+  batchId: string,
+  own?: Slip,
+): void {
+  const {id, revisions} = deletion;
+  if (own && lockOf(own)) {
+    return;
+  }
+  merge.withdrawQuestions(id, aside => !!aside && !isAmong(aside, revisions));
+  if (own && !isAmong(own, revisions)) {
+    merge.ask(own, 'firmAside', null);
+    return;
+  }
+  if (own) {
+    merge.remove(own);
+  }
+  const known = merge.deletions.get(id);
+  // A deletion made here that the batch's does not follow has yet to be told.
+  if (!known || revisions.includes(known.revisions.at(-1) ?? '')) {
+    merge.deletions.set(id, {id, revisions, batchId});
+  }
+}
+
+/** Most likely deleted. A copy that has been saved since stays in the books while the user is asked. */
+function leaveOut(merge: Merge, own: Slip | undefined): void {
+  if (!own || lockOf(own) || merge.isAsked(own.id)) {
+    return;
+  }
+  if (own.revisions) {
+    merge.ask(own, 'firmAside', null);
+  } else {
+    merge.remove(own);
+    merge.ask(own, 'leftOut', asideOf(own));
+  }
+}
+
+/** A slip that was typed in again has an id of its own, and is known only by its date and total. */
+function askAboutLookAlikes(
+  merge: Merge,
+  unsent: Slip[],
+  arrived: Slip[],
+): void {
+  const keyOf = (slip: Slip) => `${slip.date} ${totalOf(slip)}`;
+  const byKey = new Map<string, Slip[]>();
+  for (const slip of arrived) {
+    byKey.set(keyOf(slip), [...(byKey.get(keyOf(slip)) ?? []), slip]);
+  }
+  for (const own of unsent) {
+    const twin = !merge.isAsked(own.id) && byKey.get(keyOf(own))?.shift();
+    if (twin) {
+      merge.ask(own, 'lookAlike', asideOf(twin));
+    }
+  }
 }
 
 /**
- * Puts a batch that the firm has, and these books do not, into them. The firm's
- * copy of a slip wins; later work on it becomes its unsaved changes, or stays
- * in place if the batch was returned. `receipts` need their files first.
+ * Puts into the books a batch that the firm has and they do not, once its
+ * accounts are there. `receipts` need their files first.
  */
 export function bringIn(
   books: Books,
   batch: BatchDetail,
+  record: SentRecord,
+  damaged: DamagedMonths,
 ): {change: Change; receipts: Receipt[]} {
-  const copies = ownCopies(books, batch);
-  const drafts = new Map(byId(books.drafts));
-  const unlinkedReceipts = [...books.unlinkedReceipts];
-  const recovery = books.recovery ?? NO_RECOVERY;
-  const setAside = new Map(byId(recovery.setAside));
-  const remove: Slip[] = [];
-  const put: Slip[] = [];
+  const copies = ownCopies(books, batch, record);
+  const merge = new Merge(books, batch.id);
+  const held = batch.status !== 'returned';
+  const seenReturned =
+    findBatch(books.history, batch.id)?.status === 'returned';
+  const earlierChanges = byId(books.recovery?.changes ?? []);
+  const arrived: Slip[] = [];
 
   for (const sent of batch.slips) {
     const own = copies.get(sent.id);
-    const later = own && isLaterWork(own, sent);
-    if (own && batch.status === 'returned' && (later || lockOf(own))) {
-      continue;
+    const deletion = merge.deletions.get(sent.id);
+    let outcome: Outcome = outcomeOf({sent, held, seenReturned, own, deletion});
+    if (damaged[monthOf(sent.date)] && outcome.stands === 'firm') {
+      merge.unplaced.push(listed(sent));
+      outcome = {stands: 'own', ask: !!own};
     }
-    const ownReceipts = [...(own?.receipts ?? [])];
-    const receipts = sent.receipts.map(
-      receipt =>
-        takeMatch(ownReceipts, receipt) ??
-        takeMatch(unlinkedReceipts, receipt) ??
-        recovered(batch.id, receipt),
+    merge.withdrawQuestions(
+      sent.id,
+      aside => !aside || !isAmong(aside, revisionsOf(sent)),
     );
-    unlinkedReceipts.push(...ownReceipts);
-    put.push(
-      asAnswered(
-        {
-          ...sent,
-          status: 'sent',
-          receipts: receipts.length ? receipts : undefined,
-        },
-        batch,
-      ),
-    );
-    if (own) {
-      remove.push(own);
-    }
-    const draft = drafts.get(sent.id) ?? (later && draftOf(books, own));
-    if (draft) {
-      drafts.set(sent.id, {...draft, savedDate: sent.date});
-      setAside.set(sent.id, markOf(sent));
+    if (outcome.stands === 'firm') {
+      const firm = takeFirms(merge, batch, sent, own);
+      const earlier = earlierChanges.get(sent.id);
+      if (!own || (earlier && !earlier.before)) {
+        arrived.push(firm);
+      }
+      if (outcome.ask) {
+        merge.ask(firm, 'ownAside', own ? asideOf(own) : null);
+      }
+    } else if (outcome.ask) {
+      askAboutFirms(merge, batch, sent, own);
     }
   }
+  for (const deletion of batch.deleted ?? []) {
+    applyDeletion(merge, deletion, batch.id, copies.get(deletion.id));
+  }
+  for (const id of batch.deleted ? [] : passedOverBy(record, batch.id)) {
+    leaveOut(merge, copies.get(id));
+  }
+  const deleted = byId(batch.deleted ?? []);
+  const neverSent = [...copies.values()].filter(
+    ({id, status, batchId}) =>
+      status === 'saved' &&
+      !batchId &&
+      !deleted.has(id) &&
+      monthsSentIn(record, id).length === 0,
+  );
+  askAboutLookAlikes(merge, neverSent, arrived);
 
-  const accounts = withMissing(books.accounts, batch.accounts);
   return {
-    receipts: put.flatMap(slip => slip.receipts ?? []),
+    receipts: merge.receipts.fetched,
     change: {
-      months: withSlips(books, {remove, put}),
-      counters: countersAfter(books, batch.slips),
-      accounts: accounts.slice().sort((a, b) => compareText(a.code, b.code)),
-      subAccounts: withMissing(books.subAccounts, batch.subAccounts),
-      drafts: [...drafts.values()],
-      unlinkedReceipts,
+      ...merge.change(),
       history: withBatch(books.history, fromSummary(batch)),
-      recovery: {
-        ...recovery,
-        batches: recovery.batches + 1,
-        added: recovery.added + put.length - remove.length,
-        setAside: [...setAside.values()],
-      },
     },
   };
 }

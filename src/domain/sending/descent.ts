@@ -38,7 +38,7 @@ export const sentDeletionSchema = z.object({
 export type SentDeletion = z.infer<typeof sentDeletionSchema>;
 
 export const deletionSchema = sentDeletionSchema.extend({
-  /** The batch that tells the server of it, for other copies of these books to learn. */
+  /** The batch that told the server of it, for other copies of these books to learn. */
   batchId: idSchema.optional(),
 });
 export type Deletion = z.infer<typeof deletionSchema>;
@@ -46,11 +46,14 @@ export type Deletion = z.infer<typeof deletionSchema>;
 export const latestDeletions = (deletions: readonly Deletion[]): Deletion[] =>
   deletions.slice(-KEPT_DELETIONS);
 
-export const withDeletion = (
+export function withDeletion(
   deletions: readonly Deletion[],
   slip: SlipContent,
-): Deletion[] =>
-  latestDeletions([
+): Deletion[] {
+  const earlier = deletions.find(({id}) => id === slip.id)?.revisions ?? [];
+  const names = new Set([...earlier, ...revisionsOf(slip)]);
+  return latestDeletions([
     ...without(deletions, slip.id),
-    {id: slip.id, revisions: revisionsOf(slip)},
+    {id: slip.id, revisions: [...names].slice(-KEPT_REVISIONS)},
   ]);
+}

@@ -4,6 +4,7 @@ import type {Firm} from '../api/firm';
 import {cleanInviteCode, INVITE_CODE_LENGTH} from '../api/inviteCode';
 import type {Business} from '../business';
 import {problem, type Problem} from '../problem';
+import type {Batch, BatchLog} from './batch';
 
 export const firmLinkSchema = z.object({
   /** Kept when the link ends, to say who ended it. */
@@ -18,33 +19,45 @@ export const NO_LINK: FirmLink = {firmName: null, pendingCode: null};
 interface Linkage {
   business: Business;
   firmLink: FirmLink;
+  history: BatchLog;
 }
 
-export const awaitingLink = (
-  {business}: Linkage,
-  pendingCode: string,
-): Linkage => ({
-  business: {...business, firmId: null, linkStatus: 'pending'},
+/** The next firm's server may not have what this firm accepted, and has not lost it. */
+function leaving({firmLink: {firmName}, history}: Linkage): BatchLog {
+  const isPresent = (batch: Batch) =>
+    batch.status === 'accepted' && !batch.formerFirm;
+  return firmName && history.batches.some(isPresent)
+    ? {
+        ...history,
+        batches: history.batches.map(batch =>
+          isPresent(batch) ? {...batch, formerFirm: firmName} : batch,
+        ),
+      }
+    : history;
+}
+
+export const awaitingLink = (books: Linkage, pendingCode: string): Linkage => ({
+  business: {...books.business, firmId: null, linkStatus: 'pending'},
   firmLink: {...NO_LINK, pendingCode},
+  history: leaving(books),
 });
 
-export const linkedTo = (
-  {business, firmLink}: Linkage,
-  firm: Firm,
-): Partial<Linkage> =>
-  business.firmId === firm.id && firmLink.firmName === firm.name
+export const linkedTo = (books: Linkage, firm: Firm): Partial<Linkage> =>
+  books.business.firmId === firm.id && books.firmLink.firmName === firm.name
     ? {}
     : {
-        business: {...business, firmId: firm.id, linkStatus: 'linked'},
+        business: {...books.business, firmId: firm.id, linkStatus: 'linked'},
         firmLink: {...NO_LINK, firmName: firm.name},
+        history: leaving(books),
       };
 
 export const unlinked = (
-  {business}: Linkage,
+  books: Linkage,
   firmName: string | null = null,
 ): Linkage => ({
-  business: {...business, firmId: null, linkStatus: 'none'},
+  business: {...books.business, firmId: null, linkStatus: 'none'},
   firmLink: {...NO_LINK, firmName},
+  history: leaving(books),
 });
 
 export const isForOtherBooks = (

@@ -10,6 +10,7 @@ import {noteOn} from '../review/slipNotes';
 import type {Slip} from '../slips/slip';
 import {fromSummary, periodOf, type Batch} from './batch';
 import {findBatch, isOpen, withBatch} from './batchLog';
+import {untoldDeletions} from './deletions';
 import {sendableIn} from './unsent';
 
 /** Far below the server's limit: a POST has 15 s, and this much needs 2 Mbit/s. */
@@ -67,14 +68,16 @@ export function enqueue(books: Books, period: Period, now: string): Change {
 export const heldBy = (books: Books, batch: Batch): Slip[] =>
   slipsIn(books, periodOf(batch)).filter(slip => slip.batchId === batch.id);
 
-export const submissionOf = (books: Books, batch: Batch): Submission =>
-  toSubmission({
+export const submissionOf = (books: Books, batch: Batch): Submission => ({
+  ...toSubmission({
     id: batch.id,
     business: books.business,
     period: periodOf(batch),
     chart: books,
     slips: heldBy(books, batch),
-  });
+  }),
+  deleted: untoldDeletions(books).map(({id, revisions}) => ({id, revisions})),
+});
 
 export function queuedBatch(books: Books, id: string): Batch | undefined {
   const batch = findBatch(books.history, id);
@@ -94,8 +97,13 @@ const SLIP_STATUS: Record<ServerStatus, Slip['status']> = {
   returned: 'returned',
 };
 
+export type FirmAnswer = Pick<
+  BatchSummary,
+  'id' | 'businessId' | 'status' | 'note' | 'slipNotes'
+>;
+
 /** A slip of a batch that the firm has. */
-export const asAnswered = (slip: Slip, batch: BatchSummary): Slip => ({
+export const asAnswered = (slip: Slip, batch: FirmAnswer): Slip => ({
   ...slip,
   status: SLIP_STATUS[batch.status],
   batchId: batch.status === 'returned' ? undefined : batch.id,
@@ -113,6 +121,10 @@ export function applyAnswer(books: Books, summary: BatchSummary): Change {
   if (!batch || !isOpen(batch) || batch.status === summary.status) {
     return {};
   }
+  if (batch.paused === 'lost') {
+    // It holds only those of its slips that the books had, so it comes in by catching up.
+    return {};
+  }
   const put = heldBy(books, batch).map(slip => asAnswered(slip, summary));
   return {
     history: withBatch(books.history, fromSummary(summary)),
@@ -120,24 +132,27 @@ export function applyAnswer(books: Books, summary: BatchSummary): Change {
   };
 }
 
-const released = (books: Books, batch: Batch) =>
-  withSlips(books, {
-    put: heldBy(books, batch).map(slip => ({
-      ...slip,
-      status: slip.status === 'sent' ? 'saved' : slip.status,
-      batchId: undefined,
-    })),
-  });
+const released = (books: Books, batch: Batch): Change => ({
+  months: withSlips(books, {
+    put: heldBy(books, batch).map(slip => ({...slip, batchId: undefined})),
+  }),
+});
 
 /** For a batch that the firm does not have: its slips are unsent and editable again. */
 export function fail(books: Books, id: string, problem: Problem): Change {
-  const batch = findBatch(books.history, id);
-  if (!batch || !isOpen(batch)) {
+  const batch = queuedBatch(books, id);
+  if (!batch) {
     return {};
   }
+  const failed: Batch = {
+    ...batch,
+    status: 'failed',
+    paused: undefined,
+    problem,
+  };
   return {
-    history: withBatch(books.history, {...batch, status: 'failed', problem}),
-    months: released(books, batch),
+    history: withBatch(books.history, failed),
+    ...released(books, batch),
   };
 }
 
@@ -149,6 +164,43 @@ export function cancel(books: Books, id: string): Change {
   }
   return {
     history: {...books.history, batches: without(books.history.batches, id)},
-    months: released(books, batch),
+    ...released(books, batch),
   };
+}
+
+/** Lets a paused batch go, under a new id: the server may have barred the old one. */
+export function resume(books: Books, id: string, now: string): Change {
+  const paused = queuedBatch(books, id);
+  if (!paused?.paused) {
+    return {};
+  }
+  const batch: Batch = {
+    ...paused,
+    id: newId(),
+    at: now,
+    note: null,
+    paused: undefined,
+    tried: undefined,
+  };
+  const put = heldBy(books, paused).map(slip => ({...slip, batchId: batch.id}));
+  return {
+    history: {
+      ...books.history,
+      batches: [...without(books.history.batches, id), batch],
+    },
+    months: withSlips(books, {put}),
+  };
+}
+
+/** A failure is shown for as long as its period has slips to send. */
+export function withoutSpentFailures(books: Books): Change {
+  const {history} = books;
+  const batches = history.batches.filter(
+    batch =>
+      batch.status !== 'failed' ||
+      sendableIn(books, periodOf(batch)).length > 0,
+  );
+  return batches.length < history.batches.length
+    ? {history: {...history, batches}}
+    : {};
 }

@@ -19,7 +19,7 @@ interface Removal extends Labelled {
 interface Props {
   title: string;
   items: readonly (MenuItem | Opener)[];
-  removal: Removal;
+  removal?: Removal;
   /** The server's list may no longer be the one on show. */
   onChanged(): void;
 }
@@ -38,10 +38,10 @@ export function RowActions({
     'menu',
   );
   const close = () => setShown(null);
-  const remove = () =>
+  const remove = ({run, done}: Removal) =>
     report(async () => {
-      await removal.run(getApi());
-      toast({text: removal.done});
+      await run(getApi());
+      toast({text: done});
     }).then(onChanged);
 
   if (shown === 'menu') {
@@ -53,22 +53,26 @@ export function RowActions({
           ...items.map(item =>
             'dialog' in item ? {...item, onPress: () => setShown(item)} : item,
           ),
-          {...removal, danger: true, onPress: () => setShown('removal')},
+          removal && {
+            ...removal,
+            danger: true,
+            onPress: () => setShown('removal'),
+          },
         ]}
       />
     );
   }
   if (shown === 'removal') {
-    return (
+    return removal ? (
       <Confirm
         danger
         title={removal.question}
         message={removal.consequence}
         action={removal.label}
-        onConfirm={remove}
+        onConfirm={() => remove(removal)}
         onClose={close}
       />
-    );
+    ) : null;
   }
   return shown && shown.dialog(close);
 }

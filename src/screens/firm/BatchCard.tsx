@@ -11,7 +11,7 @@ import type {Problem} from '@/domain/problem';
 import type {Batch} from '@/domain/sending/batch';
 import {useWords} from '@/i18n/useWords';
 import {useAppDispatch, useAppSelector} from '@/store/hooks';
-import {cancelBatch} from '@/store/sending/queue';
+import {cancelBatch, sendPaused} from '@/store/sending/queue';
 import {BatchTitle} from './BatchTitle';
 import {BATCH_TONES, dayText, markText} from './batchWords';
 import {TransferBar} from './TransferBar';
@@ -45,6 +45,7 @@ export function BatchCard({batch}: {batch: Batch}): ReactElement {
   const {t} = words;
   const dispatch = useAppDispatch();
   const {run, busy, error} = useAttempt();
+  const {paused} = batch;
   const queued = batch.status === 'queued';
   const uploading = useAppSelector(
     state => queued && state.firm.transfer?.batchId === batch.id,
@@ -56,8 +57,12 @@ export function BatchCard({batch}: {batch: Batch}): ReactElement {
         <Column gap={2}>
           <Row justify="flex-end">
             <Badge
-              label={t(`firm.batch.${uploading ? 'uploading' : batch.status}`)}
-              tone={BATCH_TONES[batch.status]}
+              label={
+                paused
+                  ? t(`firm.paused.${paused}`)
+                  : t(`firm.batch.${uploading ? 'uploading' : batch.status}`)
+              }
+              tone={paused === 'lost' ? 'danger' : BATCH_TONES[batch.status]}
             />
           </Row>
           <Text size="small" tone="muted" align="right">
@@ -66,6 +71,7 @@ export function BatchCard({batch}: {batch: Batch}): ReactElement {
         </Column>
       </Row>
       {uploading && <TransferBar />}
+      {paused && <Text>{t(`firm.whyPaused.${paused}`)}</Text>}
       {batch.note && (
         <Banner
           tone="warning"
@@ -76,13 +82,21 @@ export function BatchCard({batch}: {batch: Batch}): ReactElement {
       {batch.problem && <Failure problem={batch.problem} />}
       {error && <Banner tone="danger" text={error} />}
       {queued && (
-        <Row justify="flex-end">
+        <Row wrap justify="flex-end">
           <Button
             kind="outline"
             title={t('firm.cancelBatch')}
             busy={busy}
             onPress={() => run(() => dispatch(cancelBatch(batch.id)))}
           />
+          {paused && (
+            <Button
+              icon="send"
+              title={t(paused === 'lost' ? 'firm.sendAgain' : 'firm.sendNow')}
+              disabled={busy}
+              onPress={() => run(() => dispatch(sendPaused([batch])))}
+            />
+          )}
         </Row>
       )}
     </Card>

@@ -10,7 +10,7 @@ import {useAttempt} from '@/components/useAttempt';
 import type {Batch} from '@/domain/sending/batch';
 import {useWords} from '@/i18n/useWords';
 import {syncWithFirm} from '@/store/firmSync';
-import {useAppDispatch, useBooksPart} from '@/store/hooks';
+import {useAppDispatch, useAppSelector, useBooksPart} from '@/store/hooks';
 import {BatchCard} from './BatchCard';
 import {LinkCard} from './LinkCard';
 import {listPage} from './listPage';
@@ -19,7 +19,12 @@ import {useBatchLog} from './useBatchLog';
 
 const renderBatch = ({item}: {item: Batch}) => <BatchCard batch={item} />;
 
+/** Made anew at each sign-in, so that no message outlives the session that it was about. */
 export function FirmTab(): ReactElement {
+  return <Batches key={useAppSelector(state => state.firm.generation)} />;
+}
+
+function Batches(): ReactElement {
   const {t} = useWords();
   const dispatch = useAppDispatch();
   const linked = useBooksPart('business').linkStatus === 'linked';

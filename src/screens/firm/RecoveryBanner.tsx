@@ -1,96 +1,128 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '@/components/Banner';
-import {Button} from '@/components/Button';
-import {Dialog} from '@/components/Dialog';
-import {Column} from '@/components/layout';
-import {Heading, Text} from '@/components/Text';
 import {useReported} from '@/components/useAttempt';
-import {formatDay} from '@/domain/calendar';
+import {grouped, sum} from '@/domain/money';
+import {pausedBatches} from '@/domain/sending/batchLog';
 import {useWords} from '@/i18n/useWords';
+import {syncWithFirm} from '@/store/firmSync';
 import {useAppDispatch, useAppSelector, useBooksPart} from '@/store/hooks';
-import {dismissRecovery} from '@/store/sending/queue';
-import {markText} from './batchWords';
+import {selectProfile} from '@/store/role';
+import {dismissRestored, sendPaused} from '@/store/sending/queue';
+import {QuestionDialog} from './QuestionDialog';
+import {RecoveryDialog} from './RecoveryDialog';
 
-function Section({
-  title,
-  why,
-  lines,
-}: {
-  title: string;
-  why: string;
-  lines: string[];
-}): ReactElement | null {
-  return lines.length ? (
-    <Column gap={4}>
-      <Heading size="body">{title}</Heading>
-      <Text size="small" tone="muted">
-        {why}
-      </Text>
-      <Text>{lines.join('\n')}</Text>
-    </Column>
-  ) : null;
-}
-
-/** Tells what catching up with the firm did to the books, until the user has read it. */
-export function RecoveryBanner(): ReactElement | null {
-  const words = useWords();
-  const {t, language} = words;
+/** Restored books lack what was sent after their backup, until they have asked the server. */
+function SignInFirst(): ReactElement {
+  const {t} = useWords();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const reported = useReported();
-  const recovery = useBooksPart('recovery');
-  const catchingUp = useAppSelector(state => state.firm.catchingUp);
-  const [open, setOpen] = useState(false);
-  if (!recovery || catchingUp) {
-    return null;
-  }
-  const {batches, added, renumbered, setAside} = recovery;
-  const dated = (text: string, date: string) =>
-    `${formatDay(date, language)}  ${text}`;
-  const dismiss = () => {
-    setOpen(false);
-    void reported(() => dispatch(dismissRecovery()));
-  };
-  return (
-    <Column pad={4}>
+  const signedIn = useAppSelector(state => !!selectProfile(state));
+  const linked = useBooksPart('business').linkStatus !== 'none';
+  if (!linked) {
+    return (
       <Banner
-        tone="warning"
-        text={t('firm.recovery.banner')}
+        text={t('firm.restored.ifLinked')}
         action={{
-          label: t('firm.recovery.details'),
-          onPress: () => setOpen(true),
+          label: t('common.close'),
+          onPress: () => reported(() => dispatch(dismissRestored())),
         }}
       />
-      {open && (
-        <Dialog
-          title={t('firm.recovery.title')}
-          onClose={() => setOpen(false)}
-          footer={
-            <Button title={t('firm.recovery.understood')} onPress={dismiss} />
-          }>
-          <Text>{t('firm.recovery.summary', {batches, added})}</Text>
-          <Section
-            title={t('firm.recovery.renumbered')}
-            why={t('firm.recovery.whyRenumbered')}
-            lines={renumbered.map(({type, date, number, oldNumber}) =>
-              dated(
-                t('firm.recovery.renumberedSlip', {
-                  type: t(`slip.title.${type}`),
-                  number,
-                  oldNumber,
-                }),
-                date,
-              ),
-            )}
-          />
-          <Section
-            title={t('firm.recovery.setAside')}
-            why={t('firm.recovery.whySetAside')}
-            lines={setAside.map(mark =>
-              dated(markText(words, mark), mark.date),
-            )}
-          />
-        </Dialog>
-      )}
-    </Column>
+    );
+  }
+  return (
+    <Banner
+      tone="warning"
+      text={t(signedIn ? 'firm.restored.connect' : 'firm.restored.signIn')}
+      action={
+        signedIn
+          ? {label: t('common.retry'), onPress: () => dispatch(syncWithFirm())}
+          : {
+              label: t('auth.signIn'),
+              onPress: () => navigation.navigate('SignIn'),
+            }
+      }
+    />
   );
 }
+
+/** What the user must know or answer after a restore, of this tablet or of the firm's server. */
+export function RecoveryBanner(): ReactElement | null {
+  const {t} = useWords();
+  const dispatch = useAppDispatch();
+  const reported = useReported();
+  const history = useBooksPart('history');
+  const recovery = useBooksPart('recovery');
+  const {length: questions} = useBooksPart('conflicts');
+  const catchingUp = useAppSelector(state => state.firm.catchingUp);
+  const [dialog, setDialog] = useState<'details' | 'questions' | null>(null);
+  const close = () => setDialog(null);
+  const lost = pausedBatches(history, 'lost');
+  if (!history.restored && !recovery && !questions && !lost.length && !dialog) {
+    return null;
+  }
+  if (catchingUp) {
+    return (
+      <View style={styles.banners}>
+        <Banner text={t('firm.catchingUp')} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.banners}>
+      {history.restored && !recovery?.unfinished && <SignInFirst />}
+      {lost.length > 0 && (
+        <Banner
+          tone="danger"
+          text={t('firm.lostBanner', {
+            n: grouped(sum(lost.map(batch => batch.slipCount))),
+          })}
+          action={{
+            label: t('firm.sendAgain'),
+            onPress: () => reported(() => dispatch(sendPaused(lost))),
+          }}
+        />
+      )}
+      {recovery && (
+        <Banner
+          tone="warning"
+          text={t(
+            recovery.unfinished
+              ? 'firm.recovery.unfinished'
+              : 'firm.recovery.banner',
+          )}
+          action={
+            recovery.unfinished
+              ? {
+                  label: t('common.retry'),
+                  onPress: () => dispatch(syncWithFirm()),
+                }
+              : {
+                  label: t('firm.recovery.details'),
+                  onPress: () => setDialog('details'),
+                }
+          }
+        />
+      )}
+      {questions > 0 && !recovery?.unfinished && (
+        <Banner
+          tone="danger"
+          icon="help-circle"
+          text={t('firm.question.banner', {n: grouped(questions)})}
+          action={{
+            label: t('firm.question.answer'),
+            onPress: () => setDialog('questions'),
+          }}
+        />
+      )}
+      {dialog === 'details' && recovery && (
+        <RecoveryDialog recovery={recovery} onClose={close} />
+      )}
+      {dialog === 'questions' && <QuestionDialog onClose={close} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({banners: {gap: 4, padding: 4}});

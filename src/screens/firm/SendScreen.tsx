@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
@@ -10,10 +10,13 @@ import {Screen, useHeader} from '@/components/Screen';
 import {Text} from '@/components/Text';
 import {useAttempt} from '@/components/useAttempt';
 import {countsOf} from '@/domain/api/batchRules';
+import {NO_SLIPS, storedMonthsIn} from '@/domain/books';
+import {formatMonth} from '@/domain/calendar';
 import {leftOut, sendableIn, unsentPeriod} from '@/domain/sending/unsent';
 import {useWords} from '@/i18n/useWords';
-import {useAppDispatch, useMonthsLoaded, useToday} from '@/store/hooks';
+import {useAppDispatch, useAppSelector, useToday} from '@/store/hooks';
 import {sendPeriod} from '@/store/sending/queue';
+import {useReadable} from '@/store/sending/useReadable';
 import {useLayout} from '@/theme/styles';
 import {useShownBooks} from '../slips/list/useShownBooks';
 import {countsText} from './batchWords';
@@ -28,13 +31,18 @@ export function SendScreen(): ReactElement {
   const today = useToday();
   const books = useShownBooks();
   const [period, setPeriod] = useState(() => unsentPeriod(books, today));
-  const loading = useMonthsLoaded(period);
+  const {result, ...loading} = useReadable(
+    books,
+    useCallback(readable => sendableIn(readable, period), [period]),
+  );
+  const slips = result ?? NO_SLIPS;
+  const damaged = useAppSelector(state => state.firm.damagedMonths).filter(
+    month =>
+      books.summaries[month].unsent > 0 &&
+      storedMonthsIn(books, period).includes(month),
+  );
   const {run, busy, error} = useAttempt();
   useHeader(t('firm.sendTitle'));
-  const slips = useMemo(
-    () => (loading.ready ? sendableIn(books, period) : []),
-    [books, period, loading.ready],
-  );
   const {drafts, changes} = leftOut(books, period, slips);
   const send = () =>
     run(async () => {
@@ -74,6 +82,19 @@ export function SendScreen(): ReactElement {
             onChange={setPeriod}
           />
         </Row>
+        {damaged.length > 0 && (
+          <Banner
+            tone="danger"
+            text={t('firm.damagedLeftOut', {
+              months: damaged
+                .map(month => formatMonth(month, words.language))
+                .join(', '),
+            })}
+          />
+        )}
+        {books.conflicts.length > 0 && (
+          <Banner tone="warning" text={t('firm.questionsLeftOut')} />
+        )}
         {drafts > 0 && (
           <Banner tone="warning" text={t('firm.draftsLeftOut', {n: drafts})} />
         )}
@@ -84,7 +105,7 @@ export function SendScreen(): ReactElement {
           />
         )}
       </Column>
-      {loading.ready ? <SendList slips={slips} /> : <Pending {...loading} />}
+      {result ? <SendList slips={slips} /> : <Pending {...loading} />}
     </Screen>
   );
 }

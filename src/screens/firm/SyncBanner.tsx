@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {Banner} from '@/components/Banner';
-import {Card} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {useWords} from '@/i18n/useWords';
 import {syncWithFirm} from '@/store/firmSync';
@@ -20,12 +19,7 @@ export function SyncBanner(): ReactElement | null {
   const waiting = useAppSelector(state => state.firm.waiting);
   const otherLogin = useOtherLogin(problem);
   if (catchingUp) {
-    return (
-      <Card>
-        <Text role="status">{t('firm.catchingUp')}</Text>
-        <TransferBar />
-      </Card>
-    );
+    return <TransferBar />;
   }
   if (!problem) {
     return null;

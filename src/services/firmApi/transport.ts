@@ -18,7 +18,7 @@ export const bearer = (token: string | null): Record<string, string> =>
 /** A proxy or a stranger's server answers without our error body. */
 function problemIn({status, data}: AxiosResponse): Problem {
   const body = errorSchema.safeParse(data);
-  if (body.success && /^[a-z]+\.\w+$/.test(body.data.code)) {
+  if (body.success && /^\w+\.\w+$/.test(body.data.code)) {
     return body.data;
   }
   if (status === 401) {
@@ -58,6 +58,9 @@ export function createTransport(options: FirmApiOptions) {
   });
 
   http.interceptors.response.use(undefined, async error => {
+    if (error instanceof FirmApiError) {
+      throw error;
+    }
     const response: AxiosResponse | undefined = error?.response;
     // A 2xx arrives here when its body was cut short.
     if (!response || response.status < 300) {

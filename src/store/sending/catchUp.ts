@@ -1,12 +1,18 @@
-import type {BatchDetail} from '@/domain/api/batch';
+import type {BatchDetail, BatchSummary} from '@/domain/api/batch';
 import {allPages} from '@/domain/api/paging';
+import {byId} from '@/domain/memo';
 import {problem, problemOf} from '@/domain/problem';
 import type {Receipt} from '@/domain/receipts/receipt';
 import {bringIn} from '@/domain/sending/bringIn';
-import {batchesThatAre, isUnknown} from '@/domain/sending/batchLog';
-import {applyAnswer, fail} from '@/domain/sending/queue';
-import {reserveNumbers} from '@/domain/sending/reserveNumbers';
+import {batchesThatAre, pausedBatches} from '@/domain/sending/batchLog';
+import {addToChart, joinTwins, twinIds} from '@/domain/sending/mergeChart';
+import {fail, heldBy} from '@/domain/sending/queue';
+import {mayClash, reserveNumbers} from '@/domain/sending/reserveNumbers';
+import type {SentRecord} from '@/domain/sending/sentRecord';
+import type {Slip} from '@/domain/slips/slip';
 import {downloadTo} from '@/services/firmApi/download';
+import {nullIfDamaged} from '@/services/storage/values';
+import {loadOldMonths} from '../commit';
 import {firmChanged} from '../firmSlice';
 import type {Thunk} from '../state';
 import type {Round} from './round';
@@ -29,48 +35,80 @@ const fetchFiles =
     }
   };
 
-/** The user may relink receipts during the download, so the plan is made again until it stands. */
-const bringInBatch =
+const mergeChart =
   (round: Round, batch: BatchDetail): Thunk =>
   async dispatch => {
+    const before = await round.books();
+    if (twinIds(before, batch, {}).size > 0) {
+      // The slips from the user's old software name accounts too.
+      for (const month of Object.keys(before.oldBooks.months)) {
+        await dispatch(loadOldMonths([month])).catch(nullIfDamaged);
+      }
+    }
+    await round.commit((books, damaged) =>
+      joinTwins(books, twinIds(books, batch, damaged)),
+    );
+    await round.commit(books => addToChart(books, batch));
+  };
+
+/** The user may relink receipts during the download, so the plan is made again until it stands. */
+const bringInBatch =
+  (round: Round, batch: BatchDetail, record: SentRecord): Thunk =>
+  async dispatch => {
+    await dispatch(mergeChart(round, batch));
     const fetched = new Set<string>();
     let wanted: Receipt[] = [];
     do {
       await dispatch(fetchFiles(round, batch.id, wanted));
       wanted.forEach(({id}) => fetched.add(id));
-      await round.commit(books => {
-        const {change, receipts} = bringIn(books, batch);
+      await round.commit((books, damaged) => {
+        const {change, receipts} = bringIn(books, batch, record, damaged);
         wanted = receipts.filter(({id}) => !fetched.has(id));
         return wanted.length ? {} : change;
       });
     } while (wanted.length);
   };
 
-/**
- * Brings in what was sent from later books than these, oldest first. Whatever
- * is queued was chosen without knowing of it, and is stopped for the user to check.
- */
+/** Whatever is queued was chosen without knowing of the other batches, and is stopped for the user to check. */
+async function stopQueue(round: Round): Promise<void> {
+  const {history} = await round.books();
+  for (const {id, paused} of batchesThatAre(history, 'queued')) {
+    if (paused !== 'lost') {
+      await settle(round, id, books =>
+        fail(books, id, problem('firm.overtaken')),
+      );
+    }
+  }
+}
+
+/** A lost batch stays ready to go again, unless catching up has to change one of its slips. */
+async function stopLost(
+  round: Round,
+  isAffected: (slip: Slip) => boolean,
+): Promise<void> {
+  const {history} = await round.books();
+  for (const batch of pausedBatches(history, 'lost')) {
+    await round.commit(books =>
+      heldBy(books, batch).some(isAffected)
+        ? fail(books, batch.id, problem('firm.lost'))
+        : {},
+    );
+  }
+}
+
+/** Brings in, oldest first, batches that were sent from other copies of these books. */
 export const catchUp =
-  (round: Round): Thunk =>
+  (round: Round, unknown: readonly BatchSummary[]): Thunk =>
   async dispatch => {
     dispatch(firmChanged({catchingUp: true}));
-    const sent = await allPages(round.api.sentBatches);
-    for (const summary of sent) {
-      await round.commit(books => applyAnswer(books, summary));
-    }
-    const {history} = await round.books();
-    const unknown = sent.filter(summary => isUnknown(history, summary));
-    if (unknown.length) {
-      for (const {id} of batchesThatAre(history, 'queued')) {
-        await settle(round, id, books =>
-          fail(books, id, problem('firm.overtaken')),
-        );
-      }
-      const marks = unknown.flatMap(batch => batch.slips);
-      await round.commit(books => reserveNumbers(books, marks));
-    }
+    const record = await allPages(round.api.sentBatches);
+    await stopQueue(round);
+    await stopLost(round, mayClash(await round.books(), record));
+    await round.commit(books => reserveNumbers(books, record));
     for (const {id} of unknown) {
-      await dispatch(bringInBatch(round, await round.api.batch(id)));
+      const batch = await round.api.batch(id);
+      const named = byId([...batch.slips, ...(batch.deleted ?? [])]);
+      await stopLost(round, slip => named.has(slip.id));
+      await dispatch(bringInBatch(round, batch, record));
     }
-    dispatch(firmChanged({catchingUp: false, transfer: null}));
   };

@@ -1,15 +1,15 @@
-import type {Books, Change} from '@/domain/books';
+import type {Books} from '@/domain/books';
 import {problemOf, Refusal, type Problem} from '@/domain/problem';
 import {FirmApiError, type FirmApi} from '@/services/firmApi/firmApi';
-import {commit} from '../commit';
 import {firmApi} from '../session';
 import type {Thunk} from '../state';
+import {commitReadable, type ReadableRecipe} from './readable';
 
 /** One exchange with the server, for one login and one set of books. */
 export interface Round {
   api: FirmApi;
-  /** `commit`, but refused once a restore or a sign-in has overtaken the round. */
-  commit(recipe: (books: Books) => Change): Promise<Books>;
+  /** `commitReadable`, but refused once a restore or a sign-in has overtaken the round. */
+  commit(recipe: ReadableRecipe): Promise<Books>;
   /** The books after every change that was asked for before. */
   books(): Promise<Books>;
 }
@@ -18,11 +18,11 @@ export const startRound = (): Thunk<Round> => (dispatch, getState) => {
   const {generation} = getState().firm;
   const guarded: Round['commit'] = recipe =>
     dispatch(
-      commit(books => {
+      commitReadable((books, damaged) => {
         if (getState().firm.generation !== generation) {
           throw new Refusal('api.cancelled');
         }
-        return recipe(books);
+        return recipe(books, damaged);
       }),
     );
   return {

@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
-import type {Client} from '@/domain/api/firm';
 import {useWords} from '@/i18n/useWords';
+import {ExportDialog} from '@/screens/journalExport/ExportDialog';
 import {RowActions} from '../RowActions';
+import type {ListedClient} from './ClientRow';
 import {ResetDialog} from './ResetDialog';
 
 interface Props {
-  client: Client;
+  client: ListedClient;
   onShowBatches(): void;
   onChanged(): void;
 }
@@ -20,6 +21,9 @@ export function ClientActions({
   const reset = (close: () => void) => (
     <ResetDialog client={client} onClose={close} />
   );
+  const exporting = (close: () => void) => (
+    <ExportDialog businessId={id} onClose={close} />
+  );
   return (
     <RowActions
       title={name}
@@ -29,16 +33,25 @@ export function ClientActions({
           label: t('console.showBatches'),
           onPress: onShowBatches,
         },
+        {
+          icon: 'tray-arrow-down',
+          label: t('journalExport.export'),
+          dialog: exporting,
+        },
         {icon: 'key-outline', label: t('console.resetPassword'), dialog: reset},
       ]}
-      removal={{
-        icon: 'link-off',
-        label: t('console.unlink'),
-        question: t('console.unlinkTitle', {name}),
-        consequence: t('console.unlinkMessage'),
-        run: api => api.unlinkClient(id),
-        done: t('console.unlinked', {name}),
-      }}
+      removal={
+        client.unlinked
+          ? undefined
+          : {
+              icon: 'link-off',
+              label: t('console.unlink'),
+              question: t('console.unlinkTitle', {name}),
+              consequence: t('console.unlinkMessage'),
+              run: api => api.unlinkClient(id),
+              done: t('console.unlinked', {name}),
+            }
+      }
       onChanged={onChanged}
     />
   );

@@ -9,8 +9,11 @@ import type {Client} from '@/domain/api/firm';
 import {formatDay, localDay, monthName} from '@/domain/calendar';
 import {useWords} from '@/i18n/useWords';
 
+/** An unlinked client stays listed, since only this firm can reset the password that links it again. */
+export type ListedClient = Client & {unlinked: boolean};
+
 interface Props {
-  client: Client;
+  client: ListedClient;
   onPress(): void;
 }
 
@@ -40,6 +43,9 @@ export function ClientRow({client, onPress}: Props): ReactElement {
           {facts.join(' · ')}
         </Text>
       </Column>
+      {client.unlinked && (
+        <Badge tone="muted" label={t('auth.unlinkedClient')} />
+      )}
       {waiting > 0 && (
         <Badge tone="warning" label={t('console.waiting', {number: waiting})} />
       )}

@@ -3,6 +3,7 @@ import {EmptyState, Pending} from '@/components/EmptyState';
 import {SearchBox} from '@/components/Field';
 import type {Client} from '@/domain/api/firm';
 import {allPages} from '@/domain/api/paging';
+import {problemOf} from '@/domain/problem';
 import {search, searchKey} from '@/domain/search/match';
 import {useWords} from '@/i18n/useWords';
 import type {FirmApi} from '@/services/firmApi/firmApi';
@@ -10,13 +11,27 @@ import {useRemote} from '@/store/sessionHooks';
 import {RemoteList} from '../RemoteList';
 import {useOpened} from '../useOpened';
 import {ClientActions} from './ClientActions';
-import {ClientRow} from './ClientRow';
+import {ClientRow, type ListedClient} from './ClientRow';
 import {InviteCard} from './InviteCard';
 
+/** An older server does not list them. */
+const unlinkedClients = (api: FirmApi) =>
+  allPages(api.unlinkedClients).catch(error => {
+    if (problemOf(error).code !== 'api.serverOutdated') {
+      throw error;
+    }
+    return [];
+  });
+
 async function load(api: FirmApi) {
-  const [firm, all] = await Promise.all([api.firm(), allPages(api.clients)]);
-  const clients = all.map(client => ({
+  const [firm, linked, unlinked] = await Promise.all([
+    api.firm(),
+    allPages(api.clients),
+    unlinkedClients(api),
+  ]);
+  const clients = [...linked, ...unlinked].map((client, at) => ({
     ...client,
+    unlinked: at >= linked.length,
     key: searchKey(client.name, client.email),
   }));
   return {firm, clients};
@@ -30,7 +45,7 @@ export function ClientsTab({
   const {t} = useWords();
   const remote = useRemote(load);
   const [query, setQuery] = useState('');
-  const [opened, open] = useOpened<Client>();
+  const [opened, open] = useOpened<ListedClient>();
   if (!remote.data) {
     return <Pending {...remote} />;
   }

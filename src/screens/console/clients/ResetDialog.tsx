@@ -24,6 +24,8 @@ export function ResetDialog({client, onClose}: Props): ReactElement {
   const [copied, setCopied] = useState(false);
   const reset = () =>
     run(async () => setPassword(await getApi().resetClientPassword(client.id)));
+  // The call cannot be taken back, and its answer is the only sight of the password.
+  const close = () => !busy && onClose();
   const share = () =>
     run(async () =>
       setCopied((await device.fileDialogs.shareText(password)) === 'copied'),
@@ -35,12 +37,13 @@ export function ResetDialog({client, onClose}: Props): ReactElement {
           ? t('console.newPassword')
           : t('console.resetTitle', {name: client.name})
       }
-      onClose={onClose}
+      onClose={close}
       footer={
         <>
           <Button
             kind="outline"
             title={t(password ? 'common.done' : 'common.cancel')}
+            disabled={busy}
             onPress={onClose}
           />
           <Button
@@ -66,6 +69,7 @@ export function ResetDialog({client, onClose}: Props): ReactElement {
         </Text>
       )}
       {error && <ErrorText>{error}</ErrorText>}
+      {error && !password && <Text>{t('auth.resetUnanswered')}</Text>}
     </Dialog>
   );
 }
