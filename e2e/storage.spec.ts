@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
 import {backUp} from '~/support/standIns/backups';
 import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
@@ -33,6 +34,17 @@ const overwrite = (page: Page, name: string, value: string) =>
     },
     [name, value],
   );
+
+const storeValues = (page: Page, values: Record<string, string>) =>
+  page.evaluate(async all => {
+    const opening = indexedDB.open('books');
+    await new Promise(resolve => (opening.onsuccess = resolve));
+    const entries = opening.result
+      .transaction('entries', 'readwrite')
+      .objectStore('entries');
+    Object.entries(all).forEach(([key, value]) => entries.put(value, key));
+    await new Promise(resolve => (entries.transaction.oncomplete = resolve));
+  }, values);
 
 test('damaged books show the recovery screen, which retries or restores', async ({
   openApp,
@@ -82,4 +94,13 @@ test('a second tab is told so, and cannot overwrite the first', async ({
   await first.close();
   await button(second, 'Retry').click();
   await expect(rows(second)).toHaveText([/コピー用紙/]);
+});
+
+test('books that 0.1.0 stored open, with their settings', async ({openApp}) => {
+  const page = await openApp();
+  await expect(button(page, 'Restore from a backup')).toBeVisible();
+  const fixture = '__tests__/fixtures/format-1/device.json';
+  await storeValues(page, JSON.parse(readFileSync(fixture, 'utf8')).values);
+  await page.reload();
+  await expect(text(page, '写し').first()).toBeVisible();
 });

@@ -1,9 +1,9 @@
 import {newSubAccount} from '@/domain/chart/editing';
 import {selectBackupDue} from '@/store/backup';
 import {reminderPutOff} from '@/store/backupSlice';
-import {saveSubAccount} from '@/store/chart';
+import {addPhraseList, saveSubAccount} from '@/store/chart';
 import {refreshToday, replaceBooks} from '@/store/opening';
-import {saveOpeningBalance, savePhraseList} from '@/store/settings';
+import {saveOpeningBalance} from '@/store/settings';
 import {deleteSlip} from '@/store/slips';
 import {payment, save, settled} from '../storage/support';
 import {addPhoto, backUp, restore} from '~/support/standIns/backups';
@@ -60,7 +60,7 @@ test.each([
     'sub-account',
     () => saveSubAccount(newSubAccount(account(151), '山田商店')),
   ],
-  ['phrase', () => savePhraseList(null, '雑貨')],
+  ['phrase', () => addPhraseList(null, [{text: '雑貨'}])],
   [
     'balance',
     () =>

@@ -64,6 +64,10 @@ test.each([
     'tar and gzip of the file itself',
     () => run('tar', '-czf', '-', 'backup.tar'),
   ],
+  [
+    'gzip with the padding of a Mac’s tar',
+    () => Buffer.concat([gzipSync(file)], 20_480),
+  ],
   ['another order', () => tarOf(entriesOf(file).reverse())],
 ])('packed again by %s, it restores the same', async (_how, packed) => {
   expect(await restored(packed())).toEqual(expected);

@@ -1,4 +1,5 @@
 import {DOCUMENT_NAMES} from '@/domain/documents';
+import {addPhraseList} from '@/store/chart';
 import {createStore} from '@/store/createStore';
 import {loadMonths} from '@/store/commit';
 import {
@@ -8,7 +9,6 @@ import {
   setUpBusiness,
 } from '@/store/opening';
 import {preferencesChanged} from '@/store/preferencesSlice';
-import {savePhraseList} from '@/store/settings';
 import {memoryStore} from '~/support/standIns/memoryStore';
 import {seedWith, TODAY} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
@@ -37,9 +37,9 @@ async function expectShut(keyValues, code, {before, ...services} = {}) {
   const app = await startApp({keyValues, ...services});
   expect(statusOf(app)).toMatchObject({open: false, openProblem: {code}});
   app.dispatch(preferencesChanged({language: 'ja'}));
-  await expect(app.dispatch(savePhraseList(null, 'x'))).rejects.toThrow(
-    'storage.notOpen',
-  );
+  await expect(
+    app.dispatch(addPhraseList(null, [{text: 'x'}])),
+  ).rejects.toThrow('storage.notOpen');
   await expect(
     app.dispatch(setUpBusiness(seedWith().documents)),
   ).rejects.toThrow();

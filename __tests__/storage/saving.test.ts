@@ -1,10 +1,10 @@
 import {execFileSync} from 'node:child_process';
 import {join} from 'node:path';
 import {withSlips} from '@/domain/books';
+import {addPhraseList} from '@/store/chart';
 import {commit} from '@/store/commit';
 import {replaceBooks, setUpBusiness} from '@/store/opening';
 import {preferencesChanged} from '@/store/preferencesSlice';
-import {savePhraseList} from '@/store/settings';
 import {deleteSlip, saveSlip} from '@/store/slips';
 import {wholeBooks} from '~/support/standIns/backups';
 import {seedWith, TODAY, typedIn} from '~/support/books/seeds';
@@ -154,9 +154,9 @@ test('a second business cannot be set up, even by a double tap', async () => {
 test('a change that waits behind a restore does not land in another business', async () => {
   const other = seedWith([], {}, {phrases: []}).documents;
   const restoring = app.dispatch(replaceBooks(async () => other));
-  await expect(app.dispatch(savePhraseList(null, '前の店'))).rejects.toThrow(
-    'storage.notOpen',
-  );
+  await expect(
+    app.dispatch(addPhraseList(null, [{text: '前の店'}])),
+  ).rejects.toThrow('storage.notOpen');
   await restoring;
   expect(app.books().phrases).toEqual([]);
 });

@@ -46,12 +46,19 @@ export async function photo(
   };
 }
 
-export async function pdf(name: string, pages = 1): Promise<Scan> {
+export async function pdf(
+  name: string,
+  pages = 1,
+  passwords?: {ownerPassword: string; userPassword?: string},
+): Promise<Scan> {
   const document = await PDFDocument.create();
   for (let number = 1; number <= pages; number++) {
     document
       .addPage()
       .drawText(`Invoice, page ${number}`, {x: 60, y: 740, size: 40});
+  }
+  if (passwords) {
+    document.encrypt(passwords);
   }
   return {name, buffer: Buffer.from(await document.save())};
 }

@@ -7,10 +7,10 @@ import {findSlip} from '@/domain/books';
 import {fiscalYearOf} from '@/domain/fiscalYear';
 import {draftOf, type Draft} from '@/domain/slips/draft';
 import type {Slip, SlipType} from '@/domain/slips/slip';
+import {addPhraseList} from '@/store/chart';
 import {setUpBusiness} from '@/store/opening';
 import {preferencesChanged} from '@/store/preferencesSlice';
 import {deleteReceipt} from '@/store/receipts';
-import {savePhraseList} from '@/store/settings';
 import {deleteSlip, keepDraft, saveSlip} from '@/store/slips';
 
 /** What is kept away from the device, and so outlives any fault. */
@@ -98,7 +98,9 @@ export async function planDay(seed: number, stint: number): Promise<Step[]> {
     },
     () => {
       const words = `定型 ${steps.length}`;
-      step('add a phrase', app => app.dispatch(savePhraseList(null, words)));
+      step('add a phrase', app =>
+        app.dispatch(addPhraseList(null, [{text: words}])),
+      );
       step('import', app => addPhoto(app, words));
       step('delete a receipt', app =>
         app.dispatch(deleteReceipt(app.books().unlinkedReceipts.at(-1)!)),

@@ -27,9 +27,9 @@ export const en = {
 export const ja: typeof en = {
   recoveryTitle: '帳簿を開けませんでした',
   untouched: 'データは変更も消去もしていません。',
-  upgrading: '帳簿を新しいバージョン用に更新しています',
+  upgrading: '帳簿を更新しています',
   upgradeIsSafe:
-    'この更新は初回だけです。途中で止まってもデータは失われず、次回やり直します。',
+    '新しいバージョンに合わせる、初回だけの作業です。途中で止まってもデータは失われず、次回やり直します。',
   resetSettings: '設定を初期化して帳簿を開く',
   problem: {
     settingsCorrupt:

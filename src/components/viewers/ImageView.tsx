@@ -19,6 +19,7 @@ import {
   FITTED,
   fittedSize,
   keptInFrame,
+  leastZoom,
   refitted,
   zoomedAt,
   type Placement,
@@ -33,6 +34,7 @@ export function ImageView({
   label,
   rotation,
   fitsWidth,
+  onLeastZoom,
   ref,
   onZoom,
   onError,
@@ -62,16 +64,21 @@ export function ImageView({
     const next = {fitted, frame};
     placement.set(refitted(placement.get(), bounds.get(), next));
     bounds.set(next);
-  }, [fitted, frame, placement, bounds]);
+    onLeastZoom?.(leastZoom(next));
+  }, [fitted, frame, placement, bounds, onLeastZoom]);
 
   const place = (wanted: Placement) => {
     'worklet';
     placement.set(keptInFrame(wanted, bounds.get()));
   };
+  const zoomedBy = (zoom: number, x: number, y: number) => {
+    'worklet';
+    return zoomedAt(placement.get(), zoom, x, y, leastZoom(bounds.get()));
+  };
   const zoomAt = (zoom: number, x: number, y: number) => {
     'worklet';
     const {width, height} = bounds.get().frame;
-    place(zoomedAt(placement.get(), zoom, x - width / 2, y - height / 2));
+    place(zoomedBy(zoom, x - width / 2, y - height / 2));
   };
   const report = () => {
     'worklet';
@@ -82,7 +89,7 @@ export function ImageView({
 
   useImperativeHandle(ref, () => ({
     zoomTo(zoom) {
-      const next = zoomedAt(placement.get(), zoom, 0, 0);
+      const next = zoomedBy(zoom, 0, 0);
       place(next);
       onZoom?.(next.zoom);
     },
@@ -109,7 +116,7 @@ export function ImageView({
     maxDistance: 24,
     onActivate({x, y}) {
       'worklet';
-      zoomAt(placement.get().zoom > 1 ? 1 : DOUBLE_TAP_ZOOM, x, y);
+      zoomAt(placement.get().zoom === 1 ? DOUBLE_TAP_ZOOM : 1, x, y);
       report();
     },
   });

@@ -57,6 +57,7 @@ function Viewer({
   const styles = useStyles();
   const zoomer = useRef<Zoomer>(null);
   const [zoom, onZoom] = useState(1);
+  const [leastZoom, onLeastZoom] = useState(1);
   const [page, setPage] = useState(1);
   const [pages, setPages] = useState(1);
   const [failed, setFailed] = useState(false);
@@ -95,7 +96,11 @@ function Viewer({
         ) : isPdf({mime}) ? (
           <PdfView {...shared} onPage={onPage} />
         ) : (
-          <ImageView {...shared} fitsWidth={fitsWidth} />
+          <ImageView
+            {...shared}
+            fitsWidth={fitsWidth}
+            onLeastZoom={onLeastZoom}
+          />
         )}
       </View>
       <Row gap={0} justify="center" style={styles.bar}>
@@ -103,7 +108,7 @@ function Viewer({
           repeatable
           icon="magnify-minus-outline"
           label={t('viewer.zoomOut')}
-          disabled={failed || percent <= 100}
+          disabled={failed || percent <= Math.round(leastZoom * 100)}
           onPress={() => zoomer.current?.zoomTo(zoom / STEP)}
         />
         {!(narrow && actions) && (

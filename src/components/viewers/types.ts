@@ -4,16 +4,10 @@ import type {Rotation} from '@/domain/receipts/receipt';
 export const MAX_ZOOM = 6;
 
 /** 1 is the size at which the page fits its frame. */
-export const clampZoom = (zoom: number): number => {
+export const clampZoom = (zoom: number, least = 1): number => {
   'worklet';
-  return Math.min(MAX_ZOOM, Math.max(1, zoom));
+  return Math.min(MAX_ZOOM, Math.max(least, zoom));
 };
-
-export interface HtmlViewProps {
-  /** A whole document. Its scripts do not run and its links lead nowhere. */
-  html: string;
-  title: string;
-}
 
 export interface Zoomer {
   zoomTo(zoom: number): void;
@@ -32,6 +26,8 @@ export interface ZoomableProps {
 export interface ImageViewProps extends ZoomableProps {
   /** Opens as wide as its frame and at its top, as a PDF does, rather than whole. */
   fitsWidth?: boolean;
+  /** Told the zoom at which all of the image shows. */
+  onLeastZoom?(zoom: number): void;
 }
 
 export interface PdfViewProps extends ZoomableProps {

@@ -24,6 +24,12 @@ export function fittedSize(image: Size, frame: Size, fitsWidth = false): Size {
   return {width: image.width * scale, height: image.height * scale};
 }
 
+/** The zoom at which all of the image shows. */
+export function leastZoom({fitted, frame}: Bounds): number {
+  'worklet';
+  return Math.min(1, frame.height / fitted.height);
+}
+
 /** The nearest placement that shows no gap beside an image large enough to fill it. */
 export function keptInFrame(
   {zoom, x, y}: Placement,
@@ -58,9 +64,10 @@ export function zoomedAt(
   wanted: number,
   x: number,
   y: number,
+  least = 1,
 ): Placement {
   'worklet';
-  const zoom = clampZoom(wanted);
+  const zoom = clampZoom(wanted, least);
   const growth = zoom / from.zoom;
   return {zoom, x: x - (x - from.x) * growth, y: y - (y - from.y) * growth};
 }

@@ -1,6 +1,5 @@
 import {concatBytes} from '@noble/hashes/utils.js';
-import {FlateErrorCode, Gunzip, type FlateError} from 'fflate';
-import {damaged} from '@/domain/backup/layout';
+import {Gunzip} from 'fflate';
 import {refuseUnlessTar} from '@/domain/backup/packing';
 import {BLOCK} from '@/domain/backup/tar';
 import {Refusal} from '@/domain/problem';
@@ -12,7 +11,10 @@ const STEP = 16 * 1024;
 /** Slips shrink to about a tenth and receipts hardly at all, so more than this is no backup. */
 const MOST_GROWTH = 200;
 
-/** Unpacks a gzipped tar file. The sums inside the backup are what vouches for the result. */
+/**
+ * Unpacks a gzipped tar file as far as it can be read: a Mac's tar may pad it
+ * with zeros. The backup's own sums tell whether anything is missing.
+ */
 export async function gunzip(
   files: Files,
   {path, size}: {path: string; size: number},
@@ -26,6 +28,7 @@ export async function gunzip(
     output.push(bytes);
     length += bytes.length;
   });
+  let readable = true;
   const flush = async () => {
     const bytes = concatBytes(...output);
     if (written === 0) {
@@ -35,13 +38,11 @@ export async function gunzip(
     [output, written] = [[], length];
   };
   await inChunks(files, {path, size}, async (bytes, start) => {
-    for (let at = 0; at < bytes.length; at += STEP) {
+    for (let at = 0; readable && at < bytes.length; at += STEP) {
       try {
         stream.push(bytes.subarray(at, at + STEP), start + at + STEP >= size);
-      } catch (error) {
-        throw (error as FlateError).code === FlateErrorCode.UnexpectedEOF
-          ? new Refusal('backup.truncated')
-          : damaged('gzip');
+      } catch {
+        readable = false;
       }
       if (length > size * MOST_GROWTH + CHUNK) {
         throw new Refusal('backup.foreign');
