@@ -1,19 +1,25 @@
 import fc from 'fast-check';
 import {publicationSchema} from '@/domain/api/firm';
+import {retypedChoices} from '@/domain/guided/choiceDrafts';
 import {fill} from '@/domain/guided/compose';
 import {estimatedLength, withPlaceholder} from '@/domain/guided/pattern';
 import {starters} from '@/domain/guided/starters';
 import {templateProblems} from '@/domain/guided/templateProblems';
 import {
-  changeQuestion,
   templateFromDraft,
   draftProblems,
-  moveQuestion,
-  removeQuestion,
   templateDraft,
 } from '@/domain/guided/templateDraft';
+import {
+  addCheck,
+  changeQuestion,
+  moveQuestion,
+  removeQuestion,
+  setUnprinted,
+} from '@/domain/guided/templateEdits';
 import {i18n, problemText} from '@/i18n';
 import {asking, meeting} from '~/support/books/guidedSamples';
+import {GIFTS, MEETING, RENT} from './support';
 
 const draftOf = (pattern, prompts = ['A', 'B', 'C']) =>
   templateDraft(
@@ -80,7 +86,7 @@ test('each refusal names its cause', () => {
     causes(
       changeQuestion(draft, draft.questions[2].key, {
         kind: 'choice',
-        choices: ' \n',
+        choices: retypedChoices([], ' \n'),
       }),
     ),
   ).toEqual([
@@ -101,7 +107,10 @@ test('wide placeholders, blank lines and repeated choices publish as the clean f
   const choices = '片道\r\n\n 往復\t片道\n';
   expect(
     templateFromDraft(
-      changeQuestion(draft, draft.questions[0].key, {kind: 'choice', choices}),
+      changeQuestion(draft, draft.questions[0].key, {
+        kind: 'choice',
+        choices: retypedChoices([], choices),
+      }),
     ),
   ).toMatchObject({pattern: '{1}', questions: [{choices: ['片道', '往復']}]});
 });
@@ -124,7 +133,7 @@ test('whatever the editor lets through, the server’s schema accepts', () => {
         const start = {...draftOf(`{1}${tail}`, [prompt]), englishName: name};
         const draft = changeQuestion(start, start.questions[0].key, {
           kind: 'choice',
-          choices,
+          choices: retypedChoices([], choices),
         });
         const sent = {
           ...templateFromDraft(draft),
@@ -149,4 +158,96 @@ test('every starter can be published and is likely to fit', () => {
     expect(templateProblems(content)).toEqual([]);
     expect(estimatedLength(content)).toBeLessThanOrEqual(60);
   }
+});
+
+describe('rules in the editor', () => {
+  const retyped = (draft, at, ...texts) =>
+    changeQuestion(draft, draft.questions[at].key, {
+      choices: texts.reduce(retypedChoices, draft.questions[at].choices),
+    });
+  const changed = (draft, at, fields) =>
+    changeQuestion(draft, draft.questions[at].key, fields);
+  const uses = RENT.questions[2].choices;
+  const lines = (...labels) => labels.join('\n');
+
+  test('a choice keeps its settings and dependants when it is erased and retyped, or cut and pasted', () => {
+    const {questions} = templateFromDraft(
+      retyped(
+        templateDraft(RENT),
+        2,
+        lines('', ...uses.slice(1)),
+        lines('売', ...uses.slice(1)),
+        lines('売場', ...uses.slice(1)),
+        lines('売場', '事務所', '駐車場', '土地'),
+        lines('', '売場', '事務所', '駐車場', '土地'),
+        lines('住居', '売場', '事務所', '駐車場', '土地'),
+        lines('住居', '売場', '倉庫', '事務所', '駐車場', '土地'),
+      ),
+    );
+    expect(
+      questions[2].choiceRules.map(
+        rule => `${rule.choice} ${rule.taxCategory}`,
+      ),
+    ).toEqual([
+      '住居 exempt',
+      '売場 taxable10',
+      '事務所 taxable10',
+      '駐車場 taxable10',
+      '土地 exempt',
+    ]);
+    expect(questions[4].when.choices).toEqual(['売場', '事務所', '駐車場']);
+  });
+
+  test('a check and a condition follow their questions as these move', () => {
+    const draft = templateDraft(MEETING);
+    const moved = moveQuestion(draft, draft.questions[3].key, -1);
+    expect(templateFromDraft(moved).checks).toMatchObject([
+      {per: 3, when: {question: 4}},
+    ]);
+  });
+
+  test('keeping an answer for the firm takes it out of the pattern, with its unit', () => {
+    const draft = templateDraft(MEETING);
+    const hidden = setUnprinted(draft, draft.questions[3].key, true);
+    expect(hidden.pattern).toBe('{1} {2}({3}) {5}');
+    expect(causes(hidden)).toEqual([]);
+  });
+
+  const rent = templateDraft(RENT);
+  const gifts = templateDraft(GIFTS);
+  const meetings = templateDraft(MEETING);
+  const keyOf = ({questions}, at) => questions[at].key;
+  test.each([
+    [
+      moveQuestion(moveQuestion(rent, keyOf(rent, 4), -1), keyOf(rent, 4), -1),
+      /^Question 3 depends on question 4/,
+    ],
+    [removeQuestion(rent, keyOf(rent, 2)), /^Question 4 would never be asked/],
+    [changed(gifts, 0, {kind: 'text'}), /^Question 4 would never be asked/],
+    [retyped(rent, 2, '住居\n土地'), /^Question 5 would never be asked/],
+    [changed(rent, 3, {min: '13'}), /^No answer to question 4/],
+    [changed(rent, 3, {min: '1.2', max: '1.8'}), /^No answer to question 4/],
+    [changed(rent, 3, {max: '十二'}), /^Write the range of question 4/],
+    [changed(rent, 0, {unprinted: true}), /^Question 1 is for the firm only/],
+    [{...rent, pattern: `${rent.pattern} ｛／１｝`}, /divides by question 1/],
+    [{...rent, required: 'fromAmount'}, /^Give the amount/],
+    [addCheck(rent), /^Give check 1 its limit/],
+    [removeQuestion(meetings, keyOf(meetings, 3)), /^Check 1 must divide/],
+  ])('refusal %# names its place', (draft, cause) => {
+    expect(causes(draft)[0]).toMatch(cause);
+  });
+
+  test('two questions that wait for each other are refused', () => {
+    const waiting = question => ({
+      ...asking('Q', 'choice', ['a']),
+      when: {question, choices: ['a']},
+    });
+    expect(
+      templateProblems(
+        meeting({pattern: '{1}{2}', questions: [waiting(2), waiting(1)]}),
+      ),
+    ).toEqual([
+      {code: 'template.conditionLater', values: {number: 1, other: 2}},
+    ]);
+  });
 });

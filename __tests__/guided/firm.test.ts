@@ -1,22 +1,32 @@
-import {answer, begin, resultOf} from '@/domain/guided/interview';
 import {templateLookup} from '@/domain/guided/lookup';
-import {starters} from '@/domain/guided/starters';
+import {starters, starterUpgrades} from '@/domain/guided/starters';
 import {asNewTemplate, templateDraft} from '@/domain/guided/templateDraft';
 import {linkToFirm} from '@/store/firmLink';
 import {syncWithFirm} from '@/store/firmSync';
 import {register} from '@/store/session';
-import {saveSlip} from '@/store/slips';
 import {settingsSchema} from '@/store/state';
-import {selectTemplates} from '@/store/templates';
-import {adoptStarters, publishDraft} from '@/store/templatesPublishing';
-import {line, seedWith, slip, TODAY, typedIn} from '~/support/books/seeds';
+import {selectFirmPhrases, selectTemplates} from '@/store/templates';
+import {
+  adoptStarters,
+  publishDraft,
+  publishPhraseLines,
+  upgradeStarter,
+  withdrawTemplate,
+} from '@/store/templatesPublishing';
+import {account, line, seedWith} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
 import {
   newEmail,
   PASSWORD,
   startTestServer,
 } from '~/support/standIns/testServer';
-import {ANSWERS, DESCRIPTION, meeting} from '~/support/books/guidedSamples';
+import {
+  ANSWERS,
+  DESCRIPTION,
+  firstStarters,
+  meeting,
+} from '~/support/books/guidedSamples';
+import {answered, saveLine} from './support';
 
 let server;
 let firm;
@@ -52,9 +62,7 @@ test('acceptance 10: answering the firm’s questions for Meeting Expenses fills
   const published = await publishNew();
   const app = await linkedApp();
   const [template] = offered(app, 725, 111);
-  const answered = resultOf(ANSWERS.reduce(answer, begin(template)));
-  const typed = slip('payment', TODAY, [line(725, 111, 3300, '', answered)]);
-  await app.dispatch(saveSlip(typedIn(app.books(), typed)));
+  await saveLine(app, answered(template, 3300, ANSWERS));
 
   await staff.withdrawTemplate(published.id, 1);
   await app.dispatch(syncWithFirm());
@@ -134,4 +142,112 @@ test('adopting the starter set twice, at once or after edits, duplicates nothing
   await staff.withdrawTemplate(withdrawn.id, 1);
   expect(await adoptStarters(staff)).toBe(1);
   expect(await staff.templates()).toHaveLength(starters().length);
+});
+
+describe('after a reply that was lost', () => {
+  async function publishUnheard(draft) {
+    const deaf = {
+      ...staff,
+      publishTemplate: sent =>
+        staff
+          .publishTemplate(sent)
+          .then(() => Promise.reject(new Error('timeout'))),
+    };
+    await expect(publishDraft(deaf, draft)).rejects.toThrow('timeout');
+  }
+
+  test('further edits are published without a conflict', async () => {
+    const draft = templateDraft(await publishNew());
+    await publishUnheard({...draft, name: '一'});
+    await publishUnheard({...draft, name: '二'});
+    expect(await publishDraft(staff, {...draft, name: '三'})).toMatchObject({
+      published: {name: '三', version: 4},
+    });
+  });
+
+  test('the template can be withdrawn', async () => {
+    const template = await publishNew();
+    await publishUnheard({...templateDraft(template), name: '一'});
+    await withdrawTemplate(staff, template);
+    expect(await staff.templates()).toEqual([]);
+  });
+
+  test('a colleague’s later version is still a conflict', async () => {
+    const draft = templateDraft(await publishNew());
+    await publishUnheard({...draft, name: '一'});
+    const theirs = await staff.publishTemplate({
+      ...firstStarters()[0],
+      id: draft.id,
+      baseVersion: 2,
+    });
+    expect(await publishDraft(staff, {...draft, name: '二'})).toEqual({theirs});
+  });
+});
+
+test('a firm with the first set is offered the new one, and no edit of its own is overwritten', async () => {
+  for (const content of firstStarters()) {
+    await staff.publishTemplate({...content, baseVersion: 0});
+  }
+  const [first, second, third] = await staff.templates();
+  const edit = async (template, name) =>
+    (await publishDraft(staff, {...templateDraft(template), name})).published;
+  const own = await edit(first, '当事務所の会議');
+  await staff.withdrawTemplate(third.id, 1);
+  const upgrades = starterUpgrades(await staff.templates());
+  expect(upgrades.map(({edited}) => edited)).toEqual([
+    true,
+    ...Array(6).fill(false),
+  ]);
+  const meanwhile = await edit(second, '会食');
+  for (const upgrade of upgrades) {
+    await upgradeStarter(staff, upgrade);
+  }
+  const after = await staff.templates();
+  expect(after.slice(0, 2)).toEqual([own, meanwhile]);
+  expect(after[2]).toMatchObject({...starters()[3].content, version: 2});
+  expect(after.at(-1).name).toBe('会議・打合せ(新版)');
+  expect(starterUpgrades(after)).toMatchObject([
+    {template: meanwhile, edited: true},
+  ]);
+});
+
+test('a firm that adopts today’s set has nothing to upgrade', async () => {
+  await adoptStarters(staff);
+  expect(starterUpgrades(await staff.templates())).toEqual([]);
+});
+
+test('a template cannot move a line to an account that no client has', async () => {
+  const checks = [{limit: 1, message: '超過', accountId: account(9999)}];
+  await expect(publishNew({checks})).rejects.toMatchObject({
+    code: 'api.accountUnknown',
+  });
+});
+
+test('the firm’s phrases arrive with its templates, and outlive a restart', async () => {
+  const typed =
+    '駐車場代｜ちゅうしゃじょうだい\r\n\n 高速代\tこうそくだい\n高速代';
+  await publishPhraseLines(staff, account(726), typed, new Set(['']));
+  await publishPhraseLines(staff, null, '立替', new Set(['']));
+  const app = await (await linkedApp()).restart();
+  expect(selectFirmPhrases(app.getState())).toMatchObject([
+    {
+      accountId: account(726),
+      text: '駐車場代',
+      reading: 'ちゅうしゃじょうだい',
+    },
+    {text: '高速代', reading: 'こうそくだい'},
+    {accountId: null, text: '立替'},
+  ]);
+});
+
+test('a colleague’s phrases are replaced only after the user has seen them', async () => {
+  await publishPhraseLines(staff, null, '先', new Set(['']));
+  const known = new Set(['']);
+  const publish = () => publishPhraseLines(staff, null, '後', known);
+  await expect(publish()).rejects.toMatchObject({
+    code: 'guided.phrasesChanged',
+    values: {theirs: '先'},
+  });
+  await publish();
+  expect((await staff.firmPhrases()).phrases).toMatchObject([{text: '後'}]);
 });

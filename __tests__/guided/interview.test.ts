@@ -1,35 +1,34 @@
 import {longestAnswer, parseAnswer} from '@/domain/guided/answers';
+import {descriptionOf} from '@/domain/guided/compose';
 import {
   answer,
   back,
   begin,
   finish,
   goTo,
-  openingTemplate,
   resultOf,
   typeAnswer,
 } from '@/domain/guided/interview';
 import {guidedAnswersSchema} from '@/domain/guided/template';
-import {account} from '~/support/books/seeds';
 import {
   ANSWERS,
   asking,
   DESCRIPTION,
   meeting,
 } from '~/support/books/guidedSamples';
+import {GIFTS, MEETING, RENT} from './support';
 
 const template = meeting();
 const previous = {template, answers: ANSWERS};
+const described = interview => descriptionOf(resultOf(interview));
 const answering = (answers, from = begin(template)) =>
   answers.reduce((interview, text) => answer(interview, text), from);
 
 test('the last answer ends the interview, with nothing more to tap', () => {
   const interview = answering(ANSWERS);
   expect(interview.step).toBe('done');
-  expect(resultOf(interview)).toEqual({
-    description: DESCRIPTION,
-    guided: previous,
-  });
+  expect(resultOf(interview)).toEqual(previous);
+  expect(described(interview)).toBe(DESCRIPTION);
 });
 
 test.each([
@@ -58,13 +57,11 @@ test.each([
 });
 
 test('a number typed with the pattern’s own unit does not repeat it', () => {
-  expect(resultOf(answering(ANSWERS.with(3, '３ 名'))).description).toBe(
-    DESCRIPTION,
-  );
+  expect(described(answering(ANSWERS.with(3, '３ 名')))).toBe(DESCRIPTION);
 });
 
 test('the longest answer that is accepted can be stored', () => {
-  const {guided} = resultOf(
+  const guided = resultOf(
     finish(answering(['𠮷'.repeat(200), ...ANSWERS.slice(1)])),
   );
   expect(guidedAnswersSchema.parse(guided).answers[0]).toHaveLength(400);
@@ -82,8 +79,8 @@ test('a cut stops at the list of answers, and the full answers are kept', () => 
   const interview = answering(answers);
   expect(interview.step).toBe('review');
   expect(longestAnswer(template, answers)).toBe(1);
-  const {description, guided} = resultOf(finish(interview));
-  expect(description).toBe(`喫茶みどり ${'青'.repeat(50)}(得意先`);
+  const guided = resultOf(finish(interview));
+  expect(descriptionOf(guided)).toBe(`喫茶みどり ${'青'.repeat(50)}(得意先`);
   expect(guided.answers).toEqual(answers);
 });
 
@@ -98,12 +95,13 @@ test('reopening lists the answers, and a changed one leads back to the list', ()
   expect(opened.step).toBe('review');
   const changed = answer(goTo(opened, 3), '４');
   expect(changed.step).toBe('review');
-  expect(resultOf(finish(changed)).description).toContain('計4名');
+  expect(described(finish(changed))).toContain('計4名');
 });
 
-test('an answer that was emptied and left is asked for again', () => {
+test('a listed answer that was emptied and left stands as it was', () => {
   const left = back(typeAnswer(goTo(begin(template, previous), 1), ''));
-  expect(finish(left).step).toBe(1);
+  expect(left.typed).toEqual(ANSWERS);
+  expect(resultOf(finish(left))).toEqual(previous);
 });
 
 test('a new version keeps the answers whose questions are still there', () => {
@@ -130,10 +128,49 @@ test('two questions with one wording keep their own answers', () => {
   expect(begin(twice, {template: twice, answers}).typed).toEqual(answers);
 });
 
-test('several templates need choosing, unless the line was answered with one of them', () => {
-  const other = meeting({id: account(9002)});
-  const newer = meeting({version: 2});
-  expect(openingTemplate([other])).toBe(other);
-  expect(openingTemplate([other, newer])).toBeUndefined();
-  expect(openingTemplate([other, newer], previous)).toBe(newer);
+test.each([
+  [MEETING.questions[3], '007', '7'],
+  [MEETING.questions[3], '４．０', '4'],
+  [MEETING.questions[3], '007.50', 'guided.notWhole'],
+  [MEETING.questions[3], '0', 'guided.outOfRange'],
+  [RENT.questions[3], '13', 'guided.outOfRange'],
+  [RENT.questions[3], '12', '12'],
+  [{kind: 'number', min: 0.5}, '00.50', '0.5'],
+  [{kind: 'number', min: 0.5}, '0.4', 'guided.belowMin'],
+  [{kind: 'number', max: 100}, '100.01', 'guided.aboveMax'],
+  [{kind: 'number', max: 100}, '100', '100'],
+  [{kind: 'number'}, '007', '007'],
+  [{kind: 'number', optional: true, min: 1}, ' ', ''],
+])('number rule %#: %j gives %j', (question, typed, expected) => {
+  const {value, problem} = parseAnswer(question, typed);
+  expect(value ?? problem.code).toBe(expected);
+});
+
+test('a question that is no longer asked loses its answer, and has it again when it is', () => {
+  const goods = [
+    '手土産',
+    '田中様',
+    '得意先',
+    '菓子',
+    '食品(軽減)',
+    'インボイスあり',
+  ];
+  const listed = begin(GIFTS, {template: GIFTS, answers: goods});
+  const cash = answer(goTo(listed, 0), '香典');
+  expect(resultOf(cash).answers).toEqual([
+    '香典',
+    '田中様',
+    '得意先',
+    '',
+    '',
+    '',
+  ]);
+  expect(resultOf(answer(goTo(cash, 0), '手土産')).answers).toEqual(goods);
+});
+
+test('Back passes over a question that was not asked', () => {
+  const [kind, whom, , item] = GIFTS.questions;
+  const gift = meeting({questions: [kind, item, whom], pattern: '{1}{2}{3}'});
+  const interview = answer(begin(gift), '香典');
+  expect([interview.step, back(interview).step]).toEqual([2, 0]);
 });

@@ -1,12 +1,19 @@
 import {movedCopy} from '@/domain/copying/copies';
 import {referenceOffer, wordsOffer} from '@/domain/copying/help';
-import {changeLine, moveLine} from '@/domain/entry/edits';
-import {begin} from '@/domain/guided/interview';
+import {changeLine} from '@/domain/entry/edits';
+import {answer, typeAnswer} from '@/domain/guided/interview';
 import {answerStateOf} from '@/domain/guided/lineAnswers';
-import {copyOf} from '@/domain/slips/draft';
-import {settleGuided, startGuided} from '@/screens/slips/entry/form/guiding';
+import {copyOf, draftOf} from '@/domain/slips/draft';
+import {setGuidedLine, settleGuided} from '@/screens/slips/entry/form/guiding';
 import {saveSlip} from '@/store/slips';
-import {keyIn, openForm} from '../entry/support';
+import {
+  keyIn,
+  keyInAt,
+  lineOf,
+  openForm,
+  restarted,
+  saveForm,
+} from '../entry/support';
 import {account, seedWith, slip, TODAY} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
 import {
@@ -16,8 +23,7 @@ import {
   DESCRIPTION,
   meeting,
 } from '~/support/books/guidedSamples';
-
-const chart = seedWith().documents;
+import {chart, DINING, MEETING, step} from './support';
 
 function december(pattern, answers, choices?) {
   const questions = answers.map((text, at) =>
@@ -72,7 +78,7 @@ test.each([
   async (code, description, state, kept) => {
     const app = await startApp({seed: seedWith()});
     const source = slip('payment', TODAY, [answeredLine(meeting(), ANSWERS)]);
-    const draft = changeLine(copyOf(chart, source, TODAY), 0, {
+    const draft = changeLine(draftOf(chart, source), 0, {
       debitAccountId: account(code),
       description,
     });
@@ -82,46 +88,68 @@ test.each([
   },
 );
 
-describe('Save in mid-interview', () => {
-  async function answering(typed) {
-    const form = openForm(await startApp({seed: seedWith()}), 'payment');
-    keyIn(form, '725', '', '3300');
-    startGuided(form, 0);
-    form.interviews.keep(form.state.draft.lines[0], {
-      ...begin(meeting()),
-      typed,
-    });
-    return form;
+describe('in the form', () => {
+  async function answering(template, code, answers, typing = '') {
+    const app = await startApp({seed: seedWith()});
+    const form = openForm(app, 'payment');
+    keyIn(form, code, '', '3300');
+    form.startGuiding(0);
+    const act = change =>
+      setGuidedLine(form, 0, step(lineOf(form), [template], change));
+    answers.forEach(text => act(open => answer(open, text)));
+    if (typing) {
+      act(open => typeAnswer(open, typing));
+    }
+    return {app, form};
   }
-  const TWO = [...ANSWERS.slice(0, 2), '', '', ''];
 
-  test('takes the last answer, which is still being typed', async () => {
-    const form = await answering(ANSWERS);
-    expect(settleGuided(form)).toBe(-1);
-    expect((await form.submit()).lines[0]).toMatchObject({
-      description: DESCRIPTION,
-      guided: {answers: ANSWERS},
+  test('a restart keeps the answers, the text being typed and the place', async () => {
+    const {app, form} = await answering(MEETING, '725', [ANSWERS[0]], '青葉');
+    const again = restarted(app, form);
+    expect(again.state.guiding).toBe(true);
+    expect(lineOf(again)).toMatchObject({
+      description: ANSWERS[0],
+      interview: {step: 1, typed: [ANSWERS[0], '青葉', '', '', '']},
     });
   });
 
   test.each([
-    ['answers are missing', TWO],
-    ['the description would be cut', ['青'.repeat(50), ...ANSWERS.slice(1)]],
-  ])('asks first when %s, wherever the line has gone', async (_, typed) => {
-    const form = await answering(typed);
+    [4, DESCRIPTION, ANSWERS],
+    [1, '喫茶みどり 青葉商事 田中様', [...ANSWERS.slice(0, 2), '', '', '']],
+  ])(
+    'Save after %i answers is not held up, and takes the one being typed',
+    async (count, description, answers) => {
+      const {app, form} = await answering(
+        MEETING,
+        '725',
+        ANSWERS.slice(0, count),
+        ANSWERS[count],
+      );
+      expect(settleGuided(form)).toBe(-1);
+      expect((await saveForm(app, form)).lines[0]).toMatchObject({
+        description,
+        guided: {answers},
+      });
+    },
+  );
+
+  test('Save asks about the answers of a retyped description', async () => {
+    const {form} = await answering(MEETING, '725', ANSWERS);
+    keyInAt(form, 'description', '別の会食');
     expect(settleGuided(form)).toBe(0);
-    form.edit(draft => moveLine(draft, 0, 2));
-    expect(settleGuided(form)).toBe(2);
-    expect(form.state.draft.lines[2].description).toBe('');
   });
 
-  test.each([
-    [['', '', '', '', ''], {}],
-    [TWO, {description: 'by hand'}],
-    [TWO, {debitAccountId: account(728)}],
-  ])('has nothing to ask of %j after %j', async (typed, fields) => {
-    const form = await answering(typed);
-    form.edit(draft => changeLine(draft, 0, fields));
+  test('typing the amount works the figure out again', async () => {
+    const {form} = await answering(DINING, '724', [
+      '店',
+      '',
+      '甲',
+      '得意先',
+      '4',
+      'インボイスあり',
+    ]);
+    keyInAt(form, 'amount', '48400');
+    expect(lineOf(form).description).toContain('1人12,100円');
     expect(settleGuided(form)).toBe(-1);
   });
 });

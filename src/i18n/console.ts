@@ -1,6 +1,32 @@
 export const en = {
   title: 'Firm console',
-  tabs: {inbox: 'Inbox', templates: 'Templates', clients: 'Clients'},
+  tabs: {
+    inbox: 'Inbox',
+    templates: 'Templates',
+    phrases: 'Phrases',
+    clients: 'Clients',
+  },
+  phrases: {
+    empty:
+      'Phrases that you publish here appear in every client’s description list, marked as the firm’s.',
+    forAccount: 'Add for an account',
+    forAnyAccount: 'Add for any account',
+    anyAccount: 'Any account',
+    lines: 'Phrases, one to a line',
+    linesHint:
+      'A reading for searching can follow a bar: 電車代 | でんしゃだい',
+    published: 'Phrases published',
+  },
+  upgrade: {
+    offer: 'Starter templates with a new version: {{number}}',
+    see: 'Review',
+    title: 'New starter templates',
+    help: 'The new versions set the tax and the invoice mark from the answers, check amounts, and mark slips that lack answers. No tax accountant has reviewed them, so try each one first.',
+    replaces: 'Replaces the present version, which you have not edited',
+    beside:
+      'You have edited this one. It stays, and the new version is added beside it',
+    done: 'New versions published: {{number}}',
+  },
   inviteCode: 'Invite code',
   inviteHelp:
     'A client enters this code, with the server address {{address}}, on the app’s Firm tab.',
@@ -39,7 +65,31 @@ export const en = {
 
 export const ja: typeof en = {
   title: '事務所コンソール',
-  tabs: {inbox: '受信箱', templates: 'テンプレート', clients: '顧問先'},
+  tabs: {
+    inbox: '受信箱',
+    templates: 'テンプレート',
+    phrases: '定型文',
+    clients: '顧問先',
+  },
+  phrases: {
+    empty:
+      'ここで公開した定型文は、事務所の定型文として顧問先の摘要一覧に表示されます。',
+    forAccount: '科目別に追加',
+    forAnyAccount: '全科目共通で追加',
+    anyAccount: '全科目共通',
+    lines: '定型文（1行に1つ）',
+    linesHint: '縦線のあとに検索用の読みを書けます。例: 電車代 | でんしゃだい',
+    published: '定型文を公開しました',
+  },
+  upgrade: {
+    offer: '標準テンプレート{{number}}件に新しい版があります',
+    see: '確認する',
+    title: '標準テンプレートの新しい版',
+    help: '新しい版は、回答から税区分とインボイスの有無を設定し、金額をチェックし、未回答の伝票に印を付けます。税理士の確認は受けていないため、公開前にお試しください。',
+    replaces: '未編集のため、現在の版を置き換えます',
+    beside: '編集済みのため、そのまま残して新しい版を別に追加します',
+    done: '新しい版を{{number}}件公開しました',
+  },
   inviteCode: '招待コード',
   inviteHelp:
     '顧問先は、アプリの「会計事務所」タブでサーバーアドレス（{{address}}）とこのコードを入力します。',

@@ -1,15 +1,40 @@
-import {starters} from '@/domain/guided/starters';
-import type {Question, Template} from '@/domain/guided/template';
-import {account, line} from './seeds';
-import {compose} from '@/domain/guided/compose';
+import {defaultAccountId} from '@/domain/chart/defaultChart';
+import {descriptionOf, withAmount} from '@/domain/guided/compose';
+import {starterId, starters} from '@/domain/guided/starters';
+import {
+  templateContentSchema,
+  type Question,
+  type Template,
+  type TemplateContent,
+} from '@/domain/guided/template';
 import {newId} from '@/domain/id';
 import type {SlipLine} from '@/domain/slips/slip';
+import firstRows from './firstStarters.json';
+import {account, line} from './seeds';
 
 const FIRM_ID = newId();
 
-/** The starter for meetings: where, with whom, relationship, how many, about what. */
+/** The starter set as 0.1.0 published it, under its ids. */
+export const firstStarters = (): (TemplateContent & {id: string})[] =>
+  firstRows.map(({accountCode, ...row}, index) => ({
+    ...templateContentSchema.parse({
+      ...row,
+      accountId: defaultAccountId(accountCode),
+    }),
+    id: starterId(starters()[index], 0),
+  }));
+
+/** Today's starter set, as a firm that adopted it has it. */
+export const STARTERS: Template[] = starters().map(starter => ({
+  ...starter.content,
+  id: starterId(starter, 0),
+  firmId: FIRM_ID,
+  version: 1,
+}));
+
+/** A template with no rules, as 0.1.0 had for meetings: where, with whom, relationship, how many, about what. */
 export const meeting = (more: Partial<Template> = {}): Template => ({
-  ...starters()[0].content,
+  ...firstStarters()[0],
   id: account(9001),
   firmId: FIRM_ID,
   version: 1,
@@ -32,7 +57,14 @@ export const asking = (
   choices: string[] = [],
 ): Question => ({prompt, kind, choices});
 
-export const answeredLine = (template: Template, answers: string[]): SlipLine =>
-  line(725, 111, 3300, compose(template.pattern, answers).text, {
-    guided: {template, answers},
+export function answeredLine(
+  template: Template,
+  answers: string[],
+  amount = 3300,
+): SlipLine {
+  const guided = withAmount({template, answers}, amount);
+  return line(725, 111, amount, descriptionOf(guided), {
+    debitAccountId: template.accountId,
+    guided,
   });
+}

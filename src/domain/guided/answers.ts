@@ -1,14 +1,8 @@
 import {grouped} from '../money';
 import {problem, type Parsed, type Problem} from '../problem';
-import {fold} from '../search/match';
 import {lengthOf, tidy} from '../text';
 import {asKeyed} from '../typing/width';
-import {
-  ANSWER_LIMIT,
-  type GuidedAnswers,
-  type Question,
-  type TemplateContent,
-} from './template';
+import {ANSWER_LIMIT, type Question, type TemplateContent} from './template';
 
 const NUMBER = /^(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/;
 
@@ -76,42 +70,12 @@ export function parseAnswerAt(
   index: number,
   typed: string,
 ): Parsed<string> {
-  const unit = /[^\d０-９]*$/.exec(typed)?.[0] ?? '';
+  const question = questions[index];
+  const unit =
+    question.kind === 'number' && /[\d０-９]([^\d０-９]+)$/.exec(typed)?.[1];
   const after = pattern.split(`{${index + 1}}`)[1] ?? '';
-  const repeated =
-    questions[index].kind === 'number' && after.trim().startsWith(unit.trim());
-  return parseAnswer(
-    questions[index],
-    repeated && unit !== typed
-      ? typed.slice(0, typed.length - unit.length)
-      : typed,
-  );
-}
-
-/**
- * A question is known by its wording, which outlasts reordering and is shared
- * between templates. One that is asked twice is told apart by its turn.
- */
-export function questionKeys({questions}: TemplateContent): string[] {
-  const wordings = questions.map(({prompt}) =>
-    fold(prompt).replace(/[\s?]/g, ''),
-  );
-  return wordings.map(
-    (wording, index) =>
-      `${wordings.slice(0, index).filter(other => other === wording).length}:${wording}`,
-  );
-}
-
-/** The earlier answers that this template still asks for and accepts; the rest are empty. */
-export function carriedOver(
-  template: TemplateContent,
-  earlier: {template: TemplateContent; answers: GuidedAnswers['answers']},
-): string[] {
-  const earlierKeys = questionKeys(earlier.template);
-  return questionKeys(template).map((key, index) => {
-    const answer = earlier.answers[earlierKeys.indexOf(key)] ?? '';
-    return parseAnswer(template.questions[index], answer).value ?? '';
-  });
+  const repeated = unit && after.trim().startsWith(unit.trim());
+  return parseAnswer(question, repeated ? typed.slice(0, -unit.length) : typed);
 }
 
 /** The answer most worth shortening: the longest, and a typed one before any other. */
@@ -119,9 +83,10 @@ export function longestAnswer(
   {questions}: TemplateContent,
   answers: readonly string[],
 ): number {
-  const sizes = questions.map(
-    ({kind}, index) =>
-      lengthOf(answers[index]) + (kind === 'text' ? ANSWER_LIMIT : 0),
+  const sizes = questions.map(({kind, unprinted}, index) =>
+    unprinted || !answers[index]
+      ? 0
+      : lengthOf(answers[index]) + (kind === 'text' ? ANSWER_LIMIT : 0),
   );
   return sizes.indexOf(Math.max(...sizes));
 }

@@ -64,9 +64,9 @@ export const composed = memo((guided: GuidedAnswers): Composed =>
   fitted(joined(descriptionParts(guided))),
 );
 
-/** The description that these answers write. Without any answer there is none. */
+/** The description that these answers write. */
 export const descriptionOf = (guided: GuidedAnswers): string =>
-  guided.answers.some(Boolean) ? composed(guided).text.trimEnd() : '';
+  composed(guided).text.trimEnd();
 
 /** Whether the description was changed after the answers composed it. */
 export const isOutdated = ({

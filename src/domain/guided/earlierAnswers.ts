@@ -1,16 +1,17 @@
 import {loadedMonths, type Books} from '../books';
 import {memo} from '../memo';
 import type {Slip} from '../slips/slip';
-import {questionKeys} from './answers';
-import type {Template} from './template';
+import {unansweredOf} from './conditions';
+import {placesIn} from './sameQuestion';
+import type {GuidedAnswers, Template} from './template';
 
 /** Bounds the work for one question, however many slips there are. */
-const INTERVIEWS_WEIGHED = 2_000;
+const INTERVIEWS_WEIGHED = 600;
+const REPEATS_OFFERED = 3;
 
 /** One month's interviews with one version of one template, oldest first. */
 interface Run {
-  templateId: string;
-  keys: string[];
+  template: Template;
   interviews: string[][];
 }
 
@@ -24,8 +25,7 @@ const runsOf = memo((slips: readonly Slip[]): Run[] => {
         const name = template.firmId + template.id + template.version;
         let run = runs.get(name);
         if (!run) {
-          const keys = questionKeys(template);
-          run = {templateId: template.id, keys, interviews: []};
+          run = {template, interviews: []};
           runs.set(name, run);
         }
         run.interviews.push(answers);
@@ -34,6 +34,9 @@ const runsOf = memo((slips: readonly Slip[]): Run[] => {
   }
   return [...runs.values()].reverse();
 });
+
+const latestMonthsFirst = (books: Pick<Books, 'months'>) =>
+  [...loadedMonths(books)].reverse().map(month => books.months[month]);
 
 /**
  * What this business has answered to a question, most likely first: answers
@@ -46,16 +49,16 @@ export function earlierAnswers(
   question: number,
   given: readonly string[],
 ): string[] {
-  const keys = questionKeys(template);
   const found = new Map<string, {fit: number; weight: number}>();
   // Counted apart, so that a busy template cannot crowd out a rare one.
   const seen = {own: 0, other: 0};
 
-  function weigh({templateId, keys: asked, interviews}: Run): void {
-    const at = asked.indexOf(keys[question]);
-    const source = templateId === template.id ? 'own' : 'other';
-    const clues = keys
-      .map((key, index) => ({index, place: asked.indexOf(key)}))
+  function weigh({template: earlier, interviews}: Run): void {
+    const places = placesIn(earlier, template);
+    const at = places[question].index;
+    const source = earlier.id === template.id ? 'own' : 'other';
+    const clues = places
+      .map(({index: place}, index) => ({index, place}))
       .filter(
         ({index, place}) => index !== question && place >= 0 && given[index],
       );
@@ -76,13 +79,38 @@ export function earlierAnswers(
     }
   }
 
-  for (const month of [...loadedMonths(books)].reverse()) {
+  for (const slips of latestMonthsFirst(books)) {
     if (seen.own < INTERVIEWS_WEIGHED) {
-      runsOf(books.months[month]).forEach(weigh);
+      runsOf(slips).forEach(weigh);
     }
   }
   return Array.from(found, ([text, {fit, weight}]) => ({text, fit, weight}))
     .filter(({text}) => text)
     .sort((a, b) => b.fit - a.fit || b.weight - a.weight)
     .map(({text}) => text);
+}
+
+/** The latest whole interviews with any of these templates that differ, to be repeated. */
+export function recentInterviews(
+  books: Pick<Books, 'months'>,
+  templates: readonly Template[],
+): GuidedAnswers[] {
+  const found = new Map<string, GuidedAnswers>();
+  let seen = 0;
+  for (const slips of latestMonthsFirst(books)) {
+    for (const {template, interviews} of runsOf(slips)) {
+      const fits = templates.some(({id}) => id === template.id);
+      for (let at = interviews.length - 1; fits && at >= 0; at--) {
+        const answers = interviews[at];
+        const key = answers.join('\n');
+        if (!found.has(key) && unansweredOf(template, answers).length === 0) {
+          found.set(key, {template, answers});
+        }
+        if (found.size === REPEATS_OFFERED || ++seen === INTERVIEWS_WEIGHED) {
+          return [...found.values()];
+        }
+      }
+    }
+  }
+  return [...found.values()];
 }

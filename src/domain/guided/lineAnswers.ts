@@ -1,3 +1,4 @@
+import type {EveryField} from '../everyField';
 import {tidy} from '../text';
 import {parseAmount} from '../typing/amount';
 import {descriptionOf, isOutdated, withAmount} from './compose';
@@ -61,10 +62,16 @@ export function followAmount<Line extends Described & {amount: string}>(
 }
 
 /** The Guided fields of a saved line that is opened in the form. */
-export const answersToDraft = (line: Described): GuidedDraftFields => ({
+export const answersToDraft = (
+  line: Described,
+): EveryField<GuidedDraftFields> => ({
   guided: line.guided,
   noneOfThese: line.noneOfThese,
-  answeredFor: isOutdated(line) ? line.description : undefined,
+  interview: undefined,
+  lastTime: undefined,
+  beforeAnswers: undefined,
+  answeredFor:
+    isOutdated(line) || line.noneOfThese ? line.description : undefined,
 });
 
 /** What a copy keeps: the answers that do not change each time. The rest are asked again. */
@@ -91,11 +98,10 @@ export function copiedAnswers<Line extends Described>(line: Line): Line {
  * Answers to another account's questions stay only while the description is
  * still theirs. Another occasion's go with its description, unless the user kept them.
  */
-export function answersOn(
-  line: Described & LineAccounts,
-): GuidedAnswers | undefined {
-  const {guided} = line;
-  if (!guided?.answers.some(Boolean) || (line.lastTime && isRetyped(line))) {
+function answersOn(line: Described & LineAccounts): GuidedAnswers | undefined {
+  const {guided, interview, lastTime} = line;
+  const unbegun = (interview || lastTime) && !guided?.answers.some(Boolean);
+  if (!guided || unbegun || (lastTime && isRetyped(line))) {
     return undefined;
   }
   return fitsLine(guided.template, line) || isComposed(line)

@@ -23,22 +23,26 @@ const progressSchema = z.object({
 });
 export type Progress = z.infer<typeof progressSchema>;
 
+const cellBeforeSchema = z.object({
+  chosen: z.boolean(),
+  /** What answers have put in its place. The user is not asked about these again. */
+  replacedBy: z.array(z.union([z.string(), z.boolean()])),
+});
+
 /** The cells that answers have set, as they were before. */
-const beforeAnswersSchema = z.object({
-  taxCategory: z
-    .object({value: taxCategorySchema.nullable(), chosen: z.boolean()})
-    .optional(),
-  accountId: z
-    .object({
+const beforeAnswersSchema = z
+  .object({
+    taxCategory: cellBeforeSchema.extend({value: taxCategorySchema.nullable()}),
+    accountId: cellBeforeSchema.extend({
       value: idSchema.nullable(),
-      chosen: z.boolean(),
       subId: idSchema.nullable(),
       subChosen: z.boolean(),
-    })
-    .optional(),
-  noInvoice: z.object({value: z.boolean(), chosen: z.boolean()}).optional(),
-});
-export type BeforeAnswers = z.infer<typeof beforeAnswersSchema>;
+      /** The guess that went with that account. */
+      taxCategory: taxCategorySchema.nullable(),
+    }),
+    noInvoice: cellBeforeSchema.extend({value: z.boolean()}),
+  })
+  .partial();
 
 /** What Guided keeps on a draft's line. */
 export const guidedDraftFields = {
@@ -49,7 +53,7 @@ export const guidedDraftFields = {
   interview: progressSchema.optional(),
   /** On a copy or a repeat, until its interview ends: the earlier occasion's answers. */
   lastTime: answerListSchema.optional(),
-  /** A description that the answers did not write, and are known to go with. */
+  /** A description that the answers, or "None of these", did not write and are known to go with. */
   answeredFor: z.string().optional(),
   beforeAnswers: beforeAnswersSchema.optional(),
 };

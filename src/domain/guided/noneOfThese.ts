@@ -12,13 +12,23 @@ export interface NoneMemory {
 type Line = LineAccounts & {description: string} & GuidedDraftFields;
 
 /** Without digits and spaces: parking on the 5th is parking on the 6th. */
-const wordsOf = ({description}: Line): string =>
+const wordsOf = ({description}: {description: string}): string =>
   fold(description).replace(/[\d\s]/g, '');
 
 const setOf = memo((keys: string[]) => new Set(keys));
 
 const keysOf = (line: Line): string[] =>
   [line.debitAccountId, line.creditAccountId].map(id => id + wordsOf(line));
+
+/** Said of this description, or before there was one: it does not carry over to a retyped one. */
+function saidNone(line: Line): string | undefined {
+  const {noneOfThese, answeredFor, guided} = line;
+  const retyped =
+    !!answeredFor && wordsOf({description: answeredFor}) !== wordsOf(line);
+  return noneOfThese && !guided && !retyped && hasAccount(line, noneOfThese)
+    ? noneOfThese
+    : undefined;
+}
 
 /** The account for which this line's answer is "None of these", given now or remembered. */
 export function noneOfTheseOn(
@@ -28,11 +38,9 @@ export function noneOfTheseOn(
   if (line.guided || line.noneOfThese === null) {
     return undefined;
   }
-  if (hasAccount(line, line.noneOfThese)) {
-    return line.noneOfThese;
-  }
-  if (remembered.length === 0) {
-    return undefined;
+  const said = saidNone(line);
+  if (said || remembered.length === 0) {
+    return said;
   }
   const at = keysOf(line).findIndex(key => setOf(remembered).has(key));
   return [line.debitAccountId, line.creditAccountId][at] ?? undefined;
@@ -53,7 +61,7 @@ export function rememberNone(
   for (const line of said) {
     if (line.noneOfThese === null) {
       keysOf(line).forEach(key => keys.delete(key));
-    } else if (!line.guided && hasAccount(line, line.noneOfThese)) {
+    } else if (saidNone(line)) {
       keys.add(line.noneOfThese + wordsOf(line));
     }
   }

@@ -1,7 +1,12 @@
 import {lengthOf} from '../text';
 import {narrow} from '../typing/width';
 import {filledParts, joined} from './compose';
-import {PLACEHOLDER, placeholderText, type Placeholder} from './patternParts';
+import {
+  PLACEHOLDER,
+  placeholderText,
+  placeholdersIn,
+  type Placeholder,
+} from './patternParts';
 import {ruleOf, type Question, type TemplateContent} from './template';
 
 /** Placeholders typed in full width or with spaces, as `{1}`. */
@@ -66,3 +71,16 @@ export function estimatedLength({pattern, questions}: TemplateContent): number {
   });
   return lengthOf(joined(parts));
 }
+
+/** It can be skipped, or not asked, or have a choice that prints nothing. */
+export const canPrintNothing = (question: Question | undefined): boolean =>
+  !!(
+    question?.optional ||
+    question?.when ||
+    question?.choiceRules?.some(({prints}) => prints === '')
+  );
+
+export const canBeShort = ({pattern, questions}: TemplateContent): boolean =>
+  placeholdersIn(pattern).some(({question}) =>
+    canPrintNothing(questions[question]),
+  );

@@ -1,10 +1,5 @@
-import {defaultAccountId} from '../chart/defaultChart';
-import rows from './starterTemplates.json';
-import {
-  templateContentSchema,
-  type Template,
-  type TemplateContent,
-} from './template';
+import {STARTER_SET} from './starterSet';
+import type {Template, TemplateContent} from './template';
 
 export interface Starter {
   content: TemplateContent;
@@ -12,13 +7,9 @@ export interface Starter {
   family: string;
 }
 
-/** A starter's place in the file is in its id, so new ones go at the end. */
 export const starters = (): Starter[] =>
-  rows.map(({accountCode, ...row}, index) => ({
-    content: templateContentSchema.parse({
-      ...row,
-      accountId: defaultAccountId(accountCode),
-    }),
+  STARTER_SET.map((content, index) => ({
+    content,
     family: `00000000-0000-4000-9000-${String(index).padStart(4, '0')}`,
   }));
 
@@ -39,3 +30,43 @@ export const missingStarters = (templates: readonly Template[]): Starter[] =>
           (accountId === content.accountId && name === content.name),
       ),
   );
+
+/** The first set's templates had these fields alone, and every newer starter has more. */
+const FIRST_SET_FIELDS = ['prompt', 'englishPrompt', 'kind', 'choices'];
+
+const isOfFirstSet = ({questions, checks, requiredFrom}: Template): boolean =>
+  !checks &&
+  requiredFrom === undefined &&
+  questions.every(question =>
+    Object.keys(question).every(field => FIRST_SET_FIELDS.includes(field)),
+  );
+
+export interface StarterUpgrade {
+  starter: Starter;
+  /** What the firm has now. */
+  template: Template;
+  /** Then the new version can only be added beside it. */
+  edited: boolean;
+}
+
+/** The first set's templates for which the firm has no newer version. */
+export const starterUpgrades = (
+  templates: readonly Template[],
+): StarterUpgrade[] =>
+  starters().flatMap(starter => {
+    const adopted = templates.filter(({id}) => id.startsWith(starter.family));
+    const [template] = adopted;
+    return template && adopted.every(isOfFirstSet)
+      ? {starter, template, edited: template.version > 1}
+      : [];
+  });
+
+/** Named so that clients can tell it from the firm's edited template. */
+export const besideEdited = ({content, family}: Starter): Starter => ({
+  family,
+  content: {
+    ...content,
+    name: `${content.name}(新版)`,
+    englishName: `${content.englishName} (new)`,
+  },
+});

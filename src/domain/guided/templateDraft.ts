@@ -1,19 +1,63 @@
 import {newId} from '../id';
+import {grouped} from '../money';
 import {problem, type Problem} from '../problem';
 import {tidy} from '../text';
-import {cleanPlaceholders, renumbered} from './pattern';
-import {type Question, type Template, type TemplateContent} from './template';
+import {parseAmount} from '../typing/amount';
+import {digitsOf} from './answers';
+import {
+  choiceDrafts,
+  choiceRulesOf,
+  listedChoices,
+  type ChoiceDraft,
+} from './choiceDrafts';
+import {cleanPlaceholders} from './pattern';
+import type {
+  Check,
+  Condition,
+  Question,
+  Template,
+  TemplateContent,
+} from './template';
 import {templateProblems} from './templateProblems';
 
+/** By keys, so that it follows its question and choices as they move or are reworded. */
+export interface ConditionDraft {
+  question: string;
+  choices: string[];
+}
+
+/** The settings of each kind of answer are kept while another kind is tried. */
 export interface QuestionDraft {
   /** Follows the question as it moves. */
   key: string;
   prompt: string;
   englishPrompt: string;
+  help: string;
+  englishHelp: string;
   kind: Question['kind'];
-  /** One to a line. Kept while another kind is tried. */
-  choices: string;
+  choices: ChoiceDraft[];
+  optional: boolean;
+  unprinted: boolean;
+  eachTime: boolean;
+  when?: ConditionDraft;
+  whole: boolean;
+  min: string;
+  max: string;
 }
+
+export interface CheckDraft {
+  key: string;
+  /** The key of the question that divides the amount. */
+  per?: string;
+  limit: string;
+  inclusive: boolean;
+  when?: ConditionDraft;
+  message: string;
+  englishMessage: string;
+  accountId?: string;
+}
+
+export const REQUIREMENTS = ['never', 'always', 'fromAmount'] as const;
 
 /** The editor's content as typed, allowed to be invalid. */
 export interface TemplateDraft {
@@ -24,28 +68,78 @@ export interface TemplateDraft {
   accountId: string;
   name: string;
   englishName: string;
+  required: (typeof REQUIREMENTS)[number];
+  requiredFrom: string;
   questions: QuestionDraft[];
+  checks: CheckDraft[];
   pattern: string;
 }
 
-const questionDraft = (question?: Question): QuestionDraft => ({
+export const questionDraft = (question?: Question): QuestionDraft => ({
   key: newId(),
   prompt: question?.prompt ?? '',
   englishPrompt: question?.englishPrompt ?? '',
+  help: question?.help ?? '',
+  englishHelp: question?.englishHelp ?? '',
   kind: question?.kind ?? 'text',
-  choices: question?.choices.join('\n') ?? '',
+  choices: question ? choiceDrafts(question) : [],
+  optional: !!question?.optional,
+  unprinted: !!question?.unprinted,
+  eachTime: !!question?.eachTime,
+  whole: !!question?.whole,
+  min: String(question?.min ?? ''),
+  max: String(question?.max ?? ''),
+});
+
+function conditionDraft(
+  questions: QuestionDraft[],
+  when?: Condition,
+): ConditionDraft | undefined {
+  const question = when && questions[when.question - 1];
+  return (
+    question && {
+      question: question.key,
+      choices: question.choices
+        .filter(({label}) => when.choices.map(tidy).includes(label))
+        .map(({key}) => key),
+    }
+  );
+}
+
+export const checkDraft = (
+  questions: QuestionDraft[],
+  check?: Check,
+): CheckDraft => ({
+  key: newId(),
+  per: check?.per ? questions[check.per - 1]?.key : undefined,
+  limit: grouped(check?.limit ?? ''),
+  inclusive: !!check?.inclusive,
+  when: conditionDraft(questions, check?.when),
+  message: check?.message ?? '',
+  englishMessage: check?.englishMessage ?? '',
+  accountId: check?.accountId,
 });
 
 /** For editing this template, or a new one. */
-export const templateDraft = (template?: Template): TemplateDraft => ({
-  id: template?.id ?? newId(),
-  baseVersion: template?.version ?? 0,
-  accountId: template?.accountId ?? '',
-  name: template?.name ?? '',
-  englishName: template?.englishName ?? '',
-  questions: (template?.questions ?? [undefined]).map(questionDraft),
-  pattern: template?.pattern ?? '',
-});
+export function templateDraft(template?: Template): TemplateDraft {
+  const questions = (template?.questions ?? [undefined]).map(questionDraft);
+  const from = template?.requiredFrom;
+  return {
+    id: template?.id ?? newId(),
+    baseVersion: template?.version ?? 0,
+    accountId: template?.accountId ?? '',
+    name: template?.name ?? '',
+    englishName: template?.englishName ?? '',
+    required: from ? 'fromAmount' : from === 0 ? 'always' : 'never',
+    requiredFrom: grouped(from || ''),
+    questions: questions.map((question, index) => ({
+      ...question,
+      when: conditionDraft(questions, template?.questions[index].when),
+    })),
+    checks: (template?.checks ?? []).map(check => checkDraft(questions, check)),
+    pattern: template?.pattern ?? '',
+  };
+}
 
 export const asNewTemplate = (draft: TemplateDraft): TemplateDraft => ({
   ...draft,
@@ -53,27 +147,75 @@ export const asNewTemplate = (draft: TemplateDraft): TemplateDraft => ({
   baseVersion: 0,
 });
 
-/** Tabs part choices too, since a row pasted from a spreadsheet has them. */
-const choicesIn = (typed: string): string[] => [
-  ...new Set(
-    typed
-      .split(/[\r\n\t]/)
-      .map(tidy)
-      .filter(Boolean),
-  ),
-];
+const optionalText = (typed: string) => tidy(typed) || undefined;
+
+/** What cannot be read becomes NaN, which `templateProblems` reports. */
+const yenIn = (typed: string): number => parseAmount(typed).value ?? NaN;
+
+function boundIn(typed: string): number | undefined {
+  const bound = Number(digitsOf(typed));
+  return tidy(typed) ? (Number.isFinite(bound) ? bound : NaN) : undefined;
+}
+
+/** 0 for a question that has been deleted. */
+const numberOf = ({questions}: TemplateDraft, key: string): number =>
+  questions.findIndex(question => question.key === key) + 1;
+
+function conditionOf(draft: TemplateDraft, when: ConditionDraft): Condition {
+  const question = numberOf(draft, when.question);
+  const choices = listedChoices(draft.questions[question - 1]?.choices ?? [])
+    .filter(({key}) => when.choices.includes(key))
+    .map(({label}) => label);
+  return {question, choices};
+}
+
+function questionOf(draft: TemplateDraft, question: QuestionDraft): Question {
+  const choices = question.kind === 'choice' ? question.choices : [];
+  const choiceRules = choiceRulesOf(choices);
+  return {
+    prompt: tidy(question.prompt),
+    englishPrompt: optionalText(question.englishPrompt),
+    kind: question.kind,
+    choices: listedChoices(choices).map(({label}) => label),
+    choiceRules: choiceRules.length ? choiceRules : undefined,
+    help: optionalText(question.help),
+    englishHelp: optionalText(question.englishHelp),
+    optional: question.optional || undefined,
+    unprinted: question.unprinted || undefined,
+    eachTime: question.eachTime || undefined,
+    when: question.when && conditionOf(draft, question.when),
+    ...(question.kind === 'number' && {
+      whole: question.whole || undefined,
+      min: boundIn(question.min),
+      max: boundIn(question.max),
+    }),
+  };
+}
+
+const checkOf = (draft: TemplateDraft, check: CheckDraft): Check => ({
+  per: check.per === undefined ? undefined : numberOf(draft, check.per),
+  limit: yenIn(check.limit),
+  inclusive: check.inclusive || undefined,
+  when: check.when && conditionOf(draft, check.when),
+  message: tidy(check.message),
+  englishMessage: optionalText(check.englishMessage),
+  accountId: check.accountId,
+});
 
 export const templateFromDraft = (draft: TemplateDraft): TemplateContent => ({
   accountId: draft.accountId,
   name: tidy(draft.name),
-  englishName: tidy(draft.englishName) || undefined,
-  questions: draft.questions.map(({prompt, englishPrompt, kind, choices}) => ({
-    prompt: tidy(prompt),
-    englishPrompt: tidy(englishPrompt) || undefined,
-    kind,
-    choices: kind === 'choice' ? choicesIn(choices) : [],
-  })),
+  englishName: optionalText(draft.englishName),
+  questions: draft.questions.map(question => questionOf(draft, question)),
   pattern: cleanPlaceholders(tidy(draft.pattern)),
+  checks: draft.checks.length
+    ? draft.checks.map(check => checkOf(draft, check))
+    : undefined,
+  requiredFrom: {
+    never: undefined,
+    always: 0,
+    fromAmount: yenIn(draft.requiredFrom),
+  }[draft.required],
 });
 
 export const sameContent = (a: TemplateDraft, b: TemplateDraft): boolean =>
@@ -86,51 +228,3 @@ export const draftProblems = (draft: TemplateDraft): Problem[] => [
   ...accountProblems(draft),
   ...templateProblems(templateFromDraft(draft)),
 ];
-
-export const addQuestion = (draft: TemplateDraft): TemplateDraft => ({
-  ...draft,
-  questions: [...draft.questions, questionDraft()],
-});
-
-export const changeQuestion = (
-  draft: TemplateDraft,
-  key: string,
-  fields: Partial<QuestionDraft>,
-): TemplateDraft => ({
-  ...draft,
-  questions: draft.questions.map(question =>
-    question.key === key ? {...question, ...fields} : question,
-  ),
-});
-
-/** Each placeholder follows its question. One that named no question still names none. */
-function withQuestions(
-  draft: TemplateDraft,
-  questions: QuestionDraft[],
-): TemplateDraft {
-  const pattern = renumbered(draft.pattern, number => {
-    const question = draft.questions[number - 1];
-    return question ? questions.indexOf(question) + 1 || null : number;
-  });
-  return {...draft, questions, pattern};
-}
-
-export const removeQuestion = (
-  draft: TemplateDraft,
-  key: string,
-): TemplateDraft =>
-  withQuestions(
-    draft,
-    draft.questions.filter(question => question.key !== key),
-  );
-
-export function moveQuestion(
-  draft: TemplateDraft,
-  key: string,
-  by: -1 | 1,
-): TemplateDraft {
-  const questions = draft.questions.slice();
-  const from = questions.findIndex(question => question.key === key);
-  questions.splice(Math.max(0, from + by), 0, ...questions.splice(from, 1));
-  return withQuestions(draft, questions);
-}

@@ -15,9 +15,10 @@ import {SessionCard} from '../auth/SessionCard';
 import {DisplayCard} from '../settings/DisplayCard';
 import {ClientsTab} from './clients/ClientsTab';
 import {Inbox} from './inbox/Inbox';
+import {PhrasesTab} from './phrases/PhrasesTab';
 import {TemplatesTab} from './templates/TemplatesTab';
 
-const TABS = ['inbox', 'templates', 'clients'] as const;
+const TABS = ['inbox', 'templates', 'phrases', 'clients'] as const;
 
 /** The staff's home. The device may have no books, so nothing under it reads them. */
 export function ConsoleScreen(): ReactElement {
@@ -60,6 +61,7 @@ export function ConsoleScreen(): ReactElement {
       )}
       {tab === 'inbox' && <Inbox businessId={client?.id} />}
       {tab === 'templates' && <TemplatesTab />}
+      {tab === 'phrases' && <PhrasesTab />}
       {tab === 'clients' && (
         <ClientsTab onShowBatches={only => show('inbox', only)} />
       )}

@@ -1,103 +1,71 @@
-import {useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {
-  back,
-  begin,
-  openingTemplate,
-  resultOf,
-  type Interview,
-} from '@/domain/guided/interview';
-import type {GuidedAnswers, Template} from '@/domain/guided/template';
+import {Confirm} from '@/components/Dialog';
+import type {Books} from '@/domain/books';
+import {earlierAnswers, recentInterviews} from '@/domain/guided/earlierAnswers';
+import {resultOf} from '@/domain/guided/interview';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles, useLayout} from '@/theme/styles';
-import {ChooserStep} from './ChooserStep';
-import {QuestionStep, type Recall} from './QuestionStep';
-import {ReviewStep} from './ReviewStep';
-
-export interface InterviewProps {
-  /** Those that fit the line; several give a chooser. */
-  templates: readonly Template[];
-  /** The line's answers, to start from. */
-  previous?: GuidedAnswers;
-  /** An interview that was interrupted, to go on with. */
-  resumed?: Interview;
-  onProgress?(interview: Interview): void;
-  onDone(description: string, guided: GuidedAnswers): void;
-  onCancel(): void;
-}
+import {chooserStep, disagreementStep, reviewStep} from './otherSteps';
+import {Preview} from './Preview';
+import {questionStep} from './questionStep';
+import type {Step} from './step';
+import {StepView} from './StepView';
+import {useInterview, type InterviewProps} from './useInterview';
 
 const NARROW_BELOW = 560;
+const NO_SLIPS = {months: {}};
 
-/** Reads no books, so that the firm can try a template on any device. */
-export function InterviewPanel({
-  recall,
-  resumed,
-  onProgress,
-  onDone,
-  onCancel,
-  ...given
-}: InterviewProps & {recall?: Recall}): ReactElement {
-  const {t} = useWords();
+interface Props extends InterviewProps {
+  /** For the business's earlier answers. The firm tries a template without any. */
+  books?: Pick<Books, 'months'>;
+}
+
+/** Asks a line's questions, and fills its parent. */
+export function InterviewPanel(props: Props): ReactElement {
+  const words = useWords();
+  const {t} = words;
   const styles = useStyles();
-  // As they were at the start: a refresh must not disturb the interview.
-  const [{templates, previous}] = useState(given);
-  const [interview, show] = useState(() => {
-    const template = openingTemplate(templates, previous);
-    return resumed ?? (template && begin(template, previous));
-  });
-  const [choosing, setChoosing] = useState(!interview);
+  const control = useInterview(props);
+  const {interview, choosing, disagreements, offered} = control;
+  const [books] = useState(props.books ?? NO_SLIPS);
+  const [recent] = useState(() => recentInterviews(books, offered));
   const [narrow, setNarrow] = useState(useLayout() === 'phone');
+  const [removing, setRemoving] = useState(false);
 
-  const setInterview = (next: Interview) => {
-    show(next);
-    onProgress?.(next);
-  };
-  const change = (next: Interview) => {
-    if (next.step === 'done') {
-      const {description, guided} = resultOf(next);
-      onDone(description, guided);
-    } else {
-      setInterview(next);
-    }
-  };
-  const choose = (template: Template) => {
-    if (template.id !== interview?.template.id) {
-      setInterview(begin(template, previous));
-    }
-    setChoosing(false);
-  };
+  const template = interview?.template;
+  const index = typeof interview?.step === 'number' ? interview.step : -1;
+  const [touched, setTouched] = useState<{index: number}>();
+  if (touched && (touched.index !== index || choosing)) {
+    setTouched(undefined);
+  }
+  // As text, so that a keystroke does not look through the slips again.
+  const given = interview ? resultOf(interview).answers.join('\n') : '';
+  const earlier = useMemo(
+    () =>
+      template && index >= 0 && template.questions[index].kind !== 'choice'
+        ? earlierAnswers(books, template, index, given.split('\n'))
+        : [],
+    [books, template, index, given],
+  );
 
-  function step(): ReactElement {
+  function stepOnShow(): Step {
+    const sources = {words, control, recent};
     if (choosing || !interview) {
-      return (
-        <ChooserStep
-          templates={templates}
-          chosen={interview?.template}
-          onChoose={choose}
-          onCancel={onCancel}
-        />
-      );
+      return chooserStep(sources);
     }
-    const before = back(interview);
-    const toChooser =
-      templates.length > 1 ? () => setChoosing(true) : undefined;
-    const shared = {
-      interview,
-      narrow,
-      onChange: change,
-      onBack: before ? () => setInterview(before) : toChooser,
-      onCancel,
-    };
-    return typeof interview.step === 'number' ? (
-      <QuestionStep
-        key={interview.step}
-        index={interview.step}
-        recall={recall}
-        {...shared}
-      />
-    ) : (
-      <ReviewStep {...shared} />
-    );
+    if (disagreements.length > 0) {
+      return disagreementStep(sources, disagreements[0]);
+    }
+    return index < 0
+      ? reviewStep(sources, interview, () => setRemoving(true))
+      : questionStep({
+          ...sources,
+          interview,
+          index,
+          earlier,
+          touched: !!touched,
+        });
   }
 
   return (
@@ -108,7 +76,31 @@ export function InterviewPanel({
       onLayout={({nativeEvent: {layout}}) =>
         setNarrow(layout.width < NARROW_BELOW)
       }>
-      {step()}
+      <StepView
+        step={stepOnShow()}
+        narrow={narrow}
+        touched={!!touched}
+        preview={
+          interview &&
+          !choosing &&
+          disagreements.length === 0 && (
+            <Preview interview={interview} narrow={narrow} />
+          )
+        }
+        onTouch={() => setTouched(touched ?? {index})}
+        onBack={control.back}
+        onClose={props.onClose}
+      />
+      {removing && (
+        <Confirm
+          danger
+          title={t('guided.removeTitle')}
+          message={t('guided.removeMessage')}
+          action={t('guided.remove')}
+          onConfirm={control.removeAnswers}
+          onClose={() => setRemoving(false)}
+        />
+      )}
     </View>
   );
 }

@@ -15,15 +15,15 @@ const BELOW = [
 
 interface Props {
   text: string;
-  /** The first digit replaces the answer that the question opened with. */
-  untouched: boolean;
+  /** Until then, the first digit replaces the answer that the question opened with. */
+  touched: boolean;
   narrow: boolean;
   onChange(text: string): void;
 }
 
 export const NumberPad = ({
   text,
-  untouched,
+  touched,
   narrow,
   onChange,
 }: Props): ReactElement => (
@@ -32,11 +32,11 @@ export const NumberPad = ({
       rows={narrow ? BELOW : BESIDE}
       onKey={key =>
         onChange(
-          key === BACKSPACE ? text.slice(0, -1) : (untouched ? '' : text) + key,
+          key === BACKSPACE ? text.slice(0, -1) : (touched ? text : '') + key,
         )
       }
     />
   </View>
 );
 
-const styles = StyleSheet.create({beside: {width: 280}});
+const styles = StyleSheet.create({beside: {width: 280, paddingTop: 2}});

@@ -1,14 +1,11 @@
 import type {ReactElement} from 'react';
 import {Row} from '@/components/layout';
 import {Text} from '@/components/Text';
-import {compose, fill} from '@/domain/guided/compose';
-import {partsOf} from '@/domain/guided/patternParts';
-import {answersOf, type Interview} from '@/domain/guided/interview';
-import {DESCRIPTION_LIMIT, lengthOf} from '@/domain/text';
+import type {Interview} from '@/domain/guided/interview';
+import {BLANK, previewOf} from '@/domain/guided/preview';
+import {DESCRIPTION_LIMIT} from '@/domain/text';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
-
-const BLANK = '＿＿';
 
 /** The description as it stands, with a blank for each answer to come, and its length. */
 export function Preview({
@@ -20,24 +17,20 @@ export function Preview({
 }): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
-  const {pattern} = interview.template;
-  const answers = answersOf(interview);
-  const {text, lost, truncated} = compose(pattern, answers);
-  const length = lengthOf(fill(pattern, answers));
+  const {parts, text, lost, truncated, length} = previewOf(interview);
   const size = narrow ? 'small' : 'body';
-  const pieces = partsOf(pattern).map(
-    ({text: words, placeholder: piece}, at) =>
-      !piece ? (
-        words
-      ) : (
-        <Text
-          key={at}
-          size={size}
-          tone={answers[piece.question] ? 'text' : 'muted'}
-          style={piece.question === interview.step && styles.current}>
-          {answers[piece.question] || BLANK}
-        </Text>
-      ),
+  const pieces = parts.map(({text: words, placeholder}, at) =>
+    placeholder ? (
+      <Text
+        key={at}
+        size={size}
+        tone={words === BLANK ? 'muted' : 'text'}
+        style={placeholder.question === interview.step && styles.current}>
+        {words}
+      </Text>
+    ) : (
+      words
+    ),
   );
   return (
     <Row role="group" aria-label={t('guided.preview')} style={styles.paper}>

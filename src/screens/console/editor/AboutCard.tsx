@@ -1,75 +1,89 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Button} from '@/components/Button';
+import {ChoiceChips} from '@/components/Chip';
 import {Field} from '@/components/Field';
-import {Icon} from '@/components/Icon';
 import {Card, Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
-import {Touchable} from '@/components/Touchable';
-import type {FirmAccount} from '@/domain/guided/firmAccounts';
-import {nameProblems} from '@/domain/guided/templateProblems';
-import {accountProblems} from '@/domain/guided/templateDraft';
-import {byId} from '@/domain/memo';
+import {
+  REQUIREMENTS,
+  accountProblems,
+  type TemplateDraft,
+} from '@/domain/guided/templateDraft';
+import {
+  nameProblems,
+  requirementProblems,
+} from '@/domain/guided/templateProblems';
 import {useWords} from '@/i18n/useWords';
-import {themedStyles} from '@/theme/styles';
-import {TOUCH} from '@/theme/theme';
-import {fullAccountLabel} from '../templates/labels';
-import {AccountChooser} from './AccountChooser';
+import {AccountField} from './AccountField';
 import type {Editing} from './editing';
+import {FieldPair} from './FieldPair';
 import {Problems} from './Problems';
 
-interface Props extends Editing {
-  accounts: readonly FirmAccount[];
-  onShowEnglish(): void;
-}
-
-/** The template's account and name. */
+/** The template's account and name, and when it is required. */
 export function AboutCard({
   draft,
   content,
-  checked,
-  english,
-  edit,
   accounts,
+  english,
+  errorsOf,
+  edit,
   onShowEnglish,
-}: Props): ReactElement {
-  const words = useWords();
-  const {t, explain} = words;
-  const styles = useStyles();
-  const [choosing, setChoosing] = useState(false);
-  const account = draft.accountId
-    ? fullAccountLabel(words, byId(accounts).get(draft.accountId))
-    : t('template.chooseAccount');
+}: Editing & {onShowEnglish(): void}): ReactElement {
+  const {t} = useWords();
+  const change = (fields: Partial<TemplateDraft>) =>
+    edit(old => ({...old, ...fields}));
   return (
     <Card>
-      <Column gap={4}>
-        <Text size="small" tone="muted" bold>
-          {t('template.account')}
-        </Text>
-        <Touchable
-          aria-label={`${t('template.account')}: ${account}`}
-          onPress={() => setChoosing(true)}
-          style={styles.account}>
-          <Text grow tone={draft.accountId ? 'text' : 'muted'}>
-            {account}
-          </Text>
-          <Icon name="chevron-down" tone="muted" />
-        </Touchable>
-        {checked && <Problems of={accountProblems(draft)} />}
-      </Column>
-      <Field
-        label={t('template.name')}
-        hint={t('template.nameHint')}
-        defaultValue={draft.name}
-        error={checked ? nameProblems(content).map(explain)[0] : undefined}
-        onChangeText={name => edit(old => ({...old, name}))}
+      <AccountField
+        label={t('template.account')}
+        placeholder={t('template.chooseAccount')}
+        accounts={accounts}
+        accountId={draft.accountId}
+        onChoose={accountId => change({accountId})}
       />
-      {english ? (
-        <Field
-          label={t('template.englishName')}
-          defaultValue={draft.englishName}
-          onChangeText={englishName => edit(old => ({...old, englishName}))}
+      <Problems of={errorsOf(accountProblems(draft))} />
+      <FieldPair
+        first={{
+          label: t('template.name'),
+          hint: t('template.nameHint'),
+          defaultValue: draft.name,
+          error: errorsOf(nameProblems(content))[0],
+          onChangeText: name => change({name}),
+        }}
+        english={
+          english && {
+            label: t('template.englishName'),
+            defaultValue: draft.englishName,
+            onChangeText: englishName => change({englishName}),
+          }
+        }
+      />
+      <Column gap={4}>
+        <ChoiceChips
+          label={t('template.required.label')}
+          options={REQUIREMENTS.map(value => ({
+            value,
+            label: t(`template.required.${value}`),
+          }))}
+          value={draft.required}
+          onChange={required => change({required})}
         />
-      ) : (
+        {draft.required === 'fromAmount' && (
+          <Field
+            label={t('template.required.amount')}
+            inputMode="numeric"
+            defaultValue={draft.requiredFrom}
+            error={errorsOf(requirementProblems(content))[0]}
+            onChangeText={requiredFrom => change({requiredFrom})}
+          />
+        )}
+        {draft.required !== 'never' && (
+          <Text size="small" tone="muted">
+            {t('template.required.help')}
+          </Text>
+        )}
+      </Column>
+      {!english && (
         <Row>
           <Button
             kind="clear"
@@ -79,25 +93,6 @@ export function AboutCard({
           />
         </Row>
       )}
-      {choosing && (
-        <AccountChooser
-          accounts={accounts}
-          onChoose={({id}) => edit(old => ({...old, accountId: id}))}
-          onClose={() => setChoosing(false)}
-        />
-      )}
     </Card>
   );
 }
-
-const useStyles = themedStyles(({colors}) => ({
-  account: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: TOUCH + 2,
-    paddingHorizontal: 12,
-    borderWidth: 1,
-    borderRadius: 8,
-    borderColor: colors.outline,
-  },
-}));

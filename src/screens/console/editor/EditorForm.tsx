@@ -2,23 +2,18 @@ import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '@/components/Button';
 import {Row} from '@/components/layout';
-import type {FirmAccount} from '@/domain/guided/firmAccounts';
-import {MAX_QUESTIONS} from '@/domain/guided/template';
-import {addQuestion} from '@/domain/guided/templateDraft';
+import {MAX_CHECKS, MAX_QUESTIONS} from '@/domain/guided/template';
+import {addCheck, addQuestion} from '@/domain/guided/templateEdits';
 import {useWords} from '@/i18n/useWords';
 import {useLayout} from '@/theme/styles';
 import {AboutCard} from './AboutCard';
+import {CheckCard} from './CheckCard';
 import type {Editing} from './editing';
 import {PatternCard} from './PatternCard';
 import {QuestionCard} from './QuestionCard';
 
-/** On a wide screen the pattern stays in view beside the questions. */
-export function EditorForm({
-  accounts,
-  ...given
-}: Omit<Editing, 'english'> & {
-  accounts: readonly FirmAccount[];
-}): ReactElement {
+/** On a wide screen the pattern and the checks stay in view beside the questions. */
+export function EditorForm(given: Omit<Editing, 'english'>): ReactElement {
   const {t} = useWords();
   const wide = useLayout() === 'landscape';
   const {draft, edit} = given;
@@ -27,18 +22,28 @@ export function EditorForm({
     !!draft.englishName || draft.questions.some(each => each.englishPrompt),
   );
   const editing = {...given, english};
-  const pattern = <PatternCard {...editing} />;
+  const outcome = (
+    <>
+      <PatternCard {...editing} />
+      {draft.checks.map(({key}, index) => (
+        <CheckCard key={key} {...editing} index={index} />
+      ))}
+      <Button
+        kind="outline"
+        icon="plus"
+        title={t('template.check.add')}
+        disabled={draft.checks.length >= MAX_CHECKS}
+        onPress={() => edit(addCheck)}
+      />
+    </>
+  );
   return (
     <Row grow gap={0} align="stretch">
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.column}
         contentContainerStyle={styles.cards}>
-        <AboutCard
-          {...editing}
-          accounts={accounts}
-          onShowEnglish={() => setEnglish(true)}
-        />
+        <AboutCard {...editing} onShowEnglish={() => setEnglish(true)} />
         {draft.questions.map(({key}, index) => (
           <QuestionCard
             key={key}
@@ -54,14 +59,14 @@ export function EditorForm({
           disabled={draft.questions.length >= MAX_QUESTIONS}
           onPress={() => edit(addQuestion)}
         />
-        {!wide && pattern}
+        {!wide && outcome}
       </ScrollView>
       {wide && (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.column}
           contentContainerStyle={[styles.cards, styles.second]}>
-          {pattern}
+          {outcome}
         </ScrollView>
       )}
     </Row>

@@ -2,14 +2,15 @@ import {useRef, useState, type ReactElement} from 'react';
 import {Chip, Chips} from '@/components/Chip';
 import {Field} from '@/components/Field';
 import {withPlaceholder} from '@/domain/guided/pattern';
-import {placeholdersIn} from '@/domain/guided/patternParts';
-import {promptOf} from '@/domain/guided/template';
+import {placeholderText, type Placeholder} from '@/domain/guided/patternParts';
 import {useWords} from '@/i18n/useWords';
+import {placeholderLabel} from '../templates/labels';
 import type {Editing} from './editing';
 
 /** The pattern as text, under a chip for each question that puts it in at the caret. */
 export function PatternField({draft, content, edit}: Editing): ReactElement {
-  const {t, language} = useWords();
+  const words = useWords();
+  const {t} = words;
   const caret = useRef<number>(undefined);
   // After a chip the field takes the focus, with the caret behind what was put in.
   const [resumeAt, setResumeAt] = useState<number>();
@@ -23,30 +24,32 @@ export function PatternField({draft, content, edit}: Editing): ReactElement {
     setShown({...shown, pattern});
     edit(old => ({...old, pattern}));
   };
-  const insert = (number: number) => {
-    const next = withPlaceholder(
-      draft.pattern,
-      {question: number - 1, divides: false},
-      caret.current,
-    );
+  const insert = (placeholder: Placeholder) => {
+    const next = withPlaceholder(draft.pattern, placeholder, caret.current);
     caret.current = next.caret;
     setResumeAt(next.caret);
     edit(old => ({...old, pattern: next.pattern}));
   };
-  const used = new Set(
-    placeholdersIn(content.pattern).map(({question}) => question + 1),
+  const placeholders = content.questions.flatMap(
+    ({kind, unprinted}, question) => [
+      ...(unprinted ? [] : [{question, divides: false}]),
+      ...(kind === 'number' ? [{question, divides: true}] : []),
+    ],
   );
   return (
     <>
       <Chips>
-        {content.questions.map((question, index) => (
-          <Chip
-            key={draft.questions[index].key}
-            icon={used.has(index + 1) ? 'check' : 'plus'}
-            label={`{${index + 1}} ${promptOf(question, language)}`}
-            onPress={() => insert(index + 1)}
-          />
-        ))}
+        {placeholders.map(placeholder => {
+          const text = placeholderText(placeholder);
+          return (
+            <Chip
+              key={text}
+              icon={content.pattern.includes(text) ? 'check' : 'plus'}
+              label={`${text} ${placeholderLabel(words, content, placeholder)}`}
+              onPress={() => insert(placeholder)}
+            />
+          );
+        })}
       </Chips>
       <Field
         key={shown.mounts}

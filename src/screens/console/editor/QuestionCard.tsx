@@ -4,19 +4,24 @@ import {IconButton} from '@/components/Button';
 import {ChoiceChips} from '@/components/Chip';
 import {Confirm} from '@/components/Dialog';
 import {Field} from '@/components/Field';
-import {Card, Column, Row} from '@/components/layout';
+import {Card, Row} from '@/components/layout';
 import {QUESTION_KINDS} from '@/domain/guided/template';
-import {choiceProblems, promptProblems} from '@/domain/guided/templateProblems';
+import type {QuestionDraft} from '@/domain/guided/templateDraft';
 import {
   changeQuestion,
   moveQuestion,
   removeQuestion,
-  type QuestionDraft,
-} from '@/domain/guided/templateDraft';
-import type {Problem} from '@/domain/problem';
+} from '@/domain/guided/templateEdits';
+import {promptProblems, rangeProblems} from '@/domain/guided/templateProblems';
 import {useWords} from '@/i18n/useWords';
-import {useLayout} from '@/theme/styles';
+import {ChoicesField} from './ChoicesField';
 import type {Editing} from './editing';
+import {FieldPair} from './FieldPair';
+import {Problems} from './Problems';
+import {QuestionOptions} from './QuestionOptions';
+import {Toggle} from './Toggle';
+
+const BOUNDS = ['min', 'max'] as const;
 
 interface Props extends Editing {
   index: number;
@@ -24,45 +29,37 @@ interface Props extends Editing {
   fresh: boolean;
 }
 
-export function QuestionCard({
-  draft,
-  content,
-  checked,
-  english,
-  edit,
-  index,
-  fresh,
-}: Props): ReactElement {
-  const {t, explain} = useWords();
-  const beside = useLayout() !== 'phone';
+export function QuestionCard({fresh, ...editing}: Props): ReactElement {
+  const {draft, content, english, errorsOf, edit, index} = editing;
+  const {t} = useWords();
   const [removing, setRemoving] = useState(false);
-  const {key, prompt, englishPrompt, kind, choices} = draft.questions[index];
+  const question = draft.questions[index];
+  const {key, prompt, englishPrompt, kind, choices} = question;
   const number = index + 1;
   const change = (fields: Partial<QuestionDraft>) =>
     edit(old => changeQuestion(old, key, fields));
   const remove = () => edit(old => removeQuestion(old, key));
-  const first = (problems: Problem[]) =>
-    checked ? problems.map(explain)[0] : undefined;
   return (
-    <Card style={styles.card}>
-      <Column gap={6} style={beside && styles.beside}>
-        <Field
-          grow={beside}
-          autoFocus={fresh}
-          label={t('template.question', {number})}
-          defaultValue={prompt}
-          error={first(promptProblems(content.questions[index], number))}
-          onChangeText={text => change({prompt: text})}
-        />
-        {english && (
-          <Field
-            grow={beside}
-            label={t('template.englishPrompt', {number})}
-            defaultValue={englishPrompt}
-            onChangeText={text => change({englishPrompt: text})}
-          />
-        )}
-      </Column>
+    <Card
+      role="group"
+      aria-label={t('template.settingsOf', {number})}
+      style={styles.card}>
+      <FieldPair
+        first={{
+          autoFocus: fresh,
+          label: t('template.question', {number}),
+          defaultValue: prompt,
+          error: errorsOf(promptProblems(content.questions[index], number))[0],
+          onChangeText: text => change({prompt: text}),
+        }}
+        english={
+          english && {
+            label: t('template.englishPrompt', {number}),
+            defaultValue: englishPrompt,
+            onChangeText: text => change({englishPrompt: text}),
+          }
+        }
+      />
       <Row wrap gap={0} justify="space-between">
         <ChoiceChips
           hideLabel
@@ -92,23 +89,39 @@ export function QuestionCard({
             tone="danger"
             label={t('template.remove', {number})}
             onPress={
-              prompt || englishPrompt || choices
+              prompt || englishPrompt || choices.length
                 ? () => setRemoving(true)
                 : remove
             }
           />
         </Row>
       </Row>
-      {kind === 'choice' && (
-        <Field
-          multiline
-          label={t('template.choices', {number})}
-          defaultValue={choices}
-          error={first(choiceProblems(content.questions[index], number))}
-          onChangeText={text => change({choices: text})}
-          style={styles.choices}
-        />
+      {kind === 'choice' && <ChoicesField {...editing} />}
+      {kind === 'number' && (
+        <>
+          <Row align="flex-end">
+            {BOUNDS.map(bound => (
+              <Field
+                grow
+                key={bound}
+                label={t(`template.${bound}`)}
+                inputMode="decimal"
+                defaultValue={question[bound]}
+                onChangeText={text => change({[bound]: text})}
+              />
+            ))}
+            <Toggle
+              label={t('template.whole')}
+              on={question.whole}
+              onChange={whole => change({whole})}
+            />
+          </Row>
+          <Problems
+            of={errorsOf(rangeProblems(content.questions[index], number))}
+          />
+        </>
       )}
+      <QuestionOptions {...editing} />
       {removing && (
         <Confirm
           danger
@@ -125,7 +138,5 @@ export function QuestionCard({
 
 const styles = StyleSheet.create({
   card: {gap: 6, paddingTop: 12, paddingBottom: 10},
-  beside: {flexDirection: 'row', gap: 10},
   actions: {marginLeft: 'auto'},
-  choices: {minHeight: 136, textAlignVertical: 'top'},
 });

@@ -6,6 +6,7 @@ import {Column, Row} from '@/components/layout';
 import {Screen, useHeader} from '@/components/Screen';
 import {useToast} from '@/components/Toast';
 import {useAttempt} from '@/components/useAttempt';
+import {useLeaveGuard} from '@/components/useLeaveGuard';
 import type {FirmAccount} from '@/domain/guided/firmAccounts';
 import {templateName, type Template} from '@/domain/guided/template';
 import {
@@ -21,7 +22,6 @@ import {publishDraft} from '@/store/templatesPublishing';
 import {ConflictDialog} from './ConflictDialog';
 import {EditorForm} from './EditorForm';
 import {TryDialog} from './TryDialog';
-import {useLeaveGuard} from './useLeaveGuard';
 
 type Props = StaticScreenProps<{
   draft: TemplateDraft;
@@ -39,7 +39,7 @@ export function TemplateEditorScreen({route: {params}}: Props): ReactElement {
   const [trying, setTrying] = useState(false);
   const [conflict, setConflict] = useState<{theirs?: Template}>();
   const edited = !sameContent(draft, opened);
-  const {question, leave} = useLeaveGuard(edited);
+  const {question, leave} = useLeaveGuard(edited, t('template.discardMessage'));
   useHeader(t(draft.baseVersion ? 'template.edit' : 'template.new'));
 
   const content = templateFromDraft(draft);
@@ -85,7 +85,7 @@ export function TemplateEditorScreen({route: {params}}: Props): ReactElement {
               icon="publish"
               title={t('template.publish')}
               busy={busy}
-              disabled={draft.baseVersion > 0 && !edited}
+              disabled={draft.baseVersion > 0 && !edited && !error}
               onPress={ifSound(() => publish(draft))}
             />
           </Row>
@@ -95,13 +95,14 @@ export function TemplateEditorScreen({route: {params}}: Props): ReactElement {
         key={opened.baseVersion}
         draft={draft}
         content={content}
-        checked={checked}
+        errorsOf={problems => (checked ? problems.map(explain) : [])}
         accounts={params.accounts}
         edit={setDraft}
       />
       {trying && (
         <TryDialog
           template={{...content, id: draft.id, firmId: '', version: 0}}
+          accounts={params.accounts}
           onClose={() => setTrying(false)}
         />
       )}

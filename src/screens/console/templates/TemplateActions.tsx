@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import type {FirmAccount} from '@/domain/guided/firmAccounts';
 import {templateName, type Template} from '@/domain/guided/template';
 import {
   asNewTemplate,
@@ -6,17 +7,20 @@ import {
   type TemplateDraft,
 } from '@/domain/guided/templateDraft';
 import {useWords} from '@/i18n/useWords';
+import {withdrawTemplate} from '@/store/templatesPublishing';
 import {TryDialog} from '../editor/TryDialog';
 import {RowActions} from '../RowActions';
 
 interface Props {
   template: Template;
+  accounts: readonly FirmAccount[];
   onEdit(draft: TemplateDraft): void;
   onChanged(): void;
 }
 
 export function TemplateActions({
   template,
+  accounts,
   onEdit,
   onChanged,
 }: Props): ReactElement {
@@ -34,7 +38,7 @@ export function TemplateActions({
     });
   };
   const trial = (close: () => void) => (
-    <TryDialog template={template} onClose={close} />
+    <TryDialog template={template} accounts={accounts} onClose={close} />
   );
   return (
     <RowActions
@@ -57,7 +61,7 @@ export function TemplateActions({
         label: t('template.withdraw'),
         question: t('template.withdrawTitle', {name}),
         consequence: t('template.withdrawMessage'),
-        run: api => api.withdrawTemplate(template.id, template.version),
+        run: api => withdrawTemplate(api, template),
         done: t('template.withdrawn', {name}),
       }}
       onChanged={onChanged}

@@ -8,7 +8,7 @@ import {Touchable} from '@/components/Touchable';
 import type {ListedTemplate} from '@/domain/guided/firmAccounts';
 import {templateName} from '@/domain/guided/template';
 import {useWords} from '@/i18n/useWords';
-import {fullAccountLabel} from './labels';
+import {fullAccountLabel, requirementLabel} from './labels';
 import {PatternText} from './PatternText';
 
 interface Props {
@@ -25,6 +25,7 @@ export function TemplateRow({
   const words = useWords();
   const {t, language} = words;
   const name = templateName(template, language);
+  const requirement = requirementLabel(words, template);
   return (
     <Row gap={0}>
       <Touchable onPress={() => onOpen()} style={styles.main}>
@@ -34,6 +35,7 @@ export function TemplateRow({
             tone="muted"
             label={t('template.version', {version: template.version})}
           />
+          {requirement && <Badge tone="accent" label={requirement} />}
         </Row>
         <Text size="small" tone="muted">
           {fullAccountLabel(words, account)}

@@ -17,6 +17,7 @@ import {useOpened} from '../useOpened';
 import {AdoptButton} from './AdoptButton';
 import {TemplateActions} from './TemplateActions';
 import {TemplateRow} from './TemplateRow';
+import {UpgradeOffer} from './UpgradeOffer';
 
 async function load(api: FirmApi) {
   const [templates, added] = await Promise.all([
@@ -56,16 +57,23 @@ export function TemplatesTab(): ReactElement {
           />
         )}
         header={
-          <Row>
-            <Fill>
-              <SearchBox label={t('common.search')} onChangeText={setQuery} />
-            </Fill>
-            <Button
-              icon="plus"
-              title={t('template.new')}
-              onPress={() => edit(templateDraft())}
+          <>
+            <Row>
+              <Fill>
+                <SearchBox label={t('common.search')} onChangeText={setQuery} />
+              </Fill>
+              <Button
+                icon="plus"
+                title={t('template.new')}
+                onPress={() => edit(templateDraft())}
+              />
+            </Row>
+            <UpgradeOffer
+              templates={templates}
+              accounts={accounts}
+              onChanged={retry}
             />
-          </Row>
+          </>
         }
         empty={
           templates.length ? (
@@ -84,6 +92,7 @@ export function TemplatesTab(): ReactElement {
         <TemplateActions
           key={opened.key}
           template={opened.item}
+          accounts={accounts}
           onEdit={edit}
           onChanged={retry}
         />

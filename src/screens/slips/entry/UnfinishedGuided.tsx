@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
 import {Menu} from '@/components/Dialog';
+import {keepAnswers, withoutAnswers} from '@/domain/guided/lineAnswers';
+import type {DraftLine} from '@/domain/slips/draft';
 import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from './form/context';
-import {startGuided} from './form/guiding';
+import {setGuidedLine} from './form/guiding';
 import type {Saving} from './form/useSaving';
 
-/** Asked when Save would lose answers that have been typed. */
+/** Asked at Save when a line's description was retyped, and its answers may be another occasion's. */
 export function UnfinishedGuided({
   saving: {held, dismiss, save},
 }: {
@@ -13,28 +15,29 @@ export function UnfinishedGuided({
 }): ReactElement | null {
   const {t} = useWords();
   const form = useSlipForm();
+  if (!held) {
+    return null;
+  }
+  const saveWith = (change: (line: DraftLine) => DraftLine) => () => {
+    setGuidedLine(form, held.line, change(form.state.draft.lines[held.line]));
+    save(held.then);
+  };
   return (
-    held && (
-      <Menu
-        title={t('entry.guidedUnfinished', {line: held.line + 1})}
-        onClose={dismiss}
-        items={[
-          {
-            icon: 'chat-question-outline',
-            label: t('entry.goOnAnswering'),
-            onPress: () => startGuided(form, held.line),
-          },
-          {
-            icon: 'content-save-outline',
-            label: t('entry.saveWithoutAnswers'),
-            onPress: () => {
-              form.interviews.forget(form.state.draft.lines[held.line]);
-              form.edit(draft => draft);
-              save(held.then);
-            },
-          },
-        ]}
-      />
-    )
+    <Menu
+      title={t('guided.retyped.title', {line: held.line + 1})}
+      onClose={dismiss}
+      items={[
+        {
+          icon: 'comment-remove-outline',
+          label: t('guided.retyped.remove'),
+          onPress: saveWith(withoutAnswers),
+        },
+        {
+          icon: 'comment-check-outline',
+          label: t('guided.retyped.keep'),
+          onPress: saveWith(keepAnswers),
+        },
+      ]}
+    />
   );
 }

@@ -1,31 +1,41 @@
-import {useState, type ReactElement} from 'react';
-import {changeLine} from '@/domain/entry/edits';
-import {GuidedInterview} from '@/screens/guided/GuidedInterview';
-import {useTemplatesFor} from '@/screens/guided/useTemplatesFor';
-import {useSlipForm} from '../form/context';
+import type {ReactElement} from 'react';
+import {asksAgain} from '@/domain/guided/lineInterview';
+import {InterviewPanel} from '@/screens/guided/InterviewPanel';
+import {useAppSelector} from '@/store/hooks';
+import {selectTemplates} from '@/store/templates';
+import {useFormPart, useSlipForm} from '../form/context';
+import {
+  closeGuided,
+  finishGuided,
+  setGuidedLine,
+  slipContextOf,
+} from '../form/guiding';
 
-export function GuidedPanel({line}: {line: number}): ReactElement {
+export function GuidedPanel({line: at}: {line: number}): ReactElement {
   const form = useSlipForm();
-  const templatesFor = useTemplatesFor();
-  const written = form.state.draft.lines[line];
-  const {interviews} = form;
-  // As they were when it began: a new version must not disturb an interview.
-  const [templates] = useState(() => templatesFor(written));
+  const templates = useAppSelector(selectTemplates);
+  const line = useFormPart(state => state.draft.lines[at]);
+  const finish = (described: boolean) => {
+    const next = form.state.draft.lines.findIndex(
+      (other, index) => index > at && asksAgain(other, templates),
+    );
+    if (next >= 0) {
+      form.startGuiding(next);
+    } else if (described) {
+      finishGuided(form);
+    } else {
+      closeGuided(form);
+    }
+  };
   return (
-    <GuidedInterview
+    <InterviewPanel
+      books={form.books()}
+      slip={slipContextOf(form)}
+      line={line}
       templates={templates}
-      previous={written.guided}
-      resumed={interviews.on(written)}
-      onProgress={interview => interviews.keep(written, interview)}
-      onDone={(description, guided) => {
-        interviews.forget(written);
-        form.edit(draft => changeLine(draft, line, {description, guided}));
-        form.goOn();
-      }}
-      onCancel={() => {
-        interviews.forget(written);
-        form.edit(draft => draft);
-      }}
+      onChange={next => setGuidedLine(form, at, next)}
+      onFinish={finish}
+      onClose={() => closeGuided(form)}
     />
   );
 }

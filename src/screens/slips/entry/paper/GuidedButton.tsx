@@ -1,9 +1,15 @@
-import {memo} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '@/components/Chip';
+import {Dialog} from '@/components/Dialog';
+import {Text} from '@/components/Text';
+import {amountOf, answerStateOf} from '@/domain/guided/lineAnswers';
+import {needsAnswers} from '@/domain/guided/lineInterview';
 import {useWords} from '@/i18n/useWords';
-import {useSlipForm} from '../form/context';
-import {startGuided} from '../form/guiding';
+import {LineAnswers} from '@/screens/guided/LineAnswers';
+import {useAppSelector} from '@/store/hooks';
+import {selectTemplates} from '@/store/templates';
+import {useFormPart, useSlipForm} from '../form/context';
 
 const ICONS = {
   unanswered: 'chat-question-outline',
@@ -12,22 +18,72 @@ const ICONS = {
   outdated: 'alert-outline',
 } as const;
 
-export const GuidedButton = memo(function Guided({
-  line,
-  answers,
-}: {
-  line: number;
-  answers: keyof typeof ICONS;
-}) {
+function AnswersButton({line: at}: {line: number}): ReactElement {
   const {t} = useWords();
   const form = useSlipForm();
+  const templates = useAppSelector(selectTemplates);
+  const [open, setOpen] = useState(false);
+  const line = form.state.draft.lines[at];
+  return (
+    <>
+      <Chip
+        icon="text-box-check-outline"
+        label={t('guided.button.read')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Dialog
+          title={t('guided.answersOf', {line: at + 1})}
+          onClose={() => setOpen(false)}>
+          <Text selectable>{line.description}</Text>
+          <LineAnswers
+            line={{
+              ...line,
+              amount: amountOf(line) ?? 0,
+              noneOfThese: undefined,
+            }}
+            chart={form.books()}
+            templates={templates}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+function InterviewButton({line: at}: {line: number}): ReactElement {
+  const {t} = useWords();
+  const form = useSlipForm();
+  const templates = useAppSelector(selectTemplates);
+  const state = useFormPart(({draft}) => answerStateOf(draft.lines[at]));
+  const required = useFormPart(({draft}) =>
+    needsAnswers(form.books(), draft.lines[at], templates),
+  );
+  return (
+    <Chip
+      icon={ICONS[state]}
+      label={t('guided.button.open')}
+      detail={required ? t('guided.button.required') : undefined}
+      urgent={required}
+      onPress={() => form.startGuiding(at)}
+    />
+  );
+}
+
+/** Opens the line's interview, or on a read-only slip its answers. */
+export const GuidedButton = memo(function Guided({
+  line,
+}: {
+  line: number;
+  answers?: string;
+}) {
   return (
     <View style={styles.place}>
-      <Chip
-        icon={ICONS[answers]}
-        label={t('entry.guided')}
-        onPress={() => startGuided(form, line)}
-      />
+      {useSlipForm().readOnly ? (
+        <AnswersButton line={line} />
+      ) : (
+        <InterviewButton line={line} />
+      )}
     </View>
   );
 });
