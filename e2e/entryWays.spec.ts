@@ -4,7 +4,6 @@ import {
   cell,
   countTaps,
   expectLine,
-  fillLine,
   keyIn,
   save,
   tapKeys,
@@ -86,7 +85,7 @@ test('@entry a total typed first shows the difference, and one tap marks a missi
   await expect(text(page, /70% of the tax is deductible/)).toBeVisible();
   await button(page, 'Save').click();
   await page.getByRole('dialog').getByText('Go back and correct it').click();
-  await fillLine(page, {account: '726', amount: '2000'}, 2);
+  await keyIn(page, '', '726', 'Bus', '2000');
   await expect(text(page, /short/)).toBeHidden();
   await save(page);
   await openRow(page, 'Paper');
@@ -126,13 +125,14 @@ test('@entry Save and new works through a pile of receipts', async ({
 }) => {
   const page = await openApp({seed: seedWith()});
   await tab(page, 'Receipts').click();
+  const {buffer} = await photo(page, 'till.jpg');
   await importScans(
     page,
-    await Promise.all(
-      ['a', 'b', 'c'].map(name =>
-        photo(page, `${name}.jpg`, {sideways: name === 'b'}),
-      ),
-    ),
+    // Bytes after a JPEG's end make it another file.
+    ['a', 'b', 'c'].map(name => ({
+      name: `${name}.jpg`,
+      buffer: Buffer.concat([buffer, Buffer.from(name)]),
+    })),
   );
   await page
     .getByLabel(/a\.jpg/)

@@ -1,4 +1,4 @@
-import {memo, useCallback, useMemo, useRef, useState} from 'react';
+import {memo, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import styled from 'styled-components/native';
 import {fieldsOf, linesInUse, sidesInLines} from '@/domain/entry/cells';
@@ -8,6 +8,7 @@ import {useChart} from '@/store/hooks';
 import {useTheme} from '@/theme/styles';
 import {TOUCH} from '@/theme/theme';
 import {useFormPart, useSlipForm} from '../form/context';
+import {useEnterKey} from '../form/useEnterKey';
 import {useEntryLayout} from '../useEntryLayout';
 import {Band} from './Band';
 import {columnsFor, nameWidths} from './columns';
@@ -75,7 +76,7 @@ export const Paper = memo(function Slipsheet({
       clearLine: onClearLine,
     };
   }, [ink, activeCell, onClearLine, reveal, sides, stacked, widths]);
-  const enter = useCallback(() => form.goOn() || save('leave'), [form, save]);
+  const enter = useEnterKey(form, save);
 
   // The line being written comes before the foot when there is not room for both.
   const [footFits, setFootFits] = useState(true);
