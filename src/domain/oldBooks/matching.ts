@@ -13,6 +13,7 @@ import type {OldBooks} from './oldBooks';
 
 /** Other software keeps each bank as a sub-account of these; here each is an account. */
 const DEPOSIT = /^(普通|当座|通常)(預金|貯金)$/;
+const BANK_NAME = /銀行|信金|信用金庫|信用組合|ゆうちょ/;
 /** Marks a manufacturing cost. */
 const FACTORY = /^[[［(（]製[\]］)）]\s*/;
 
@@ -80,26 +81,26 @@ export function matchOf(
   {id, account, bank}: OldAccount,
 ): Account | undefined {
   const settled = findAccount(chart, matches[id] ?? null);
-  if (settled || !bank) {
+  if (settled) {
+    return settled;
+  }
+  // As an everyday word, one bank's name would mean any bank account.
+  if (bank || BANK_NAME.test(account)) {
+    const key = nameKey(account);
     return (
-      settled ??
-      matchAccount(chart, account) ??
-      matchAccount(chart, account.replace(FACTORY, '')) ??
-      (/銀行|信金|金庫|組合/.test(account)
-        ? bankCalled(chart, account)
-        : undefined)
+      bankCalled(chart, bank || account) ??
+      chart.accounts.find(each => isCalled(each, key))
     );
   }
-  // A deposit matches by its own name alone: as an everyday word it means any bank.
   return (
-    bankCalled(chart, bank) ??
-    chart.accounts.find(each => isCalled(each, nameKey(account)))
+    matchAccount(chart, account) ??
+    matchAccount(chart, account.replace(FACTORY, ''))
   );
 }
 
 /** Model-compiled from the usual names of Japanese accounts. The first that fits counts. */
 const KINDS: [RegExp, NewKind][] = [
-  [/^(普通|当座|通常)(預金|貯金)|銀行|信金|信用金庫|信用組合/, 'bank'],
+  [/^(普通|当座|通常)(預金|貯金)/, 'bank'],
   [/事業主|資本|元入|剰余金|準備金|^損益$/, 'equity'],
   [/繰入|償却費?$|[却価]損$|棚卸高$/, 'expense'],
   [
@@ -116,6 +117,7 @@ const KINDS: [RegExp, NewKind][] = [
   ],
   [/^(売上|受取)(?!原価)|収入|収益|益$|戻入|[助補]成?助?金/, 'revenue'],
   [/[費料代賃損税給与]$|手当|仕入|報酬|損失/, 'expense'],
+  [BANK_NAME, 'bank'],
 ];
 
 /** What kind of account a name probably is, for the user to confirm. */
