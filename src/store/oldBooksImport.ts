@@ -26,7 +26,7 @@ import {selectBooks, type Thunk} from './state';
 const SLIPS_A_WRITE = 2000;
 
 export interface Job {
-  signal: AbortSignal;
+  signal: Pick<AbortSignal, 'aborted'>;
   /** From 0 to 1. */
   onProgress(done: number): void;
 }
