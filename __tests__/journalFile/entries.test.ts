@@ -117,6 +117,7 @@ test.each([
   ['noLastRow', yayoiRow(2110, DAY, '雑費,,1', '現金,,1')],
   ['noFirstRow', yayoiRow(2101, DAY, '雑費,,1', '現金,,1')],
   ['badQuotes', yayoiRow(2000, DAY, '雑費,,1', '現金,,1', '"開いたまま')],
+  ['badQuotes', yayoiRow(2000, DAY, '雑費,,1', '現金,,1', 'x'.repeat(5000))],
 ])('%s is listed with its row, and the rest come in', (code, bad) => {
   const file = `# 控え\r\n${good}${bad}${good.repeat(400)}`;
   expect(problemsIn(file)).toEqual([`3 ${code}`]);

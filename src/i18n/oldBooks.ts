@@ -66,7 +66,7 @@ export const en = {
       'This is not a journal of Yayoi, Money Forward, freee or JDL: it has no columns for a date, 借方 and 貸方. Save the journal (仕訳帳) as CSV',
     columnsMissing:
       'This journal lacks columns that are needed: {{names}}. Save it again with them',
-    badQuotes: 'Its quotation marks (") do not pair up',
+    badQuotes: 'Its quotation marks (") do not pair up, or it is far too long',
     tooManyCells:
       'It has more cells than the header. A comma may be outside quotation marks',
     badDate: '“{{text}}” is not a date with its year first, as in 2026/10/27',
@@ -148,7 +148,7 @@ export const ja: typeof en = {
       '弥生、マネーフォワード、freee、JDLの仕訳帳ではありません。日付・借方・貸方の列がありません。仕訳帳をCSVで保存してください',
     columnsMissing:
       '必要な列がありません：{{names}}。この列を含めて保存し直してください',
-    badQuotes: '引用符（"）の対応が取れていません',
+    badQuotes: '引用符（"）の対応が取れていないか、行が長すぎます',
     tooManyCells:
       '見出しより項目が多くなっています。引用符の外にカンマがあるかもしれません',
     badDate: '「{{text}}」は、2026/10/27のような年から始まる日付ではありません',

@@ -8,7 +8,7 @@ export interface Row {
   /** From 1, as a spreadsheet numbers it. */
   number: number;
   cells: string[];
-  /** Its quotation marks do not pair up, so its cells cannot be trusted. */
+  /** Its quotation marks do not pair up, or it is too long: its cells cannot be trusted. */
   broken: boolean;
 }
 
@@ -47,7 +47,7 @@ export class RowSplitter {
       delimiter: this.delimiter,
       newline: '\n',
       step: ({data, errors, meta}, parser) => {
-        const broken = errors.length > 0;
+        const broken = errors.length > 0 || meta.cursor - start > LONGEST_ROW;
         rows.push({number: ++this.count, cells: data, broken});
         start = broken
           ? text.indexOf('\n', start) + 1 || text.length
