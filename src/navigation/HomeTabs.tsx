@@ -7,6 +7,7 @@ import {BooksTab} from '@/screens/books/BooksTab';
 import {FirmTab} from '@/screens/firm/FirmTab';
 import {GraphsTab} from '@/screens/graphs/GraphsTab';
 import {TopBar} from '@/screens/home/TopBar';
+import {useOldBooksAfterSetup} from '@/screens/oldBooks/AfterSetup';
 import {ReceiptsTab} from '@/screens/receipts/ReceiptsTab';
 import {SlipsTab} from '@/screens/slips/list/SlipsTab';
 import {useLayout, useTheme} from '@/theme/styles';
@@ -35,6 +36,7 @@ export function HomeTabs(_props: {
   const {colors} = useTheme();
   const {bottom} = useSafeAreaInsets();
   const phone = useLayout() === 'phone';
+  useOldBooksAfterSetup();
   return (
     <Tabs.Navigator
       screenOptions={{

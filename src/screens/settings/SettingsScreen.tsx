@@ -10,6 +10,7 @@ import {useWords} from '@/i18n/useWords';
 import {useBooksPart, useChart} from '@/store/hooks';
 import {SessionCard} from '../auth/SessionCard';
 import {BackupCard} from '../backup/BackupCard';
+import {OldBooksRow} from '../oldBooks/OldBooksRow';
 import {BusinessDialog} from './BusinessDialog';
 import {DisplayCard} from './DisplayCard';
 
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactElement {
           title={t('setup.openingBalances')}
           onPress={() => navigate('OpeningBalances')}
         />
+        <OldBooksRow />
       </RowsCard>
       <RowsCard title={t('settings.pickLists')}>
         <ListRow
