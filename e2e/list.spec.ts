@@ -54,22 +54,26 @@ test('the list shows a month newest first, with statuses, drafts and today’s t
   await expect(rows(page, 'Fridge')).toContainText('Accepted');
 });
 
-test('an unsent slip is deleted by a swipe and comes back with Undo; a sent one cannot be', async ({
+test('unsent slips are deleted by swipes and all come back with one Undo; a sent one cannot be', async ({
   openApp,
 }) => {
   const page = await openApp({
     seed: seedWith([
       paid(TODAY, 3000, 'Paper'),
       paid(TODAY, 400, 'Ink', {status: 'sent'}),
+      paid(TODAY, 200, 'Tape'),
     ]),
     viewport: SIZES.phone,
     hasTouch: true,
   });
   await swipeRow(page, 'Paper');
+  await button(page, 'Delete').dblclick({delay: 60});
+  await expect(rows(page)).toHaveText([/Tape/, /Ink/]);
+  await swipeRow(page, 'Tape');
   await button(page, 'Delete').click();
-  await expect(rows(page)).toHaveText([/Ink/]);
+  await expect(text(page, '2 slips deleted')).toBeVisible();
   await button(page, 'Undo').click();
-  await expect(rows(page)).toHaveText([/Ink/, /Paper.*No\. 1/]);
+  await expect(rows(page)).toHaveText([/Tape/, /Ink/, /Paper.*No\. 1/]);
   await button(page, 'Actions for Payment slip No. 2').click();
   await expect(button(page, 'Copy')).toBeVisible();
   await expect(button(page, 'Delete')).toHaveCount(0);

@@ -10,8 +10,10 @@ try {
   if (!file) {
     throw new Error(USAGE);
   }
-  const {months} = seedOf(JSON.parse(readFileSync(file, 'utf8')).books);
-  console.log(describeReplay(replayDue(months)));
+  const {documents, months} = seedOf(
+    JSON.parse(readFileSync(file, 'utf8')).books,
+  );
+  console.log(describeReplay(replayDue(documents, months, 1)));
 } catch (error) {
   console.error(detailOf(error));
   process.exitCode = 1;

@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import {loadedMonths} from '@/domain/books';
-import {isFoundBy} from '@/domain/copying/search';
+import {draftsFoundBy, isFoundBy} from '@/domain/copying/search';
 import {newId} from '@/domain/id';
 import {matcher, searchKey} from '@/domain/search/match';
+import {SLIP_TYPES} from '@/domain/slips/slip';
+import {en, ja} from '@/i18n/slip';
 import {searchSlips} from '@/store/copying';
-import {account, line, seedWith, slip} from '~/support/books/seeds';
+import {account, line, seedWith, slip, typedIn} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
 
 const branch = {
@@ -48,9 +50,11 @@ const SLIPS = {
 const seed = seedWith(Object.values(SLIPS), {}, {subAccounts: [branch]});
 const nameOf = found =>
   Object.keys(SLIPS).find(name => SLIPS[name].id === found.id);
-const search = (app, query) =>
+const search = (app, query, more = {}) =>
   new Promise<any>(resolve =>
-    app.dispatch(searchSlips({query}, found => found.done && resolve(found))),
+    app.dispatch(
+      searchSlips({query, ...more}, found => found.done && resolve(found)),
+    ),
   );
 
 test.each([
@@ -85,6 +89,18 @@ test.each([
   ['no. 12', 'taxi'],
   ['#40', 'old'],
   ['(中古) c++', 'old'],
+  ['1/5', 'taxi'],
+  ['１２月２５日', 'december'],
+  ['2019/6/1', 'old'],
+  ['2018-06-01', ''],
+  ['R8.11.25 家賃', 'november'],
+  ['出金 12', 'taxi'],
+  ['振替2', 'december'],
+  ['振替 1', 'november'],
+  ['出金 2', ''],
+  ['出金伝票 No.40', 'old'],
+  ['Transfer slip No. 2', 'december'],
+  ['出金 3300', 'taxi'],
   ['[', ''],
   ['家賃 3300', ''],
 ])('%s finds: %s', async (query, names) => {
@@ -94,7 +110,7 @@ test.each([
 
 test('repeats collapse, the latest first, and an empty query leaves old years on disk', async () => {
   const app = await startApp({seed});
-  const {repeats} = await search(app, ' ');
+  const {repeats} = await search(app, ' ', {groupsRepeats: true});
   expect(repeats.map(each => each.map(nameOf))).toEqual([
     ['taxi'],
     ['shop'],
@@ -109,6 +125,55 @@ test('an old month that cannot be read is reported, with what was found before i
   const {slips, problem} = await search(app, 'supplies');
   expect(slips.map(nameOf)).toEqual(['shop']);
   expect(problem.code).toMatch(/^storage\./);
+});
+
+test('what a further condition hides is counted', async () => {
+  const only = each => each.type === 'sales';
+  expect(await search(await startApp({seed}), '家賃', {only})).toMatchObject({
+    slips: [],
+    hidden: 2,
+  });
+});
+
+test('drafts are found by their words, amounts and dates', () => {
+  const drafts = [SLIPS.taxi, SLIPS.shop].map(each =>
+    typedIn(seed.documents, each),
+  );
+  const found = query =>
+    draftsFoundBy(seed.documents, query, drafts).map(nameOf);
+  expect(['takushi', '5700', '1/4', '出金', '家賃'].map(found)).toEqual([
+    ['taxi'],
+    ['shop'],
+    ['shop'],
+    ['taxi', 'shop'],
+    [],
+  ]);
+});
+
+test.each([en, ja])(
+  'every type is found by the label that the books print',
+  ({type: names}) => {
+    for (const type of SLIP_TYPES) {
+      const one = slip(type, '2027-01-05', [line(726, 121, 500)], {number: 7});
+      expect(
+        SLIP_TYPES.filter(other =>
+          isFoundBy(seed.documents, `${names[other]} 7`, one),
+        ),
+      ).toEqual([type]);
+    }
+  },
+);
+
+test('a long month is searched whole, newest first', async () => {
+  const slips = Array.from({length: 450}, (_, at) =>
+    slip('payment', '2027-01-05', [
+      line(726, 111, 1, at % 50 ? '㈱ﾊﾞｽ' : '電車'),
+    ]),
+  );
+  const found = await search(await startApp({seed: seedWith(slips)}), '電車');
+  expect(found.slips.map(each => each.number)).toEqual([
+    401, 351, 301, 251, 201, 151, 101, 51, 1,
+  ]);
 });
 
 test('a search that is stopped reports nothing more', async () => {

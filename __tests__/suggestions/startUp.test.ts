@@ -1,8 +1,8 @@
 import {BENCH_TODAY, sampleBooks} from '~/support/books/sampleBooks';
 import {loadedMonths} from '@/domain/books';
-import {findDue} from '@/domain/copying/due';
 import {finish} from '@/domain/copying/steps';
-import {workOutDue} from '@/store/copying';
+import {duesOf, findSchedule} from '@/domain/recurring/schedule';
+import {workOutSchedule} from '@/store/recurring';
 import {currentHistory, learnHistory} from '@/store/history';
 import {keyOf, payment, save, storeWith} from '../storage/support';
 import {memoryStore} from '~/support/standIns/memoryStore';
@@ -36,11 +36,16 @@ test('what is due does not depend on which months have been read', async () => {
   const app = await busyApp();
   const today = '2027-04-01';
   const next = await startApp({keyValues: app.keyValues, today});
-  const dues = await new Promise((done, failed) =>
-    next.dispatch(workOutDue({done, failed})),
+  const duesIn = ({series}) =>
+    duesOf(series, today).map(({date, example}) => [date, example.slip.id]);
+  const dues = duesIn(
+    await new Promise<any>((done, failed) =>
+      next.dispatch(workOutSchedule('2027-04', {done, failed})),
+    ),
   );
+  const whole = {...seed.documents, ...seed, summaries: {}};
   expect(dues.length).toBeGreaterThan(90);
-  expect(dues).toEqual(finish(findDue({...seed.documents, ...seed}, today)));
+  expect(dues).toEqual(duesIn(finish(findSchedule(whole, today))));
 });
 
 test('a month that cannot be read keeps no other from being learned', async () => {

@@ -3,7 +3,8 @@ export const en = {
   dueTitle: 'Enter all that are due',
   moveWords: 'Move period words',
   include: 'Save {{wording}}',
-  cell: '{{column}} of {{wording}}',
+  cell: '{{column}}, slip {{row}}',
+  laterCell: '{{column}}, slip {{row}}, line {{line}}',
   accounts: 'Debit ｜ Credit',
   leftOut: {
     entered: 'Already entered',
@@ -43,7 +44,8 @@ export const ja: typeof en = {
   dueTitle: '予定をまとめて入力',
   moveWords: '摘要の年月を合わせる',
   include: '「{{wording}}」を保存する',
-  cell: '「{{wording}}」の{{column}}',
+  cell: '{{row}}件目の{{column}}',
+  laterCell: '{{row}}件目、{{line}}行目の{{column}}',
   accounts: '借方 ｜ 貸方',
   leftOut: {
     entered: '入力済み',
@@ -66,7 +68,8 @@ export const ja: typeof en = {
   confirmMessage: '次の伝票は前回の金額のままです。このまま保存しますか？',
   check: '見直す',
   saveAnyway: 'この金額で保存',
-  fixFirst: '保存していません。エラーのある行を直すか、チェックを外してください。',
+  fixFirst:
+    '保存していません。エラーのある行を直すか、チェックを外してください。',
   discard: '破棄',
   discardTitle: 'この表を破棄しますか？',
   discardMessage: '表で変更した内容は失われます。伝票は保存されていません。',

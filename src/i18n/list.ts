@@ -20,6 +20,8 @@ export const en = {
   review: 'Review one by one',
   showAll: 'Show all {{n}}',
   showFewer: 'Show fewer',
+  unfold: 'Unfold {{title}}',
+  fold: 'Fold {{title}} away',
   monthCount: '{{month}} ({{n}})',
   edited: 'Unsaved changes',
   otherLines: '{{text}} +{{n}}',
@@ -29,6 +31,7 @@ export const en = {
   open: 'Open',
   discardChanges: 'Discard unsaved changes',
   changesDiscarded: 'Changes discarded',
+  deletedSeveral: '{{n}} slips deleted',
 };
 
 export const ja: typeof en = {
@@ -48,6 +51,8 @@ export const ja: typeof en = {
   review: '順に確認',
   showAll: '{{n}}件すべて表示',
   showFewer: '折りたたむ',
+  unfold: '{{title}}を開く',
+  fold: '{{title}}を折りたたむ',
   monthCount: '{{month}}（{{n}}件）',
   edited: '未保存の変更',
   otherLines: '{{text}} ほか{{n}}行',
@@ -57,4 +62,5 @@ export const ja: typeof en = {
   open: '開く',
   discardChanges: '未保存の変更を破棄',
   changesDiscarded: '変更を破棄しました',
+  deletedSeveral: '{{n}}件の伝票を削除しました',
 };

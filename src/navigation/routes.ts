@@ -17,6 +17,8 @@ import {SettingsScreen} from '@/screens/settings/SettingsScreen';
 import {SubAccountsScreen} from '@/screens/settings/SubAccountsScreen';
 import {SetupScreen} from '@/screens/setup/SetupScreen';
 import {EntryScreen} from '@/screens/slips/entry/EntryScreen';
+import {CopyGridScreen} from '@/screens/slips/grid/CopyGridScreen';
+import {RecurringScreen} from '@/screens/slips/recurring/RecurringScreen';
 import {useAppSelector} from '@/store/hooks';
 import {selectIsStaff} from '@/store/role';
 import {HomeTabs} from './HomeTabs';
@@ -42,6 +44,8 @@ export const RootStack = createNativeStackNavigator({
         Home: {screen: HomeTabs, options: bare},
 
         Entry: {screen: EntryScreen, options: bare},
+        Recurring: RecurringScreen,
+        CopyGrid: CopyGridScreen,
         ReadyMade: ReadyMadeScreen,
 
         Receipt: ReceiptScreen,

@@ -1,33 +1,38 @@
 import {storedMonths} from '@/domain/books';
-import {keepCopies} from '@/domain/copying/copies';
-import {findDue, monthsForDue, type Due} from '@/domain/copying/due';
+import type {CopyGrid} from '@/domain/copyGrid/grid';
 import {SlipSearch, type Sought} from '@/domain/copying/search';
-import {setFavourite, setSkip, type Skip} from '@/domain/copying/shortcuts';
+import {setFavourite} from '@/domain/copying/shortcuts';
 import type {Steps} from '@/domain/copying/steps';
+import {withOldSlips} from '@/domain/oldBooks/withOldSlips';
 import {problemOf, type Problem} from '@/domain/problem';
 import type {Draft} from '@/domain/slips/draft';
+import type {Posted} from '@/domain/slips/posting';
 import type {Slip} from '@/domain/slips/slip';
-import {commit, loadMonths} from './commit';
-import {runInSlices, type Watcher} from './inSlices';
-import {refreshToday} from './opening';
+import {commit} from './commit';
+import {runInSlices} from './inSlices';
+import {loadPastMonths} from './oldBooks';
+import {saveSlips, undoSaveSlips} from './slips';
 import {selectBooks, type Thunk} from './state';
 
 export const pinSlip = (slip: Slip, pinned: boolean) =>
   commit(books => setFavourite(books, slip, pinned));
 
-export const skipDue = (skip: Skip, skipped: boolean) =>
-  commit(books => setSkip(books, skip, skipped));
+export const keepGrid = (copyGrid: CopyGrid | null) =>
+  commit(() => ({copyGrid}));
 
-/** All of them become drafts, or none. */
-export const storeCopies =
-  (copies: readonly Draft[]): Thunk<Promise<unknown>> =>
-  dispatch => {
-    const today = dispatch(refreshToday());
-    return dispatch(commit(books => keepCopies(books, copies, today)));
-  };
+/** Saves the drafts and puts the grid away, in one transaction. */
+export const saveGrid = (drafts: readonly Draft[]) =>
+  saveSlips(drafts, () => ({copyGrid: null}));
+
+/** Takes the slips out again and brings their grid back, unless another has been begun. */
+export const undoSaveGrid = (posted: Posted, grid: CopyGrid) =>
+  undoSaveSlips(posted, books => ({copyGrid: books.copyGrid ?? grid}));
 
 /** A search so far. Its lists go on growing until it is `done`. */
-export interface Found extends Pick<SlipSearch, 'slips' | 'repeats'> {
+export interface Found extends Pick<
+  SlipSearch,
+  'slips' | 'repeats' | 'hidden'
+> {
   done: boolean;
   /** Why an older month could not be read. */
   problem?: Problem;
@@ -41,36 +46,26 @@ export interface Found extends Pick<SlipSearch, 'slips' | 'repeats'> {
 export const searchSlips =
   (sought: Sought, report: (found: Found) => void): Thunk<() => void> =>
   (dispatch, getState) => {
-    const books = () => selectBooks(getState());
+    const books = () => withOldSlips(selectBooks(getState()));
     const search = new SlipSearch(books(), sought);
-    const {slips, repeats} = search;
+    const found = (done: boolean): Found => {
+      const {slips, repeats, hidden} = search;
+      return {slips, repeats, hidden, done};
+    };
     function* steps(): Steps {
       for (const month of [...storedMonths(books())].reverse()) {
         if (!books().months[month]) {
-          if (!sought.query.trim() && slips.length) {
+          if (!sought.query.trim() && search.slips.length) {
             return;
           }
-          yield dispatch(loadMonths([month]));
+          yield dispatch(loadPastMonths([month]));
         }
         yield* search.through(books().months[month]);
       }
     }
     return runInSlices(steps(), {
-      paused: () => report({slips, repeats, done: false}),
-      done: () => report({slips, repeats, done: true}),
-      failed: error =>
-        report({slips, repeats, done: true, problem: problemOf(error)}),
+      paused: () => report(found(false)),
+      done: () => report(found(true)),
+      failed: error => report({...found(true), problem: problemOf(error)}),
     });
-  };
-
-/** Starts only after the screen has been drawn. Returns the way to stop it. */
-export const workOutDue =
-  (watcher: Watcher<Due[]>): Thunk<() => void> =>
-  (dispatch, getState) => {
-    const {today} = getState().status;
-    function* steps(): Steps<Due[]> {
-      yield dispatch(loadMonths(monthsForDue(today)));
-      return yield* findDue(selectBooks(getState()), today);
-    }
-    return runInSlices(steps(), watcher);
   };

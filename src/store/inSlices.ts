@@ -2,6 +2,8 @@ import type {Steps} from '@/domain/copying/steps';
 
 /** With the step that overruns it, this leaves half of a frame for drawing. */
 const SLICE_MS = 6;
+/** The first slice holds up the keystroke that starts the work. */
+const FIRST_SLICE_MS = 1;
 
 export interface Watcher<Result> {
   /** Each time the work gives way to the screen. */
@@ -17,8 +19,8 @@ export function runInSlices<Result>(
 ): () => void {
   let stopped = false;
   async function run(): Promise<void> {
-    while (!stopped) {
-      const until = performance.now() + SLICE_MS;
+    for (let slice = FIRST_SLICE_MS; !stopped; slice = SLICE_MS) {
+      const until = performance.now() + slice;
       let step = steps.next();
       while (!step.done && !step.value && performance.now() < until) {
         step = steps.next();

@@ -39,7 +39,7 @@ const RANGE = new RegExp(`^[分度]?${TO}$`, 'i');
 const LIST = /^ ?([/&,]|and) ?$/i;
 
 /** Unlike `narrow`, keeps every character in its place. */
-const oneWidth = (text: string): string =>
+export const oneWidth = (text: string): string =>
   text.replace(/[！-～\u3000]/g, wide => wide.normalize('NFKC'));
 
 function partsOf(match: RegExpExecArray): Parts {

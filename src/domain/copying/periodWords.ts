@@ -89,7 +89,7 @@ const padsNumbers = ({parts, text}: Mention): boolean =>
   /^\d{4}-?\d\d/.test(text) ||
   [parts.month, parts.day].some(token => token?.text[0] === '0');
 
-const widened = (text: string): string =>
+export const widened = (text: string): string =>
   text.replace(/[!-~]/g, plain =>
     String.fromCharCode(plain.charCodeAt(0) + 0xfee0),
   );

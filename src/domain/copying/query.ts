@@ -1,10 +1,11 @@
-import type {Chart, SubAccount} from '../chart/account';
-import {accountKey} from '../chart/accountSearch';
-import {memo} from '../memo';
+import type {Chart} from '../chart/account';
+import {accountKey, searchableSub} from '../chart/accountSearch';
 import {MAX_AMOUNT} from '../money';
 import {fold} from '../search/match';
 import {wordPattern} from '../search/pattern';
+import {SLIP_TYPES, type SlipType} from '../slips/slip';
 import {parseAmount} from '../typing/amount';
+import {parseDate} from '../typing/date';
 
 const LONGEST_QUERY = 120;
 const MOST_WORDS = 8;
@@ -23,17 +24,41 @@ const LOOSE_RANGE = new RegExp(
 );
 const LOOSE_SIGN = /(^| )(no\.?|#|[<>]=?|¥) (?=¥?\d)/g;
 
+/** As the books print them, beside the English, which is the type itself. */
+const JAPANESE_TYPES: Record<SlipType, string> = {
+  receipt: '入金',
+  payment: '出金',
+  sales: '売上',
+  purchase: '仕入',
+  transfer: '振替',
+};
+const TYPE = [...SLIP_TYPES, ...Object.values(JAPANESE_TYPES)].join('|');
+/** "出金2", "出金伝票 No.2" and "Payment slip 2" all become a type and a number. */
+const LABEL = new RegExp(
+  `(^| )(${TYPE})(?:伝票| slip)? ?(?=(?:no\\.?|#)?\\d+(?: |$))`,
+  'g',
+);
+const DATE = /^[^/.月-]+[/.月-]\d/;
+const WITH_YEAR = /年|[/.-].+[/.-]/;
+/** So that 2/29 can be read without a year. */
+const IN_A_LEAP_YEAR = '2024-07-01';
+
 /** One word of a query. A slip matches it in any of these ways. */
 export interface Term {
   /** Finds it in folded descriptions. */
-  text: RegExp;
+  text?: RegExp;
+  /** None of the ways below applies. */
+  isTextOnly: boolean;
   /** The accounts and sub-accounts that it names. */
-  postings: string[];
+  postings: Set<string>;
   amount?: {least: number; most: number};
+  /** A whole date, or -MM-DD for that day in any year. */
+  dateEnding?: string;
+  type?: SlipType;
   number?: number;
+  /** The type that the word before it names, as in 出金 2. */
+  typeOfNumber?: SlipType;
 }
-
-const subKey = memo((sub: SubAccount) => fold(sub.name));
 
 const yenIn = (typed: string): number =>
   /^¥?0+円?$/.test(typed) ? 0 : (parseAmount(typed).value ?? NaN);
@@ -59,20 +84,42 @@ function amountsIn(word: string): Term['amount'] {
     : {least: 0, most: limit - margin};
 }
 
-function termOf(chart: Chart, word: string): Term {
+const typeNamed = (word = ''): SlipType | undefined =>
+  SLIP_TYPES.find(type =>
+    [type, JAPANESE_TYPES[type], `${JAPANESE_TYPES[type]}伝票`].includes(word),
+  );
+
+function dateEndingOf(word: string): string | undefined {
+  const day = DATE.test(word)
+    ? parseDate(word, IN_A_LEAP_YEAR).value
+    : undefined;
+  return WITH_YEAR.test(word) ? day : day?.slice(4);
+}
+
+function termOf(chart: Chart, word: string, before?: string): Term {
   const source = wordPattern(word);
   // A number is an account's code only in full.
   const names = new RegExp(/^\d+$/.test(word) ? `\\n${word}\\n` : source);
   const inName = new RegExp(source);
-  const number = SLIP_NUMBER.exec(word)?.[1];
-  return {
-    text: new RegExp(source, 'g'),
-    postings: [
-      ...chart.accounts.filter(account => names.test(accountKey(account))),
-      ...chart.subAccounts.filter(sub => inName.test(subKey(sub))),
-    ].map(({id}) => id),
+  const number = Number(SLIP_NUMBER.exec(word)?.[1]) || undefined;
+  const typeOfNumber = number ? typeNamed(before) : undefined;
+  const postings = [
+    ...chart.accounts.filter(account => names.test(accountKey(account))),
+    ...chart.subAccounts.filter(sub => inName.test(searchableSub(sub).key)),
+  ].map(({id}) => id);
+  const figures = {
     amount: amountsIn(word),
-    number: number ? +number : undefined,
+    dateEnding: dateEndingOf(word),
+    type: typeNamed(word),
+    number,
+  };
+  return {
+    ...figures,
+    typeOfNumber,
+    // The 2 of 出金 2 is not the 2 in 12月分.
+    text: typeOfNumber ? undefined : new RegExp(source, 'g'),
+    postings: new Set(typeOfNumber ? [] : postings),
+    isTextOnly: !postings.length && !Object.values(figures).some(Boolean),
   };
 }
 
@@ -82,7 +129,8 @@ export const termsOf = (chart: Chart, query: string): Term[] =>
     .replace(/\s+/g, ' ')
     .replace(LOOSE_RANGE, '$1-')
     .replace(LOOSE_SIGN, '$1$2')
+    .replace(LABEL, '$1$2 ')
     .split(' ')
     .filter(Boolean)
     .slice(0, MOST_WORDS)
-    .map(word => termOf(chart, word));
+    .map((word, at, words) => termOf(chart, word, words[at - 1]));

@@ -1,14 +1,21 @@
 import * as z from 'zod';
-import {monthOf, monthSchema, type Month} from '../calendar';
+import {
+  NO_SLIPS,
+  loadedMonths,
+  recent,
+  slipWithId,
+  type Months,
+} from '../books';
+import {monthOf, monthSchema} from '../calendar';
 import {byId, upsert, without} from '../memo';
 import {slipContentSchema, type Slip} from '../slips/slip';
 
+/** As version 0.1.0 stored it. No new ones are made: see recurring/earlierSkips.ts. */
 const skipSchema = z.object({
-  /** The `id` of a `Due`. */
   series: z.string(),
   /** Null for good. */
   month: monthSchema.nullable(),
-  /** What the card said, so that it can be recognised and brought back. */
+  /** What the card said. */
   wording: z.string(),
 });
 export type Skip = z.infer<typeof skipSchema>;
@@ -40,27 +47,28 @@ export const setFavourite = (
   },
 });
 
-/** Each as it is now, or as it was pinned when its month is on disk or it has gone. */
-export const favouritesOf = ({
-  shortcuts,
-  months,
-}: Held & {months: Record<Month, readonly Slip[]>}): Slip[] =>
-  shortcuts.favourites.map(
-    pinned =>
-      months[monthOf(pinned.date)]?.find(slip => slip.id === pinned.id) ?? {
-        ...pinned,
-        status: 'saved',
-      },
-  );
+/** Each as it is now, in whichever month, or as it was last seen when it is on disk or has gone. */
+export const favouritesOf = (books: Held & {months: Months}): Slip[] =>
+  books.shortcuts.favourites.map(pinned => {
+    for (const month of [
+      monthOf(pinned.date),
+      ...recent(loadedMonths(books)),
+    ]) {
+      const slip = slipWithId(books.months[month] ?? NO_SLIPS, pinned.id);
+      if (slip) {
+        return slip;
+      }
+    }
+    return {...pinned, status: 'saved'};
+  });
 
-export function setSkip({shortcuts}: Held, skip: Skip, skipped: boolean): Held {
-  const others = shortcuts.skips.filter(
-    other => other.series !== skip.series || other.month !== skip.month,
+/** With the stored favourites brought up to date, for when their months are on disk again. */
+export function refreshFavourites(books: Held & {months: Months}): Held {
+  const {shortcuts} = books;
+  const changed = favouritesOf(books).filter(
+    (slip, at) => slip.updatedAt !== shortcuts.favourites[at].updatedAt,
   );
-  return {
-    shortcuts: {...shortcuts, skips: skipped ? [...others, skip] : others},
-  };
+  return changed.reduce<Held>((held, slip) => setFavourite(held, slip, true), {
+    shortcuts,
+  });
 }
-
-export const skipsIn = ({shortcuts}: Held, month: Month): Skip[] =>
-  shortcuts.skips.filter(skip => (skip.month ?? month) === month);

@@ -2,16 +2,17 @@ import {
   findSlip,
   recent,
   requireMonths,
+  slipWithId,
   storedMonths,
   type Books,
   type Months,
 } from '../books';
 import {monthOf, type Month} from '../calendar';
-import {byId, memo} from '../memo';
+import {memo} from '../memo';
 import {Refusal} from '../problem';
 import {sameSides, type Draft} from './draft';
 import type {Sides} from './rules';
-import type {Slip, SlipType} from './slip';
+import type {Slip, SlipContent, SlipType} from './slip';
 
 export const swapped = (line: Sides): Sides => ({
   debitAccountId: line.creditAccountId,
@@ -23,7 +24,7 @@ export const swapped = (line: Sides): Sides => ({
 /** Whether a draft or slip that was made from `source` runs the other way. */
 export const reverses = (
   copy: {type: SlipType; lines: readonly Sides[]},
-  source: Slip,
+  source: SlipContent,
 ): boolean =>
   copy.type === 'transfer' &&
   !copy.lines.some(line => sameSides(line, source.lines[0])) &&
@@ -33,9 +34,9 @@ export const reverses = (
 
 /** The postings that a reversal has to make. None while its source's month is still on disk. */
 export function reversedSides({months}: Books, draft: Draft): Sides[] {
-  const from = draft.copiedFrom;
+  const from = draft.type === 'transfer' ? draft.copiedFrom : undefined;
   const slips = from && months[monthOf(from.date)];
-  const source = slips && byId(slips).get(from.id);
+  const source = slips && slipWithId(slips, from.id);
   return source && reverses(draft, source) ? source.lines.map(swapped) : [];
 }
 
@@ -55,7 +56,10 @@ const transfersBySource = memo((months: Months) => {
 });
 
 /** The slip that cancels this one, among the months in memory. One that was itself reversed cancels nothing. */
-export const findReversal = (months: Months, slip: Slip): Slip | undefined =>
+export const findReversal = (
+  months: Months,
+  slip: SlipContent,
+): Slip | undefined =>
   transfersBySource(months)
     .get(slip.id)
     ?.find(copy => reverses(copy, slip) && !findReversal(months, copy));
@@ -76,7 +80,7 @@ export function sourceOf(books: Books, copy: Draft | Slip): Slip | undefined {
   return copiedFromId
     ? Object.values(books.months)
         .reverse()
-        .flatMap(slips => byId(slips).get(copiedFromId) ?? [])[0]
+        .flatMap(slips => slipWithId(slips, copiedFromId) ?? [])[0]
     : undefined;
 }
 

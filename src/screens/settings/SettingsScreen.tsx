@@ -65,6 +65,13 @@ export function SettingsScreen(): ReactElement {
           value={grouped(phrases.length)}
           onPress={() => navigate('Phrases')}
         />
+        <ListRow
+          chevron
+          icon="calendar-sync-outline"
+          title={t('recurring.title')}
+          detail={t('recurring.settingsDetail')}
+          onPress={() => navigate('Recurring', {all: true})}
+        />
       </RowsCard>
       <BackupCard />
       <SessionCard />

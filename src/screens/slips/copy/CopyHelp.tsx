@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
+import {Badge} from '@/components/Badge';
 import {Chip, Chips} from '@/components/Chip';
-import {findSlip} from '@/domain/books';
-import {formatShortDay} from '@/domain/calendar';
+import {Row} from '@/components/layout';
+import {formatMonth, formatShortDay} from '@/domain/calendar';
 import {
   dayOffers,
   referenceOffer,
@@ -13,9 +14,8 @@ import {filledLines, withDate, type Draft} from '@/domain/slips/draft';
 import {reverses} from '@/domain/slips/reversal';
 import type {Slip, SlipRef} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
-import {useAppSelector, useMonthsLoaded} from '@/store/hooks';
-import {selectBooks} from '@/store/state';
 import {SourceChip} from './SourceChip';
+import {usePastSlip} from './usePastSlip';
 
 interface Props {
   /** The form as it stands, with `copiedFrom`. Its lines may include empty ones. */
@@ -58,7 +58,8 @@ function Offers({
     setLast({before, after: linesFingerprint(after), movedBy});
     setMovedBy(months);
   };
-  const words = wordsOffer(draft, source, movedBy);
+  // A due slip's words and day are its period's, whatever date it is given.
+  const words = !draft.settles && wordsOffer(draft, source, movedBy);
   const reference = referenceOffer(draft, source);
   return (
     <>
@@ -80,7 +81,7 @@ function Offers({
           onPress={() => apply(now => referenceOffer(now, source)?.draft)}
         />
       )}
-      {dayOffers(draft, source).map(day => (
+      {(draft.settles ? [] : dayOffers(draft, source)).map(day => (
         <Chip
           key={day}
           icon="calendar-today"
@@ -112,17 +113,22 @@ function Offers({
 }
 
 function Help({from, ...props}: Props & {from: SlipRef}): ReactElement {
-  const {t} = useWords();
-  const {ready, problem, retry} = useMonthsLoaded({
-    from: from.date,
-    to: from.date,
-  });
-  const source = useAppSelector(state =>
-    ready ? findSlip(selectBooks(state), from) : undefined,
-  );
+  const {t, language} = useWords();
+  const {settles} = props.draft;
+  const {source, ready, problem, retry} = usePastSlip(from);
   const reversal = !!source && reverses(props.draft, source);
   return (
     <Chips scroll>
+      {settles && (
+        <Row>
+          <Badge
+            tone="accent"
+            label={t('recurring.forPeriod', {
+              month: formatMonth(settles.month, language),
+            })}
+          />
+        </Row>
+      )}
       {source && !reversal && (
         <Offers key={props.draft.id} source={source} {...props} />
       )}

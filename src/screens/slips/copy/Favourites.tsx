@@ -22,7 +22,7 @@ export function Favourites({books, onStart}: Props): ReactElement | null {
   const pin = usePin();
   const favourites = favouritesOf(books);
   return favourites.length === 0 ? null : (
-    <Shelf title={t('copy.favourites')}>
+    <Shelf title={t('copy.favourites')} foldsBelow={1000}>
       {favourites.map(slip => (
         <ShortcutCard
           key={slip.id}

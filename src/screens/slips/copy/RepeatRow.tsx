@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {TypeBadge} from '@/components/Badge';
+import {Badge, TypeBadge} from '@/components/Badge';
 import {Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
@@ -42,6 +42,9 @@ function Repeat({latest, times, current, onPress}: Props): ReactElement {
               ? words.t('copy.search.repeats', {n: grouped(times), day})
               : day}
           </Text>
+          {latest.old && (
+            <Badge tone="muted" label={words.t('oldBooks.badge')} />
+          )}
         </Row>
         <Text size="small" tone="muted" numberOfLines={1}>
           {accountsOf(chart, latest.lines[0], words.language)}

@@ -1,33 +1,70 @@
-import {Children, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {Children, useState, type ReactElement, type ReactNode} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Action} from '@/components/Banner';
-import {Button} from '@/components/Button';
+import {Button, IconButton} from '@/components/Button';
+import {Icon} from '@/components/Icon';
 import {Column, ListCard, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {useWords} from '@/i18n/useWords';
 import {useLayout} from '@/theme/styles';
 import {TOUCH} from '@/theme/theme';
 
 interface Props {
   title: string;
+  /** Makes the title lead to the whole list. */
+  link?: Action;
   action?: Action;
+  /** On a screen that is lower than this, the cards wait for a tap, so that the slips stay in view. */
+  foldsBelow: number;
   children: ReactNode;
 }
 
 /** Cards in a column beside the list, or where it is narrow in one line above it. */
-export function Shelf({title, action, children}: Props): ReactElement {
+export function Shelf({
+  title,
+  link,
+  action,
+  foldsBelow,
+  children,
+}: Props): ReactElement {
+  const {t} = useWords();
   const beside = useLayout() === 'landscape';
+  const folds = useWindowDimensions().height < foldsBelow && !beside;
+  const [unfolded, setUnfolded] = useState(false);
   const cards = Children.toArray(children) as ReactElement[];
+  const heading = (
+    <Text role="heading" bold numberOfLines={1} style={styles.shrink}>
+      {title}
+    </Text>
+  );
   return (
     <ListCard>
-      <Row style={styles.head}>
-        <Text role="heading" bold grow>
-          {title}
-        </Text>
+      <Row gap={0}>
+        {link ? (
+          <Touchable
+            aria-label={`${title}: ${link.label}`}
+            onPress={link.onPress}
+            style={styles.head}>
+            {heading}
+            <Icon name="chevron-right" size={20} />
+          </Touchable>
+        ) : (
+          <View style={styles.head}>{heading}</View>
+        )}
         {action && (
           <Button kind="clear" title={action.label} onPress={action.onPress} />
         )}
+        {folds && cards.length > 0 && (
+          <IconButton
+            icon={unfolded ? 'chevron-up' : 'chevron-down'}
+            label={t(unfolded ? 'list.fold' : 'list.unfold', {title})}
+            onPress={() => setUnfolded(!unfolded)}
+          />
+        )}
       </Row>
-      {cards.length === 0 ? null : beside || cards.length === 1 ? (
+      {cards.length === 0 || (folds && !unfolded) ? null : beside ||
+        cards.length === 1 ? (
         <Column gap={6} style={styles.cards}>
           {cards}
         </Column>
@@ -48,8 +85,15 @@ export function Shelf({title, action, children}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  head: {minHeight: TOUCH, paddingLeft: 12},
+  head: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH,
+    paddingLeft: 12,
+  },
+  shrink: {flexShrink: 1},
   cards: {paddingHorizontal: 10, paddingBottom: 10},
-  line: {gap: 8},
+  line: {gap: 8, alignItems: 'flex-start'},
   slot: {width: 296},
 });

@@ -42,7 +42,7 @@ export function SlipFinder({
   const phone = useLayout() === 'phone';
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<{latest: Slip; slip: Slip}>();
-  const search = useSearch(useShownBooks(), query, only);
+  const search = useSearch(useShownBooks(), query, {only, groupsRepeats: true});
   const rows = search.repeats.slice(0, search.shown);
   const picked = rows.find(([latest]) => latest === chosen?.latest);
   const repeats = picked ?? (phone ? undefined : rows[0]);

@@ -6,6 +6,7 @@ import {Dialog} from '@/components/Dialog';
 import {formatDay} from '@/domain/calendar';
 import {refOf, type Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
+import {numberOf} from '../list/listed';
 import {SlipPreview} from './SlipPreview';
 
 interface Props {
@@ -15,11 +16,12 @@ interface Props {
 
 /** The link from a copy to its source, which it shows without leaving the copy. */
 export function SourceChip({source, reversal}: Props): ReactElement {
-  const {t, language} = useWords();
+  const words = useWords();
+  const {t, language} = words;
   const navigation = useNavigation();
   const [shown, setShown] = useState(false);
   const label = t(reversal ? 'copy.help.reversal' : 'copy.help.source', {
-    slip: t('slip.number', {number: source.number}),
+    slip: numberOf(words, source),
   });
   const open = () => {
     setShown(false);
@@ -36,11 +38,13 @@ export function SourceChip({source, reversal}: Props): ReactElement {
       {shown && (
         <Dialog title={label} onClose={() => setShown(false)}>
           <SlipPreview slip={source} />
-          <Button
-            kind="outline"
-            title={t('copy.help.openSource')}
-            onPress={open}
-          />
+          {!source.old && (
+            <Button
+              kind="outline"
+              title={t('copy.help.openSource')}
+              onPress={open}
+            />
+          )}
         </Dialog>
       )}
     </>

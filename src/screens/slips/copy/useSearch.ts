@@ -7,7 +7,7 @@ import {useAppDispatch} from '@/store/hooks';
 const PAGE = 100;
 const SCREENFUL = 15;
 const REDRAW_MS = 200;
-const NOTHING_YET: Found = {slips: [], repeats: [], done: false};
+const NOTHING_YET: Found = {slips: [], repeats: [], hidden: 0, done: false};
 
 export interface Search extends Found {
   /** How many rows to give the list. */
@@ -21,9 +21,9 @@ export interface Search extends Found {
  * stay until the next fill a screen, so that typing does not flicker.
  */
 export function useSearch(
-  {summaries, accounts, subAccounts}: Books,
+  {summaries, oldBooks, accounts, subAccounts}: Books,
   query: string | null,
-  only?: Sought['only'],
+  {only, groupsRepeats}: Omit<Sought, 'query'>,
 ): Search {
   const dispatch = useAppDispatch();
   const [found, setFound] = useState(NOTHING_YET);
@@ -36,7 +36,7 @@ export function useSearch(
     let drawn = performance.now();
     let filled = false;
     return dispatch(
-      searchSlips({query, only}, next => {
+      searchSlips({query, only, groupsRepeats}, next => {
         const fills = next.slips.length >= SCREENFUL;
         if (
           next.done ||
@@ -48,7 +48,17 @@ export function useSearch(
         }
       }),
     );
-  }, [dispatch, query, only, summaries, accounts, subAccounts, attempt]);
+  }, [
+    dispatch,
+    query,
+    only,
+    groupsRepeats,
+    summaries,
+    oldBooks,
+    accounts,
+    subAccounts,
+    attempt,
+  ]);
   const n = pages.query === query ? pages.n : 1;
   return {
     ...found,

@@ -1,10 +1,13 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {MenuItem} from '@/components/Dialog';
 import {useToast} from '@/components/Toast';
 import {useReported} from '@/components/useAttempt';
 import {reversalOf} from '@/domain/copying/copies';
 import {isFavourite} from '@/domain/copying/shortcuts';
+import {isOld} from '@/domain/oldBooks/ids';
 import {copyOf, type Draft} from '@/domain/slips/draft';
-import {isUnsent, type Slip} from '@/domain/slips/slip';
+import {findReversal, reverses} from '@/domain/slips/reversal';
+import {isUnsent, refOf, type Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {pinSlip} from '@/store/copying';
 import {useAppDispatch, useBooksPart, useGetBooks} from '@/store/hooks';
@@ -35,7 +38,7 @@ export function usePin(): (slip: Slip, pinned: boolean) => void {
     });
 }
 
-/** Copy (always first), favourite and Reverse, for the list's menu and an open slip's. `open` shows a new draft. */
+/** Copy (always first), favourite, Repeat and Reverse, for the list's menu and an open slip's. `open` shows a new draft. */
 export function useSlipActions(
   open: (draft: Draft) => void,
 ): (slip: Slip) => MenuItem[] {
@@ -45,9 +48,50 @@ export function useSlipActions(
   const shortcuts = useBooksPart('shortcuts');
   const copy = useCopy();
   const pin = usePin();
+  const navigation = useNavigation();
+
+  function reversing(slip: Slip): MenuItem[] {
+    const reversal = findReversal(getBooks().months, slip);
+    if (reversal) {
+      const show = StackActions.push('Entry', {open: refOf(reversal)});
+      return [
+        {
+          icon: 'swap-horizontal',
+          label: t('copy.openReversal'),
+          onPress: () => navigation.dispatch(show),
+        },
+      ];
+    }
+    const reverse = () => {
+      const books = getBooks();
+      const begun = books.drafts.find(
+        draft => draft.copiedFrom?.id === slip.id && reverses(draft, slip),
+      );
+      open(
+        begun ??
+          reversalOf(
+            books,
+            slip,
+            dispatch(refreshToday()),
+            t('copy.reversalMark'),
+          ),
+      );
+    };
+    return isUnsent(slip) || isOld(slip)
+      ? []
+      : [
+          {
+            icon: 'swap-horizontal',
+            label: t('copy.reverse'),
+            detail: t('copy.reverseDetail'),
+            onPress: reverse,
+          },
+        ];
+  }
+
   return slip => {
     const pinned = isFavourite({shortcuts}, slip.id);
-    const items: MenuItem[] = [
+    return [
       {
         icon: 'content-copy',
         label: t('copy.copy'),
@@ -58,23 +102,14 @@ export function useSlipActions(
         label: t(pinned ? 'copy.unpin' : 'copy.pin'),
         onPress: () => pin(slip, !pinned),
       },
-    ];
-    if (!isUnsent(slip)) {
-      items.push({
-        icon: 'swap-horizontal',
-        label: t('copy.reverse'),
-        detail: t('copy.reverseDetail'),
+      {
+        icon: 'calendar-sync-outline',
+        label: t('recurring.repeat'),
+        detail: t('recurring.repeatDetail'),
         onPress: () =>
-          open(
-            reversalOf(
-              getBooks(),
-              slip,
-              dispatch(refreshToday()),
-              t('copy.reversalMark'),
-            ),
-          ),
-      });
-    }
-    return items;
+          navigation.dispatch(StackActions.push('Recurring', {repeat: slip})),
+      },
+      ...reversing(slip),
+    ];
   };
 }

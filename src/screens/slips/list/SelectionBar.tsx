@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Button} from '@/components/Button';
 import {Text} from '@/components/Text';
 import {useToast} from '@/components/Toast';
-import {MOST_COPIES} from '@/domain/copying/copies';
-import {refOf, type Slip} from '@/domain/slips/slip';
+import {MOST_ROWS} from '@/domain/copyGrid/building';
+import type {Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
-import {CopySeveralDialog} from '../copy/CopySeveralDialog';
 
 /** By id. It outlasts a change of month or search. */
 export type Selection = ReadonlyMap<string, Slip>;
@@ -26,17 +25,20 @@ export function SelectionBar({
   const {t} = useWords();
   const toast = useToast();
   const navigation = useNavigation();
-  const [copying, setCopying] = useState(false);
-  const sources = useMemo(() => [...selection.values()], [selection]);
+  const sources = [...selection.values()];
   const withinLimit = (n: number, go: () => void) =>
-    n > MOST_COPIES
+    n > MOST_ROWS
       ? toast({
-          text: t('copy.problem.tooMany', {limit: MOST_COPIES}),
+          text: t('copy.problem.tooMany', {limit: MOST_ROWS}),
           failed: true,
         })
       : go();
   const selectAll = () =>
     onChange(new Map([...sources, ...listed].map(slip => [slip.id, slip])));
+  const copy = () => {
+    onChange(null);
+    navigation.navigate('CopyGrid', {start: {sources}});
+  };
   return (
     <>
       <Text bold grow aria-live="polite">
@@ -50,19 +52,8 @@ export function SelectionBar({
       <Button
         title={t('copy.several.copy')}
         disabled={selection.size === 0}
-        onPress={() => withinLimit(selection.size, () => setCopying(true))}
+        onPress={() => withinLimit(selection.size, copy)}
       />
-      {copying && (
-        <CopySeveralDialog
-          sources={sources}
-          onClose={() => setCopying(false)}
-          onMade={drafts => {
-            const [open, ...next] = drafts.map(refOf);
-            onChange(null);
-            navigation.navigate('Entry', {open, next});
-          }}
-        />
-      )}
     </>
   );
 }

@@ -8,12 +8,15 @@ import {
 } from 'react';
 import {FlatList, Keyboard, View} from 'react-native';
 import {Menu} from '@/components/Dialog';
+import type {Books} from '@/domain/books';
 import {byId} from '@/domain/memo';
-import type {Draft} from '@/domain/slips/draft';
+import {isOld} from '@/domain/oldBooks/ids';
+import {findReversal} from '@/domain/slips/reversal';
 import type {Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {Drafts} from './Drafts';
 import {isSlip, nameOf, type Listed} from './listed';
+import {OldSlipDialog} from './OldSlipDialog';
 import type {Selection} from './SelectionBar';
 import {SwipeSlip, type RowHandlers} from './SwipeSlip';
 import type {Listing} from './useListing';
@@ -22,7 +25,7 @@ import {useRowPlaces} from './useRowPlaces';
 
 interface Props {
   listing: Listing;
-  drafts: readonly Draft[];
+  books: Books;
   /** Null unless slips are being selected. */
   selection: Selection | null;
   onSelect(selection: Selection): void;
@@ -40,7 +43,7 @@ function toggled(selection: Selection | null, slip: Slip): Selection {
 
 export function SlipList({
   listing,
-  drafts,
+  books,
   selection,
   onSelect,
   top,
@@ -55,10 +58,13 @@ export function SlipList({
   const actions = useRowActions();
   const select = (item: Listed) =>
     isSlip(item) && onSelect(toggled(selection, item));
+  // A slip of the old books has no form to open.
+  const open = (item: Listed) =>
+    isOld(item) ? showMenu(item) : actions.open(item);
   const current = {
     ...actions,
     select,
-    press: selection ? select : actions.open,
+    press: selection ? select : open,
   };
   const latest = useRef(current);
   useEffect(() => {
@@ -68,6 +74,7 @@ export function SlipList({
   const handlers = useMemo(
     (): RowHandlers => ({
       press: item => latest.current.press(item),
+      open: item => latest.current.open(item),
       select: item => latest.current.select(item),
       swipeActions: item => latest.current.swipe(item),
       swipeBegan(close) {
@@ -82,11 +89,7 @@ export function SlipList({
     [],
   );
 
-  // Unsaved changes are marked on their slip's own row when that is in the list.
-  const loose =
-    search || selection
-      ? []
-      : drafts.filter(draft => !draft.savedDate || !byId(slips).has(draft.id));
+  const loose = selection ? [] : listing.drafts;
   return (
     <>
       <FlatList
@@ -114,18 +117,27 @@ export function SlipList({
           <SwipeSlip
             item={item}
             handlers={handlers}
-            edited={byId(drafts).has(item.id)}
+            edited={byId(books.drafts).has(item.id)}
+            reversal={findReversal(books.months, item)}
             highlighted={!selection && item.id === justSaved?.id}
             selected={selection?.has(item.id)}
           />
         )}
       />
-      {menuOf && (
-        <Menu
-          title={nameOf(words, menuOf)}
-          items={actions.menu(menuOf)}
+      {menuOf && isSlip(menuOf) && isOld(menuOf) ? (
+        <OldSlipDialog
+          slip={menuOf}
+          actions={actions.menu(menuOf)}
           onClose={() => showMenu(null)}
         />
+      ) : (
+        menuOf && (
+          <Menu
+            title={nameOf(words, menuOf)}
+            items={actions.menu(menuOf)}
+            onClose={() => showMenu(null)}
+          />
+        )
       )}
     </>
   );

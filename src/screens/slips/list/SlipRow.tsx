@@ -6,12 +6,22 @@ import {Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {formatDay, formatShortDay, yearOf} from '@/domain/calendar';
 import {yen} from '@/domain/money';
+import {hasOpenNote} from '@/domain/review/slipNotes';
 import {NO_SIDES} from '@/domain/slips/draft';
 import {lockOf} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
-import {useChart, useToday} from '@/store/hooks';
+import {useAppSelector, useChart, useToday} from '@/store/hooks';
+import {selectBooks} from '@/store/state';
 import {useLayout} from '@/theme/styles';
-import {accountsOf, amountOf, headlineOf, isSlip, type Listed} from './listed';
+import {AnswersMissingBadge} from '@/screens/guided/AnswersMissingBadge';
+import {
+  accountsOf,
+  amountOf,
+  hasReceipts,
+  headlineOf,
+  isSlip,
+  type Listed,
+} from './listed';
 
 /** A known height lets the list jump to any of a thousand rows without drawing the rest. */
 export function useRowHeight(): number {
@@ -24,6 +34,12 @@ function Status({item, edited}: Props): ReactElement {
   if (!isSlip(item) ? item.savedDate : edited) {
     return <Badge tone="warning" label={t('list.edited')} />;
   }
+  if (isSlip(item) && item.old) {
+    return <Badge tone="muted" label={t('oldBooks.badge')} />;
+  }
+  if (isSlip(item) && hasOpenNote(item)) {
+    return <Badge tone="danger" label={t('inbox.hasNote')} />;
+  }
   return (
     <StatusBadge
       status={isSlip(item) ? (lockOf(item) ?? item.status) : 'draft'}
@@ -35,24 +51,33 @@ interface Props {
   item: Listed;
   /** A saved slip with unsaved changes beside it. */
   edited?: boolean;
+  /** Something else stands in its place. */
+  hideStatus?: boolean;
 }
 
 /** What a row shows: columns on a tablet, two lines on a phone. */
-export const SlipRow = memo(function Summary({item, edited}: Props) {
+export const SlipRow = memo(function Summary({
+  item,
+  edited,
+  hideStatus,
+}: Props) {
   const words = useWords();
   const {t, language} = words;
   const chart = useChart();
   const thisYear = yearOf(item.date) === yearOf(useToday());
   const phone = useLayout() === 'phone';
   const day = formatShortDay(item.date, language);
-  const number = isSlip(item) ? t('slip.number', {number: item.number}) : '';
-  const receipts = isSlip(item) ? item.receipts : item.receiptIds;
+  const number =
+    isSlip(item) && !item.old ? t('slip.number', {number: item.number}) : '';
+  const hasReceipt = useAppSelector(state =>
+    hasReceipts(selectBooks(state), item),
+  );
   const headline = (
     <Row gap={4} grow={phone}>
       <Text bold numberOfLines={1} style={styles.shrink}>
         {headlineOf(words, item)}
       </Text>
-      {receipts?.length ? (
+      {hasReceipt ? (
         <View role="img" aria-label={t('list.hasReceipt')}>
           <Icon name="paperclip" size={16} tone="muted" />
         </View>
@@ -60,6 +85,7 @@ export const SlipRow = memo(function Summary({item, edited}: Props) {
     </Row>
   );
   const amount = <Text bold>{yen(amountOf(item))}</Text>;
+  const answers = isSlip(item) && <AnswersMissingBadge slip={item} />;
   if (phone) {
     return (
       <Column gap={1} grow>
@@ -72,7 +98,8 @@ export const SlipRow = memo(function Summary({item, edited}: Props) {
           <Text size="small" tone="muted" numberOfLines={1} grow>
             {`${thisYear ? day : formatDay(item.date, language)}  ${number}`}
           </Text>
-          <Status item={item} edited={edited} />
+          {answers}
+          {!hideStatus && <Status item={item} edited={edited} />}
         </Row>
       </Column>
     );
@@ -101,10 +128,13 @@ export const SlipRow = memo(function Summary({item, edited}: Props) {
           {accountsOf(chart, item.lines[0] ?? NO_SIDES, language)}
         </Text>
       </Column>
+      {answers}
       {amount}
-      <View style={styles.status}>
-        <Status item={item} edited={edited} />
-      </View>
+      {!hideStatus && (
+        <View style={styles.status}>
+          <Status item={item} edited={edited} />
+        </View>
+      )}
     </Row>
   );
 });

@@ -11,18 +11,14 @@ import {grouped} from '@/domain/money';
 import type {Draft} from '@/domain/slips/draft';
 import {useWords} from '@/i18n/useWords';
 import {useLayout} from '@/theme/styles';
-import {BackupReminder} from '@/screens/backup/BackupReminder';
-import {DueThisMonth} from '../copy/DueThisMonth';
-import {Favourites} from '../copy/Favourites';
-import {NothingFound, SearchProblem} from '../copy/SearchState';
-import {useDue} from '../copy/useDue';
+import {SearchProblem} from '../copy/SearchState';
 import {Filters} from './Filters';
+import {NoMatches} from './NoMatches';
 import {NoSlips} from './NoSlips';
-import {ReturnNotes} from './ReturnNotes';
+import {Overview} from './Overview';
 import {SectionBar} from './SectionBar';
 import {SelectionBar, type Selection} from './SelectionBar';
 import {SlipList} from './SlipList';
-import {TodayCard} from './TodayCard';
 import {Toolbar} from './Toolbar';
 import {useListing} from './useListing';
 import {useShownBooks} from './useShownBooks';
@@ -34,7 +30,6 @@ const Slips = memo(function Tab({books}: {books: Books}) {
   const wide = useLayout() === 'landscape';
   const listing = useListing(books);
   const {slips, filter, setFilter, search, loading} = listing;
-  const dues = useDue(books);
   const [selection, setSelection] = useState<Selection | null>(null);
   const start = useCallback(
     (draft: Draft) => navigation.navigate('Entry', {start: draft}),
@@ -42,19 +37,7 @@ const Slips = memo(function Tab({books}: {books: Books}) {
   );
   const select = useCallback(() => setSelection(new Map()), []);
 
-  const overview = (
-    <>
-      <TodayCard books={books} />
-      <BackupReminder />
-      <DueThisMonth
-        drafts={books.drafts}
-        shortcuts={books.shortcuts}
-        onStart={start}
-        found={dues}
-      />
-      <Favourites books={books} onStart={start} />
-    </>
-  );
+  const overview = <Overview books={books} onStart={start} />;
   const filters = (
     <Filters filter={filter} onChange={setFilter} hideMonth={!!search} />
   );
@@ -69,7 +52,7 @@ const Slips = memo(function Tab({books}: {books: Books}) {
   const list = (
     <SlipList
       listing={listing}
-      drafts={books.drafts}
+      books={books}
       selection={selection}
       onSelect={setSelection}
       top={
@@ -85,7 +68,6 @@ const Slips = memo(function Tab({books}: {books: Books}) {
       heading={
         <>
           {search && <SearchProblem search={search} />}
-          <ReturnNotes slips={slips} />
           {slips.length > 0 && (
             <SectionBar title={title}>
               {!selection && (
@@ -101,7 +83,7 @@ const Slips = memo(function Tab({books}: {books: Books}) {
       }
       empty={
         search ? (
-          <NothingFound search={search} />
+          <NoMatches listing={listing} search={search} />
         ) : loading.ready ? (
           <NoSlips
             books={books}

@@ -7,6 +7,7 @@ import {Icon} from '@/components/Icon';
 import {Row} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
+import type {Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
 import {nameOf, type Listed} from './listed';
@@ -17,6 +18,7 @@ const ACTION_WIDTH = 76;
 /** Shared by every row, and stable, so that a row redraws only when its slip does. */
 export interface RowHandlers {
   press(item: Listed): void;
+  open(item: Listed): void;
   select(item: Listed): void;
   showMenu(item: Listed): void;
   swipeActions(item: Listed): MenuItem[];
@@ -29,6 +31,8 @@ interface Props {
   item: Listed;
   handlers: RowHandlers;
   edited?: boolean;
+  /** The slip that cancels it. */
+  reversal?: Slip;
   highlighted?: boolean;
   /** Given only while slips are being selected. */
   selected?: boolean;
@@ -38,6 +42,7 @@ function Swipeable({
   item,
   handlers,
   edited,
+  reversal,
   highlighted,
   selected,
 }: Props): ReactElement {
@@ -100,8 +105,19 @@ function Swipeable({
               name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'}
             />
           )}
-          <SlipRow item={item} edited={edited} />
+          <SlipRow item={item} edited={edited} hideStatus={!!reversal} />
         </Touchable>
+        {reversal && (
+          <Touchable
+            role="link"
+            aria-label={`${words.t('copy.reversed')}: ${words.t('copy.openReversal')}`}
+            onPress={() => handlers.open(reversal)}
+            style={styles.reversed}>
+            <Text size="small" bold tone="warning" style={styles.link}>
+              {words.t('copy.reversed')}
+            </Text>
+          </Touchable>
+        )}
         {!selecting && (
           <IconButton
             icon="dots-vertical"
@@ -134,6 +150,14 @@ const useStyles = themedStyles(({colors, bands}) => ({
     gap: 12,
     paddingLeft: 12,
   },
+  reversed: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    alignItems: 'flex-end',
+    width: 88,
+    paddingRight: 8,
+  },
+  link: {textDecorationLine: 'underline'},
   wholeRow: {paddingRight: 12},
   action: {
     width: ACTION_WIDTH,

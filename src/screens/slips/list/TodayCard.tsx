@@ -26,7 +26,7 @@ export function TodayCard({books}: {books: Books}): ReactElement {
   const {t, language} = useWords();
   const {inks} = useTheme();
   const navigation = useNavigation();
-  const oneLine = useLayout() === 'portrait';
+  const layout = useLayout();
   const today = useToday();
   const totals = totalsOn(books, today);
   return (
@@ -53,11 +53,14 @@ export function TodayCard({books}: {books: Books}): ReactElement {
             key={name}
             accessible
             testID={`total-${name}`}
-            style={oneLine ? styles.quarter : styles.half}>
+            style={layout === 'landscape' ? styles.half : styles.quarter}>
             <Text size="small" tone="muted">
               {t(`list.totals.${name}`)}
             </Text>
-            <Text size="large" bold color={inks[type]}>
+            <Text
+              size={layout === 'phone' ? 'body' : 'large'}
+              bold
+              color={inks[type]}>
               {yen(totals[name])}
             </Text>
           </View>
@@ -72,5 +75,6 @@ const styles = StyleSheet.create({
   unsent: {flexDirection: 'row', alignItems: 'center', minHeight: TOUCH},
   figures: {paddingHorizontal: 12, paddingBottom: 10},
   half: {flexGrow: 1, flexBasis: '45%'},
-  quarter: {flexGrow: 1, flexBasis: '20%'},
+  // As wide as its figure at least, so that a long one moves down whole.
+  quarter: {flexGrow: 1, minWidth: '20%'},
 });

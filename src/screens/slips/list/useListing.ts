@@ -1,9 +1,12 @@
 import {useCallback, useMemo, useState} from 'react';
 import {NO_SLIPS, type Books} from '@/domain/books';
 import {monthOf, monthPeriod} from '@/domain/calendar';
-import {isFoundBy} from '@/domain/copying/search';
+import {draftsFoundBy, isFoundBy} from '@/domain/copying/search';
+import {byId} from '@/domain/memo';
+import type {Draft} from '@/domain/slips/draft';
 import type {Slip} from '@/domain/slips/slip';
 import {useMonthsLoaded, useToday, type Loading} from '@/store/hooks';
+import {useReversalsLoaded} from '../copy/useReversalsLoaded';
 import {useSearch, type Search} from '../copy/useSearch';
 import type {Filter} from './Filters';
 import {savedBetween} from './listed';
@@ -11,6 +14,8 @@ import {savedBetween} from './listed';
 export interface Listing {
   /** Newest first: the month's, or with a query those found so far. */
   slips: readonly Slip[];
+  /** Those that have no slip's row to be marked on; with a query, those that it finds. */
+  drafts: readonly Draft[];
   filter: Filter;
   setFilter(filter: Filter): void;
   setQuery(query: string): void;
@@ -47,7 +52,7 @@ export function useListing(books: Books): Listing {
           type: type === saved.type ? type : null,
         });
       }
-      if (!isFoundBy(books, query, saved)) {
+      if (query && !isFoundBy(books, query, saved)) {
         setQuery('');
         setSearchKey(searchKey + 1);
       }
@@ -58,12 +63,11 @@ export function useListing(books: Books): Listing {
 
   const searching = query.trim() !== '';
   const ofType = useCallback((slip: Slip) => slip.type === type, [type]);
-  const search = useSearch(
-    books,
-    searching ? query : null,
-    type ? ofType : undefined,
-  );
+  const search = useSearch(books, searching ? query : null, {
+    only: type ? ofType : undefined,
+  });
   const loading = useMonthsLoaded(monthPeriod(month));
+  useReversalsLoaded(month);
   const stored = books.months[month] ?? NO_SLIPS;
   const ofMonth = useMemo(
     () => stored.filter(slip => !type || ofType(slip)).reverse(),
@@ -73,6 +77,15 @@ export function useListing(books: Books): Listing {
   const found = useMemo(
     () => search.slips.slice(0, rows),
     [search.slips, rows],
+  );
+  const slips = searching ? found : ofMonth;
+  const {accounts, subAccounts} = books;
+  const drafts = useMemo(
+    () =>
+      searching
+        ? draftsFoundBy({accounts, subAccounts}, query, books.drafts)
+        : books.drafts,
+    [searching, accounts, subAccounts, query, books.drafts],
   );
   const setters = useMemo(
     () => ({
@@ -88,7 +101,10 @@ export function useListing(books: Books): Listing {
     [],
   );
   return {
-    slips: searching ? found : ofMonth,
+    slips,
+    drafts: drafts.filter(
+      draft => !draft.savedDate || !byId(slips).has(draft.id),
+    ),
     filter,
     ...setters,
     searchKey,

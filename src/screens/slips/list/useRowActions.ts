@@ -3,17 +3,18 @@ import type {MenuItem} from '@/components/Dialog';
 import {useToast} from '@/components/Toast';
 import {useReported} from '@/components/useAttempt';
 import {byId} from '@/domain/memo';
+import {isOld} from '@/domain/oldBooks/ids';
 import type {Draft} from '@/domain/slips/draft';
 import {lockOf, refOf} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useAppDispatch, useGetBooks} from '@/store/hooks';
-import {deleteSlip, discardDraft, keepDraft, undoDelete} from '@/store/slips';
+import {deleteSlip, discardDraft, keepDraft} from '@/store/slips';
 import {useSlipActions} from '../copy/useSlipActions';
 import {isSlip, type Listed} from './listed';
+import {useOfferUndo} from './useOfferUndo';
 
 export interface RowActions {
   open(item: Listed): void;
-  start(draft: Draft): void;
   menu(item: Listed): MenuItem[];
   /** The menu's few that fit behind a row. */
   swipe(item: Listed): MenuItem[];
@@ -31,11 +32,7 @@ export function useRowActions(): RowActions {
   const start = (draft: Draft) => navigation.navigate('Entry', {start: draft});
   const copying = useSlipActions(start);
 
-  const offerUndo = (text: string, undo: () => unknown) =>
-    toast({
-      text,
-      action: {label: t('common.undo'), onPress: () => reported(undo)},
-    });
+  const offerUndo = useOfferUndo();
   const removal = (item: Listed): MenuItem[] =>
     (isSlip(item) ? lockOf(item) : item.savedDate)
       ? []
@@ -45,12 +42,7 @@ export function useRowActions(): RowActions {
             label: t('common.delete'),
             danger: true,
             onPress: () =>
-              reported(async () => {
-                const deleted = await dispatch(deleteSlip(item));
-                offerUndo(t('slip.deleted'), () =>
-                  dispatch(undoDelete(deleted)),
-                );
-              }),
+              reported(async () => offerUndo(await dispatch(deleteSlip(item)))),
           },
         ];
   function discarding(item: Listed): MenuItem[] {
@@ -63,33 +55,42 @@ export function useRowActions(): RowActions {
             onPress: () =>
               reported(async () => {
                 await dispatch(discardDraft(item.id));
-                offerUndo(t('list.changesDiscarded'), () =>
-                  dispatch(keepDraft(changes)),
-                );
+                toast({
+                  text: t('list.changesDiscarded'),
+                  action: {
+                    label: t('common.undo'),
+                    onPress: () => reported(() => dispatch(keepDraft(changes))),
+                  },
+                });
               }),
           },
         ]
       : [];
   }
-  const opening = (item: Listed): MenuItem => ({
-    icon: isSlip(item) && lockOf(item) ? 'eye-outline' : 'pencil-outline',
-    label: t('list.open'),
-    onPress: () => open(item),
-  });
+  const opening = (item: Listed): MenuItem[] =>
+    isOld(item)
+      ? []
+      : [
+          {
+            icon:
+              isSlip(item) && lockOf(item) ? 'eye-outline' : 'pencil-outline',
+            label: t('list.open'),
+            onPress: () => open(item),
+          },
+        ];
   const copies = (item: Listed) => (isSlip(item) ? copying(item) : []);
 
   return {
     open,
-    start,
     menu: item => [
-      opening(item),
+      ...opening(item),
       ...copies(item),
       ...discarding(item),
       ...removal(item),
     ],
     swipe: item => [
       ...copies(item).slice(0, 1),
-      opening(item),
+      ...opening(item),
       ...removal(item),
     ],
   };

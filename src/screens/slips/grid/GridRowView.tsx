@@ -1,0 +1,123 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {TypeBadge} from '@/components/Badge';
+import {ErrorText} from '@/components/Field';
+import {Column, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
+import type {GridRow} from '@/domain/copyGrid/grid';
+import {isIncluded, type LeftOut} from '@/domain/copyGrid/leftOut';
+import {draftProblems} from '@/domain/slips/draftCheck';
+import {useWords} from '@/i18n/useWords';
+import {useChart, useGetBooks, useToday} from '@/store/hooks';
+import {themedStyles, useLayout} from '@/theme/styles';
+import {CheckRow} from '../copy/CheckRow';
+import {accountsOf, headlineOf} from '../list/listed';
+import {GridCellView} from './GridCellView';
+import {GridMark} from './GridMark';
+import {COLUMNS} from './GridHeads';
+import type {ActiveCell, GridActions} from './useGridEditing';
+
+interface Props {
+  row: GridRow;
+  index: number;
+  leftOut: LeftOut | undefined;
+  /** Given only when it is in this row. */
+  active: ActiveCell | null;
+  actions: GridActions;
+  onEnter(): void;
+}
+
+export const GridRowView = memo(function Slip(props: Props) {
+  const {row, index, leftOut, active, actions, onEnter} = props;
+  const words = useWords();
+  const {t, language, explain} = words;
+  const styles = useStyles();
+  const phone = useLayout() === 'phone';
+  const chart = useChart();
+  const books = useGetBooks()();
+  const today = useToday();
+  const included = isIncluded(row, leftOut);
+  const wording = headlineOf(words, row.draft);
+  // A cell is not found wrong while it is being typed in.
+  const problems = (
+    included ? draftProblems(books, row.draft, undefined, today) : []
+  ).filter(
+    ({field, line = 0}) =>
+      !active || active.fresh || active.field !== field || active.line !== line,
+  );
+
+  const shared = {row, index, active, actions, onEnter, included, problems};
+
+  const head = (
+    <>
+      <CheckRow
+        hideLabel
+        label={t('grid.include', {wording})}
+        checked={included}
+        onChange={now => actions.changeRow(index, {included: now})}
+      />
+      <GridCellView {...shared} field="date" line={0} />
+    </>
+  );
+  const lines = row.draft.lines.map((line, at) => (
+    <Row key={at} gap={0} style={(phone || at > 0) && styles.ruled}>
+      {!phone && (
+        <Text
+          size="small"
+          tone="muted"
+          numberOfLines={2}
+          style={COLUMNS.accounts}>
+          {accountsOf(chart, line, language)}
+        </Text>
+      )}
+      <GridCellView {...shared} field="description" line={at} />
+      <GridCellView {...shared} field="amount" line={at} />
+    </Row>
+  ));
+  return (
+    <View
+      testID="grid-row"
+      style={[styles.row, phone && styles.block, !included && styles.out]}>
+      {phone ? (
+        <>
+          <Row gap={0}>
+            {head}
+            <Row grow justify="space-between" style={styles.phoneMarks}>
+              <TypeBadge type={row.draft.type} />
+              <GridMark {...props} />
+            </Row>
+          </Row>
+          {lines}
+        </>
+      ) : (
+        <Row gap={0} align="flex-start">
+          {head}
+          <Column gap={0} grow>
+            {lines}
+          </Column>
+          <View style={COLUMNS.mark}>
+            <GridMark {...props} />
+          </View>
+        </Row>
+      )}
+      {problems.length > 0 && (
+        <View style={styles.problem}>
+          <ErrorText>{explain(problems[0])}</ErrorText>
+        </View>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({colors}) => ({
+  row: {
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.paper,
+  },
+  block: {borderColor: colors.outline},
+  out: {backgroundColor: colors.background},
+  ruled: {borderTopWidth: 1, borderColor: colors.border},
+  phoneMarks: {paddingLeft: 8, paddingRight: 4},
+  problem: {paddingHorizontal: 12, paddingVertical: 4},
+}));
