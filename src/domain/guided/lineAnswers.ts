@@ -139,3 +139,8 @@ export function answerStateOf(line: Described & LineAccounts): AnswerState {
   }
   return isComposed(line) ? 'answered' : 'outdated';
 }
+
+/** Whether Guided still has something to ask of a saved line that has templates. */
+export const isOpenToAnswers = (line: Described & LineAccounts): boolean =>
+  !line.noneOfThese &&
+  ['unanswered', 'unfinished'].includes(answerStateOf(line));

@@ -1,5 +1,5 @@
 import {byId} from '../memo';
-import type {DraftLine} from '../slips/draft';
+import type {Draft, DraftLine} from '../slips/draft';
 import {tidy} from '../text';
 import {rebook, type SlipContext} from './booking';
 import {descriptionOf} from './compose';
@@ -144,4 +144,13 @@ export function needsAnswers(
     noneOfThese: noneOfTheseOn(memory, line),
   };
   return missingAnswers(saved, templates).length > 0;
+}
+
+/** The line at which a copy opens in Guided; none for a draft that has been worked on. */
+export function lineAskedAgain(
+  {lines, cursor}: Draft,
+  templates: readonly Template[],
+): number | undefined {
+  const at = lines.findIndex(line => asksAgain(line, templates));
+  return cursor || at < 0 ? undefined : at;
 }
