@@ -194,7 +194,6 @@ test('on a sideways phone a book shows several rows, and a typed period steps by
   await field(page, 'To').fill('9/30');
   await button(page, 'Done').click();
   await expect(bookRows(page).nth(4)).toBeInViewport({ratio: 0.9});
-  await page.screenshot({path: '/tmp/rvs/sideways.png'});
   await button(page, 'Next period').click();
   await expect(text(page, '1 Oct 2026 – 31 Mar 2027')).toBeVisible();
   await button(page, 'Cash book').click();

@@ -106,7 +106,7 @@ test('the inbox keeps its place after Back, and a late page joins no other list'
       await page.mouse.wheel(0, 5000);
       await expect(batch(50)).toBeVisible({timeout: 300});
     })
-      .toPass()
+      .toPass({timeout: 15_000})
       .then(() => button(page, 'Show more').click());
   await signInAsStaff(page, firm);
 

@@ -1,5 +1,6 @@
 import {createElement} from 'react';
 import {createRoot} from 'react-dom/client';
+import {InteractionManager} from 'react-native';
 import App from '~/App';
 import type {Day} from '@/domain/calendar';
 import {i18n} from '@/i18n';
@@ -7,6 +8,9 @@ import {keepStorageApart} from '@/services/device/storageName.web';
 import {realServices} from '@/services/realServices';
 import type {PreviewConfig} from './config';
 import {plant} from '~/support/books/plant';
+
+// Long lists would otherwise draw more rows only when the browser is idle, which a headless one may never report.
+InteractionManager.setDeadline(8);
 
 /** The real time of day, on another day. */
 const clockOn = (day: Day) => (): Date =>

@@ -66,7 +66,7 @@ export const en = {
   pdfSaved: 'PDF saved',
   opening: {
     label: 'Opening balance',
-    hint: 'What you held, were owed and owed before your first slip. A change here moves every balance in the books.',
+    hint: 'Your assets and liabilities before your first slip. A change here moves every balance in the books.',
     search: 'Search accounts',
     owed: 'Enter what you owed, without a minus sign.',
     besideSubAccounts: 'Only what belongs to none of its sub-accounts.',

@@ -61,8 +61,6 @@ export const en = {
   seeSlipNotes: 'Please see the slips with notes.',
   acceptDropsNotes:
     'Your notes will not reach the client, and the slips stay read-only for them. This cannot be undone.',
-  guided: 'Guided: {{name}} (version {{version}})',
-  outdated: 'The description was changed after these answers.',
   noImage: 'This slip has no receipt.',
   image: 'Image {{number}}',
   images: 'Images',
@@ -151,8 +149,6 @@ export const ja: typeof en = {
   seeSlipNotes: 'コメントを付けた伝票をご確認ください。',
   acceptDropsNotes:
     '入力したコメントは顧問先に届かず、顧問先は伝票を変更できなくなります。この操作は取り消せません。',
-  guided: 'ガイド入力: {{name}}（第{{version}}版）',
-  outdated: '回答のあとで摘要が書き換えられています。',
   noImage: 'この伝票に証憑はありません。',
   image: '証憑 {{number}}',
   images: '証憑',

@@ -11,6 +11,7 @@ import {within} from '../calendar';
 import {accountSchema, subAccountSchema} from '../chart/account';
 import {idSchema} from '../id';
 import {byId} from '../memo';
+import {periodOf} from '../sending/batch';
 import {differences} from './differences';
 
 /** How a batch differs from the returned ones that it follows. It is also the `Chart` of their slips. */
@@ -21,7 +22,7 @@ export const resendSchema = z.object({
   changed: z.array(sentSlipSchema),
   /** Ids of the slips that the firm sees for the first time. */
   added: z.array(idSchema),
-  /** Returned slips of this period that have not come again. */
+  /** Returned slips that the client has deleted. */
   deleted: z.array(sentSlipSchema),
   accounts: z.array(accountSchema),
   subAccounts: z.array(subAccountSchema),
@@ -36,22 +37,26 @@ export interface Received<Batch extends BatchSummary> {
   contentOf(batch: Batch): Promise<BatchContent>;
 }
 
-const inPeriodOf = (batch: BatchSummary, slip: SlipMark) =>
-  within(slip.date, {from: batch.periodFrom, to: batch.periodTo});
-
-/** Sending takes all of a period, so a returned slip that it leaves out has gone from there. */
-const leavesOut = (
-  later: BatchSummary,
+/**
+ * Whether a batch tells that a returned slip has been deleted. One from 0.1.0
+ * does not say; but it holds all that its period has, so an absence there tells.
+ */
+function deletes(
+  later: BatchSummary & Pick<BatchContent, 'deleted'>,
   returned: BatchSummary,
   slip: SlipMark,
-) => inPeriodOf(later, slip) && later.submittedAt >= (returned.decidedAt ?? '');
+): boolean {
+  return later.deleted
+    ? byId(later.deleted).has(slip.id)
+    : within(slip.date, periodOf(later)) &&
+        later.submittedAt >= (returned.decidedAt ?? '');
+}
 
-/** Each earlier return that has a slip which `batch` sends again or is the first to leave out. */
+/** Each earlier return with a slip that `batch` sends again or is the first to delete, newest first. */
 async function returnsBefore<Batch extends BatchSummary>(
   batch: BatchDetail,
-  received: Received<Batch>,
+  {batches, marksOf}: Received<Batch>,
 ) {
-  const {batches, marksOf} = received;
   const sent = byId(batch.slips);
   const earlier = batches.slice(
     0,
@@ -59,15 +64,19 @@ async function returnsBefore<Batch extends BatchSummary>(
   );
   const found: {summary: Batch; leftOut: SlipMark[]}[] = [];
   for (const [at, summary] of earlier.entries()) {
-    const marks = summary.status === 'returned' ? await marksOf(summary) : [];
-    const between = earlier.slice(at + 1);
+    if (summary.status !== 'returned') {
+      continue;
+    }
+    const marks = await marksOf(summary);
+    // A deletion is named only once, but an absence lasts.
+    const between = batch.deleted ? [] : earlier.slice(at + 1);
     let leftOut = marks.filter(
       slip =>
         !sent.has(slip.id) &&
-        leavesOut(batch, summary, slip) &&
-        !between.some(other => leavesOut(other, summary, slip)),
+        deletes(batch, summary, slip) &&
+        !between.some(other => deletes(other, summary, slip)),
     );
-    // One that was moved to another period has come in that period's batch.
+    // One that has come in another batch since is that batch's matter.
     for (let next = at + 1; leftOut.length && next < batches.length; next++) {
       const elsewhere = byId(await marksOf(batches[next]));
       leftOut = leftOut.filter(slip => !elsewhere.has(slip.id));

@@ -19,21 +19,22 @@ export function ReportBar({request, children}: Props): ReactElement {
   const navigation = useNavigation();
   const short = useShortWindow();
   return (
-    <Row justify="space-between" pad={short ? 2 : 8} style={styles.bar}>
+    <Row justify="space-between" style={[styles.bar, short && styles.short]}>
       {children}
-      <Row>
-        <Button
-          kind="outline"
-          icon="share-variant"
-          title={t('books.share')}
-          disabled={!request}
-          onPress={() =>
-            request && navigation.navigate('ReportPreview', {request})
-          }
-        />
-      </Row>
+      <Button
+        kind="outline"
+        icon="share-variant"
+        title={t('books.share')}
+        disabled={!request}
+        onPress={() =>
+          request && navigation.navigate('ReportPreview', {request})
+        }
+      />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({bar: {paddingHorizontal: 8}});
+const styles = StyleSheet.create({
+  bar: {padding: 8},
+  short: {paddingVertical: 2},
+});

@@ -1,10 +1,10 @@
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {Pending} from '@/components/EmptyState';
-import {Column} from '@/components/layout';
+import {Column, Row} from '@/components/layout';
 import {ProgressBar} from '@/components/ProgressBar';
 import {Screen, useHeader} from '@/components/Screen';
 import {Text} from '@/components/Text';
@@ -16,13 +16,21 @@ import {useWords} from '@/i18n/useWords';
 import type {Paper} from '@/services/reports/paper';
 import {useServices} from '@/store/hooks';
 import {useLayout} from '@/theme/styles';
+import {SaveCsvButton} from '../journalExport/SaveCsvButton';
 import {usePaper} from './usePaper';
 
-function Ready({paper}: {paper: Paper}): ReactElement {
+function Ready({
+  paper,
+  request,
+}: {
+  paper: Paper;
+  request: ReportRequest;
+}): ReactElement {
   const {t} = useWords();
   const toast = useToast();
   const {fileDialogs} = useServices().device;
-  const icons = useLayout() !== 'phone';
+  const phone = useLayout() === 'phone';
+  const isJournal = ['journalList', 'journalBook'].includes(request.kind);
   // Apart, since a print dialog that never answers must not hold the PDF back.
   const printing = useAttempt();
   const handing = useAttempt();
@@ -34,29 +42,32 @@ function Ready({paper}: {paper: Paper}): ReactElement {
   return (
     <Screen
       footer={
-        <>
-          <Button
-            grow
-            kind="outline"
-            icon={icons ? 'printer' : undefined}
-            title={t('books.print')}
-            busy={printing.busy}
-            onPress={() => printing.run(paper.print)}
-          />
-          <Button
-            grow
-            kind="outline"
-            icon={icons ? 'share-variant' : undefined}
-            title={t('books.sendPdf')}
-            onPress={() => handing.run(() => fileDialogs.share(paper.file))}
-          />
-          <Button
-            grow
-            icon={icons ? 'file-pdf-box' : undefined}
-            title={t('books.savePdf')}
-            onPress={() => handing.run(save)}
-          />
-        </>
+        <View style={phone ? styles.stacked : styles.beside}>
+          <Row grow={!phone}>
+            <Button
+              grow
+              kind="outline"
+              icon={phone ? undefined : 'printer'}
+              title={t('books.print')}
+              busy={printing.busy}
+              onPress={() => printing.run(paper.print)}
+            />
+            <Button
+              grow
+              kind="outline"
+              icon={phone ? undefined : 'share-variant'}
+              title={t('books.sendPdf')}
+              onPress={() => handing.run(() => fileDialogs.share(paper.file))}
+            />
+            <Button
+              grow
+              icon={phone ? undefined : 'file-pdf-box'}
+              title={t('books.savePdf')}
+              onPress={() => handing.run(save)}
+            />
+          </Row>
+          {isJournal && <SaveCsvButton period={request.period} />}
+        </View>
       }>
       {printing.error && <Banner tone="danger" text={printing.error} />}
       {handing.error && <Banner tone="danger" text={handing.error} />}
@@ -80,7 +91,7 @@ export function ReportPreviewScreen({
   const {paper, done, problem, retry} = usePaper(route.params.request);
   useHeader(t('books.preview'));
   if (paper) {
-    return <Ready paper={paper} />;
+    return <Ready paper={paper} request={route.params.request} />;
   }
   return (
     <Screen>
@@ -102,6 +113,8 @@ export function ReportPreviewScreen({
 }
 
 const styles = StyleSheet.create({
+  beside: {flex: 1, flexDirection: 'row', gap: 8},
+  stacked: {flex: 1, gap: 8},
   sheet: {width: '100%', maxWidth: 820, alignSelf: 'center'},
   making: {
     width: '100%',

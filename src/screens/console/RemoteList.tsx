@@ -13,7 +13,7 @@ interface Props<Item> {
   items: readonly Item[];
   keyOf(item: Item): string;
   renderRow(item: Item): ReactElement;
-  header: ReactNode;
+  header?: ReactNode;
   empty: ReactElement;
   footer?: ReactElement;
 }
@@ -40,7 +40,7 @@ export function RemoteList<Item>({
       onRefresh={retry}
       contentContainerStyle={listPage}
       ListHeaderComponent={
-        <Column gap={12} style={styles.header}>
+        <Column gap={12} style={!!(problem || header) && styles.header}>
           {problem && (
             <Banner
               tone="warning"
@@ -61,6 +61,7 @@ export function RemoteList<Item>({
 const useStyles = themedStyles(({colors}) => ({
   header: {paddingBottom: 4},
   row: {
+    overflow: 'hidden',
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.border,

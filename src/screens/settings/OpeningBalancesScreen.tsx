@@ -16,7 +16,7 @@ import {search, searchKey} from '@/domain/search/match';
 import {openingRows, type OpeningRow} from '@/domain/settings/openingBalances';
 import {useWords} from '@/i18n/useWords';
 import {saveAccount} from '@/store/chart';
-import {useAppDispatch, useBooksPart, useChart} from '@/store/hooks';
+import {useAppDispatch, useBooksPart, useChart, useToday} from '@/store/hooks';
 import {saveOpeningBalance} from '@/store/settings';
 import {SearchList} from './SearchList';
 import {SubAccountDialog} from './SubAccountDialog';
@@ -49,7 +49,7 @@ function BalanceDialog({
         <Field
           autoFocus
           selectTextOnFocus
-          keyboardType="numbers-and-punctuation"
+          numeric
           label={t('books.opening.label')}
           hint={hints.filter(Boolean).join('\n') || undefined}
           placeholder="0"
@@ -71,7 +71,9 @@ function finder(rows: readonly OpeningRow[]) {
     }
     keyed ??= rows.map(row => ({
       ...row,
-      key: (row.sub ? searchKey(row.sub.name) : '') + accountKey(row.account),
+      key:
+        (row.sub ? searchKey(row.sub.name, row.sub.reading ?? '') : '') +
+        accountKey(row.account),
     }));
     return search(keyed, query);
   };
@@ -81,6 +83,7 @@ export function OpeningBalancesScreen(): ReactElement {
   const {t, language} = useWords();
   const dispatch = useAppDispatch();
   const chart = useChart();
+  const today = useToday();
   const openingBalances = useBooksPart('openingBalances');
   const [editing, setEditing] = useState<OpeningRow | null>(null);
   const [bank, setBank] = useState<Account | null>(null);
@@ -104,7 +107,7 @@ export function OpeningBalancesScreen(): ReactElement {
   return (
     <Screen
       footer={
-        <Row grow justify="center">
+        <Row grow wrap gap={0} justify="center">
           <Button
             kind="clear"
             icon="plus"
@@ -129,6 +132,8 @@ export function OpeningBalancesScreen(): ReactElement {
       {addingSub && <SubAccountDialog onClose={() => setAddingSub(false)} />}
       {bank && (
         <AccountDialog
+          kindSettled
+          today={today}
           account={bank}
           accounts={chart.accounts}
           onSave={account => dispatch(saveAccount(account))}

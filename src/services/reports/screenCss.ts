@@ -40,7 +40,7 @@ thead tr,.strong{background:${colors.input};font-weight:bold}
 th{color:${colors.muted}}
 [data-row]{height:44px;cursor:pointer}
 [data-row]:active,.found{background:${colors.accentTint}}
-button{all:unset}
+button{all:unset;white-space:${columns.length > 3 ? 'nowrap' : 'normal'}}
 button:focus-visible{outline:2px solid}
 p{padding:12px 8px;color:${colors.muted}}
 ${columns.map(columnCss).join('')}

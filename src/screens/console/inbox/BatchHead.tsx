@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Badge} from '@/components/Badge';
 import {Banner} from '@/components/Banner';
 import {Column, Row} from '@/components/layout';
@@ -8,6 +9,7 @@ import type {ReviewedSlip} from '@/domain/review/batchReview';
 import {useWords} from '@/i18n/useWords';
 import {BatchTitle} from '@/screens/firm/BatchTitle';
 import {BATCH_TONES, dayText} from '@/screens/firm/batchWords';
+import {ExportedBadge} from '@/screens/journalExport/BatchExport';
 import type {Review} from './loadReview';
 
 /** The batch's period and status, its return note, and those of the returns that led to it. */
@@ -21,28 +23,36 @@ export function BatchHead({review}: {review: Review}): ReactElement {
     <Column>
       <Row>
         <BatchTitle batch={batch} />
+        <ExportedBadge batch={batch} />
         <Badge
           label={t(`inbox.status.${batch.status}`)}
           tone={BATCH_TONES[batch.status]}
         />
       </Row>
-      {batch.note && (
-        <Banner
-          tone="warning"
-          icon="message-text-outline"
-          text={t('inbox.returnedWith', {note: batch.note})}
-        />
+      {(batch.note || returns.length > 0) && (
+        <ScrollView
+          tabIndex={0}
+          style={styles.notes}
+          contentContainerStyle={styles.stack}>
+          {batch.note && (
+            <Banner
+              tone="warning"
+              icon="message-text-outline"
+              text={t('inbox.returnedWith', {note: batch.note})}
+            />
+          )}
+          {returns.map(({id, note, decidedAt, submittedAt}) => (
+            <Banner
+              key={id}
+              icon="history"
+              text={t('inbox.returnedBefore', {
+                day: dayText(words, decidedAt ?? submittedAt),
+                note,
+              })}
+            />
+          ))}
+        </ScrollView>
       )}
-      {returns.map(({id, note, decidedAt, submittedAt}) => (
-        <Banner
-          key={id}
-          icon="history"
-          text={t('inbox.returnedBefore', {
-            day: dayText(words, decidedAt ?? submittedAt),
-            note,
-          })}
-        />
-      ))}
       {returns.length > 0 && (
         <Text bold>
           {t('inbox.sinceThen', {
@@ -55,3 +65,8 @@ export function BatchHead({review}: {review: Review}): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  notes: {maxHeight: 96, flexGrow: 0},
+  stack: {gap: 4},
+});

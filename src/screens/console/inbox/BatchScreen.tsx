@@ -1,10 +1,11 @@
 import type {StaticScreenProps} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
 import {Pending} from '@/components/EmptyState';
+import {Row} from '@/components/layout';
 import {Screen, useHeader} from '@/components/Screen';
 import type {SlipNotes} from '@/domain/review/slipNotes';
+import {ExportBatchButton} from '@/screens/journalExport/BatchExport';
 import {useRemote} from '@/store/sessionHooks';
-import {BatchHead} from './BatchHead';
 import {BatchSlips} from './BatchSlips';
 import {Decision} from './Decision';
 import {loadReview} from './loadReview';
@@ -23,14 +24,22 @@ export function BatchScreen({
   return (
     <Screen
       footer={
-        waiting && (
+        waiting ? (
           <Decision id={id} slipNotes={slipNotes} onOvertaken={remote.retry} />
+        ) : (
+          review?.batch.status === 'accepted' && (
+            <Row grow justify="flex-end">
+              <ExportBatchButton
+                batch={review.batch}
+                onExported={remote.retry}
+              />
+            </Row>
+          )
         )
       }>
       {review ? (
         <BatchSlips
           review={review}
-          head={<BatchHead review={review} />}
           slipNotes={waiting ? slipNotes : review.batch.slipNotes}
           onNotes={waiting ? setSlipNotes : undefined}
         />

@@ -6,12 +6,12 @@ import {Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {useToast} from '@/components/Toast';
 import {useAttempt} from '@/components/useAttempt';
+import {useLeaveGuard} from '@/components/useLeaveGuard';
 import type {BatchSummary} from '@/domain/api/batch';
 import {problemOf} from '@/domain/problem';
 import type {SlipNotes} from '@/domain/review/slipNotes';
 import {useWords} from '@/i18n/useWords';
 import {useGetFirmApi} from '@/store/sessionHooks';
-import {useLeaveGuard} from '../editor/useLeaveGuard';
 import {ReturnDialog} from './ReturnDialog';
 
 interface Props {

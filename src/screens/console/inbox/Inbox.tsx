@@ -1,5 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {IconButton} from '@/components/Button';
 import {ChoiceChips} from '@/components/Chip';
 import {EmptyState, Pending} from '@/components/EmptyState';
@@ -7,6 +8,7 @@ import {Fill, Row} from '@/components/layout';
 import {ShowMore} from '@/components/ShowMore';
 import {SERVER_STATUSES, type ServerStatus} from '@/domain/api/batch';
 import {useWords} from '@/i18n/useWords';
+import {listPage} from '@/screens/firm/listPage';
 import {RemoteList} from '../RemoteList';
 import {ClientFilter, type ChosenClient} from './ClientFilter';
 import {InboxRow} from './InboxRow';
@@ -23,36 +25,37 @@ export function Inbox({businessId}: {businessId?: string}): ReactElement {
   useFocusEffect(retry);
   return (
     <Fill>
+      <Row
+        wrap
+        gap={0}
+        justify="space-between"
+        style={[listPage, styles.filters]}>
+        <ChoiceChips
+          hideLabel
+          label={t('inbox.statusLabel')}
+          options={SERVER_STATUSES.map(value => ({
+            value,
+            label: t(`inbox.status.${value}`),
+          }))}
+          value={status}
+          onChange={setStatus}
+        />
+        <Row justify="space-between">
+          {!businessId && <ClientFilter client={client} onChange={setClient} />}
+          <IconButton
+            icon="refresh"
+            label={t('firm.refresh')}
+            disabled={remote.loading}
+            onPress={retry}
+          />
+        </Row>
+      </Row>
       <RemoteList
+        key={`${status} ${shownId}`}
         remote={page ? remote : {...remote, problem: null}}
         items={page?.items ?? []}
         keyOf={batch => batch.id}
         renderRow={batch => <InboxRow batch={batch} />}
-        header={
-          <Row wrap gap={0} justify="space-between">
-            <ChoiceChips
-              hideLabel
-              label={t('inbox.statusLabel')}
-              options={SERVER_STATUSES.map(value => ({
-                value,
-                label: t(`inbox.status.${value}`),
-              }))}
-              value={status}
-              onChange={setStatus}
-            />
-            <Row justify="space-between">
-              {!businessId && (
-                <ClientFilter client={client} onChange={setClient} />
-              )}
-              <IconButton
-                icon="refresh"
-                label={t('firm.refresh')}
-                disabled={remote.loading}
-                onPress={retry}
-              />
-            </Row>
-          </Row>
-        }
         empty={
           page ? (
             <EmptyState
@@ -77,3 +80,5 @@ export function Inbox({businessId}: {businessId?: string}): ReactElement {
     </Fill>
   );
 }
+
+const styles = StyleSheet.create({filters: {paddingVertical: 0, marginTop: 8}});

@@ -6,6 +6,7 @@ import {formatPeriod} from '@/domain/calendar';
 import {periodOf} from '@/domain/sending/batch';
 import {useWords} from '@/i18n/useWords';
 import {countsText, dayText} from '@/screens/firm/batchWords';
+import {ExportedBadge} from '@/screens/journalExport/BatchExport';
 
 export function InboxRow({batch}: {batch: BatchSummary}): ReactElement {
   const words = useWords();
@@ -20,6 +21,7 @@ export function InboxRow({batch}: {batch: BatchSummary}): ReactElement {
         t('inbox.received', {day: dayText(words, batch.submittedAt)}),
       ].join('\n')}
       chevron
+      after={batch.exportedAt && <ExportedBadge batch={batch} />}
       onPress={() => navigation.navigate('Batch', {id: batch.id})}
     />
   );

@@ -3,8 +3,6 @@ import {Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
 import type {Day} from '@/domain/calendar';
 import {findAccount, postingName} from '@/domain/chart/account';
-import {isOutdated} from '@/domain/guided/compose';
-import {promptOf, templateName} from '@/domain/guided/template';
 import {deductibleShare} from '@/domain/invoice';
 import {yen} from '@/domain/money';
 import {
@@ -14,46 +12,15 @@ import {
   type SlipLine,
 } from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
+import {LineAnswers} from '@/screens/guided/LineAnswers';
 import {themedStyles} from '@/theme/styles';
 import type {Review} from './loadReview';
-
-function Answers({line}: {line: SlipLine}): ReactElement | null {
-  const {t, language} = useWords();
-  const styles = useStyles();
-  if (!line.guided) {
-    return null;
-  }
-  const {template, answers} = line.guided;
-  return (
-    <Column gap={4} style={styles.answers}>
-      <Text size="small" tone="accent" bold>
-        {t('inbox.guided', {
-          name: templateName(template, language),
-          version: template.version,
-        })}
-      </Text>
-      {template.questions.map((question, at) => (
-        <Column key={at} gap={0}>
-          <Text size="small" tone="muted">
-            {promptOf(question, language)}
-          </Text>
-          <Text selectable>{answers[at]}</Text>
-        </Column>
-      ))}
-      {isOutdated(line) && (
-        <Text size="small" tone="warning">
-          {t('inbox.outdated')}
-        </Text>
-      )}
-    </Column>
-  );
-}
 
 /** One line, under the client's own account names and codes. */
 export function SentLine({
   line,
   date,
-  review: {chart},
+  review: {chart, templates},
 }: {
   line: SlipLine;
   date: Day;
@@ -95,12 +62,11 @@ export function SentLine({
           {t('inbox.noInvoice', {share: deductibleShare(date)})}
         </Text>
       )}
-      <Answers line={line} />
+      <LineAnswers line={line} chart={chart} templates={templates} />
     </Column>
   );
 }
 
 const useStyles = themedStyles(({colors}) => ({
   line: {padding: 12, borderBottomWidth: 1, borderColor: colors.border},
-  answers: {padding: 10, borderRadius: 8, backgroundColor: colors.accentTint},
 }));

@@ -43,7 +43,13 @@ function RemoteReceipt({receipt}: {receipt: SentReceipt}): ReactElement {
     [files, folder, leaving],
   );
   return remote.data ? (
-    <ReceiptView uri={remote.data} mime={mime} label={t('receipts.receipt')} />
+    <ReceiptView
+      rotatable
+      rotation={receipt.rotation}
+      uri={remote.data}
+      mime={mime}
+      label={t('receipts.receipt')}
+    />
   ) : (
     <Pending {...remote} />
   );
