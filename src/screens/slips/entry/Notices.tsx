@@ -8,6 +8,7 @@ import {useWords} from '@/i18n/useWords';
 import {useAppDispatch, useBooksPart} from '@/store/hooks';
 import {discardDraft} from '@/store/slips';
 import {CopyHelp} from '../copy/CopyHelp';
+import {ReversalNotice} from '../copy/ReversalNotice';
 import {useFormPart, useSlipForm} from './form/context';
 import {applyCopyOffer} from './form/slipActions';
 
@@ -46,7 +47,7 @@ function CopyNotice(): ReactElement {
   );
 }
 
-/** Above the slip: why it is read-only, or what a copy can do. */
+/** Above the slip: why it is read-only, its reversal, or what a copy can do. */
 export function NoticesAbove({
   saved,
 }: {
@@ -54,7 +55,12 @@ export function NoticesAbove({
 }): ReactElement | null {
   const form = useSlipForm();
   if (saved) {
-    return form.readOnly ? <LockNotice saved={saved} /> : null;
+    return (
+      <>
+        {form.readOnly && <LockNotice saved={saved} />}
+        <ReversalNotice slip={saved} />
+      </>
+    );
   }
   return form.state.draft.copiedFrom ? <CopyNotice /> : null;
 }

@@ -1,12 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Screen} from '@/components/Screen';
+import {lineAskedAgain} from '@/domain/guided/lineInterview';
 import type {Draft} from '@/domain/slips/draft';
 import {lockOf, type Slip, type SlipRef} from '@/domain/slips/slip';
 import {currentHistory} from '@/store/history';
-import {useAppDispatch, useGetBooks} from '@/store/hooks';
+import {useAppDispatch, useAppSelector, useGetBooks} from '@/store/hooks';
 import {refreshToday} from '@/store/opening';
-import {selectFirmPhrases} from '@/store/templates';
+import {selectFirmPhrases, selectTemplates} from '@/store/templates';
 import {themedStyles} from '@/theme/styles';
 import {AddToChart} from './AddToChart';
 import {EntryFooter} from './EntryFooter';
@@ -14,17 +15,17 @@ import {SlipFormContext} from './form/context';
 import {SlipForm} from './form/SlipForm';
 import {useAutosave} from './form/useAutosave';
 import {useClearedLines} from './form/useClearedLines';
-import {useKeyCommands} from './form/useKeyCommands';
 import {useSaving} from './form/useSaving';
+import {KeyCommands} from './KeyCommands';
 import {NoticeRows} from './NoticeRows';
 import {NoticesAbove} from './Notices';
 import {Panel} from './panel/Panel';
 import {Paper} from './paper/Paper';
 import type {EntryParams} from './params';
 import {PassbookBar} from './PassbookBar';
+import {RetypedAnswers} from './RetypedAnswers';
 import {SlipHeader} from './SlipHeader';
 import {TotalDiffers} from './TotalDiffers';
-import {UnfinishedGuided} from './UnfinishedGuided';
 import {useEntryLayout} from './useEntryLayout';
 import {useReceiptPane} from './useReceiptPane';
 
@@ -51,6 +52,7 @@ export function SlipEditor({
   const {layout, sideways} = useEntryLayout();
   const dispatch = useAppDispatch();
   const getBooks = useGetBooks();
+  const templates = useAppSelector(selectTemplates);
   const [form] = useState(() => {
     const made = new SlipForm(
       first,
@@ -64,15 +66,16 @@ export function SlipEditor({
       },
       !!saved && !!lockOf(saved),
     );
-    if (guide !== undefined && !made.readOnly) {
-      made.startGuiding(guide);
+    const asked =
+      guide ?? (first.cursor ? undefined : lineAskedAgain(first, templates));
+    if (asked !== undefined && !made.readOnly) {
+      made.startGuiding(asked);
     }
     return made;
   });
   const autosave = useAutosave(form, saved);
   const saving = useSaving(form, autosave, next, show);
   const clearedLines = useClearedLines(form, saved);
-  useKeyCommands(form, saving.save);
 
   const [short, setShort] = useState(false);
   const receipts = useReceiptPane(form, saved);
@@ -131,8 +134,9 @@ export function SlipEditor({
           </View>
         </View>
       </Screen>
+      {!form.readOnly && <KeyCommands save={saving.save} />}
       <AddToChart />
-      <UnfinishedGuided saving={saving} />
+      <RetypedAnswers saving={saving} />
       <TotalDiffers saving={saving} />
     </SlipFormContext>
   );

@@ -1,14 +1,14 @@
 import {useState, type ReactElement} from 'react';
 import {Menu} from '@/components/Dialog';
-import {useToast} from '@/components/Toast';
 import {useReported} from '@/components/useAttempt';
 import {freeLineCount} from '@/domain/entry/edits';
 import type {Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useAppDispatch} from '@/store/hooks';
-import {deleteSlip, undoDelete} from '@/store/slips';
+import {deleteSlip} from '@/store/slips';
 import {PastLinesDialog} from '../copy/PastLinesDialog';
 import {useSlipActions} from '../copy/useSlipActions';
+import {useOfferUndo} from '../list/useOfferUndo';
 import {ChangeTypeDialog} from './ChangeTypeDialog';
 import {useSlipForm} from './form/context';
 import {addPastLines, finishTyping} from './form/lineActions';
@@ -35,7 +35,7 @@ export function SlipMenu({
   const {t} = useWords();
   const dispatch = useAppDispatch();
   const reported = useReported();
-  const toast = useToast();
+  const offerUndo = useOfferUndo();
   const form = useSlipForm();
   const actionsFor = useSlipActions(start => show({start}));
   const [pastLines, setPastLines] = useState(false);
@@ -49,14 +49,7 @@ export function SlipMenu({
         dispatch(deleteSlip(saved ?? draft)),
       );
       // What was typed in the last moment has not been stored yet, and Undo brings that back too.
-      const all = deleted.slip ? deleted : {draft: form.draftToKeep()};
-      toast({
-        text: t('slip.deleted'),
-        action: {
-          label: t('common.undo'),
-          onPress: () => reported(() => dispatch(undoDelete(all))),
-        },
-      });
+      offerUndo(deleted.slip ? deleted : {draft: form.draftToKeep()});
       leave();
     });
 

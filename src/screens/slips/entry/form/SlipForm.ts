@@ -11,6 +11,7 @@ import {
   BAND,
   cellOf,
   isAmountField,
+  isSameCell,
   isSideField,
   nextCell,
   type Cell,
@@ -24,7 +25,6 @@ import {
 import {bankIdOf} from '@/domain/entry/passbook';
 import {withPaymentFromAbove, withPicked} from '@/domain/entry/picking';
 import {draftToKeep, openingCell} from '@/domain/entry/resuming';
-import {Unfinished} from '@/domain/guided/unfinished';
 import {TypedReadings} from '@/domain/search/typedReadings';
 import {
   emptyLine,
@@ -44,13 +44,16 @@ export type {FormState} from './formState';
 const isAddition = (item: PickItem): item is NonNullable<Editing['adding']> =>
   item.kind === 'newAccount' || item.kind === 'newSub';
 
+/** An account that only an everyday word points to may not be the name that is being typed. */
+const isMatch = (item: PickItem): boolean =>
+  !isAddition(item) && !(item.kind === 'account' && item.word);
+
 /**
  * The slip being written, and which cell is active. It draws nothing and stores nothing.
  * Views call its methods and the actions beside this file; only those actions call `edit`.
  */
 export class SlipForm {
   state: FormState;
-  readonly interviews = new Unfinished();
   readonly readings = new TypedReadings();
   private readonly values: DraftValues;
   private readonly listeners = new Set<() => void>();
@@ -301,7 +304,7 @@ export class SlipForm {
       return draft;
     }
     const item = query ? this.highlightedItem() : undefined;
-    return item && !isAddition(item)
+    return item && isMatch(item)
       ? this.withItem(item, cell)
       : withCellSettled(draft, cell);
   }
@@ -323,7 +326,9 @@ export class SlipForm {
       withTaxShared(withLines(changed, changed.lines)),
       line => this.situationOf(changed, line),
     );
-    const cell = wanted && cellOf(draft, wanted);
+    const placed = wanted && cellOf(draft, wanted);
+    // The same object, so that entering a cell anew does not redraw its panel.
+    const cell = isSameCell(placed, this.state.cell) ? this.state.cell : placed;
     if (cell && cell.line !== BAND) {
       draft = withPaymentFromAbove(this.books(), draft, cell.line);
     }

@@ -4,7 +4,7 @@ import {useToast} from '@/components/Toast';
 import {useQuickAttempt} from '@/components/useAttempt';
 import {draftAfter} from '@/domain/entry/nextSlip';
 import {totalDifference} from '@/domain/entry/amounts';
-import {answerStateOf} from '@/domain/guided/lineAnswers';
+import {isOpenToAnswers} from '@/domain/guided/lineAnswers';
 import {refOf, type SlipRef} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useAppDispatch, useGetBooks} from '@/store/hooks';
@@ -19,7 +19,7 @@ export interface Saving {
   save(then: 'leave' | 'new'): void;
   /** To the next draft under review, or back to the list. */
   leave(): void;
-  /** A Save that waits for the user's word on a line's unfinished Guided answers. */
+  /** A Save that waits for the user's word on the Guided answers of a line that was retyped. */
   held: {line: number; then: 'leave' | 'new'} | null;
   /** A Save that waits because the lines do not add up to the receipt's total. */
   differing: 'leave' | 'new' | null;
@@ -53,9 +53,9 @@ export function useSaving(
   const save = useCallback(
     (then: 'leave' | 'new') =>
       run(async () => {
-        const unfinished = settleGuided(form);
-        if (unfinished >= 0) {
-          hold({line: unfinished, then});
+        const retyped = settleGuided(form);
+        if (retyped >= 0) {
+          hold({line: retyped, then});
           return;
         }
         const draft = await form.submit();
@@ -72,9 +72,7 @@ export function useSaving(
           number: slip.number,
         });
         const guide = slip.lines.findIndex(
-          line =>
-            answerStateOf(line) === 'unanswered' &&
-            templatesFor(line).length > 0,
+          line => isOpenToAnswers(line) && templatesFor(line).length > 0,
         );
         toast(
           guide >= 0

@@ -71,12 +71,7 @@ function InterviewButton({line: at}: {line: number}): ReactElement {
 }
 
 /** Opens the line's interview, or on a read-only slip its answers. */
-export const GuidedButton = memo(function Guided({
-  line,
-}: {
-  line: number;
-  answers?: string;
-}) {
+export const GuidedButton = memo(function Guided({line}: {line: number}) {
   return (
     <View style={styles.place}>
       {useSlipForm().readOnly ? (

@@ -12,7 +12,6 @@ import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import {isSideField} from '@/domain/entry/cells';
-import {answerStateOf} from '@/domain/guided/lineAnswers';
 import {isEmptyLine} from '@/domain/slips/draft';
 import {hasNoInvoice, taxCategoryOf} from '@/domain/slips/lineTax';
 import type {LineField} from '@/domain/slips/rules';
@@ -91,11 +90,11 @@ export const Line = memo(function SlipLine({
     [isActiveLine, active, problems.length, reveal],
   );
 
-  const answers = filled ? answerStateOf(line) : 'unanswered';
-  const guided = shown && !form.readOnly && templatesFor(line).length > 0;
+  const guided =
+    !!line.guided || (shown && !form.readOnly && templatesFor(line).length > 0);
   const guidedButton = useMemo(
-    () => guided && <GuidedButton line={index} answers={answers} />,
-    [guided, index, answers],
+    () => guided && <GuidedButton line={index} />,
+    [guided, index],
   );
 
   function textOf(field: LineField): string {

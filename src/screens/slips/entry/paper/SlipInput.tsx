@@ -1,5 +1,7 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
   memo,
+  useCallback,
   useEffect,
   useImperativeHandle,
   useLayoutEffect,
@@ -10,6 +12,7 @@ import {
   type RefObject,
 } from 'react';
 import {Platform, TextInput, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {useIsUnderDialog} from '@/components/DialogStack';
 import {isAmountField} from '@/domain/entry/cells';
 import {createTextInputControl} from '@/services/device/textInput';
@@ -44,6 +47,19 @@ interface Props {
 const isNumeric = ({cell}: FormState): boolean =>
   isAmountField(cell?.field) || cell?.field === 'date';
 
+/** State that is not set, and so draws nothing, when it is given the fields that it has. */
+function useFlatState<State extends object>(first: State) {
+  const [state, setState] = useState(first);
+  const latest = useRef(first);
+  const set = useCallback((next: State) => {
+    if (!shallowEqual(latest.current, next)) {
+      latest.current = next;
+      setState(next);
+    }
+  }, []);
+  return [state, set] as const;
+}
+
 /**
  * The one text input of a slip. It stays mounted and lies over the active cell,
  * so no key is lost between cells. It has one line, since iOS underlines Japanese composition only there.
@@ -58,9 +74,10 @@ export const SlipInput = memo(function Input({ref, content, onEnter}: Props) {
     () => createTextInputControl(() => input.current),
     [],
   );
-  const [names, setNames] = useState({label: '', placeholder: ''});
-  const [box, setBox] = useState({left: 0, top: 0, width: 1, height: 1});
-  const covered = useIsUnderDialog();
+  const [names, setNames] = useFlatState({label: '', placeholder: ''});
+  const [box, setBox] = useFlatState({left: 0, top: 0, width: 1, height: 1});
+  const underDialog = useIsUnderDialog();
+  const covered = !useIsFocused() || underDialog;
   const guiding = useFormPart(state => state.guiding);
   const shown = useFormPart(state => !!state.cell) && !guiding;
   const numeric = useFormPart(isNumeric);
@@ -73,15 +90,7 @@ export const SlipInput = memo(function Input({ref, content, onEnter}: Props) {
       if (content.current) {
         slotView.current?.measureLayout(
           content.current,
-          (left, top, width, height) =>
-            setBox(now =>
-              now.left === left &&
-              now.top === top &&
-              now.width === width &&
-              now.height === height
-                ? now
-                : {left, top, width, height},
-            ),
+          (left, top, width, height) => setBox({left, top, width, height}),
         );
       }
     };
@@ -93,7 +102,7 @@ export const SlipInput = memo(function Input({ref, content, onEnter}: Props) {
         follow();
       },
     };
-  }, [content]);
+  }, [content, setBox, setNames]);
 
   // At once, and not when the paper is drawn: the next key may come before that.
   useLayoutEffect(() => {

@@ -8,7 +8,7 @@ import {setGuidedLine} from './form/guiding';
 import type {Saving} from './form/useSaving';
 
 /** Asked at Save when a line's description was retyped, and its answers may be another occasion's. */
-export function UnfinishedGuided({
+export function RetypedAnswers({
   saving: {held, dismiss, save},
 }: {
   saving: Saving;

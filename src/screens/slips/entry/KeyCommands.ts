@@ -2,8 +2,9 @@ import {cellBeside, type Cell} from '@/domain/entry/cells';
 import {MAX_LINES} from '@/domain/slips/slip';
 import {parseAmount} from '@/domain/typing/amount';
 import {useKeyCommand} from '@/screens/useKeyCommand';
-import {sameAsAbove} from './lineActions';
-import type {SlipForm} from './SlipForm';
+import {useSlipForm} from './form/context';
+import {sameAsAbove} from './form/lineActions';
+import type {SlipForm} from './form/SlipForm';
 
 /** Just past the last line, where no cell is active. */
 const END: Cell = {line: MAX_LINES, field: 'amount'};
@@ -35,20 +36,20 @@ function tab(form: SlipForm, by: -1 | 1): boolean {
   return !!beside;
 }
 
-export function useKeyCommands(
-  form: SlipForm,
-  save: (then: 'leave' | 'new') => void,
-): void {
+/** A hardware keyboard's keys. A component, so that a dialog opening or closing redraws this and not the slip. */
+export function KeyCommands({save}: {save(then: 'leave' | 'new'): void}): null {
+  const form = useSlipForm();
   // Guided has every key but those that save.
   const onSlip = (act: () => boolean | void) => () =>
-    !form.readOnly && !form.state.guiding && act();
+    !form.state.guiding && act();
   useKeyCommand({
     up: onSlip(() => arrow(form, -1)),
     down: onSlip(() => arrow(form, 1)),
     nextCell: onSlip(() => tab(form, 1)),
     previousCell: onSlip(() => tab(form, -1)),
     sameAsAbove: onSlip(() => sameAsAbove(form)),
-    save: () => !form.readOnly && save('leave'),
-    saveAndNew: () => !form.readOnly && save('new'),
+    save: () => save('leave'),
+    saveAndNew: () => save('new'),
   });
+  return null;
 }
