@@ -103,7 +103,7 @@ test('a text without a reading is read by the words that the app knows', () => {
 function guessed(description, slips = [], type = 'payment', documents = {}) {
   const situation = situationAfter(slips, type, {description}, documents);
   const side = type === 'receipt' ? 'credit' : 'debit';
-  const [first] = guessAccounts(situation, side);
+  const first = guessAccounts(situation, side)[0]?.account;
   const line = {...situation.line, [`${side}AccountId`]: first?.id};
   return [first?.code, guessTax({...situation, line})].join(' ').trim();
 }

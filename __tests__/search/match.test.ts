@@ -1,10 +1,13 @@
 import {matcher, search, searchKey} from '@/domain/search/match';
-import {Searcher, searchable} from '@/domain/search/searcher';
+import {blocksOf, searchable} from '@/domain/search/blocks';
+import {Searcher} from '@/domain/search/searcher';
+
+const searcherOf = items => new Searcher(blocksOf(items, item => item));
 
 /** A long list's search must agree with the pattern that decides. */
 function finds(query, ...fields) {
   const found = matcher(query).matches(searchKey(...fields));
-  const inList = new Searcher([searchable(...fields)]).find(matcher(query));
+  const inList = searcherOf([searchable(...fields)]).find(matcher(query));
   expect(inList.length > 0).toBe(found);
   return found;
 }
@@ -133,8 +136,8 @@ test('a whole text comes first, then a start, then the rest in their order', () 
 test('an empty query keeps every item, and a limit keeps the first', () => {
   const items = itemsOf(['a1', 'b', 'a2', 'a3']);
   expect(search(items, ' 　')).toEqual(items);
-  expect(textsOf(new Searcher(items).find(null, 2))).toEqual(['a1', 'b']);
-  expect(textsOf(new Searcher(items).find(matcher('a'), 2))).toEqual([
+  expect(textsOf(searcherOf(items).find(null, 2))).toEqual(['a1', 'b']);
+  expect(textsOf(searcherOf(items).find(matcher('a'), 2))).toEqual([
     'a1',
     'a2',
   ]);

@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import {toKatakana} from 'wanakana';
 import {searchAccounts} from '@/domain/chart/accountSearch';
 import {defaultChart} from '@/domain/chart/defaultChart';
-import {closestFirst, matcher, searchKey} from '@/domain/search/match';
-import {Searcher, searchable} from '@/domain/search/searcher';
+import {matcher, search, searchKey} from '@/domain/search/match';
+import {blocksOf, searchable} from '@/domain/search/blocks';
+import {SortedBlocks} from '@/domain/search/sortedBlocks';
+import {Searcher} from '@/domain/search/searcher';
 
 const RUNS = {seed: 1, numRuns: 150};
 
@@ -45,7 +47,7 @@ test('a long list gives, keystroke after keystroke, what a plain filter gives', 
   const items = sample.map(([kana, hepburn], at) =>
     searchable([kana, toKatakana(kana), `${hepburn} ${kana}`][at % 3]),
   );
-  const searcher = new Searcher(items);
+  const searcher = new Searcher(blocksOf(items, item => item));
   const queries = sample
     .slice(0, 30)
     .flatMap(([kana, hepburn, kunrei]) => [kana, hepburn, `${kunrei} か`])
@@ -61,11 +63,24 @@ test('a long list gives, keystroke after keystroke, what a plain filter gives', 
         .join(),
     ]).toEqual([
       typed,
-      closestFirst(plain, found)
+      search(plain, typed)
         .map(({key}) => key)
         .join(),
     ]);
   }
+});
+
+test('sorted blocks stay in order through additions and removals, and those handed out stay as they were', () => {
+  const list = new SortedBlocks((a, b) => a.rank - b.rank);
+  const ranksIn = blocks => blocks.flatMap(block => block.items.map(item => item.rank));
+  const items = Array.from({length: 1000}, (_, at) => ({rank: (at * 389) % 1000}));
+  items.forEach(item => list.add(item));
+  const before = list.blocks();
+  const isKept = ({rank}) => rank > 600 && rank % 2 === 0;
+  items.filter(item => !isKept(item)).forEach(item => list.remove(item));
+  const all = [...items.keys()];
+  expect(ranksIn(before)).toEqual(all);
+  expect(ranksIn(list.blocks())).toEqual(all.filter(rank => isKept({rank})));
 });
 
 test('any text finds itself, and no query throws', () => {

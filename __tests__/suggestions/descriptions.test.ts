@@ -1,10 +1,10 @@
 import {newId} from '@/domain/id';
+import {descriptionLists} from '@/domain/suggestions/descriptionLists';
 import {
   broughtBy,
   isCurrent,
   lastAmount,
   textOf,
-  wordingsFor,
 } from '@/domain/suggestions/descriptions';
 import {account, line, slip} from '~/support/books/seeds';
 import {hiding, paid, situationAfter} from './support';
@@ -34,36 +34,51 @@ const after = (fields, type = 'payment') =>
 
 const texts = situation =>
   Object.fromEntries(
-    Object.entries(wordingsFor(situation)).map(([name, list]) => [
-      name,
-      list.map(textOf),
-    ]),
+    Object.entries(descriptionLists(situation))
+      .map(([name, list]) => [name, list.first(99).map(each => each.text ?? textOf(each))])
+      .filter(([, list]) => list.length),
   );
 
 test('an account brings its phrases and its past lines, the likeliest first', () => {
   expect(texts(after({debitAccountId: account(726)}))).toEqual({
-    firmPhrases: [],
-    firmRest: [],
     accountPhrases: ['バス代'],
     generalPhrases: ['立替'],
-    past: ['電車代', 'タクシー代', '新幹線'],
-    rest: ['電池', '洗剤'],
+    past: ['電車代', 'タクシー代'],
+    shared: ['新幹線'],
+    otherPast: ['電池'],
+    otherPhrases: ['洗剤'],
   });
 });
 
 test("with no account, this type's lines come first, then expenses paid another way", () => {
-  expect(texts(after()).past).toEqual([
-    '電車代',
-    '電池',
-    'タクシー代',
-    '新幹線',
-  ]);
+  expect(texts(after())).toMatchObject({past: ['電車代', '電池', 'タクシー代'], shared: ['新幹線']});
   expect(texts(after({}, 'receipt')).past).toEqual(['回収']);
+});
+
+test('a passbook offers its bank’s lines of every type, then expenses paid otherwise', () => {
+  const deposit = slip('payment', '2026-12-08', [line(121, 111, 9000, '預入')]);
+  const situation = situationAfter([...PAST(), deposit], 'transfer', {creditAccountId: account(121)});
+  expect(texts({...situation, bankId: account(121)})).toEqual({
+    past: ['預入', '新幹線'],
+    shared: ['電車代', '電池', 'タクシー代'],
+  });
+});
+
+test('the firm’s phrases are listed apart, without those of accounts that the chart lacks', () => {
+  const firmPhrases = [[726, '出張日当'], [728, '工具'], [999, '不明'], [null, '要確認']].map(([code, text]) => ({
+    id: newId(),
+    accountId: code && account(code),
+    text,
+  }));
+  expect(texts({...after({debitAccountId: account(726)}), firmPhrases})).toMatchObject({
+    firmPhrases: ['出張日当', '要確認'],
+    otherFirmPhrases: ['工具'],
+  });
 });
 
 test('a line of another type brings its expense and not its bank', () => {
   const situation = after();
-  const byBank = wordingsFor(situation).past.at(-1);
+  const [byBank] = descriptionLists(situation).shared.first(1);
   expect(broughtBy(situation.books, 'payment', byBank)).toEqual({
     debitAccountId: account(726),
     debitSubId: null,
@@ -72,7 +87,7 @@ test('a line of another type brings its expense and not its bank', () => {
 
 test('a line whose account is hidden is no longer current', () => {
   const {books, ...rest} = hiding(after(), account(726));
-  const {past} = wordingsFor({books, ...rest});
+  const past = descriptionLists({books, ...rest}).past.first(99);
   expect(past.filter(each => isCurrent(books, each)).map(textOf)).toEqual([
     '電池',
   ]);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {withSlips} from '@/domain/books';
 import {merged} from '@/domain/sorted';
 import {History} from '@/domain/suggestions/history';
-import {line, seedWith, slip} from '~/support/books/seeds';
+import {account, line, seedWith, slip} from '~/support/books/seeds';
 import {paid} from './support';
 
 const TEXTS = ['', '電車代', '電車代 1', '電池', 'コピー代', 'ｺﾋﾟｰ代'];
@@ -44,12 +44,13 @@ function changed(months, step, number) {
   return {...months, ...withSlips({summaries: {}, months}, change ?? {})};
 }
 
+const habitsIn = (history, name) => history.likeliest(name).flatMap(block => block.items);
+
 const knowledgeOf = history => ({
-  habits: history.likeliest().map(habit => [habit.line, habit.weight]),
-  routes: history.routes
-    .filter(route => route.uses)
-    .map(route => [route.type, route.debitAccountId, route.weight].join())
-    .sort(),
+  habits: ['payment', 'transfer', account(726)].map(name =>
+    habitsIn(history, name).map(habit => [habit.line, habit.weight]),
+  ),
+  accounts: ['payment', 'transfer'].map(type => history.likelyAccountIds('debit', type).sort()),
   guesses: TEXTS.map(text => history.guess(text, 'debit', () => true)),
 });
 
@@ -62,7 +63,7 @@ test('following every change, at any pace, comes to the same as reading the book
         months = changed(months, step, at + 1);
         followed.follow({months}, step.learnAtMost);
         if (step.look) {
-          followed.likeliest();
+          followed.likeliest('payment');
         }
       });
       expect([followed.follow({months}), afresh.follow({months})]).toEqual([
@@ -81,7 +82,7 @@ test('the latest slips are learned first, and it says when none is left', () => 
   );
   const history = new History();
   expect(history.follow(seed, 2)).toBe(false);
-  expect(history.likeliest().map(habit => habit.line.description)).toEqual([
+  expect(habitsIn(history, 'payment').map(habit => habit.line.description)).toEqual([
     '2026-12-02',
     '2026-12-01',
   ]);

@@ -1,16 +1,20 @@
 import type {Account, Category, SubAccount} from '../chart/account';
 import type {Side} from '../slips/slip';
-import type {Wording, Wordings} from '../suggestions/descriptions';
+import type {Wording} from '../suggestions/descriptions';
 import type {TaxCategory} from '../tax';
 import type {AmountOffer} from './amounts';
 
 export const CHIPS = 8;
 /** Of each kind of match; more typing narrows the rest down. */
-export const LISTED = 40;
+export const LISTED = 15;
 
 export type Group =
   | Category
-  | keyof Wordings
+  | 'firmPhrases'
+  | 'accountPhrases'
+  | 'generalPhrases'
+  | 'past'
+  | 'rest'
   | 'usual'
   | 'shortCode'
   | 'likely'

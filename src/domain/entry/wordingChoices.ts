@@ -1,66 +1,73 @@
+import type {Phrase} from '../phrases';
 import type {Matcher} from '../search/match';
-import {Searcher} from '../search/searcher';
 import {withShortCode} from '../search/shortCodes';
 import type {Situation} from '../suggestions/accounts';
-import {
-  accountIdOf,
-  isCurrent,
-  phraseWording,
-  textOf,
-  wordingsFor,
-  type Wording,
-  type Wordings,
-} from '../suggestions/descriptions';
+import {descriptionLists, type DescriptionLists} from '../suggestions/descriptionLists';
+import {accountIdOf, isCurrent, textOf, type Wording} from '../suggestions/descriptions';
+import type {Habit} from '../suggestions/habits';
 import {CHIPS, LISTED, type PickItem, type Group} from './choices';
 
 const FEW_CHIPS = 6;
 const LISTED_UNSEARCHED = 100;
 
+export type ListName = keyof DescriptionLists;
+
+const GROUPS: Record<ListName, Group> = {
+  firmPhrases: 'firmPhrases',
+  accountPhrases: 'accountPhrases',
+  generalPhrases: 'generalPhrases',
+  past: 'past',
+  shared: 'past',
+  otherFirmPhrases: 'firmPhrases',
+  otherPast: 'rest',
+  otherPhrases: 'rest',
+};
+
 /** The phrases and earlier lines on offer for one cell. */
 export class WordingLists {
-  private readonly lists: Wordings;
-  private readonly searchers: Partial<
-    Record<keyof Wordings, Searcher<Wording>>
-  > = {};
+  private readonly lists: DescriptionLists;
 
   constructor(private readonly situation: Situation) {
-    this.lists = wordingsFor(situation);
+    this.lists = descriptionLists(situation);
   }
 
   /** Phrases only make up a short row, so that they do not push the accounts out of sight. */
   usual(): PickItem[] {
-    const {past, accountPhrases} = this.lists;
+    const {past, shared, accountPhrases} = this.lists;
+    const own = past.first(CHIPS * 3);
+    const lines = own.concat(shared.first(CHIPS * 3 - own.length));
     return this.itemsOf([
-      ['usual', past.slice(0, CHIPS * 3)],
-      ['usual', accountPhrases.slice(0, Math.max(0, FEW_CHIPS - past.length))],
+      ['usual', lines],
+      ['usual', accountPhrases.first(FEW_CHIPS - lines.length)],
     ]).slice(0, CHIPS);
   }
 
   /** What matches in each of these lists, after any phrase whose short code was typed. */
-  find(
-    typed: string,
-    found: Matcher | null,
-    order: (keyof Wordings)[],
-  ): PickItem[] {
-    const coded = withShortCode(this.situation.books.phrases, typed);
-    return this.itemsOf([
-      ['shortCode', coded.map(phraseWording)],
-      ...order.map((name): [Group, readonly Wording[]] => {
-        const searcher = (this.searchers[name] ??= new Searcher(
-          this.lists[name],
-        ));
-        return [name, searcher.find(found, found ? LISTED : LISTED_UNSEARCHED)];
-      }),
-    ]);
+  find(typed: string, found: Matcher | null, order: readonly ListName[]): PickItem[] {
+    const lists: [Group, readonly (Phrase | Habit)[]][] = [
+      ['shortCode', typed ? withShortCode(this.situation.books.phrases, typed) : []],
+    ];
+    // Lists that show under one heading share its rows.
+    const counts: Partial<Record<Group, number>> = {};
+    for (const name of order) {
+      const group = GROUPS[name];
+      const count = counts[group] ?? 0;
+      const room = (found ? LISTED : LISTED_UNSEARCHED) - count;
+      const offers = room > 0 ? this.lists[name].find(found, room) : [];
+      counts[group] = count + offers.length;
+      lists.push([group, offers]);
+    }
+    return this.itemsOf(lists);
   }
 
   /** No text twice for one account: the first list that has it wins. */
-  private itemsOf(lists: [Group, readonly Wording[]][]): PickItem[] {
+  private itemsOf(lists: [Group, readonly (Phrase | Habit)[]][]): PickItem[] {
     const {books} = this.situation;
     const seen = new Set<string>();
     const items: PickItem[] = [];
-    for (const [group, wordings] of lists) {
-      for (const wording of wordings) {
+    for (const [group, offers] of lists) {
+      for (const offer of offers) {
+        const wording: Wording = 'line' in offer ? {line: offer.line, type: offer.type} : {phrase: offer};
         const name = `${accountIdOf(books, wording)}${textOf(wording)}`;
         if (!seen.has(name) && isCurrent(books, wording)) {
           seen.add(name);

@@ -1,7 +1,7 @@
 import {once} from '../memo';
 import {hasKanji, hiragana} from '../search/kana';
 import type {SearchAids} from '../search/searchAids';
-import {searchable, type Searchable} from '../search/searcher';
+import {searchable, type Searchable} from '../search/blocks';
 import {entriesIn, everydayWords} from './dictionary';
 import {NAME_PARTS} from './nameParts';
 import {WordFinder} from './wordFinder';

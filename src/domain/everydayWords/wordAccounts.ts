@@ -6,10 +6,12 @@ import type {EverydayWord} from './dictionary';
 import type {WordGroup} from './wordGroup';
 import {wordsInText} from './wordsInText';
 
-export interface WordMatch<Item> {
-  account: Item;
+export interface WordMatch {
+  account: Account;
   /** The everyday word that led to it. */
   word: string;
+  /** No word says more than where, who or why. */
+  weak: boolean;
 }
 
 /** A weak word tips a word's second account over its first, and loses to any other word's first. */
@@ -39,18 +41,18 @@ const lookUp = memo((accounts: readonly Account[]) => {
 });
 
 /** Those of these accounts that a word points to, likeliest first. */
-export const accountsOfWord = <Item extends Account>(
-  accounts: readonly Item[],
+export const accountsOfWord = (
+  accounts: readonly Account[],
   {group}: EverydayWord,
-): Item[] => lookUp(accounts)(group) as Item[];
+): Account[] => lookUp(accounts)(group);
 
 /** The accounts that the words within a text point to, best first. */
-export function accountsInText<Item extends Account>(
-  accounts: readonly Item[],
+export function accountsInText(
+  accounts: readonly Account[],
   text: string,
-  allowed: (account: Item) => boolean = () => true,
-): (WordMatch<Item> & {weak: boolean})[] {
-  const scores = new Map<Item, {word: string; best: number; total: number}>();
+  allowed: (account: Account) => boolean = () => true,
+): WordMatch[] {
+  const scores = new Map<Account, {word: string; best: number; total: number}>();
   const counted = new Set<WordGroup>();
   wordsInText(text).forEach((found, place) => {
     const {word, group} = found;

@@ -12,13 +12,16 @@ export const fold = (text: string): string =>
 export const searchKey = (...fields: string[]): string =>
   `\n${fold(fields.join('\n'))}\n`;
 
+/** 0 for a whole field, 1 for the start of one or of a word, 2 for elsewhere. */
+export type Closeness = 0 | 1 | 2;
+
 export interface Matcher {
   /** The outline of a key that matches includes one of these. */
   needles: readonly string[];
   /** Every word of the query is somewhere in the key. */
   matches(key: string): boolean;
-  /** For a key that matches: 0 a whole field, 1 the start of one or of a word, 2 elsewhere. */
-  closeness(key: string): 0 | 1 | 2;
+  /** Null for a key that does not match. */
+  closeness(key: string): Closeness | null;
 }
 
 /**
@@ -41,8 +44,26 @@ export function matcher(query: string): Matcher | null {
       ? wordPattern(last.slice(0, -1)) + anyOf(ending)
       : patterns[words.length - 1],
   ].map(pattern => new RegExp(pattern));
-  const start = new RegExp(`[\\n ]${patterns[0]}`);
-  const whole = new RegExp(`\\n${patterns.join(' ')}\\n`);
+  // Tried only where a field or a word starts: Hermes would try every offset.
+  const start = new RegExp(patterns[0], 'y');
+  const whole = new RegExp(`${patterns.join(' ')}\\n`, 'y');
+  const matches = (key: string) => each.every(word => word.test(key));
+  function closeness(key: string): Closeness | null {
+    let best: Closeness = 2;
+    for (const separator of '\n ') {
+      for (let at = key.indexOf(separator) + 1; at > 0 && at < key.length; at = key.indexOf(separator, at) + 1) {
+        start.lastIndex = at;
+        whole.lastIndex = at;
+        if (start.test(key)) {
+          if (separator === '\n' && whole.test(key)) {
+            return 0;
+          }
+          best = 1;
+        }
+      }
+    }
+    return (best === 1 && words.length === 1) || matches(key) ? best : null;
+  }
   const needles = [
     ...words.slice(0, -1).map(word => wordNeedles(word)),
     ending ? wordNeedles(last.slice(0, -1), ending) : wordNeedles(last),
@@ -50,36 +71,23 @@ export function matcher(query: string): Matcher | null {
   return {
     // The first word stays the same while later ones are typed, so its matches can be narrowed.
     needles: needles.find(some => !some.includes('')) ?? [''],
-    matches:
-      each.length === 1
-        ? each[0].test.bind(each[0])
-        : key => each.every(word => word.test(key)),
-    closeness: key => (!start.test(key) ? 2 : whole.test(key) ? 0 : 1),
+    matches,
+    closeness,
   };
 }
 
-/** Items that match, closest first and otherwise in their given order. */
-export function closestFirst<Item extends {key: string}>(
-  matches: readonly Item[],
-  found: Matcher,
-): Item[] {
-  const ranks: Item[][] = [[], [], []];
-  for (const item of matches) {
-    ranks[found.closeness(item.key)].push(item);
-  }
-  return ranks[0].concat(ranks[1], ranks[2]);
-}
-
-/** For a short list. A long one needs a `Searcher`. */
+/** For a short list: the items that match, closest first and otherwise in their given order. A long one needs a `Searcher`. */
 export function search<Item extends {key: string}>(
   items: readonly Item[],
   query: string,
 ): readonly Item[] {
   const found = matcher(query);
-  return found
-    ? closestFirst(
-        items.filter(item => found.matches(item.key)),
-        found,
-      )
-    : items;
+  if (!found) {
+    return items;
+  }
+  const ranks: Item[][] = [[], [], []];
+  for (const item of items.filter(({key}) => found.matches(key))) {
+    ranks[found.closeness(item.key) ?? 2].push(item);
+  }
+  return ranks.flat();
 }

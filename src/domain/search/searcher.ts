@@ -1,106 +1,119 @@
-import {closestFirst, searchKey, type Matcher} from './match';
-import {outline} from './outline';
+import type {Block, Searchable} from './blocks';
+import type {Closeness, Matcher} from './match';
 
-/** What an item of a long list is searched by. Build it once and keep it. */
-export interface Searchable {
-  key: string;
-  outline: string;
+interface Candidate<Item> extends Searchable {
+  item: Item;
 }
 
-export function searchable(...fields: string[]): Searchable {
-  const key = searchKey(...fields);
-  return {key, outline: outline(key)};
-}
-
-/** Items to one `indexOf`. A common letter finds enough in the first block, and the rest are never read. */
-const BLOCK = 256;
-
-interface Block {
-  /** The outlines, end to end. */
-  text: string;
-  /** Where each item's outline ends. */
-  ends: number[];
+export interface Match<Item> {
+  item: Item;
+  closeness: Closeness;
 }
 
 /** Searches one list, keystroke after keystroke. A longer query goes on from where the last one stopped. */
-export class Searcher<Item extends Searchable> {
-  private readonly blocks: Block[] = [];
+export class Searcher<Item> {
   private needles: readonly string[] = [];
-  private blocksRead = 0;
-  /** The items of the blocks read so far that have one of the needles. */
-  private candidates: Item[] = [];
+  /** The items read so far that have one of the needles. */
+  private candidates: Candidate<Item>[] = [];
+  /** Where reading goes on. */
+  private block = 0;
+  private place = 0;
+  /** For each needle, the next place in that block that has it, once known. */
+  private nextPlaces: number[] = [];
 
-  constructor(readonly items: readonly Item[]) {}
+  /** The list is those items of the blocks that `accepts` takes. */
+  constructor(
+    private readonly blocks: readonly Block<Item>[],
+    private readonly accepts: (item: Item) => boolean = () => true,
+  ) {}
 
-  /** The first `limit` items that match, closest first. With no query, the first `limit` items. */
-  find(found: Matcher | null, limit = Infinity): readonly Item[] {
-    if (!found) {
-      return this.items.slice(0, limit);
-    }
-    this.narrowTo(found.needles);
-    const matches: Item[] = [];
-    for (let at = 0; matches.length < limit && this.readUpTo(at); at++) {
-      if (found.matches(this.candidates[at].key)) {
-        matches.push(this.candidates[at]);
+  first(limit: number): Item[] {
+    const first: Item[] = [];
+    for (const {items} of this.blocks) {
+      for (let at = 0; at < items.length && first.length < limit; at++) {
+        if (this.accepts(items[at])) {
+          first.push(items[at]);
+        }
       }
     }
-    return closestFirst(matches, found);
+    return first;
+  }
+
+  /** The first `limit` items that match, in the list's order. */
+  matches(found: Matcher, limit: number): Match<Item>[] {
+    this.narrowTo(found.needles);
+    const matches: Match<Item>[] = [];
+    for (let at = 0; matches.length < limit; at++) {
+      if (at === this.candidates.length && !this.readCandidate()) {
+        break;
+      }
+      const {item, key} = this.candidates[at];
+      const closeness = found.closeness(key);
+      if (closeness !== null) {
+        matches.push({item, closeness});
+      }
+    }
+    return matches;
+  }
+
+  /** The same items, closest first. With no query, the first `limit` items. */
+  find(found: Matcher | null, limit = Infinity): Item[] {
+    if (!found) {
+      return this.first(limit);
+    }
+    const ranks: Item[][] = [[], [], []];
+    for (const {item, closeness} of this.matches(found, limit)) {
+      ranks[closeness].push(item);
+    }
+    return ranks[0].concat(ranks[1], ranks[2]);
   }
 
   private narrowTo(needles: readonly string[]): void {
-    const narrower = needles.every(needle =>
-      this.needles.some(old => needle.includes(old)),
-    );
-    this.candidates = narrower
-      ? this.candidates.filter(item =>
-          needles.some(needle => item.outline.includes(needle)),
-        )
-      : [];
-    this.blocksRead = narrower ? this.blocksRead : 0;
-    this.needles = needles;
-  }
-
-  /** False when the list ends before there is a candidate at this place. */
-  private readUpTo(at: number): boolean {
-    while (
-      at >= this.candidates.length &&
-      this.blocksRead * BLOCK < this.items.length
-    ) {
-      this.readBlock(this.blocksRead++);
+    const narrower = needles.every(needle => this.needles.some(old => needle.includes(old)));
+    if (narrower) {
+      this.candidates = this.candidates.filter(({outline}) =>
+        needles.some(needle => outline.includes(needle)),
+      );
+    } else {
+      this.candidates = [];
+      this.block = 0;
+      this.place = 0;
     }
-    return at < this.candidates.length;
+    this.needles = needles;
+    this.nextPlaces = [];
   }
 
-  private readBlock(index: number): void {
-    const {text, ends} = (this.blocks[index] ??= this.joinBlock(index));
-    const places = new Set<number>();
-    for (const needle of this.needles) {
-      let place = 0;
-      let at = text.indexOf(needle);
-      while (at >= 0 && at < text.length) {
-        while (ends[place] <= at) {
-          place++;
+  /** False when the list has no more. */
+  private readCandidate(): boolean {
+    while (this.block < this.blocks.length) {
+      const block = this.blocks[this.block];
+      const place = this.nextPlaceIn(block);
+      if (place >= block.items.length) {
+        this.block++;
+        this.place = 0;
+        this.nextPlaces = [];
+      } else {
+        this.place = place + 1;
+        const item = block.items[place];
+        if (this.accepts(item)) {
+          const {key, outline} = block.searchableOf(item);
+          this.candidates.push({item, key, outline});
+          return true;
         }
-        places.add(place);
-        at = text.indexOf(needle, ends[place]);
       }
     }
-    for (const place of [...places].sort((a, b) => a - b)) {
-      this.candidates.push(this.items[index * BLOCK + place]);
-    }
+    return false;
   }
 
-  private joinBlock(index: number): Block {
-    const {items} = this;
-    const outlines: string[] = [];
-    const ends: number[] = [];
-    const last = Math.min(items.length, (index + 1) * BLOCK);
-    for (let at = index * BLOCK, end = 0; at < last; at++) {
-      const text = items[at].outline;
-      end += text.length;
-      outlines[outlines.length] = text;
-      ends[ends.length] = end;
+  private nextPlaceIn(block: Block<Item>): number {
+    const {needles, nextPlaces, place} = this;
+    let nearest = Infinity;
+    for (let at = 0; at < needles.length; at++) {
+      if ((nextPlaces[at] ?? -1) < place) {
+        nextPlaces[at] = block.placeWith(needles[at], place);
+      }
+      nearest = Math.min(nearest, nextPlaces[at]);
     }
-    return {text: outlines.join(''), ends};
+    return nearest;
   }
 }

@@ -6,7 +6,8 @@ import {
 } from '../chart/accountSearch';
 import {byId} from '../memo';
 import {matcher} from '../search/match';
-import {Searcher, type Searchable} from '../search/searcher';
+import {Searcher} from '../search/searcher';
+import {blocksOf, joinedSearchable, type Searchable} from '../search/blocks';
 
 export type ListedAccount = AccountMatch & {id: string};
 
@@ -19,6 +20,9 @@ export const findListedAccounts = (
     ...match,
     id: match.account.id,
   }));
+
+/** A search of sub-accounts or phrases stops here; more typing finds the rest. */
+export const MOST_FOUND = 100;
 
 export interface OfAccount {
   accountId: string | null;
@@ -38,22 +42,16 @@ export function finderBy<Item extends OfAccount>(
 ): Finder<Item> {
   return (items, accounts) => {
     const newestFirst = [...items].reverse();
-    const withAccount = (item: Item) => {
-      const {key, outline} = searchableOf(item);
-      const account = byId(accounts).get(item.accountId ?? '');
-      const more = account
-        ? accountSearchable(account)
-        : {key: '', outline: ''};
-      return {item, key: key + more.key, outline: outline + more.outline};
-    };
-    let searcher: Searcher<Searchable & {item: Item}> | undefined;
+    const searcher = new Searcher(
+      blocksOf(newestFirst, item => {
+        const account = byId(accounts).get(item.accountId ?? '');
+        const own = searchableOf(item);
+        return account ? joinedSearchable(own, accountSearchable(account)) : own;
+      }),
+    );
     return query => {
       const found = matcher(query);
-      if (!found) {
-        return newestFirst;
-      }
-      searcher ??= new Searcher(newestFirst.map(withAccount));
-      return searcher.find(found).map(({item}) => item);
+      return found ? searcher.find(found, MOST_FOUND) : newestFirst;
     };
   };
 }

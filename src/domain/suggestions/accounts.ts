@@ -2,6 +2,7 @@ import type {Books} from '../books';
 import type {Day} from '../calendar';
 import {
   findAccount,
+  findSubAccount,
   isProfitAndLoss,
   type Account,
   type Chart,
@@ -15,12 +16,10 @@ import {fitsSide} from '../slips/rules';
 import {
   ACCOUNT_FIELD,
   FIXED_SIDE,
-  SUB_FIELD,
   opposite,
   type Side,
   type SlipType,
 } from '../slips/slip';
-import type {Route} from './habits';
 import type {History} from './history';
 import {phrasesInText} from './phraseIndex';
 
@@ -80,8 +79,15 @@ const accountsOf = (
     .map(id => findAccount(situation.books, id))
     .filter(account => offeredOn(situation, side, account));
 
+export interface Guess {
+  account: Account;
+  /** The everyday word in the description that points to it, if one does. */
+  word?: string;
+}
+
 /** Of a description's character pairs, the share that makes it like earlier ones. */
 const SIMILAR = 0.35;
+const MOST_GUESSES = 8;
 
 /** What a word may suggest here: no income on the debit side, and on a sale or a purchase only how it was paid. */
 function suitsWord(
@@ -113,7 +119,7 @@ function suitsWord(
  * The accounts that the line's description points to, best first. The
  * business's own habits come before the everyday words, wherever it has any.
  */
-export function guessAccounts(situation: Situation, side: Side): Account[] {
+export function guessAccounts(situation: Situation, side: Side): Guess[] {
   const {books, history, type, line, firmPhrases} = situation;
   const text = line.description;
   if (!text.trim()) {
@@ -135,7 +141,7 @@ export function guessAccounts(situation: Situation, side: Side): Account[] {
   const habitual = sure
     ? past.accountIds
     : [...past.accountIds, ...shared.accountIds]
-        .slice(0, 8)
+        .slice(0, MOST_GUESSES)
         .filter(id => best && history.hasSeen(best.word, id));
   const byPhrase = [books.phrases, firmPhrases ?? []]
     .flatMap(phrases => (phrases.length ? phrasesInText(phrases, text) : []))
@@ -151,60 +157,34 @@ export function guessAccounts(situation: Situation, side: Side): Account[] {
     // Of the phrases in 家賃 振込手数料, the last says what was paid for.
     ...byPhrase.reverse().map(({id}) => id),
     ...wordIds,
-    ...own.accountIds,
-    ...shared.accountIds,
-  ]).sort((a, b) => Number(clashes(a)) - Number(clashes(b)));
-}
-
-function byWeight(
-  history: History,
-  idOf: (route: Route) => string | null,
-): string[] {
-  const weights = new Map<string, number>();
-  for (const route of history.routes) {
-    const id = route.uses && idOf(route);
-    if (id) {
-      weights.set(id, (weights.get(id) ?? 0) + route.weight);
-    }
-  }
-  return [...weights].sort((a, b) => b[1] - a[1]).map(([id]) => id);
+    ...own.accountIds.slice(0, MOST_GUESSES),
+    ...shared.accountIds.slice(0, MOST_GUESSES),
+  ]).sort((a, b) => Number(clashes(a)) - Number(clashes(b)))
+.map(account => ({account, word: byWord.find(match => match.account === account)?.word}));
 }
 
 /** By the description, then by use and recency on this side of this type of slip. */
-export function likelyAccounts(situation: Situation, side: Side): Account[] {
+export function likelyAccounts(
+  situation: Situation,
+  side: Side,
+  guesses = guessAccounts(situation, side),
+): Account[] {
   const {history, type, line} = situation;
-  const [own, facing] = [ACCOUNT_FIELD[side], ACCOUNT_FIELD[opposite(side)]];
-  const paired =
-    type === 'transfer' && line[facing]
-      ? byWeight(history, past =>
-          past[facing] === line[facing] ? past[own] : null,
-        )
-      : [];
+  const facingId = line[ACCOUNT_FIELD[opposite(side)]];
+  const paired = type === 'transfer' && facingId ? history.likelyAccountIds(side, facingId) : [];
   return accountsOf(situation, side, [
-    ...guessAccounts(situation, side)
-      .slice(0, 3)
-      .map(account => account.id),
+    ...guesses.slice(0, 3).map(({account}) => account.id),
     ...[
       ...paired,
-      ...byWeight(history, past => (past.type === type ? past[own] : null)),
+      ...history.likelyAccountIds(side, type),
       ...STARTERS[`${type} ${side}`].split(' ').map(defaultAccountId),
-    ].filter(id => id !== line[facing]),
+    ].filter(id => id !== facingId),
   ]);
 }
 
-/** The visible sub-accounts of the account on this side, most used first. */
-export function likelySubAccounts(
-  {books, history, line}: Situation,
-  side: Side,
-): {subs: SubAccount[]; used: number} {
-  const accountId = line[ACCOUNT_FIELD[side]];
-  const all = new Map(
-    books.subAccounts
-      .filter(sub => sub.accountId === accountId && !sub.hidden)
-      .map(sub => [sub.id, sub]),
-  );
-  const used = byWeight(history, past =>
-    past[ACCOUNT_FIELD[side]] === accountId ? past[SUB_FIELD[side]] : null,
-  ).flatMap(id => all.get(id) ?? []);
-  return {subs: [...new Set([...used, ...all.values()])], used: used.length};
-}
+/** The most used of the visible sub-accounts of the account on this side. */
+export const likelySubAccounts = ({books, history, line}: Situation, side: Side): SubAccount[] =>
+  history
+    .likelySubAccountIds(side, line[ACCOUNT_FIELD[side]] ?? '')
+    .flatMap(id => findSubAccount(books, id) ?? [])
+    .filter(sub => !sub.hidden);

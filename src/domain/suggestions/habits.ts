@@ -1,6 +1,6 @@
 import {dayNumberOf, monthNumberOf, yearOf, type Day} from '../calendar';
 import {searchableText} from '../everydayWords/knownReading';
-import type {Searchable} from '../search/searcher';
+import type {Searchable} from '../search/blocks';
 import type {Sides} from '../slips/rules';
 import {
   compareSlips,
@@ -8,17 +8,16 @@ import {
   type SlipLine,
   type SlipType,
 } from '../slips/slip';
+import {compareText} from '../text';
+import type {Weight} from './weights';
 
 const HALF_LIFE_DAYS = 64;
 
 /** One pair of accounts, with their sub-accounts, on one type of slip. */
 export interface Route extends Pick<SlipLine, keyof Sides> {
   type: SlipType;
-  /** Its place in `History.routes`. */
-  index: number;
-  /** Of all its habits together. */
-  weight: number;
-  uses: number;
+  /** Its accounts' and sub-accounts' places in the rankings. */
+  weights: Weight[];
 }
 
 export interface Use {
@@ -46,15 +45,13 @@ function weightOn(day: Day): number {
 export const routeName = (type: SlipType, sides: Sides): string =>
   `${type} ${sides.debitAccountId} ${sides.debitSubId} ${sides.creditAccountId} ${sides.creditSubId}`;
 
-export const newRoute = ({slip, line}: Use, index: number): Route => ({
+export const newRoute = ({slip, line}: Use, weights: Weight[]): Route => ({
   debitAccountId: line.debitAccountId,
   debitSubId: line.debitSubId,
   creditAccountId: line.creditAccountId,
   creditSubId: line.creditSubId,
   type: slip.type,
-  index,
-  weight: 0,
-  uses: 0,
+  weights,
 });
 
 export function newHabit({slip, line}: Use, route: Route): Habit {
@@ -68,7 +65,7 @@ export const latestFirst = (a: Use, b: Use): number =>
   compareSlips(b.slip, a.slip) || b.line.lineNo - a.line.lineNo;
 
 export const likeliestFirst = (a: Habit, b: Habit): number =>
-  b.weight - a.weight || latestFirst(a, b);
+  b.weight - a.weight || latestFirst(a, b) || compareText(a.line.id, b.line.id);
 
 export const latestOf = <Item extends Use>(uses: readonly Item[]): Item =>
   uses.reduce((latest, use) => (latestFirst(use, latest) < 0 ? use : latest));
@@ -76,8 +73,10 @@ export const latestOf = <Item extends Use>(uses: readonly Item[]): Item =>
 function weigh(habit: Habit, {slip}: Use, by: 1 | -1): void {
   const weight = by * weightOn(slip.date);
   habit.weight += weight;
-  habit.route.weight += weight;
-  habit.route.uses += by;
+  for (const total of habit.route.weights) {
+    total.weight += weight;
+    total.uses += by;
+  }
 }
 
 export function addUse(habit: Habit, use: Use): void {

@@ -63,12 +63,9 @@ export function guessNoInvoice(situation: Situation): boolean {
         habit.line.debitAccountId ===
           (line.debitAccountId ?? habit.line.debitAccountId),
     );
-  const sellers =
-    line.debitSubId || line.creditSubId
-      ? history.routes
-          .filter(route => isSameSeller(situation, route))
-          .flatMap(route => history.onRoute(route).filter(isTaxed))
-      : [];
+  const sellers = [line.debitSubId, line.creditSubId]
+    .flatMap(id => history.withSubAccount(id))
+    .filter(habit => isTaxed(habit) && isSameSeller(situation, habit.line));
   const sellerId = (sides: Sides) =>
     sides.debitSubId ??
     (sides.creditAccountId === ACCOUNTS_PAYABLE ? sides.creditSubId : null);

@@ -4,8 +4,10 @@ import {searchablePhrase, type Phrase} from '../phrases';
 import {fold} from '../search/match';
 
 /** A key's first field is the phrase's own text, folded already. */
-const foldedText = (phrase: Phrase): string =>
-  searchablePhrase(phrase).key.split('\n', 2)[1];
+function foldedText(phrase: Phrase): string {
+  const {key} = searchablePhrase(phrase);
+  return key.slice(1, key.indexOf('\n', 1));
+}
 
 export const phraseFinder = memo(
   (phrases: readonly Phrase[]) =>

@@ -6,7 +6,7 @@ import {
   type ReactElement,
 } from 'react';
 import {postingName} from '@/domain/chart/account';
-import type {Finder, OfAccount} from '@/domain/settings/listing';
+import {MOST_FOUND, type Finder, type OfAccount} from '@/domain/settings/listing';
 import {useWords} from '@/i18n/useWords';
 import {useChart} from '@/store/hooks';
 import {SearchList} from './SearchList';
@@ -53,5 +53,5 @@ export function ByAccountList<Item extends OfAccount & {id: string}>({
     ),
     [Row, chart, language, onEdit],
   );
-  return <SearchList {...list} find={find} row={row} />;
+  return <SearchList {...list} most={MOST_FOUND} find={find} row={row} />;
 }

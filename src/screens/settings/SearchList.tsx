@@ -11,6 +11,7 @@ import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {SearchBox} from '@/components/Field';
 import {Column, Fill, ListCard, Row} from '@/components/layout';
+import {Text} from '@/components/Text';
 import {useWords} from '@/i18n/useWords';
 
 interface Props<Item> {
@@ -25,6 +26,8 @@ interface Props<Item> {
   /** Beside the search box. */
   action?: ReactNode;
   pad?: number;
+  /** A search stops at this many. */
+  most?: number;
 }
 
 /** A search box over a card of rows, of which only those in view are drawn. */
@@ -36,6 +39,7 @@ export function SearchList<Item extends {id: string}>({
   onAdd,
   action,
   pad = 12,
+  most,
 }: Props<Item>): ReactElement {
   const {t} = useWords();
   const list = useRef<FlatList<Item>>(null);
@@ -55,6 +59,9 @@ export function SearchList<Item extends {id: string}>({
         )}
         {action}
       </Row>
+      {query.trim() !== '' && items.length === most && (
+<Text size="small" tone="muted">{t('settings.firstMatches', {most})}</Text>
+)}
       <ListCard style={styles.card}>
         <FlatList
           ref={list}
