@@ -64,15 +64,6 @@ export const addPhraseList =
     return added;
   };
 
-export const savePhrases = (
-  accountId: string | null,
-  texts: readonly string[],
-) =>
-  addPhraseList(
-    accountId,
-    texts.map(text => ({text})),
-  );
-
 /** Deletes an account or sub-account that nothing uses. Resolves to the way to undo it. */
 export const deleteFromChart =
   (id: string): Thunk<Promise<() => Promise<unknown>>> =>

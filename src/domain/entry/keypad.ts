@@ -1,5 +1,4 @@
 import {grouped} from '../money';
-import {withTax, type TaxCategory} from '../tax';
 import {parseAmount} from '../typing/amount';
 import {narrow} from '../typing/width';
 
@@ -45,12 +44,3 @@ const regrouped = (typed: string): string =>
     (_all, before: string, digits: string) =>
       before + grouped(digits.replace(/,/g, '').replace(/^0+(?=\d)/, '')),
   );
-
-/** The typed price with tax added, or undefined when it cannot be read. */
-export function taxAdded(
-  typed: string,
-  category: TaxCategory,
-): string | undefined {
-  const {value} = parseAmount(typed);
-  return value ? grouped(withTax(value, category)) : undefined;
-}

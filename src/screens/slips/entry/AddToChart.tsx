@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {AccountDialog} from '@/components/AccountDialog';
 import {useReported} from '@/components/useAttempt';
 import {findAccount, type Account} from '@/domain/chart/account';
@@ -24,23 +24,22 @@ function AddAccount({side, text}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const {accounts} = useGetBooks()();
   const added = useRef<Account>(undefined);
-  const account = useMemo(() => {
-    const fixed = FIXED_SIDE[form.state.draft.type];
-    const role =
-      fixed?.side === side
-        ? (fixed.role as keyof typeof CATEGORY_OF_ROLE)
-        : undefined;
-    const category = role
-      ? CATEGORY_OF_ROLE[role]
-      : side === 'debit'
-        ? 'expense'
-        : 'revenue';
-    return {...newAccount(accounts, category, role), name: text};
-  }, [accounts, form, side, text]);
+  const fixed = FIXED_SIDE[form.state.draft.type];
+  const role =
+    fixed?.side === side
+      ? (fixed.role as keyof typeof CATEGORY_OF_ROLE)
+      : undefined;
+  const [account] = useState(() => ({
+    ...newAccount(accounts, role ? CATEGORY_OF_ROLE[role] : 'expense', role),
+    name: text,
+    reading: form.readings.of(text),
+  }));
   return (
     <AccountDialog
       account={account}
       accounts={accounts}
+      kindSettled={!!role}
+      today={form.state.draft.date}
       onSave={async typed => {
         added.current = findAccount(
           await dispatch(saveAccount(typed)),
@@ -67,10 +66,11 @@ function AddSubAccount({side, text}: Props): null {
   const dispatch = useAppDispatch();
   const reported = useReported();
   useEffect(() => {
-    const sub = newSubAccount(
-      form.situation().line[ACCOUNT_FIELD[side]] ?? '',
-      text,
-    );
+    const accountId = form.situation().line[ACCOUNT_FIELD[side]] ?? '';
+    const sub = {
+      ...newSubAccount(accountId, text),
+      reading: form.readings.of(text),
+    };
     const {adding} = form.state;
     void reported(async () => {
       try {

@@ -1,109 +1,111 @@
-import {useCallback, useMemo, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {ScrollView, View} from 'react-native';
 import {Chip, Chips, ChoiceChips} from '@/components/Chip';
-import {BACKSPACE, Keypad} from '@/components/Keypad';
+import {BACKSPACE, Keypad, type Key} from '@/components/Keypad';
 import {Text} from '@/components/Text';
+import {useToast} from '@/components/Toast';
 import {BAND} from '@/domain/entry/cells';
 import {lineAbove} from '@/domain/entry/edits';
-import {afterBackspace, afterKey, settledAmount} from '@/domain/entry/keypad';
-import {grouped, yen} from '@/domain/money';
 import {taxCategoryOf} from '@/domain/slips/draftCheck';
-import {lastAmount} from '@/domain/suggestions/descriptions';
-import {TAX_CATEGORIES, TAX_RATES, type TaxCategory} from '@/domain/tax';
+import {
+  TAX_RATES,
+  categoriesOn,
+  taxedCategoriesOn,
+  type TaxCategory,
+} from '@/domain/tax';
 import {useWords} from '@/i18n/useWords';
 import {useChart} from '@/store/hooks';
 import {themedStyles} from '@/theme/styles';
+import {
+  addTax,
+  deleteBackwards,
+  takeRest,
+  typeKey,
+} from '../form/amountActions';
 import {useFormPart, useSlipForm} from '../form/context';
-import {useEntryLayout} from '../useEntryLayout';
-import type {SlipForm} from '../form/SlipForm';
-import {addTax, setAmount} from '../form/amountActions';
 import {chooseTax, sameAsAbove} from '../form/lineActions';
+import {useEntryLayout} from '../useEntryLayout';
+import {AmountOffers} from './AmountOffers';
 import {NoInvoiceChip} from './NoInvoiceChip';
 
 const NEXT = 'next';
+const REST = 'rest';
 
-function press(form: SlipForm, line: number, key: string): void {
-  const {text, fresh} = form.state;
-  if (key === NEXT) {
-    form.goOn();
-  } else if (!(key in TAX_RATES)) {
-    form.write(
-      key === BACKSPACE ? afterBackspace(text) : afterKey(text, key, fresh),
-    );
-  } else if (line !== BAND) {
-    addTax(form, line, key as TaxCategory);
-  }
-}
-
-/** The result of a calculation, or the last amount of this description. */
-function Offers({line}: {line: number}): ReactElement | null {
+/** The keys stay in their places for the receipt's total, which has no tax or rest. */
+function Keys({line}: {line: number}): ReactElement {
   const {t} = useWords();
-  const styles = useStyles();
   const form = useSlipForm();
-  const result = useFormPart(({text}) =>
-    /^[\d,]*$/.test(text) || settledAmount(text) === text
-      ? undefined
-      : settledAmount(text),
-  );
-  const description = useFormPart(
-    state => state.draft.lines[line]?.description,
-  );
-  const last = useMemo(
-    () => (description ? lastAmount(form.situation()) : undefined),
-    [form, description],
-  );
-  const taken = useFormPart(state => !!last && state.text === grouped(last));
-  if (result) {
-    return <Text size="title" bold style={styles.result}>{`= ${result}`}</Text>;
-  }
-  return last && !taken ? (
-    <Chips>
-      <Chip
-        icon="history"
-        label={t('entry.lastAmount', {amount: yen(last)})}
-        onPress={() => setAmount(form, line, grouped(last))}
-      />
-    </Chips>
-  ) : null;
-}
-
-export function AmountPad({line}: {line: number}): ReactElement {
-  const {t} = useWords();
-  const styles = useStyles();
-  const layout = useEntryLayout().layout;
-  const form = useSlipForm();
-  const chart = useChart();
-  const category = useFormPart(state =>
-    line === BAND ? undefined : taxCategoryOf(chart, state.draft.lines[line]),
-  );
-  const onKey = useCallback(
-    (key: string) => press(form, line, key),
-    [form, line],
-  );
+  const toast = useToast();
+  const date = useFormPart(state => state.draft.date);
   const rows = useMemo(() => {
-    const tax = (value: TaxCategory) => ({
+    const disabled = line === BAND;
+    const taxKeys = taxedCategoriesOn(date).map((value): Key => ({
       value,
-      label: t('entry.addTax', {rate: TAX_RATES[value]}),
-    });
+      label: t('amounts.addTax', {rate: TAX_RATES[value]}),
+      disabled,
+    }));
+    const moreTaxKeys = taxKeys.splice(2);
     return [
-      ['7', '8', '9', '÷', BACKSPACE],
-      ['4', '5', '6', '×', tax('taxable10')],
-      ['1', '2', '3', '−', tax('reduced8')],
+      ['7', '8', '9', '÷', '%', BACKSPACE],
+      ['4', '5', '6', '×', ...taxKeys],
       [
-        '0',
-        '00',
-        '000',
-        '+',
-        {value: NEXT, label: t('entry.nextLine'), primary: true},
+        '1',
+        '2',
+        '3',
+        '−',
+        '.',
+        {value: REST, label: t('amounts.restKey'), disabled},
+      ],
+      [
+        ...['0', '00', '000', '+'],
+        ...moreTaxKeys,
+        {
+          value: NEXT,
+          label: t(disabled ? 'entry.next' : 'entry.nextLine'),
+          primary: true,
+          wide: moreTaxKeys.length === 0,
+        },
       ],
     ];
-  }, [t]);
-  const above = lineAbove(form.state.draft, line);
-  const taxChips = category && (
+  }, [date, line, t]);
+  const press = useCallback(
+    (key: string) => {
+      if (key === NEXT) {
+        form.goOn();
+      } else if (key === BACKSPACE) {
+        deleteBackwards(form);
+      } else if (key in TAX_RATES) {
+        addTax(form, key as TaxCategory);
+      } else if (key !== REST) {
+        typeKey(form, key);
+      } else if (!takeRest(form, line)) {
+        toast({text: t('amounts.nothingLeft')});
+      }
+    },
+    [form, line, t, toast],
+  );
+  return <Keypad fill rows={rows} onKey={press} />;
+}
+
+function TaxChips({
+  line,
+  hideLabel,
+}: {
+  line: number;
+  hideLabel: boolean;
+}): ReactElement {
+  const {t} = useWords();
+  const form = useSlipForm();
+  const chart = useChart();
+  const date = useFormPart(state => state.draft.date);
+  const category = useFormPart(state =>
+    taxCategoryOf(chart, state.draft.lines[line]),
+  );
+  return (
     <ChoiceChips
       label={t('slip.taxCategory')}
-      hideLabel={layout === 'phone'}
-      options={TAX_CATEGORIES.map(value => ({
+      hideLabel={hideLabel}
+      options={[...new Set([...categoriesOn(date), category])].map(value => ({
         value,
         label: t(`slip.tax.${value}`),
       }))}
@@ -111,31 +113,68 @@ export function AmountPad({line}: {line: number}): ReactElement {
       onChange={taxCategory => chooseTax(form, line, taxCategory)}
     />
   );
+}
+
+/** On a phone, one line that scrolls, with what matters most at its start. */
+function PhoneChips({line}: {line: number}): ReactElement {
+  const {t} = useWords();
+  const form = useSlipForm();
+  // As it was on entering the line, so that the chip does not move when it is tapped.
+  const [marked] = useState(form.state.draft.lines[line].noInvoice);
+  return (
+    <Chips scroll>
+      <AmountOffers />
+      {marked && <NoInvoiceChip line={line} />}
+      {lineAbove(form.state.draft, line) && (
+        <Chip
+          label={t('entry.sameAsAbove')}
+          onPress={() => sameAsAbove(form)}
+        />
+      )}
+      <TaxChips hideLabel line={line} />
+      {!marked && <NoInvoiceChip line={line} />}
+    </Chips>
+  );
+}
+
+function LineTools({line}: {line: number}): ReactElement {
+  const {t} = useWords();
+  const styles = useStyles();
+  const phone = useEntryLayout().layout === 'phone';
+  if (line === BAND) {
+    return (
+      <View style={phone ? styles.hint : styles.side}>
+        <Text size="small" tone="muted">
+          {t('amounts.totalHint')}
+        </Text>
+        {!phone && <AmountOffers />}
+      </View>
+    );
+  }
+  return phone ? (
+    <PhoneChips line={line} />
+  ) : (
+    <ScrollView keyboardShouldPersistTaps="always" style={styles.side}>
+      <TaxChips hideLabel={false} line={line} />
+      <Chips>
+        <NoInvoiceChip line={line} />
+      </Chips>
+      <Chips>
+        <AmountOffers />
+      </Chips>
+    </ScrollView>
+  );
+}
+
+/** For a line's amount, or with `BAND` for the receipt's total. */
+export function AmountPad({line}: {line: number}): ReactElement {
+  const styles = useStyles();
+  const {layout} = useEntryLayout();
   return (
     <View style={[styles.pad, layout !== 'phone' && styles.beside]}>
-      {layout === 'phone' ? (
-        <Chips scroll>
-          <Offers line={line} />
-          {above && (
-            <Chip
-              label={t('entry.sameAsAbove')}
-              onPress={() => sameAsAbove(form)}
-            />
-          )}
-          {taxChips}
-          <NoInvoiceChip line={line} />
-        </Chips>
-      ) : (
-        <View style={styles.side}>
-          {taxChips}
-          <Chips>
-            <NoInvoiceChip line={line} />
-          </Chips>
-          <Offers line={line} />
-        </View>
-      )}
+      <LineTools line={line} />
       <View style={[styles.keys, styles[layout]]}>
-        <Keypad fill rows={rows} onKey={onKey} />
+        <Keys line={line} />
       </View>
     </View>
   );
@@ -150,10 +189,10 @@ const useStyles = themedStyles(() => ({
   },
   beside: {flexDirection: 'row', gap: 16},
   side: {flex: 1, gap: 6, paddingLeft: 4},
-  result: {paddingVertical: 7},
+  hint: {minHeight: 44, justifyContent: 'center'},
   // Held to the bottom at one size, so that no key moves under a finger when a warning appears.
   keys: {alignSelf: 'flex-end'},
-  landscape: {width: 480, height: 188},
+  landscape: {width: 500, height: 188},
   portrait: {width: 500, height: 420, maxHeight: '100%'},
   phone: {width: '100%', height: 252, minHeight: 188, flexShrink: 1},
 }));

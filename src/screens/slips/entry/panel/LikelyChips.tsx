@@ -4,9 +4,8 @@ import {Column} from '@/components/layout';
 import {Text} from '@/components/Text';
 import type {PickItem} from '@/domain/entry/choices';
 import {useWords} from '@/i18n/useWords';
-import {useChart} from '@/store/hooks';
 import {useFormPart, useSlipForm} from '../form/context';
-import {choiceWords, groupName} from './choiceWords';
+import {groupName, itemLabel} from './itemWords';
 
 interface Props {
   chips: readonly PickItem[];
@@ -14,16 +13,15 @@ interface Props {
   compact: boolean;
 }
 
-/** The likely choices, by group. */
+/** The likely items, by group. */
 export const LikelyChips = memo(function Likely({
   chips,
   compact,
 }: Props): ReactElement {
   const words = useWords();
   const form = useSlipForm();
-  const chart = useChart();
   const highlighted = useFormPart(state => chips[state.highlighted]);
-  const groups = [...new Set(chips.map(choice => choice.group))];
+  const groups = [...new Set(chips.map(item => item.group))];
   return (
     <>
       {groups.map(group => (
@@ -39,19 +37,22 @@ export const LikelyChips = memo(function Likely({
           )}
           <Chips scroll={compact}>
             {chips.map(
-              (choice, at) =>
-                choice.group === group && (
+              (item, at) =>
+                item.group === group && (
                   <Chip
                     key={at}
-                    label={choiceWords(words, chart, choice).label}
-                    // Without headings, the icon tells an entry from an account.
-                    icon={
-                      compact && choice.kind === 'wording'
-                        ? 'history'
+                    label={itemLabel(words, item)}
+                    detail={
+                      item.kind === 'account' && item.word
+                        ? words.t('pickLists.matchedWord', {word: item.word})
                         : undefined
                     }
-                    highlighted={choice === highlighted}
-                    onPress={() => form.choose(choice)}
+                    // Without headings, the icon tells an entry from an account.
+                    icon={
+                      compact && item.kind === 'wording' ? 'history' : undefined
+                    }
+                    highlighted={item === highlighted}
+                    onPress={() => form.choose(item)}
                   />
                 ),
             )}

@@ -5,7 +5,7 @@ import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
 import {useFormPart} from '../form/context';
 import {useEntryLayout} from '../useEntryLayout';
-import {ChoiceList} from './ChoiceList';
+import {ItemList} from './ItemList';
 import {LikelyChips} from './LikelyChips';
 
 const NONE: never[] = [];
@@ -32,7 +32,7 @@ export function PickList(): ReactElement {
       <LikelyChips chips={chips} compact={compact} />
       {hint && !listed && (
         <Text size="small" tone="muted" style={styles.hint}>
-          {t(`entry.${hint}`)}
+          {t(`pickLists.${hint}`)}
         </Text>
       )}
     </>
@@ -57,7 +57,7 @@ export function PickList(): ReactElement {
             ? [styles.body, !phone && chips.length > 0 && styles.divided]
             : styles.away
         }>
-        <ChoiceList />
+        <ItemList />
       </View>
     </View>
   );

@@ -10,7 +10,7 @@ import {lineAbove} from '@/domain/entry/edits';
 import {mainAccountId} from '@/domain/suggestions/descriptions';
 import {DESCRIPTION_LIMIT, lengthOf} from '@/domain/text';
 import {useWords} from '@/i18n/useWords';
-import {savePhrases} from '@/store/chart';
+import {addPhraseList} from '@/store/chart';
 import {useAppDispatch, useGetBooks} from '@/store/hooks';
 import {useFormPart, useSlipForm} from '../form/context';
 import {useEntryLayout} from '../useEntryLayout';
@@ -45,9 +45,10 @@ function SavePhrase({line}: {line: number}): ReactElement | null {
   const save = () =>
     reported(async () => {
       const {type, lines} = form.state.draft;
+      const text = lines[line].description;
       await dispatch(
-        savePhrases(mainAccountId(getBooks(), type, lines[line]), [
-          lines[line].description,
+        addPhraseList(mainAccountId(getBooks(), type, lines[line]), [
+          {text, reading: form.readings.of(text)},
         ]),
       );
       toast({text: t('entry.phraseSaved')});
