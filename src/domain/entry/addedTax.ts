@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {grouped} from '../money';
-import type {Draft, DraftLine as Line} from '../slips/draft';
+import type {Draft, DraftLine} from '../slips/draft';
 import {withCells} from '../slips/origins';
 import {taxCategorySchema, withTax, type TaxCategory} from '../tax';
 import {parseBalance} from '../typing/amount';
@@ -14,8 +14,6 @@ export const addedTaxSchema = z.object({
 });
 type AddedTax = z.infer<typeof addedTaxSchema>;
 
-export type DraftLine = Line & {addedTax?: AddedTax};
-
 const addedTaxOf = ({addedTax, amount}: DraftLine): AddedTax | undefined =>
   addedTax?.amount === amount ? addedTax : undefined;
 
@@ -25,7 +23,7 @@ const addedTaxOf = ({addedTax, amount}: DraftLine): AddedTax | undefined =>
  */
 export function withTaxShared(draft: Draft): Draft {
   const prices: Partial<Record<TaxCategory, number>> = {};
-  const lines = draft.lines.map((line: DraftLine) => {
+  const lines = draft.lines.map(line => {
     const added = addedTaxOf(line);
     if (!added) {
       return line.addedTax ? {...line, addedTax: undefined} : line;

@@ -5,7 +5,7 @@ import type {Situation} from '../suggestions/accounts';
 import {lastAmount} from '../suggestions/descriptions';
 import type {TaxCategory} from '../tax';
 import {evaluateAmount, parseAmount, parseBalance} from '../typing/amount';
-import {withTaxAdded, type DraftLine} from './addedTax';
+import {withTaxAdded} from './addedTax';
 import type {PickItem, PickItems} from './choices';
 
 type Action =
@@ -108,7 +108,7 @@ export function withAmountItem(
     return withTaxAdded(draft, at, item.category);
   }
   const amount = grouped(item.amount);
-  const lines: DraftLine[] = draft.lines.slice();
+  const lines = draft.lines.slice();
   if (item.action !== 'takeOff') {
     lines[at] = {...lines[at], amount, addedTax: undefined};
     return {...draft, lines};

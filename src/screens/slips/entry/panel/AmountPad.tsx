@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {useCallback, useMemo, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Chip, Chips, ChoiceChips} from '@/components/Chip';
 import {BACKSPACE, Keypad, type Key} from '@/components/Keypad';
@@ -119,12 +119,10 @@ function TaxChips({
 function PhoneChips({line}: {line: number}): ReactElement {
   const {t} = useWords();
   const form = useSlipForm();
-  // As it was on entering the line, so that the chip does not move when it is tapped.
-  const [marked] = useState(form.state.draft.lines[line].noInvoice);
   return (
     <Chips scroll>
       <AmountOffers />
-      {marked && <NoInvoiceChip line={line} />}
+      <NoInvoiceChip line={line} />
       {lineAbove(form.state.draft, line) && (
         <Chip
           label={t('entry.sameAsAbove')}
@@ -132,7 +130,6 @@ function PhoneChips({line}: {line: number}): ReactElement {
         />
       )}
       <TaxChips hideLabel line={line} />
-      {!marked && <NoInvoiceChip line={line} />}
     </Chips>
   );
 }
