@@ -2,9 +2,6 @@ export const en = {
   business: 'Business',
   businessDetail: '{{type}} · fiscal year starts in {{month}}',
   fiscalStartHint: 'This can be changed until the first slip is saved.',
-  openingBalance: 'Opening balance',
-  openingHint:
-    'What you held before your first slip. A change here moves every balance in the books.',
   pickLists: 'Pick-lists',
   accounts: 'Accounts',
   account: 'Account',
@@ -69,9 +66,6 @@ export const ja: typeof en = {
   business: '事業者',
   businessDetail: '{{type}} · 期首 {{month}}',
   fiscalStartHint: '最初の伝票を保存するまでは変更できます。',
-  openingBalance: '開始残高',
-  openingHint:
-    '最初の伝票より前の残高です。変更すると、帳簿の残高がすべて変わります。',
   pickLists: '入力の候補',
   accounts: '勘定科目',
   account: '勘定科目',

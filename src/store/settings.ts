@@ -2,7 +2,7 @@ import type {OpeningBalance} from '@/domain/business';
 import {without} from '@/domain/memo';
 import type {Phrase} from '@/domain/phrases';
 import {changeBusiness, type BusinessDetails} from '@/domain/settings/business';
-import {putOpeningBalance} from '@/domain/settings/openingBalances';
+import {withOpeningBalance} from '@/domain/settings/openingBalances';
 import {putPhrase, reinstatePhrase} from '@/domain/settings/phraseEditing';
 import {addPhraseList} from './chart';
 import {edit} from './edit';
@@ -16,7 +16,7 @@ export const saveOpeningBalance = (
   typed: string,
 ) =>
   edit(books => ({
-    openingBalances: putOpeningBalance(books.openingBalances, place, typed),
+    openingBalances: withOpeningBalance(books, place, typed),
   }));
 
 export const savePhrase = (phrase: Phrase) =>

@@ -43,13 +43,15 @@ function startsOf(steps: readonly (readonly string[])[]): string[] {
   let starts = [''];
   for (const step of steps) {
     const next = [...new Set(step.map(outline))];
-    const enough =
-      starts.length * next.length > MOST_NEEDLES ||
-      starts.every(start => start.length >= LONG_ENOUGH);
-    if (next.length > 1 && enough) {
+    if (next.length > 1 && starts.every(start => start.length >= LONG_ENOUGH)) {
       break;
     }
-    starts = starts.flatMap(start => next.map(each => start + each));
+    const extended = (ends: string[]) => starts.flatMap(start => ends.map(end => start + end));
+    if (starts.length * next.length > MOST_NEEDLES) {
+      const initials = [...new Set(next.map(each => each.slice(0, 1)))];
+      return starts.length * initials.length > MOST_NEEDLES ? starts : extended(initials);
+    }
+    starts = extended(next);
   }
   return starts;
 }
