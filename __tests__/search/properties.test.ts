@@ -72,8 +72,11 @@ test('a long list gives, keystroke after keystroke, what a plain filter gives', 
 
 test('sorted blocks stay in order through additions and removals, and those handed out stay as they were', () => {
   const list = new SortedBlocks((a, b) => a.rank - b.rank);
-  const ranksIn = blocks => blocks.flatMap(block => block.items.map(item => item.rank));
-  const items = Array.from({length: 1000}, (_, at) => ({rank: (at * 389) % 1000}));
+  const ranksIn = blocks =>
+    blocks.flatMap(block => block.items.map(item => item.rank));
+  const items = Array.from({length: 1000}, (_, at) => ({
+    rank: (at * 389) % 1000,
+  }));
   items.forEach(item => list.add(item));
   const before = list.blocks();
   const isKept = ({rank}) => rank > 600 && rank % 2 === 0;

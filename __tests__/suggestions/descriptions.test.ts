@@ -35,7 +35,10 @@ const after = (fields, type = 'payment') =>
 const texts = situation =>
   Object.fromEntries(
     Object.entries(descriptionLists(situation))
-      .map(([name, list]) => [name, list.first(99).map(each => each.text ?? textOf(each))])
+      .map(([name, list]) => [
+        name,
+        list.first(99).map(each => each.text ?? textOf(each)),
+      ])
       .filter(([, list]) => list.length),
   );
 
@@ -51,13 +54,18 @@ test('an account brings its phrases and its past lines, the likeliest first', ()
 });
 
 test("with no account, this type's lines come first, then expenses paid another way", () => {
-  expect(texts(after())).toMatchObject({past: ['電車代', '電池', 'タクシー代'], shared: ['新幹線']});
+  expect(texts(after())).toMatchObject({
+    past: ['電車代', '電池', 'タクシー代'],
+    shared: ['新幹線'],
+  });
   expect(texts(after({}, 'receipt')).past).toEqual(['回収']);
 });
 
 test('a passbook offers its bank’s lines of every type, then expenses paid otherwise', () => {
   const deposit = slip('payment', '2026-12-08', [line(121, 111, 9000, '預入')]);
-  const situation = situationAfter([...PAST(), deposit], 'transfer', {creditAccountId: account(121)});
+  const situation = situationAfter([...PAST(), deposit], 'transfer', {
+    creditAccountId: account(121),
+  });
   expect(texts({...situation, bankId: account(121)})).toEqual({
     past: ['預入', '新幹線'],
     shared: ['電車代', '電池', 'タクシー代'],
@@ -65,12 +73,19 @@ test('a passbook offers its bank’s lines of every type, then expenses paid oth
 });
 
 test('the firm’s phrases are listed apart, without those of accounts that the chart lacks', () => {
-  const firmPhrases = [[726, '出張日当'], [728, '工具'], [999, '不明'], [null, '要確認']].map(([code, text]) => ({
+  const firmPhrases = [
+    [726, '出張日当'],
+    [728, '工具'],
+    [999, '不明'],
+    [null, '要確認'],
+  ].map(([code, text]) => ({
     id: newId(),
     accountId: code && account(code),
     text,
   }));
-  expect(texts({...after({debitAccountId: account(726)}), firmPhrases})).toMatchObject({
+  expect(
+    texts({...after({debitAccountId: account(726)}), firmPhrases}),
+  ).toMatchObject({
     firmPhrases: ['出張日当', '要確認'],
     otherFirmPhrases: ['工具'],
   });

@@ -44,13 +44,16 @@ function changed(months, step, number) {
   return {...months, ...withSlips({summaries: {}, months}, change ?? {})};
 }
 
-const habitsIn = (history, name) => history.likeliest(name).flatMap(block => block.items);
+const habitsIn = (history, name) =>
+  history.likeliest(name).flatMap(block => block.items);
 
 const knowledgeOf = history => ({
   habits: ['payment', 'transfer', account(726)].map(name =>
     habitsIn(history, name).map(habit => [habit.line, habit.weight]),
   ),
-  accounts: ['payment', 'transfer'].map(type => history.likelyAccountIds('debit', type).sort()),
+  accounts: ['payment', 'transfer'].map(type =>
+    history.likelyAccountIds('debit', type).sort(),
+  ),
   guesses: TEXTS.map(text => history.guess(text, 'debit', () => true)),
 });
 
@@ -82,10 +85,9 @@ test('the latest slips are learned first, and it says when none is left', () => 
   );
   const history = new History();
   expect(history.follow(seed, 2)).toBe(false);
-  expect(habitsIn(history, 'payment').map(habit => habit.line.description)).toEqual([
-    '2026-12-02',
-    '2026-12-01',
-  ]);
+  expect(
+    habitsIn(history, 'payment').map(habit => habit.line.description),
+  ).toEqual(['2026-12-02', '2026-12-01']);
   expect(history.follow(seed, 1)).toBe(true);
 });
 

@@ -20,7 +20,8 @@ export function situationAfter(slips, type, fields = {}, documents = {}) {
   };
 }
 
-export const codesOf = accounts => accounts.map(each => Number((each.account ?? each).code));
+export const codesOf = accounts =>
+  accounts.map(each => Number((each.account ?? each).code));
 
 export function hiding(situation, id) {
   const hidden = {...findAccount(situation.books, id), hidden: true};

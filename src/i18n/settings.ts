@@ -11,7 +11,8 @@ export const en = {
   hidden: 'Hidden',
   hide: 'Hide {{name}}',
   show: 'Show {{name}}',
-  firstMatches: 'These are the first {{most}} matches. Type more to find others.',
+  firstMatches:
+    'These are the first {{most}} matches. Type more to find others.',
   noMatch: 'Nothing matches. Try fewer letters.',
   subAccounts: 'Sub-accounts',
   searchSubAccounts: 'Search sub-accounts',
@@ -75,7 +76,8 @@ export const ja: typeof en = {
   hidden: '非表示',
   hide: '「{{name}}」を非表示にする',
   show: '「{{name}}」を表示する',
-  firstMatches: '最初の{{most}}件を表示しています。続けて入力すると絞り込めます。',
+  firstMatches:
+    '最初の{{most}}件を表示しています。続けて入力すると絞り込めます。',
   noMatch: '見つかりません。短い言葉でお試しください。',
   subAccounts: '補助科目',
   searchSubAccounts: '補助科目を検索',

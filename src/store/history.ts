@@ -1,9 +1,4 @@
-import {
-  NO_SLIPS,
-  prepareLookup,
-  recent,
-  storedMonths,
-} from '@/domain/books';
+import {NO_SLIPS, prepareLookup, recent, storedMonths} from '@/domain/books';
 import type {Steps} from '@/domain/copying/steps';
 import {prepareLists, preparePastLines} from '@/domain/entry/preparing';
 import {memo} from '@/domain/memo';

@@ -2,7 +2,12 @@ import {everydayWords, type EverydayWord} from '../everydayWords/dictionary';
 import {searchableText} from '../everydayWords/knownReading';
 import {accountsInText, accountsOfWord} from '../everydayWords/wordAccounts';
 import {memo, once} from '../memo';
-import {blocksOf, joinedSearchable, searchable, type Searchable} from '../search/blocks';
+import {
+  blocksOf,
+  joinedSearchable,
+  searchable,
+  type Searchable,
+} from '../search/blocks';
 import {matcher, type Matcher} from '../search/match';
 import {withShortCode} from '../search/shortCodes';
 import {Searcher} from '../search/searcher';
@@ -25,9 +30,13 @@ export const accountSearchable = memo((account: Names): Searchable => {
 export const accountKey = (account: Names): string =>
   accountSearchable(account).key;
 
-export const accountBlocks = memo((accounts: readonly Account[]) => blocksOf(accounts, accountSearchable));
+export const accountBlocks = memo((accounts: readonly Account[]) =>
+  blocksOf(accounts, accountSearchable),
+);
 
-export const searchableSub = memo((sub: SubAccount) => searchableText(sub.name, sub));
+export const searchableSub = memo((sub: SubAccount) =>
+  searchableText(sub.name, sub),
+);
 
 const searchableWord = memo(({word, reading}: EverydayWord) =>
   reading ? searchable(word, reading) : searchable(word),
@@ -64,7 +73,10 @@ export class AccountFinder {
     likely: readonly Account[] = [],
     private readonly offered: (account: Account) => boolean = () => true,
   ) {
-    this.byName = new Searcher([...blocksOf(likely, accountSearchable), ...accountBlocks(accounts)], offered);
+    this.byName = new Searcher(
+      [...blocksOf(likely, accountSearchable), ...accountBlocks(accounts)],
+      offered,
+    );
   }
 
   /** Of those that match by name, it takes the first `limit`. */
@@ -72,34 +84,56 @@ export class AccountFinder {
     const {accounts} = this;
     const ranks: AccountMatch[][] = [[], [], [], [], [], [], []];
     const named = new Set<Account>();
-    const coded = withShortCode(accounts, query).map(item => ({item, closeness: 0}));
-    for (const {item: account, closeness} of [...coded, ...this.byName.matches(found, limit)]) {
+    const coded = withShortCode(accounts, query).map(item => ({
+      item,
+      closeness: 0,
+    }));
+    for (const {item: account, closeness} of [
+      ...coded,
+      ...this.byName.matches(found, limit),
+    ]) {
       named.add(account);
       ranks[RANKS.name[closeness]].push({account, by: 'name'});
     }
     const add = (rank: number, match: AccountMatch) =>
-      ranks[rank].push(named.has(match.account) ? {account: match.account, by: 'name'} : match);
+      ranks[rank].push(
+        named.has(match.account) ? {account: match.account, by: 'name'} : match,
+      );
     this.byWord ??= new Searcher(wordBlocks());
     for (const {item, closeness} of this.byWord.matches(found, MOST_WORDS)) {
       for (const account of accountsOfWord(accounts, item)) {
-        add(RANKS.word[closeness], {account, word: item.word, by: closeness ? 'part' : 'word'});
+        add(RANKS.word[closeness], {
+          account,
+          word: item.word,
+          by: closeness ? 'part' : 'word',
+        });
       }
     }
     for (const {account, word} of accountsInText(accounts, query)) {
       add(RANKS.within, {account, word, by: 'within'});
     }
     const seen = new Set<Account>();
-    return ranks.flat().filter(({account}) => !seen.has(account) && seen.add(account) && this.offered(account));
+    return ranks
+      .flat()
+      .filter(
+        ({account}) =>
+          !seen.has(account) && seen.add(account) && this.offered(account),
+      );
   }
 }
 
 /** Every account that matches, closest first. An empty query finds them all. */
-export function findAccounts(accounts: readonly Account[], query: string): AccountMatch[] {
+export function findAccounts(
+  accounts: readonly Account[],
+  query: string,
+): AccountMatch[] {
   const found = matcher(query);
   return found
     ? new AccountFinder(accounts).find(query, found, Infinity)
     : accounts.map(account => ({account, by: 'name'}));
 }
 
-export const searchAccounts = (accounts: readonly Account[], query: string): Account[] =>
-  findAccounts(accounts, query).map(({account}) => account);
+export const searchAccounts = (
+  accounts: readonly Account[],
+  query: string,
+): Account[] => findAccounts(accounts, query).map(({account}) => account);

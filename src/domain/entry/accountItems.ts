@@ -4,16 +4,30 @@ import {defaultAccountId} from '../chart/defaultChart';
 import {memo} from '../memo';
 import {matcher} from '../search/match';
 import {ACCOUNT_FIELD, FIXED_SIDE, freeSides, type Side} from '../slips/slip';
-import {guessAccounts, likelyAccounts, offeredOn, type Guess, type Situation} from '../suggestions/accounts';
+import {
+  guessAccounts,
+  likelyAccounts,
+  offeredOn,
+  type Guess,
+  type Situation,
+} from '../suggestions/accounts';
 import {tidy} from '../text';
-import {CHIPS, LISTED, type Chooser, type PickItem, type PickItems} from './choices';
+import {
+  CHIPS,
+  LISTED,
+  type Chooser,
+  type PickItem,
+  type PickItems,
+} from './choices';
 import {WordingLists} from './wordingChoices';
 
 /** Opening and closing inventory have the lowest codes among the expenses, and are used once a year. */
 const YEAR_END = ['611', '613'].map(defaultAccountId);
 const isYearEnd = (account: Account): boolean => YEAR_END.includes(account.id);
 
-const wholeLists = memo((_accounts: readonly Account[]) => new Map<string, PickItem[]>());
+const wholeLists = memo(
+  (_accounts: readonly Account[]) => new Map<string, PickItem[]>(),
+);
 
 /** Every account that may stand here, by category. It is the same for each line, so it is kept. */
 function wholeList(situation: Situation, side: Side): PickItem[] {
@@ -21,14 +35,27 @@ function wholeList(situation: Situation, side: Side): PickItem[] {
   const known = wholeLists(books.accounts);
   const name = FIXED_SIDE[type]?.side === side ? type : side;
   if (!known.has(name)) {
-    const offered = books.accounts.filter(account => offeredOn(situation, side, account));
-    const listed = [...offered.filter(account => !isYearEnd(account)), ...offered.filter(isYearEnd)];
-    const categories = new Set([side === 'debit' ? 'expense' : 'revenue', ...CATEGORIES] as const);
+    const offered = books.accounts.filter(account =>
+      offeredOn(situation, side, account),
+    );
+    const listed = [
+      ...offered.filter(account => !isYearEnd(account)),
+      ...offered.filter(isYearEnd),
+    ];
+    const categories = new Set([
+      side === 'debit' ? 'expense' : 'revenue',
+      ...CATEGORIES,
+    ] as const);
     known.set(name, [
       ...[...categories].flatMap(group =>
         listed
           .filter(account => account.category === group)
-          .map((account): PickItem => ({kind: 'account', side, account, group})),
+          .map((account): PickItem => ({
+            kind: 'account',
+            side,
+            account,
+            group,
+          })),
       ),
       {kind: 'newAccount', side, text: '', group: 'add'},
     ]);
@@ -44,22 +71,37 @@ export const guessedItem = (side: Side, guess: Guess): PickItem => ({
 });
 
 /** On a line with no description yet, the same box finds whole entries too. */
-export function accountChooser(situation: Situation, side: Side, inBand: boolean): Chooser {
+export function accountChooser(
+  situation: Situation,
+  side: Side,
+  inBand: boolean,
+): Chooser {
   const {books, line, type, bankId} = situation;
   const empty = !line[ACCOUNT_FIELD[side]];
-  const blank = !inBand && empty && !line.description && (!!bankId || side === freeSides(type)[0]);
+  const blank =
+    !inBand &&
+    empty &&
+    !line.description &&
+    (!!bankId || side === freeSides(type)[0]);
   const wordings = blank ? new WordingLists(situation) : undefined;
   const guesses = guessAccounts(situation, side);
   const likely = likelyAccounts(situation, side, guesses);
-  const finder = new AccountFinder(books.accounts, likely, account => offeredOn(situation, side, account));
+  const finder = new AccountFinder(books.accounts, likely, account =>
+    offeredOn(situation, side, account),
+  );
 
   function unsearched(): PickItems {
     const guessed = empty && guesses.length > 0;
-    const accounts = likely.slice(0, CHIPS).map((account): PickItem =>
-      guessed
-        ? guessedItem(side, guesses.find(guess => guess.account === account) ?? {account})
-        : {kind: 'account', side, account, group: 'likely'},
-    );
+    const accounts = likely
+      .slice(0, CHIPS)
+      .map((account): PickItem =>
+        guessed
+          ? guessedItem(
+              side,
+              guesses.find(guess => guess.account === account) ?? {account},
+            )
+          : {kind: 'account', side, account, group: 'likely'},
+      );
     return {
       chips: [...(wordings?.usual() ?? []), ...accounts],
       list: wholeList(situation, side),
@@ -94,13 +136,16 @@ export function accountChooser(situation: Situation, side: Side, inBand: boolean
         'otherPhrases',
       ]) ?? [];
     // An entry brings its description too, so it goes before a mere part of an everyday word.
-    const leads = ({by}: AccountMatch) => !entries.length || by === 'name' || by === 'word';
+    const leads = ({by}: AccountMatch) =>
+      !entries.length || by === 'name' || by === 'word';
     const list: PickItem[] = [
       ...entries.filter(({group}) => group === 'shortCode'),
       ...matches.filter(leads).map(itemOf),
       ...entries.filter(({group}) => group !== 'shortCode'),
       ...matches.filter(match => !leads(match)).map(itemOf),
-      ...(wordings ? [{kind: 'asDescription', text, group: 'add'} as const] : []),
+      ...(wordings
+        ? [{kind: 'asDescription', text, group: 'add'} as const]
+        : []),
       {kind: 'newAccount', side, text, group: 'add'},
     ];
     return {chips: [], list, preferred: 0};

@@ -10,8 +10,19 @@ import {subChooser} from './subAccountItems';
 import {WordingLists, type ListName} from './wordingChoices';
 
 const GUESSES_SHOWN = 3;
-const FITTING: ListName[] = ['firmPhrases', 'accountPhrases', 'generalPhrases', 'past', 'shared'];
-const ALL: ListName[] = [...FITTING, 'otherFirmPhrases', 'otherPast', 'otherPhrases'];
+const FITTING: ListName[] = [
+  'firmPhrases',
+  'accountPhrases',
+  'generalPhrases',
+  'past',
+  'shared',
+];
+const ALL: ListName[] = [
+  ...FITTING,
+  'otherFirmPhrases',
+  'otherPast',
+  'otherPhrases',
+];
 
 /** Only a short code is preferred, so Enter keeps the typed text even when a phrase matches it. */
 function descriptionChooser(situation: Situation): Chooser {
@@ -22,7 +33,9 @@ function descriptionChooser(situation: Situation): Chooser {
     const searching = !!tidy(typed) && typed !== line.description;
     const written = {...situation, line: {...line, description: typed}};
     const guessed = open
-      ? guessAccounts(written, open).slice(0, GUESSES_SHOWN).map(guess => guessedItem(open, guess))
+      ? guessAccounts(written, open)
+          .slice(0, GUESSES_SHOWN)
+          .map(guess => guessedItem(open, guess))
       : [];
     const chips = searching || guessed.length ? guessed : wordings.usual();
     const list = searching

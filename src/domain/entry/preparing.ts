@@ -33,7 +33,9 @@ export function* prepareLists({accounts, subAccounts, phrases}: Books): Steps {
   }
   const phraseBlocks = sortedPhrases(phrases)(accounts);
   yield;
-  yield* prepareBlocks(phraseBlocks('general', 'expenses', 'others', 'unusable'));
+  yield* prepareBlocks(
+    phraseBlocks('general', 'expenses', 'others', 'unusable'),
+  );
   phraseFinder(phrases);
   yield;
   withShortCode(phrases, '');

@@ -2,8 +2,16 @@ import type {Phrase} from '../phrases';
 import type {Matcher} from '../search/match';
 import {withShortCode} from '../search/shortCodes';
 import type {Situation} from '../suggestions/accounts';
-import {descriptionLists, type DescriptionLists} from '../suggestions/descriptionLists';
-import {accountIdOf, isCurrent, textOf, type Wording} from '../suggestions/descriptions';
+import {
+  descriptionLists,
+  type DescriptionLists,
+} from '../suggestions/descriptionLists';
+import {
+  accountIdOf,
+  isCurrent,
+  textOf,
+  type Wording,
+} from '../suggestions/descriptions';
 import type {Habit} from '../suggestions/habits';
 import {CHIPS, LISTED, type PickItem, type Group} from './choices';
 
@@ -43,9 +51,16 @@ export class WordingLists {
   }
 
   /** What matches in each of these lists, after any phrase whose short code was typed. */
-  find(typed: string, found: Matcher | null, order: readonly ListName[]): PickItem[] {
+  find(
+    typed: string,
+    found: Matcher | null,
+    order: readonly ListName[],
+  ): PickItem[] {
     const lists: [Group, readonly (Phrase | Habit)[]][] = [
-      ['shortCode', typed ? withShortCode(this.situation.books.phrases, typed) : []],
+      [
+        'shortCode',
+        typed ? withShortCode(this.situation.books.phrases, typed) : [],
+      ],
     ];
     // Lists that show under one heading share its rows.
     const counts: Partial<Record<Group, number>> = {};
@@ -67,7 +82,10 @@ export class WordingLists {
     const items: PickItem[] = [];
     for (const [group, offers] of lists) {
       for (const offer of offers) {
-        const wording: Wording = 'line' in offer ? {line: offer.line, type: offer.type} : {phrase: offer};
+        const wording: Wording =
+          'line' in offer
+            ? {line: offer.line, type: offer.type}
+            : {phrase: offer};
         const name = `${accountIdOf(books, wording)}${textOf(wording)}`;
         if (!seen.has(name) && isCurrent(books, wording)) {
           seen.add(name);

@@ -52,7 +52,10 @@ export function accountsInText(
   text: string,
   allowed: (account: Account) => boolean = () => true,
 ): WordMatch[] {
-  const scores = new Map<Account, {word: string; best: number; total: number}>();
+  const scores = new Map<
+    Account,
+    {word: string; best: number; total: number}
+  >();
   const counted = new Set<WordGroup>();
   wordsInText(text).forEach((found, place) => {
     const {word, group} = found;

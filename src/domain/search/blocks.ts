@@ -67,6 +67,10 @@ export function blocksOf<Item>(
 ): Block<Item>[] {
   return Array.from(
     {length: Math.ceil(items.length / BLOCK_SIZE)},
-    (_, at) => new Block(items.slice(at * BLOCK_SIZE, (at + 1) * BLOCK_SIZE), searchableOf),
+    (_, at) =>
+      new Block(
+        items.slice(at * BLOCK_SIZE, (at + 1) * BLOCK_SIZE),
+        searchableOf,
+      ),
   );
 }

@@ -51,7 +51,11 @@ export function matcher(query: string): Matcher | null {
   function closeness(key: string): Closeness | null {
     let best: Closeness = 2;
     for (const separator of '\n ') {
-      for (let at = key.indexOf(separator) + 1; at > 0 && at < key.length; at = key.indexOf(separator, at) + 1) {
+      for (
+        let at = key.indexOf(separator) + 1;
+        at > 0 && at < key.length;
+        at = key.indexOf(separator, at) + 1
+      ) {
         start.lastIndex = at;
         whole.lastIndex = at;
         if (start.test(key)) {

@@ -46,10 +46,13 @@ function startsOf(steps: readonly (readonly string[])[]): string[] {
     if (next.length > 1 && starts.every(start => start.length >= LONG_ENOUGH)) {
       break;
     }
-    const extended = (ends: string[]) => starts.flatMap(start => ends.map(end => start + end));
+    const extended = (ends: string[]) =>
+      starts.flatMap(start => ends.map(end => start + end));
     if (starts.length * next.length > MOST_NEEDLES) {
       const initials = [...new Set(next.map(each => each.slice(0, 1)))];
-      return starts.length * initials.length > MOST_NEEDLES ? starts : extended(initials);
+      return starts.length * initials.length > MOST_NEEDLES
+        ? starts
+        : extended(initials);
     }
     starts = extended(next);
   }

@@ -69,7 +69,9 @@ export class Searcher<Item> {
   }
 
   private narrowTo(needles: readonly string[]): void {
-    const narrower = needles.every(needle => this.needles.some(old => needle.includes(old)));
+    const narrower = needles.every(needle =>
+      this.needles.some(old => needle.includes(old)),
+    );
     if (narrower) {
       this.candidates = this.candidates.filter(({outline}) =>
         needles.some(needle => outline.includes(needle)),

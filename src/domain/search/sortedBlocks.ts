@@ -28,7 +28,9 @@ export class SortedBlocks<Item extends Searchable> {
   blocks(most = Infinity): Block<Item>[] {
     const blocks: Block<Item>[] = [];
     for (let at = 0, count = 0; at < this.runs.length && count < most; at++) {
-      blocks.push((this.made[at] ??= new Block(this.runs[at].slice(), item => item)));
+      blocks.push(
+        (this.made[at] ??= new Block(this.runs[at].slice(), item => item)),
+      );
       count += this.runs[at].length;
     }
     return blocks;
@@ -39,7 +41,11 @@ export class SortedBlocks<Item extends Searchable> {
     const run = (this.runs[at] ??= []);
     // Earlier months are learned later, and so mostly go at the end.
     if (run.length && this.compare(run[run.length - 1], item) > 0) {
-      run.splice(firstWhere(run.length, place => this.compare(run[place], item) > 0), 0, item);
+      run.splice(
+        firstWhere(run.length, place => this.compare(run[place], item) > 0),
+        0,
+        item,
+      );
     } else {
       run.push(item);
     }
@@ -64,6 +70,9 @@ export class SortedBlocks<Item extends Searchable> {
   /** The last run takes whatever comes after all the others. */
   private runOf(item: Item): number {
     const {runs, compare} = this;
-    return firstWhere(runs.length - 1, at => compare(runs[at][runs[at].length - 1], item) >= 0);
+    return firstWhere(
+      runs.length - 1,
+      at => compare(runs[at][runs[at].length - 1], item) >= 0,
+    );
   }
 }

@@ -46,7 +46,9 @@ export function finderBy<Item extends OfAccount>(
       blocksOf(newestFirst, item => {
         const account = byId(accounts).get(item.accountId ?? '');
         const own = searchableOf(item);
-        return account ? joinedSearchable(own, accountSearchable(account)) : own;
+        return account
+          ? joinedSearchable(own, accountSearchable(account))
+          : own;
       }),
     );
     return query => {

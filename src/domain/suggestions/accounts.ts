@@ -159,8 +159,12 @@ export function guessAccounts(situation: Situation, side: Side): Guess[] {
     ...wordIds,
     ...own.accountIds.slice(0, MOST_GUESSES),
     ...shared.accountIds.slice(0, MOST_GUESSES),
-  ]).sort((a, b) => Number(clashes(a)) - Number(clashes(b)))
-.map(account => ({account, word: byWord.find(match => match.account === account)?.word}));
+  ])
+    .sort((a, b) => Number(clashes(a)) - Number(clashes(b)))
+    .map(account => ({
+      account,
+      word: byWord.find(match => match.account === account)?.word,
+    }));
 }
 
 /** By the description, then by use and recency on this side of this type of slip. */
@@ -171,7 +175,10 @@ export function likelyAccounts(
 ): Account[] {
   const {history, type, line} = situation;
   const facingId = line[ACCOUNT_FIELD[opposite(side)]];
-  const paired = type === 'transfer' && facingId ? history.likelyAccountIds(side, facingId) : [];
+  const paired =
+    type === 'transfer' && facingId
+      ? history.likelyAccountIds(side, facingId)
+      : [];
   return accountsOf(situation, side, [
     ...guesses.slice(0, 3).map(({account}) => account.id),
     ...[
@@ -183,7 +190,10 @@ export function likelyAccounts(
 }
 
 /** The most used of the visible sub-accounts of the account on this side. */
-export const likelySubAccounts = ({books, history, line}: Situation, side: Side): SubAccount[] =>
+export const likelySubAccounts = (
+  {books, history, line}: Situation,
+  side: Side,
+): SubAccount[] =>
   history
     .likelySubAccountIds(side, line[ACCOUNT_FIELD[side]] ?? '')
     .flatMap(id => findSubAccount(books, id) ?? [])

@@ -36,7 +36,11 @@ export const sortedPhrases = memo((phrases: readonly Phrase[]) =>
       const account = known.get(phrase.accountId ?? '');
       if (account && !account.hidden) {
         addTo(lists, account.id, phrase);
-        addTo(lists, account.category === 'expense' ? 'expenses' : 'others', phrase);
+        addTo(
+          lists,
+          account.category === 'expense' ? 'expenses' : 'others',
+          phrase,
+        );
       } else {
         addTo(lists, phrase.accountId ? 'unusable' : 'general', phrase);
       }
@@ -48,24 +52,37 @@ export const sortedPhrases = memo((phrases: readonly Phrase[]) =>
 );
 
 /** The account that the offers must agree with, once there is one. On a passbook slip a guessed one may still change. */
-function settledAccountId({books, type, line, bankId}: Situation): string | null {
+function settledAccountId({
+  books,
+  type,
+  line,
+  bankId,
+}: Situation): string | null {
   if (!bankId) {
     return mainAccountId(books, type, line);
   }
-  const field = line.debitAccountId === bankId ? 'creditAccountId' : 'debitAccountId';
+  const field =
+    line.debitAccountId === bankId ? 'creditAccountId' : 'debitAccountId';
   return isChosen(line, field) ? line[field] : null;
 }
 
-function pastLists({books, history, type, line, bankId}: Situation, main: string | null) {
+function pastLists(
+  {books, history, type, line, bankId}: Situation,
+  main: string | null,
+) {
   const ofType = history.likeliest(type, MOST_PAST);
-  const anchor = main ?? bankId ?? (type === 'transfer' ? line.creditAccountId : null);
+  const anchor =
+    main ?? bankId ?? (type === 'transfer' ? line.creditAccountId : null);
   const has = ({route}: Habit, id: string | null | undefined) =>
     route.debitAccountId === id || route.creditAccountId === id;
   const isOwn = (habit: Habit): boolean => {
     if (bankId) {
       return has(habit, bankId);
     }
-    return habit.type === type && (!!main || !anchor || habit.route.creditAccountId === anchor);
+    return (
+      habit.type === type &&
+      (!!main || !anchor || habit.route.creditAccountId === anchor)
+    );
   };
   const agreeing = anchor ? history.likeliest(anchor, MOST_PAST) : ofType;
   const isExpense = (habit: Habit) =>
@@ -78,7 +95,10 @@ function pastLists({books, history, type, line, bankId}: Situation, main: string
     past: new Searcher(agreeing, isOwn),
     shared: main
       ? new Searcher(agreeing, habit => !isOwn(habit))
-      : new Searcher(spends ? otherWays : [], habit => !isOwn(habit) && isExpense(habit)),
+      : new Searcher(
+          spends ? otherWays : [],
+          habit => !isOwn(habit) && isExpense(habit),
+        ),
     otherPast: new Searcher(anchor ? ofType : [], habit =>
       main ? !has(habit, main) : !isOwn(habit) && !isExpense(habit),
     ),
@@ -90,7 +110,8 @@ export function descriptionLists(situation: Situation): DescriptionLists {
   const main = settledAccountId(situation);
   const own = sortedPhrases(books.phrases)(books.accounts);
   const firm = sortedPhrases(firmPhrases)(books.accounts);
-  const [suited, unsuited] = type === 'receipt' ? ['others', 'expenses'] : ['expenses', 'others'];
+  const [suited, unsuited] =
+    type === 'receipt' ? ['others', 'expenses'] : ['expenses', 'others'];
   const elsewhere = main ? [suited, unsuited] : [unsuited];
   const isElsewhere = ({accountId}: Phrase) => accountId !== main;
   return {

@@ -3,7 +3,16 @@ import type {Month} from '../calendar';
 import {addTo} from '../copying/steps';
 import type {Block} from '../search/blocks';
 import {SortedBlocks} from '../search/sortedBlocks';
-import {ACCOUNT_FIELD, SIDES, SUB_FIELD, compareSlips, opposite, type Side, type Slip, type SlipType} from '../slips/slip';
+import {
+  ACCOUNT_FIELD,
+  SIDES,
+  SUB_FIELD,
+  compareSlips,
+  opposite,
+  type Side,
+  type Slip,
+  type SlipType,
+} from '../slips/slip';
 import {changedItems} from '../sorted';
 import {
   addUse,
@@ -81,7 +90,9 @@ export class History {
   }
 
   withSubAccount(id: string | null): Habit[] {
-    return (this.bySubAccount.get(id ?? '') ?? []).filter(({uses}) => uses.length);
+    return (this.bySubAccount.get(id ?? '') ?? []).filter(
+      ({uses}) => uses.length,
+    );
   }
 
   /** Accounts that stood on this side beside similar text, best first. */
@@ -124,12 +135,17 @@ export class History {
 
   private weightsOf({slip, line}: Use): Weight[] {
     return SIDES.flatMap(side => {
-      const [accountId, subId] = [line[ACCOUNT_FIELD[side]], line[SUB_FIELD[side]]];
+      const [accountId, subId] = [
+        line[ACCOUNT_FIELD[side]],
+        line[SUB_FIELD[side]],
+      ];
       const facingId = line[ACCOUNT_FIELD[opposite(side)]];
       return [
         this.weights.of(`${side} ${slip.type}`, accountId),
         this.weights.of(`${side} ${facingId}`, accountId),
-        ...(subId ? [this.weights.of(`${side} within ${accountId}`, subId)] : []),
+        ...(subId
+          ? [this.weights.of(`${side} within ${accountId}`, subId)]
+          : []),
       ];
     });
   }
@@ -161,7 +177,9 @@ export class History {
   private takeHabit(use: Use): Habit {
     const route = this.routeOf(use);
     const {description, debitSubId, creditSubId} = use.line;
-    const known = this.byDescription.get(description)?.find(each => each.route === route);
+    const known = this.byDescription
+      .get(description)
+      ?.find(each => each.route === route);
     if (known) {
       this.listsOf(known).forEach(list => list.remove(known));
       return known;

@@ -22,7 +22,10 @@ export class Weights {
   top(ranking: string, most: number): string[] {
     const top: Weight[] = [];
     this.rankings.get(ranking)?.forEach(each => {
-      if (each.uses && (top.length < most || each.weight > top[most - 1].weight)) {
+      if (
+        each.uses &&
+        (top.length < most || each.weight > top[most - 1].weight)
+      ) {
         let at = Math.min(top.length, most - 1);
         for (; at > 0 && top[at - 1].weight < each.weight; at--) {
           top[at] = top[at - 1];

@@ -6,7 +6,11 @@ import {
   type ReactElement,
 } from 'react';
 import {postingName} from '@/domain/chart/account';
-import {MOST_FOUND, type Finder, type OfAccount} from '@/domain/settings/listing';
+import {
+  MOST_FOUND,
+  type Finder,
+  type OfAccount,
+} from '@/domain/settings/listing';
 import {useWords} from '@/i18n/useWords';
 import {useChart} from '@/store/hooks';
 import {SearchList} from './SearchList';

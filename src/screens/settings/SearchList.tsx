@@ -60,8 +60,10 @@ export function SearchList<Item extends {id: string}>({
         {action}
       </Row>
       {query.trim() !== '' && items.length === most && (
-<Text size="small" tone="muted">{t('settings.firstMatches', {most})}</Text>
-)}
+        <Text size="small" tone="muted">
+          {t('settings.firstMatches', {most})}
+        </Text>
+      )}
       <ListCard style={styles.card}>
         <FlatList
           ref={list}
