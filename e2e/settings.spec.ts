@@ -61,15 +61,26 @@ test('accounts, sub-accounts and opening balances can be changed', async ({
   await button(page, 'Add').click();
   await field(page, 'Name').fill('花代');
   await field(page, /^Reading/).fill('はなだい');
+  await page.getByRole('radio', {name: /Money we earn/}).click();
   await inDialog(page, 'Add').click();
   await field(page, 'Search accounts').fill('hanada');
   await button(page, /^花代/).click();
   await field(page, 'Name').fill('装花費');
+  await page.getByRole('radio', {name: /Something we spend/}).click();
   await button(page, 'Save').click();
+  await field(page, 'Search accounts').fill('装花');
+  await expect(button(page, /^装花費 .* Expenses/)).toBeVisible();
   await button(page, 'Hide 装花費').click();
   await expect(text(page, 'Hidden')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Show 装花費').click();
+  await button(page, 'Delete 装花費').click();
+  await expect(button(page, /^装花費/)).toHaveCount(0);
+  await button(page, 'Undo').click();
+  await expect(button(page, /^装花費/)).toBeVisible();
+  await field(page, 'Search accounts').fill('728');
+  await button(page, 'Delete Supplies').click();
+  await expect(text(page, /is on a slip, so it cannot be deleted/)).toBeVisible();
   await button(page, 'Back').click();
 
   await button(page, /^Sub-accounts/).click();
@@ -82,6 +93,17 @@ test('accounts, sub-accounts and opening balances can be changed', async ({
   await inDialog(page, /^装花費/).click();
   await inDialog(page, 'Add').click();
   await expect(button(page, '駅前店 装花費')).toBeVisible();
+  await button(page, 'Add').click();
+  await choice(page, 'Paste a list').click();
+  await button(page, 'Choose an account').click();
+  await field(page, 'Search accounts').fill('装花');
+  await inDialog(page, /^装花費/).click();
+  await field(page, 'Names, one a line').fill('駅前店\n珊瑚堂\tさんごどう\tS1\n本店');
+  await inDialog(page, 'Add').click();
+  await expect(text(page, 'Added: 2. Already there: 1')).toBeVisible();
+  await field(page, 'Search sub-accounts').fill('sango');
+  await button(page, 'Delete 珊瑚堂').click();
+  await expect(text(page, /Nothing matches/)).toBeVisible();
   await button(page, 'Back').click();
 
   await button(page, 'Opening balances').click();
@@ -105,12 +127,13 @@ test('phrases are pasted, found, edited and deleted among 5,000', async ({
   const page = await openApp({seed: seedWith([], {}, {phrases})});
   await openSettings(page, /^Phrases/);
   await button(page, 'Add').click();
+  await choice(page, 'Paste a list').click();
   await field(page, 'Phrases, one a line').fill('コピー用紙\n\n定型 7\n 切手 ');
   await button(page, 'Cancel').click();
   await expect(text(page, 'Discard what you typed?')).toBeVisible();
   await inDialog(page, 'Cancel').click();
   await inDialog(page, 'Add').click();
-  await expect(text(page, 'Phrases added: 2. Already there: 1')).toBeVisible();
+  await expect(text(page, 'Added: 2. Already there: 1')).toBeVisible();
   expect(await button(page, /^Delete /).count()).toBeLessThan(200);
 
   await field(page, 'Search phrases').fill('kopi');

@@ -3,6 +3,8 @@ import {loadedMonths} from '@/domain/books';
 import {finish} from '@/domain/copying/steps';
 import {duesOf, findSchedule} from '@/domain/recurring/schedule';
 import {workOutSchedule} from '@/store/recurring';
+import {workOutDue} from '@/store/copying';
+import {SLIP_TYPES} from '@/domain/slips/slip';
 import {currentHistory, learnHistory} from '@/store/history';
 import {keyOf, payment, save, storeWith} from '../storage/support';
 import {memoryStore} from '~/support/standIns/memoryStore';
@@ -18,7 +20,9 @@ const busyApp = () =>
   startApp({keyValues: memoryStore(new Map(stored)), today: BENCH_TODAY});
 const learned = app => new Promise(done => app.dispatch(learnHistory(done)));
 const usesIn = app =>
-  app.dispatch(currentHistory()).routes.reduce((n, {uses}) => n + uses, 0);
+  SLIP_TYPES.flatMap(type => app.dispatch(currentHistory()).likeliest(type))
+    .flatMap(block => block.items)
+    .reduce((n, {uses}) => n + uses.length, 0);
 const linesIn = months =>
   Object.values(months).flatMap(slips => slips.flatMap(slip => slip.lines));
 

@@ -1,5 +1,4 @@
 export const en = {
-  receiptTotal: 'Receipt total',
   short: 'The lines are {{amount}} short of the receipt’s total.',
   over: 'The lines are {{amount}} over the receipt’s total.',
   totalHint:
@@ -15,7 +14,6 @@ export const en = {
 };
 
 export const ja: typeof en = {
-  receiptTotal: '領収書の合計',
   short: '明細が領収書の合計より{{amount}}少なくなっています。',
   over: '明細が領収書の合計より{{amount}}多くなっています。',
   totalHint:

@@ -1,7 +1,7 @@
 import {useMemo, type ReactElement} from 'react';
 import {Chip, Chips} from '@/components/Chip';
-import {searchableSub} from '@/domain/chart/accountSearch';
 import {defaultAccountId} from '@/domain/chart/defaultChart';
+import {subAccountBlocks, subAccountsByAccount} from '@/domain/entry/subAccountItems';
 import {matcher} from '@/domain/search/match';
 import {Searcher} from '@/domain/search/searcher';
 import {useBooksPart} from '@/store/hooks';
@@ -18,16 +18,12 @@ interface Props {
 export function NameOffers({code, typed, onPick}: Props): ReactElement {
   const subAccounts = useBooksPart('subAccounts');
   const offered = useMemo(() => {
-    const accountId = defaultAccountId(code);
-    return new Searcher(
-      subAccounts
-        .filter(sub => sub.accountId === accountId && !sub.hidden)
-        .map(searchableSub),
-    );
+    const subs = subAccountsByAccount(subAccounts).get(defaultAccountId(code));
+    return new Searcher(subs ? subAccountBlocks(subs) : []);
   }, [subAccounts, code]);
   return (
     <Chips scroll>
-      {offered.find(matcher(typed), MOST_SHOWN).map(({sub: {id, name}}) => (
+      {offered.find(matcher(typed), MOST_SHOWN).map(({id, name}) => (
         <Chip key={id} label={name} onPress={() => onPick(name)} />
       ))}
     </Chips>
