@@ -26,12 +26,12 @@ test('@entry everyday words find accounts, and settle a new business’s tax', a
   await expect(listed(page, /^Withholdings “源泉”/)).toBeVisible();
   await write(page, 'Account', '山田様 香典');
   await listed(page, /^Entertainment “香典”/).click();
-  await expectLine(page, {Description: '山田様 香典', 'Tax category': 'Out of scope'});
+  await expectLine(page, {Description: '山田様 香典', Tax: 'Out of scope'});
   await keyIn(page, '5000');
 
   await write(page, 'Description', '日経新聞 1月分', 2);
   await listed(page, /^Books and Newspapers/).click();
-  await expectLine(page, {'Tax category': 'Reduced 8%'}, 2);
+  await expectLine(page, {Tax: '8%※'}, 2);
   await keyIn(page, '4900');
   await save(page);
   await expect(rows(page)).toHaveText([/¥9,900/]);
@@ -74,7 +74,7 @@ test('@entry the keypad adds tax as a till does, gives the rest, and offers a wa
   };
   await amountOn(1, [...'198', '+10% tax', '+8% tax', 'Next line']);
   await amountOn(2, [...'298', '+8% tax', 'Next line']);
-  await expectLine(page, {Amount: '213', 'Tax category': 'Reduced 8%'});
+  await expectLine(page, {Amount: '213', Tax: '8%※'});
   await expectLine(page, {Amount: '322'}, 2);
 
   await amountOn(3, [...'12347×.7']);

@@ -22,6 +22,7 @@ import {preferencesChanged} from '@/store/preferencesSlice';
 import {useLayout} from '@/theme/styles';
 import {RestoreButton} from '../backup/RestoreButton';
 import {useRestore} from '../backup/useRestore';
+import {OldBooksCard} from '../oldBooks/AfterSetup';
 import {OpeningBalancesCard} from './OpeningBalancesCard';
 import {answersOf, type SetupForm} from './setupForm';
 
@@ -134,6 +135,7 @@ export function SetupScreen(): ReactElement {
         />
       </Card>
       <OpeningBalancesCard control={control} />
+      <OldBooksCard start={start} />
       {phone && (
         <Row wrap justify="center">
           {otherWays}
