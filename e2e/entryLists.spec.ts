@@ -89,7 +89,9 @@ test('@entry a description never seen before suggests the account of similar lin
   });
   await startSlip(page, 'payment');
   await write(page, 'Description', '東都電力 12月分 倉庫');
-  await expect(chips(page, 'Suggested accounts').first()).toHaveText(/^Utilities/);
+  await expect(chips(page, 'Suggested accounts').first()).toHaveText(
+    /^Utilities/,
+  );
   await keyIn(page, '', '', '7700');
   await expect(cell(page, 'Account')).toHaveText('Utilities');
 });

@@ -1,7 +1,15 @@
 import type {Page} from '@playwright/test';
 import {seedWith} from '~/support/books/seeds';
 import {button, expect, field, test, text} from './support/app';
-import {cell, expectLine, keyIn, pick, save, tapKeys, write} from './support/entry';
+import {
+  cell,
+  expectLine,
+  keyIn,
+  pick,
+  save,
+  tapKeys,
+  write,
+} from './support/entry';
 import {rows, startSlip} from './support/list';
 
 /** Types kana into the focused input and converts them, through the browser's own IME events. */
@@ -17,9 +25,12 @@ async function convert(page: Page, kana: string, written: string) {
   await session.send('Input.insertText', {text: written});
 }
 
-const listed = (page: Page, name: RegExp) => page.getByTestId('panel').getByRole('button', {name});
+const listed = (page: Page, name: RegExp) =>
+  page.getByTestId('panel').getByRole('button', {name});
 
-test('@entry everyday words find accounts, and settle a new business’s tax', async ({openApp}) => {
+test('@entry everyday words find accounts, and settle a new business’s tax', async ({
+  openApp,
+}) => {
   const page = await openApp({seed: seedWith()});
   await startSlip(page, 'payment');
   await write(page, 'Account', 'げんせん');
@@ -31,13 +42,15 @@ test('@entry everyday words find accounts, and settle a new business’s tax', a
 
   await write(page, 'Description', '日経新聞 1月分', 2);
   await listed(page, /^Books and Newspapers/).click();
-  await expectLine(page, {Tax: '8%※'}, 2);
+  await expectLine(page, {Tax: 'Reduced 8%'}, 2);
   await keyIn(page, '4900');
   await save(page);
   await expect(rows(page)).toHaveText([/¥9,900/]);
 });
 
-test('@entry the kana typed for a bank, a sub-account or a phrase find it afterwards', async ({openApp}) => {
+test('@entry the kana typed for a bank, a sub-account or a phrase find it afterwards', async ({
+  openApp,
+}) => {
   const page = await openApp();
   await field(page, 'Business name').fill('珊瑚商店');
   await field(page, /^Bank account 1$/).click();
@@ -61,10 +74,16 @@ test('@entry the kana typed for a bank, a sub-account or a phrase find it afterw
   await pick(page, 'Debit account', 'kohaku', 2);
   await pick(page, 'Debit sub-account', 'ひすい', 2);
   await expectLine(page, {'Credit account': '瑠璃銀行'});
-  await expectLine(page, {'Debit sub-account': '翡翠会', Description: '琥珀祭'}, 2);
+  await expectLine(
+    page,
+    {'Debit sub-account': '翡翠会', Description: '琥珀祭'},
+    2,
+  );
 });
 
-test('@entry the keypad adds tax as a till does, gives the rest, and offers a way out of a refusal', async ({openApp}) => {
+test('@entry the keypad adds tax as a till does, gives the rest, and offers a way out of a refusal', async ({
+  openApp,
+}) => {
   const page = await openApp({seed: seedWith()});
   await startSlip(page, 'payment');
   const amountOn = async (line: number, keys: string[]) => {
@@ -74,7 +93,7 @@ test('@entry the keypad adds tax as a till does, gives the rest, and offers a wa
   };
   await amountOn(1, [...'198', '+10% tax', '+8% tax', 'Next line']);
   await amountOn(2, [...'298', '+8% tax', 'Next line']);
-  await expectLine(page, {Amount: '213', Tax: '8%※'});
+  await expectLine(page, {Amount: '213', Tax: 'Reduced 8%'});
   await expectLine(page, {Amount: '322'}, 2);
 
   await amountOn(3, [...'12347×.7']);

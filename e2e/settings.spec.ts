@@ -80,7 +80,9 @@ test('accounts, sub-accounts and opening balances can be changed', async ({
   await expect(button(page, /^装花費/)).toBeVisible();
   await field(page, 'Search accounts').fill('728');
   await button(page, 'Delete Supplies').click();
-  await expect(text(page, /is on a slip, so it cannot be deleted/)).toBeVisible();
+  await expect(
+    text(page, /is on a slip, so it cannot be deleted/),
+  ).toBeVisible();
   await button(page, 'Back').click();
 
   await button(page, /^Sub-accounts/).click();
@@ -98,7 +100,9 @@ test('accounts, sub-accounts and opening balances can be changed', async ({
   await button(page, 'Choose an account').click();
   await field(page, 'Search accounts').fill('装花');
   await inDialog(page, /^装花費/).click();
-  await field(page, 'Names, one a line').fill('駅前店\n珊瑚堂\tさんごどう\tS1\n本店');
+  await field(page, 'Names, one a line').fill(
+    '駅前店\n珊瑚堂\tさんごどう\tS1\n本店',
+  );
   await inDialog(page, 'Add').click();
   await expect(text(page, 'Added: 2. Already there: 1')).toBeVisible();
   await field(page, 'Search sub-accounts').fill('sango');

@@ -2,9 +2,10 @@ import {findAccounts} from '@/domain/chart/accountSearch';
 import {defaultChart, everyDefaultAccount} from '@/domain/chart/defaultChart';
 import {newAccount} from '@/domain/chart/editing';
 import {matchAccount} from '@/domain/chart/matchAccount';
+import {starterPhrases} from '@/domain/chart/starterPhrases';
 import {entriesIn, everydayWords} from '@/domain/everydayWords/dictionary';
 import {GOODS} from '@/domain/everydayWords/goods';
-import {knownReading} from '@/domain/everydayWords/knownReading';
+import {fullReading, knownReading} from '@/domain/everydayWords/knownReading';
 import {MONEY} from '@/domain/everydayWords/money';
 import {PEOPLE} from '@/domain/everydayWords/people';
 import {RUNNING_COSTS} from '@/domain/everydayWords/runningCosts';
@@ -100,6 +101,12 @@ test('a text without a reading is read by the words that the app knows', () => {
   ]);
 });
 
+test('every built-in phrase has a whole reading, also where it was stored without one', () => {
+  expect(starterPhrases('ja').filter(({text}) => !fullReading(text))).toEqual(
+    [],
+  );
+});
+
 function guessed(description, slips = [], type = 'payment', documents = {}) {
   const situation = situationAfter(slips, type, {description}, documents);
   const side = type === 'receipt' ? 'credit' : 'debit';
@@ -126,6 +133,9 @@ test.each([
   ['ﾌﾘｺﾐﾃｽｳﾘﾖｳ', '735'],
   ['でんしゃだい', '726'],
   ['社宅 家賃', '737 exempt'],
+  ['修理 パソコン', '731'],
+  ['ドメイン更新料', '727'],
+  ['森林環境税', '741'],
   ['軽自動車税', '741'],
   ['バスタオル', '728'],
   ['Taxi to the airport', '726'],

@@ -99,7 +99,7 @@ export const ja: typeof en = {
   plainly: {
     expense: 'お金の使いみち',
     revenue: '稼いだお金',
-    asset: '持っているもの・あとで受け取るお金',
+    asset: '持ちもの・受け取るお金',
     liability: 'あとで払うお金',
     equity: '事業の元手',
   },

@@ -12,12 +12,16 @@ export interface WordMatch {
   word: string;
   /** No word says more than where, who or why. */
   weak: boolean;
+  strong: boolean;
 }
 
 /** A weak word tips a word's second account over its first, and loses to any other word's first. */
-const WEIGHT = {first: 1, other: 0.6, weak: 0.45};
-/** In 電話 修理 and 家賃 振込手数料, the last word says what was paid for. */
+const WEIGHT = {first: 1, other: 0.6, weak: 0.45, strong: 1.1};
+/** In プリンター インク, the last word says what was paid for. */
 const LATER = 0.01;
+
+const strengthOf = ({weak, strong}: WordGroup): number =>
+  weak ? WEIGHT.weak : strong ? WEIGHT.strong : 1;
 
 const lookUp = memo((accounts: readonly Account[]) => {
   const byId = new Map(accounts.map(account => [account.id, account]));
@@ -68,8 +72,7 @@ export function accountsInText(
       .filter(allowed)
       .forEach((account, rank) => {
         const weight =
-          (rank ? WEIGHT.other : WEIGHT.first) *
-            (group.weak ? WEIGHT.weak : 1) +
+          (rank ? WEIGHT.other : WEIGHT.first) * strengthOf(group) +
           place * LATER;
         const before = scores.get(account) ?? {word, best: 0, total: 0};
         scores.set(account, {
@@ -85,6 +88,7 @@ export function accountsInText(
       account,
       word,
       weak: best < WEIGHT.other,
+      strong: best >= WEIGHT.strong,
     }));
 }
 

@@ -16,6 +16,8 @@ export interface WordGroup {
   tax?: TaxCategory;
   /** A shop, a person or an occasion: it decides only when nothing says what was bought. */
   weak?: true;
-  /** Separated by white space, each as `word` or `word:reading`. `_` is a space within a word. */
+  /** What is done to a thing: it beats the thing's own word, as in 修理 パソコン. */
+  strong?: true;
+  /** Separated by white space, each as `word` or `word:reading`. `_` is a space within a word, and `〜税` any word that ends so. */
   words: string;
 }

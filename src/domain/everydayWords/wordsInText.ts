@@ -7,6 +7,7 @@ import {WordFinder, type Found} from './wordFinder';
 const SMALL = 'ぁぃぅぇぉゃゅょっ';
 const LARGE = 'あいうえおやゆよつ';
 
+const ANY_START = '〜';
 const KATAKANA = /[ァ-ヶー]/;
 /** Each script, and the longest spelling in it that is too short to trust inside a longer word. */
 const SCRIPTS: [RegExp, number][] = [
@@ -16,7 +17,7 @@ const SCRIPTS: [RegExp, number][] = [
   [/[\u3400-\u9FFF]/, 1],
 ];
 /** What may follow a short word without making it another: 本代, ガスダイ, gifts. */
-const ENDING = /^(?:代|費|類|だい|りよう|s(?![a-z]))/;
+const ENDING = /^(?:代|費|類|購入|だい|りよう|s(?![a-z]))/;
 
 /** One kana, and no small letters, which a passbook lacks. Every character keeps its place. */
 const plainKana = (folded: string): string =>
@@ -33,7 +34,7 @@ export const spellingFinder = once(() => {
       .map((spelling, at): [string, EverydayWord] => [spelling, words[at]])
       .filter(([spelling]) => spelling);
   return new WordFinder([
-    ...spellings(each => each.word),
+    ...spellings(each => each.word.replace(ANY_START, '')),
     // Shorter readings are those of many other words too.
     ...spellings(each => (each.reading.length > 2 ? each.reading : '')),
   ]);
@@ -43,7 +44,7 @@ export const spellingFinder = once(() => {
 function standsAlone(
   folded: string,
   plain: string,
-  {start, end}: Found<EverydayWord>,
+  {value, start, end}: Found<EverydayWord>,
 ): boolean {
   const spelling = folded.slice(start, end);
   const [script, tooShort = 0] =
@@ -54,7 +55,7 @@ function standsAlone(
     return true;
   }
   const isInScript = (at: number) => script.test(folded.charAt(at));
-  const opens = !isInScript(start - 1);
+  const opens = !isInScript(start - 1) || value.word.startsWith(ANY_START);
   const closes = !isInScript(end) || ENDING.test(plain.slice(end));
   // Three katakana may be half of a compound, as in バスタオル and インクジェット, but リース is not in フリース.
   if (spelling.length === 3 && script === KATAKANA) {

@@ -145,6 +145,8 @@ export function guessAccounts(situation: Situation, side: Side): Guess[] {
         .filter(id => best && history.hasSeen(best.word, id));
   const byPhrase = [books.phrases, firmPhrases ?? []]
     .flatMap(phrases => (phrases.length ? phrasesInText(phrases, text) : []))
+    // 振込手数料 家賃 is a fee, though 家賃 is a phrase.
+    .filter(phrase => !best?.strong || phrase.text.includes(best.word))
     .flatMap(phrase => findAccount(books, phrase.accountId) ?? [])
     .filter(suits);
   const wordIds = byWord.map(({account}) => account.id);
@@ -154,7 +156,6 @@ export function guessAccounts(situation: Situation, side: Side): Guess[] {
     id === facing && !books.subAccounts.some(sub => sub.accountId === id);
   return accountsOf(situation, side, [
     ...habitual,
-    // Of the phrases in 家賃 振込手数料, the last says what was paid for.
     ...byPhrase.reverse().map(({id}) => id),
     ...wordIds,
     ...own.accountIds.slice(0, MOST_GUESSES),

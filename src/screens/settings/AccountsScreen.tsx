@@ -29,13 +29,13 @@ const AccountRow = memo(function Row({
   const name = accountName(account, language);
   return (
     <ListRow
-      title={name}
+      title={word ? `${name} ${t('pickLists.matchedWord', {word})}` : name}
       detail={[
         account.code,
         t(`chart.category.${account.category}`),
         t(`slip.tax.${account.defaultTax}`),
       ].join(' · ')}
-      value={word ? t('pickLists.matchedWord', {word}) : account.shortCode}
+      value={account.shortCode}
       onPress={() => onEdit(account)}
       after={
         <>

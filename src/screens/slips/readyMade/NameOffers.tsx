@@ -1,7 +1,10 @@
 import {useMemo, type ReactElement} from 'react';
 import {Chip, Chips} from '@/components/Chip';
 import {defaultAccountId} from '@/domain/chart/defaultChart';
-import {subAccountBlocks, subAccountsByAccount} from '@/domain/entry/subAccountItems';
+import {
+  subAccountBlocks,
+  subAccountsByAccount,
+} from '@/domain/entry/subAccountItems';
 import {matcher} from '@/domain/search/match';
 import {Searcher} from '@/domain/search/searcher';
 import {useBooksPart} from '@/store/hooks';

@@ -11,7 +11,7 @@ import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
 import {TOUCH} from '@/theme/theme';
 import {useFormPart, useSlipForm} from '../form/context';
-import {groupName, itemDetail} from './itemWords';
+import {groupName, itemDetail, matchedWord} from './itemWords';
 
 export interface PickerItem extends ItemType<string> {
   pickItem: PickItem;
@@ -28,6 +28,8 @@ const ICONS: Partial<Record<PickItem['kind'], IconName>> = {
 interface Props {
   index: number;
   label: string;
+  /** The everyday word that found it. */
+  word?: string;
   detail: string;
   /** The name of the group that starts at this row, if one does. */
   heading?: string;
@@ -41,6 +43,7 @@ interface Props {
 const Row = memo(function ListedItem({
   index,
   label,
+  word,
   detail,
   heading,
   icon,
@@ -77,6 +80,7 @@ const Row = memo(function ListedItem({
         tone={icon ? 'accent' : 'text'}
         bold={highlighted || selected}>
         {label}
+        {word && <Text size="small" tone="muted">{`  ${word}`}</Text>}
       </Text>
       {selected && <Icon name="check" size={18} />}
       <Text
@@ -108,6 +112,7 @@ export function ItemRow({
     <Row
       index={index}
       label={label}
+      word={matchedWord(words, pickItem)}
       detail={itemDetail(words, form.books(), pickItem)}
       heading={startsGroup ? groupName(words, pickItem.group) : undefined}
       icon={ICONS[pickItem.kind]}

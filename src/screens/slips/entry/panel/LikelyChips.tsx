@@ -5,7 +5,7 @@ import {Text} from '@/components/Text';
 import type {PickItem} from '@/domain/entry/choices';
 import {useWords} from '@/i18n/useWords';
 import {useFormPart, useSlipForm} from '../form/context';
-import {groupName, itemLabel} from './itemWords';
+import {groupName, itemLabel, matchedWord} from './itemWords';
 
 interface Props {
   chips: readonly PickItem[];
@@ -42,11 +42,7 @@ export const LikelyChips = memo(function Likely({
                   <Chip
                     key={at}
                     label={itemLabel(words, item)}
-                    detail={
-                      item.kind === 'account' && item.word
-                        ? words.t('pickLists.matchedWord', {word: item.word})
-                        : undefined
-                    }
+                    detail={matchedWord(words, item)}
                     // Without headings, the icon tells an entry from an account.
                     icon={
                       compact && item.kind === 'wording' ? 'history' : undefined

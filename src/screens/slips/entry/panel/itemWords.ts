@@ -45,17 +45,20 @@ export function itemLabel(words: Words, item: PickItem): string {
   }
 }
 
-/** At the end of its row: the word that found an account, a code, or the account and amount that a description brings. */
+export const matchedWord = ({t}: Words, item: PickItem): string | undefined =>
+  item.kind === 'account' && item.word
+    ? t('pickLists.matchedWord', {word: item.word})
+    : undefined;
+
+/** At the end of its row: a code, or the account and amount that a description brings. */
 export function itemDetail(
-  {t, language}: Words,
+  {language}: Words,
   chart: Chart,
   item: PickItem,
 ): string {
   switch (item.kind) {
     case 'account':
-      return item.word
-        ? t('pickLists.matchedWord', {word: item.word})
-        : (item.account.shortCode ?? item.account.code);
+      return item.account.shortCode ?? item.account.code;
     case 'sub':
       return item.sub?.shortCode ?? '';
     case 'wording': {
