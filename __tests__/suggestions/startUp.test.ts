@@ -3,7 +3,6 @@ import {loadedMonths} from '@/domain/books';
 import {finish} from '@/domain/copying/steps';
 import {duesOf, findSchedule} from '@/domain/recurring/schedule';
 import {workOutSchedule} from '@/store/recurring';
-import {workOutDue} from '@/store/copying';
 import {SLIP_TYPES} from '@/domain/slips/slip';
 import {currentHistory, learnHistory} from '@/store/history';
 import {keyOf, payment, save, storeWith} from '../storage/support';
