@@ -3,7 +3,7 @@ import {startApp} from '~/support/standIns/testApp';
 import {slipsOf, storedMonths, unsentCount} from '@/domain/books';
 import {postingName} from '@/domain/chart/account';
 import {isOld} from '@/domain/oldBooks/ids';
-import {likelyKind, matchOf} from '@/domain/oldBooks/matching';
+import {likelyKind, proposalFor} from '@/domain/oldBooks/matching';
 import {withOldSlips} from '@/domain/oldBooks/withOldSlips';
 import {slipProblems} from '@/domain/slips/rules';
 import {slipContentSchema} from '@/domain/slips/slip';
@@ -33,15 +33,11 @@ async function bringIn(
   {chosen = {}, addsSubAccounts = true, job = quiet()} = {},
 ) {
   const {entries} = await readFile(app, file);
-  const books = app.books();
   const choices = new Map(
-    entries.accounts.map(each => {
-      const accountId = matchOf(books, books.oldBooks.matches, each)?.id;
-      const proposal = accountId
-        ? {to: 'account', accountId}
-        : {to: 'new', kind: likelyKind(each)};
-      return [each.id, chosen[each.id] ?? proposal];
-    }),
+    entries.accounts.map(each => [
+      each.id,
+      chosen[each.id] ?? proposalFor(app.books(), each),
+    ]),
   );
   return app.dispatch(
     bringInOldSlips(entries, {choices, addsSubAccounts}, job),
@@ -139,7 +135,10 @@ test('names match by everyday word; the rest are settled once', async () => {
     entries: 4,
     leftOut: 1,
   });
-  await bringIn(app, paid('謎の費用', 200));
+  await bringIn(app, paid('謎の費用', 200) + paid('損益', 200));
+  expect(
+    app.books().accounts.find(({name}) => name === '研修費'),
+  ).toMatchObject({category: 'expense', defaultTax: 'outOfScope'});
   expect(await described(app)).toEqual(
     ['交際費', '消耗品費', '雑費', '研修費', '雑費'].map(
       name => `payment, ${name}, 現金`,

@@ -69,7 +69,7 @@ export const en = {
     badQuotes: 'Its quotation marks (") do not pair up, or it is far too long',
     tooManyCells:
       'It has more cells than the header. A comma may be outside quotation marks',
-    badDate: '“{{text}}” is not a date with its year first, as in 2026/10/27',
+    badDate: '“{{text}}” is not a date that exists, written like 2026/10/27',
     badAmount: '“{{text}}” is not an amount in whole yen, up to ten digits',
     noAccount: 'An amount has no account',
     noDate: 'It has no date',
@@ -151,7 +151,8 @@ export const ja: typeof en = {
     badQuotes: '引用符（"）の対応が取れていないか、行が長すぎます',
     tooManyCells:
       '見出しより項目が多くなっています。引用符の外にカンマがあるかもしれません',
-    badDate: '「{{text}}」は、2026/10/27のような年から始まる日付ではありません',
+    badDate:
+      '「{{text}}」を日付として読めません。実在する日付を2026/10/27の形で書いてください',
     badAmount: '「{{text}}」は、10桁までの円単位の金額ではありません',
     noAccount: '金額に対する科目がありません',
     noDate: '日付がありません',

@@ -1,6 +1,7 @@
 import type {Change} from '../books';
 import {
   findAccount,
+  isProfitAndLoss,
   type Account,
   type Chart,
   type SubAccount,
@@ -43,6 +44,7 @@ function accountFor(chart: Chart, source: OldAccount, kind: NewKind): Account {
     chart.accounts.find(each => isCalled(each, key)) ?? {
       ...newAccount(chart.accounts, category, roleOf(kind, name)),
       name,
+      ...(isProfitAndLoss(category) && {defaultTax: source.taxCategory}),
     }
   );
 }
@@ -66,7 +68,7 @@ export function settleAccounts(
     } else if (choice?.to === 'account') {
       matches.set(source.id, choice.accountId);
     } else {
-      matches.delete(source.id);
+      matches.set(source.id, null);
     }
   }
   return {

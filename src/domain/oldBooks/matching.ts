@@ -9,6 +9,7 @@ import {isCalled, nameKey} from '../chart/editing';
 import {matchAccount} from '../chart/matchAccount';
 import type {JournalLine, Names} from '../journalFile/entry';
 import type {Side} from '../slips/slip';
+import type {TaxCategory} from '../tax';
 import type {OldBooks} from './oldBooks';
 
 /** Other software keeps each bank as a sub-account of these; here each is an account. */
@@ -25,8 +26,9 @@ export interface OldAccount {
   /** The sub-account of a deposit; otherwise empty. */
   bank: string;
   lineCount: number;
-  /** The side on which it first stands. */
+  /** Of the first line that has it. */
   side: Side;
+  taxCategory: TaxCategory;
 }
 
 export type NewKind = Category | 'bank';
@@ -55,7 +57,14 @@ export function countUse(
     known.lineCount++;
   } else {
     const bank = bankOf(names);
-    found.set(id, {id, account: names.account, bank, lineCount: 1, side});
+    found.set(id, {
+      id,
+      account: names.account,
+      bank,
+      lineCount: 1,
+      side,
+      taxCategory: line.taxCategory,
+    });
   }
 }
 
@@ -75,7 +84,7 @@ function bankCalled(chart: Chart, name: string): Account | undefined {
 }
 
 /** What the user settled before, or else a sure match by name or everyday word. */
-export function matchOf(
+function matchOf(
   chart: Chart,
   matches: OldBooks['matches'],
   {id, account, bank}: OldAccount,
@@ -124,6 +133,21 @@ const KINDS: [RegExp, NewKind][] = [
 export function likelyKind({account, side}: OldAccount): NewKind {
   const [, kind] = KINDS.find(([words]) => words.test(account)) ?? [];
   return kind ?? (side === 'debit' ? 'expense' : 'revenue');
+}
+
+/** What the screen shows until the user chooses otherwise. */
+export function proposalFor(
+  books: Chart & {oldBooks: OldBooks},
+  source: OldAccount,
+): Choice {
+  const {matches} = books.oldBooks;
+  if (matches[source.id] === null) {
+    return {to: 'nowhere'};
+  }
+  const accountId = matchOf(books, matches, source)?.id;
+  return accountId
+    ? {to: 'account', accountId}
+    : {to: 'new', kind: likelyKind(source)};
 }
 
 export function roleOf(kind: NewKind, name: string): Role {

@@ -6,8 +6,8 @@ import {idSchema} from '../id';
 export const oldBooksSchema = z.object({
   /** How many slips each month has. A month without any is not listed. */
   months: z.record(monthSchema, z.int().min(1)),
-  /** The account that the user chose for each of the old software's names. */
-  matches: z.record(z.string(), idSchema),
+  /** The account that the user chose for each of the old software's names; null to leave it out. */
+  matches: z.record(z.string(), idSchema.nullable()),
 });
 export type OldBooks = z.infer<typeof oldBooksSchema>;
 

@@ -1,7 +1,6 @@
 import {useMemo, useState} from 'react';
 import {
-  likelyKind,
-  matchOf,
+  proposalFor,
   type Choice,
   type Choices,
   type OldAccount,
@@ -26,26 +25,19 @@ export function useChoices(accounts = NONE): Settling {
   // By the file's own objects, so a choice does not carry over to another file.
   const [chosen, setChosen] = useState(new Map<OldAccount, Choice>());
   const [addsSubAccounts, setAddsSubAccounts] = useState(true);
-  const matches = useMemo(() => {
-    const books = getBooks();
-    return new Map(
-      accounts.map(each => [
-        each,
-        matchOf(books, books.oldBooks.matches, each),
-      ]),
-    );
-  }, [accounts, getBooks]);
-  const proposalFor = (account: OldAccount): Choice => {
-    const match = matches.get(account);
-    return match
-      ? {to: 'account', accountId: match.id}
-      : {to: 'new', kind: likelyKind(account)};
-  };
+  const proposals = useMemo(
+    () => new Map(accounts.map(each => [each, proposalFor(getBooks(), each)])),
+    [accounts, getBooks],
+  );
+  const isMatched = (each: OldAccount) => proposals.get(each)?.to === 'account';
   return {
-    unmatched: accounts.filter(account => !matches.get(account)),
-    matched: accounts.filter(account => matches.get(account)),
+    unmatched: accounts.filter(each => !isMatched(each)),
+    matched: accounts.filter(isMatched),
     choices: new Map(
-      accounts.map(each => [each.id, chosen.get(each) ?? proposalFor(each)]),
+      [...proposals].map(([each, proposal]) => [
+        each.id,
+        chosen.get(each) ?? proposal,
+      ]),
     ),
     choose: (account, choice) =>
       setChosen(new Map(chosen).set(account, choice)),
