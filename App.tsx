@@ -13,11 +13,7 @@ import {realServices} from './src/services/realServices';
 import type {Services} from './src/services/services';
 import {createStore, type AppStore} from './src/store/createStore';
 
-// Android can mount the app again in a running process; one store owns the books.
-let store: AppStore | undefined;
-
-export default function App({services}: {services?: Services}): ReactElement {
-  store ??= createStore(services ?? realServices());
+export function AppOn({store}: {store: AppStore}): ReactElement {
   return (
     <Provider store={store}>
       <GestureHandlerRootView>
@@ -37,4 +33,12 @@ export default function App({services}: {services?: Services}): ReactElement {
       </GestureHandlerRootView>
     </Provider>
   );
+}
+
+// Android can mount the app again in a running process; one store owns the books.
+let onlyStore: AppStore | undefined;
+
+export default function App({services}: {services?: Services}): ReactElement {
+  onlyStore ??= createStore(services ?? realServices());
+  return <AppOn store={onlyStore} />;
 }
