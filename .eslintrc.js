@@ -75,6 +75,20 @@ module.exports = {
       },
     },
     {
+      files: ['src/screens/**'],
+      excludedFiles: ['src/screens/slips/entry/form/**'],
+      rules: {
+        'no-restricted-properties': [
+          'error',
+          ...['edit', 'editInPlace'].map(property => ({
+            object: 'form',
+            property,
+            message: 'A view changes the slip through a named action in form/.',
+          })),
+        ],
+      },
+    },
+    {
       files: ['src/**/*.tsx'],
       rules: {
         'no-restricted-syntax': [
