@@ -2,8 +2,9 @@ import {mkdir} from 'node:fs/promises';
 import {join} from 'node:path';
 import {MAX_STORAGE_BYTES} from '@/domain/api/limits';
 import {createPasswords, type Passwords} from './auth/passwords';
+import {groupCommits, type Transact} from './db/groupCommit';
 import {openDb} from './db/open';
-import type {Db} from './db/tables';
+import type {Db, Engine} from './db/tables';
 import {openMediaFolder, type MediaFolder} from './media/folder';
 
 export interface DataOptions {
@@ -22,6 +23,9 @@ export interface DataOptions {
 export interface Context {
   dataDir: string;
   db: Db;
+  engine: Engine;
+  /** A transaction for work that comes in bursts. */
+  transact: Transact;
   media: MediaFolder;
   passwords: Passwords;
   storageBytes: number;
@@ -31,11 +35,17 @@ export interface Context {
 export async function openContext(options: DataOptions): Promise<Context> {
   const {dataDir, storageBytes = MAX_STORAGE_BYTES, now = Date.now} = options;
   await mkdir(dataDir, {recursive: true, mode: 0o700});
+  const media = await openMediaFolder(join(dataDir, 'media'));
+  const passwords = await createPasswords(options.passwordCostKib);
+  const db = await openDb(dataDir, options.databaseUrl);
+  const engine = options.databaseUrl ? 'postgres' : 'sqlite';
   return {
     dataDir,
-    media: await openMediaFolder(join(dataDir, 'media')),
-    passwords: await createPasswords(options.passwordCostKib),
-    db: await openDb(dataDir, options.databaseUrl),
+    media,
+    passwords,
+    db,
+    engine,
+    transact: engine === 'sqlite' ? groupCommits(db) : work => db.transaction().execute(work),
     storageBytes,
     now,
   };

@@ -56,9 +56,12 @@ export function createActions(world: World) {
     tablet.heard.add(model.saved(draft.id, label, seen && labelOf(seen)));
   }
 
-  async function decide(decision: (id: string) => Promise<unknown>) {
+  async function decide(tablet: Tablet, decision: (id: string) => Promise<unknown>) {
     const {items} = await firm.staff.inbox({status: 'submitted'});
-    return items.length && decision(pick(items).id);
+    if (items.length > 0) {
+      await decision(pick(items).id);
+      tablet.roundDue ||= world.random() < 0.7;
+    }
   }
 
   async function queue(tablet: Tablet, sending: Promise<void>) {
@@ -109,11 +112,8 @@ export function createActions(world: World) {
       return batch && app.dispatch(cancelBatch(batch.id));
     },
     answer: tablet => answerOne(world, tablet),
-    accept: () => decide(firm.staff.acceptBatch),
-    async giveBack(tablet) {
-      await decide(id => firm.staff.returnBatch(id, `確認してください ${id}`));
-      tablet.roundDue ||= world.random() < 0.7;
-    },
+    accept: tablet => decide(tablet, firm.staff.acceptBatch),
+    giveBack: tablet => decide(tablet, id => firm.staff.returnBatch(id, `確認してください ${id}`)),
     async changeStart({app}) {
       const {name} = app.books().business;
       await app.dispatch(

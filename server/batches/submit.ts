@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {checkOwnBooks, type Profile} from '@/domain/api/auth';
 import type {BatchSummary, SentSlip, Submission} from '@/domain/api/batch';
 import {
@@ -10,6 +11,7 @@ import {
   submissionProblem,
 } from '@/domain/api/batchRules';
 import {refuse} from '@/domain/api/errors';
+import {byId} from '@/domain/memo';
 import {Refusal} from '@/domain/problem';
 import {timestamp, type Context} from '../context';
 import {inChunks} from '../db/queries';
@@ -27,20 +29,20 @@ const ownBatch = (tx: Db, businessId: string, id: string) =>
     .where(eb => eb.and({id, businessId}))
     .executeTakeFirst();
 
-async function holdSlips(tx: Db, businessSeq: number, slips: SentSlip[]) {
-  for (const chunk of inChunks(slips)) {
-    const added = await tx
-      .insertInto('heldSlips')
-      .values(chunk.map(slip => ({businessSeq, slipId: slip.id})))
-      .onConflict(conflict => conflict.doNothing())
-      .returning('slipId')
-      .execute();
-    const ids = new Set(added.map(row => row.slipId));
-    const held = chunk.find(slip => !ids.has(slip.id));
-    if (held) {
-      throw new Refusal('api.slipAlreadySent', aboutSlip(held));
-    }
+/** The ids go as one JSON list: a statement with a row of values for each costs more to build than to run. */
+async function holdSlips({engine}: Context, tx: Db, businessSeq: number, slips: SentSlip[]) {
+  const ids = JSON.stringify(slips.map(({id}) => id));
+  const listed =
+    engine === 'sqlite' ? sql`json_each(${ids})` : sql`json_array_elements_text(${ids}::json)`;
+  const {rows} = await sql<{value: string}>`
+    select value from ${listed} as listed where exists (
+      select 1 from held_slips where business_seq = ${businessSeq} and slip_id = value)`.execute(tx);
+  const held = rows[0] && byId(slips).get(rows[0].value);
+  if (held) {
+    throw new Refusal('api.slipAlreadySent', aboutSlip(held));
   }
+  await sql`
+    insert into held_slips select cast(${businessSeq} as integer), value from ${listed} as listed`.execute(tx);
 }
 
 /** Stores the batch whole or not at all. */
@@ -59,7 +61,7 @@ export async function submitBatch(
     missingImageProblem(slips, await missingMedia(context, businessId, keys));
   const content = JSON.stringify({slips, accounts, subAccounts, deleted});
 
-  return context.db.transaction().execute(async tx => {
+  return context.transact(async tx => {
     const business = await lockBusiness(tx, businessId);
     // A repeat is answered before anything can refuse it: the device takes a
     // refusal to mean that the firm does not have the batch.
@@ -86,7 +88,7 @@ export async function submitBatch(
     }
     refuse(found);
 
-    await holdSlips(tx, business.seq, slips);
+    await holdSlips(context, tx, business.seq, slips);
     await chargeStorage(context, tx, business, Buffer.byteLength(content));
     const batch = await tx
       .insertInto('batches')
@@ -112,11 +114,10 @@ export async function submitBatch(
         .execute();
     }
     await noteAccounts(tx, businessId, accounts);
-    await tx
-      .updateTable('businesses')
-      .set({name: head.businessName, fiscalStartMonth})
-      .where('seq', '=', business.seq)
-      .execute();
+    const details = {name: head.businessName, fiscalStartMonth: fiscalStartMonth ?? business.fiscalStartMonth};
+    if (details.name !== business.name || details.fiscalStartMonth !== business.fiscalStartMonth) {
+      await tx.updateTable('businesses').set(details).where('seq', '=', business.seq).execute();
+    }
     return summaryOf(batch);
   });
 }

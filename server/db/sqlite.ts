@@ -39,7 +39,7 @@ function withStatementCache(database: Sqlite.Database): SqliteDatabase {
   };
 }
 
-export function sqliteDialect(file: string): Dialect {
+export function openSqlite(file: string): Sqlite.Database {
   const database = new Sqlite(file, {timeout: 10_000});
   database.pragma('journal_mode = WAL');
   // What has been acknowledged must outlive a power cut. macOS needs `fullfsync` for that.
@@ -52,7 +52,11 @@ export function sqliteDialect(file: string): Dialect {
   database.pragma('journal_size_limit = 134217728');
   database.pragma('cache_size = -65536');
   database.pragma('temp_store = MEMORY');
-  const config = {database: withStatementCache(database)};
+  return database;
+}
+
+export function sqliteDialect(file: string): Dialect {
+  const config = {database: withStatementCache(openSqlite(file))};
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateDriver(config),
     createAdapter: () => new TransactionalAdapter(),

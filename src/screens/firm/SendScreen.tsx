@@ -18,6 +18,7 @@ import {useAppDispatch, useAppSelector, useToday} from '@/store/hooks';
 import {sendPeriod} from '@/store/sending/queue';
 import {useReadable} from '@/store/sending/useReadable';
 import {useLayout} from '@/theme/styles';
+import {UnansweredSlips} from '../guided/UnansweredSlips';
 import {useShownBooks} from '../slips/list/useShownBooks';
 import {countsText} from './batchWords';
 import {SendList} from './SendList';
@@ -95,6 +96,7 @@ export function SendScreen(): ReactElement {
         {books.conflicts.length > 0 && (
           <Banner tone="warning" text={t('firm.questionsLeftOut')} />
         )}
+        <UnansweredSlips slips={slips} />
         {drafts > 0 && (
           <Banner tone="warning" text={t('firm.draftsLeftOut', {n: drafts})} />
         )}
