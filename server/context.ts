@@ -45,7 +45,10 @@ export async function openContext(options: DataOptions): Promise<Context> {
     passwords,
     db,
     engine,
-    transact: engine === 'sqlite' ? groupCommits(db) : work => db.transaction().execute(work),
+    transact:
+      engine === 'sqlite'
+        ? groupCommits(db)
+        : work => db.transaction().execute(work),
     storageBytes,
     now,
   };

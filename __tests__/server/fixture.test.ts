@@ -3,45 +3,50 @@ import {cpSync, mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import Sqlite from 'better-sqlite3';
+import {scratchDatabase} from '~/scripts/faults/serverDatabase';
 import {signIn, startTestServer} from '~/support/standIns/testServer';
-import {outcome} from './support/backends';
+import {CLUSTER_URL, ENGINES, outcome} from './support/backends';
+import {copyToPostgres, readEverything} from './support/fixtures';
 import {sha256Of} from './support/samples';
 
-// Each folder is a data folder as a release wrote it. Add folders; never edit one.
+// Each folder is a data folder as a release wrote it. Add one with
+// support/makeFixture.ts; never edit one.
 const FIXTURES = join(__dirname, 'fixtures');
 
-describe.each(readdirSync(FIXTURES))('the data of %s', version => {
+const CASES = readdirSync(FIXTURES).flatMap(version =>
+  ENGINES.map(engine => [version, engine]),
+);
+
+describe.each(CASES)('the data of %s on %s', (version, engine) => {
   const read = name => readFileSync(join(FIXTURES, version, name), 'utf8');
   const expected = JSON.parse(read('expected.json'));
-  let dataDir, server, staff, client;
+  let dataDir, database, server, staff, client;
 
   beforeAll(async () => {
     dataDir = mkdtempSync(join(tmpdir(), 'voucher-fixture-'));
     cpSync(join(FIXTURES, version, 'media'), join(dataDir, 'media'), {
       recursive: true,
     });
-    new Sqlite(join(dataDir, 'server.db'))
-      .exec(`pragma foreign_keys = off; ${read('server.sql')}`)
-      .close();
-    server = await startTestServer({dataDir});
+    const sqlite = new Sqlite(join(dataDir, 'server.db')).exec(
+      `pragma foreign_keys = off; ${read('server.sql')}`,
+    );
+    if (engine === 'PostgreSQL') {
+      database = await scratchDatabase(CLUSTER_URL);
+      await copyToPostgres(sqlite, database.url);
+    }
+    sqlite.close();
+    server = await startTestServer({dataDir, databaseUrl: database?.url});
     staff = (await signIn(server.api, api => api.login(expected.staff))).api;
     client = (await signIn(server.api, api => api.login(expected.client))).api;
   });
   afterAll(async () => {
     await server.close();
+    await database?.drop();
     rmSync(dataDir, {recursive: true});
   });
 
   test('reads as it did', async () => {
-    expect({
-      firm: await staff.firm(),
-      clients: (await staff.clients()).items,
-      clientAccounts: (await staff.clientAccounts()).items,
-      templates: await client.templates(),
-      batches: await Promise.all(
-        (await staff.inbox()).items.map(({id}) => staff.batch(id)),
-      ),
-    }).toMatchObject(expected.read);
+    expect(await readEverything(staff, client)).toMatchObject(expected.read);
     const [{key, sha256}] = expected.read.batches[0].slips[0].receipts;
     expect(sha256Of((await staff.media(key)).bytes)).toBe(sha256);
   });

@@ -56,7 +56,10 @@ export function createActions(world: World) {
     tablet.heard.add(model.saved(draft.id, label, seen && labelOf(seen)));
   }
 
-  async function decide(tablet: Tablet, decision: (id: string) => Promise<unknown>) {
+  async function decide(
+    tablet: Tablet,
+    decision: (id: string) => Promise<unknown>,
+  ) {
     const {items} = await firm.staff.inbox({status: 'submitted'});
     if (items.length > 0) {
       await decision(pick(items).id);
@@ -113,7 +116,10 @@ export function createActions(world: World) {
     },
     answer: tablet => answerOne(world, tablet),
     accept: tablet => decide(tablet, firm.staff.acceptBatch),
-    giveBack: tablet => decide(tablet, id => firm.staff.returnBatch(id, `確認してください ${id}`)),
+    giveBack: tablet =>
+      decide(tablet, id =>
+        firm.staff.returnBatch(id, `確認してください ${id}`),
+      ),
     async changeStart({app}) {
       const {name} = app.books().business;
       await app.dispatch(

@@ -35,9 +35,23 @@ const CLOCKS: Weights = {setClock: 2, setServerClock: 1};
 /** Seeds take these in turn. One kind of trouble at a time makes a failure easy to read. */
 const MIXES = {
   'tablet restores': {...WORK, ...RESTORES},
-  'server restores': {...WORK, ...SERVER_RESTORES, add: 2, accept: 3, giveBack: 4},
+  'server restores': {
+    ...WORK,
+    ...SERVER_RESTORES,
+    add: 2,
+    accept: 3,
+    giveBack: 4,
+  },
   'two tablets': {...WORK, ...CLOCKS},
-  'fiscal start': {add: 6, edit: 1, sendAll: 4, accept: 1, giveBack: 1, replace: 2, changeStart: 2},
+  'fiscal start': {
+    add: 6,
+    edit: 1,
+    sendAll: 4,
+    accept: 1,
+    giveBack: 1,
+    replace: 2,
+    changeStart: 2,
+  },
   'damaged month': {...WORK, ...RESTORES, damage: 1},
   everything: {
     ...WORK,

@@ -30,19 +30,30 @@ const ownBatch = (tx: Db, businessId: string, id: string) =>
     .executeTakeFirst();
 
 /** The ids go as one JSON list: a statement with a row of values for each costs more to build than to run. */
-async function holdSlips({engine}: Context, tx: Db, businessSeq: number, slips: SentSlip[]) {
+async function holdSlips(
+  {engine}: Context,
+  tx: Db,
+  businessSeq: number,
+  slips: SentSlip[],
+) {
   const ids = JSON.stringify(slips.map(({id}) => id));
   const listed =
-    engine === 'sqlite' ? sql`json_each(${ids})` : sql`json_array_elements_text(${ids}::json)`;
+    engine === 'sqlite'
+      ? sql`json_each(${ids})`
+      : sql`json_array_elements_text(${ids}::json)`;
   const {rows} = await sql<{value: string}>`
     select value from ${listed} as listed where exists (
-      select 1 from held_slips where business_seq = ${businessSeq} and slip_id = value)`.execute(tx);
+      select 1 from held_slips where business_seq = ${businessSeq} and slip_id = value)`.execute(
+    tx,
+  );
   const held = rows[0] && byId(slips).get(rows[0].value);
   if (held) {
     throw new Refusal('api.slipAlreadySent', aboutSlip(held));
   }
   await sql`
-    insert into held_slips select cast(${businessSeq} as integer), value from ${listed} as listed`.execute(tx);
+    insert into held_slips select cast(${businessSeq} as integer), value from ${listed} as listed`.execute(
+    tx,
+  );
 }
 
 /** Stores the batch whole or not at all. */
@@ -114,9 +125,19 @@ export async function submitBatch(
         .execute();
     }
     await noteAccounts(tx, businessId, accounts);
-    const details = {name: head.businessName, fiscalStartMonth: fiscalStartMonth ?? business.fiscalStartMonth};
-    if (details.name !== business.name || details.fiscalStartMonth !== business.fiscalStartMonth) {
-      await tx.updateTable('businesses').set(details).where('seq', '=', business.seq).execute();
+    const details = {
+      name: head.businessName,
+      fiscalStartMonth: fiscalStartMonth ?? business.fiscalStartMonth,
+    };
+    if (
+      details.name !== business.name ||
+      details.fiscalStartMonth !== business.fiscalStartMonth
+    ) {
+      await tx
+        .updateTable('businesses')
+        .set(details)
+        .where('seq', '=', business.seq)
+        .execute();
     }
     return summaryOf(batch);
   });

@@ -2,7 +2,9 @@ import {sql} from 'kysely';
 import type {Db} from './tables';
 
 /** Runs the work whole or not at all, and resolves once it is on disk. */
-export type Transact = <Result>(work: (tx: Db) => Promise<Result>) => Promise<Result>;
+export type Transact = <Result>(
+  work: (tx: Db) => Promise<Result>,
+) => Promise<Result>;
 
 const SAVEPOINT = sql`savepoint one`;
 const UNDO = sql`rollback to one`;

@@ -15,6 +15,7 @@ export const en = {
   sendTo: 'Send to {{firm}}',
   unsent: 'Slips to send: {{n}}',
   allSent: 'No slips to send',
+  onlyPaused: 'No slips to send, apart from the batch below',
   counts: 'Slips: {{slips}} · Images: {{images}} · {{total}}',
   noneInPeriod: 'No unsent slips in this period. Choose another above.',
   draftsLeftOut: 'Drafts left out: {{n}}. Only saved slips are sent.',
@@ -75,7 +76,7 @@ export const en = {
     },
     lookAlikes: {
       title: 'Perhaps typed twice',
-      why: 'Each has an unsent slip here with the same date and total. You are asked about each.',
+      why: 'Each of these unsent slips has the date and total of one that came back. You are asked about each.',
     },
     changed: {
       title: 'Changed',
@@ -112,7 +113,7 @@ export const en = {
   },
   question: {
     banner:
-      'Slips that may be wrong or in twice: {{n}}. They are not sent until you choose.',
+      'Slips to check: {{n}}. They are not sent until you choose what is right.',
     answer: 'Choose',
     title: 'Which is right? ({{n}} left)',
     later: 'Decide later',
@@ -181,6 +182,7 @@ export const ja: typeof en = {
   sendTo: '{{firm}}へ送信',
   unsent: '未送信の伝票 {{n}}件',
   allSent: '送信する伝票はありません',
+  onlyPaused: '下の送信分のほかに、送信する伝票はありません',
   counts: '伝票 {{slips}}件・証憑 {{images}}件・{{total}}',
   noneInPeriod: 'この期間に未送信の伝票はありません。期間を変えてください。',
   draftsLeftOut:
@@ -240,7 +242,7 @@ export const ja: typeof en = {
     },
     lookAlikes: {
       title: '二重入力の可能性がある伝票',
-      why: '日付と金額が同じ未送信の伝票がこの端末にあります。1件ずつ確認してください。',
+      why: '取り込んだ伝票と日付・金額が同じ、未送信の伝票です。1件ずつ確認してください。',
     },
     changed: {
       title: '内容が変わった伝票',

@@ -16,7 +16,7 @@ export function isCorrected(books: Books, accepted: SlipContent): boolean {
   requireMonths(books, monthsOfReversal(books, monthOf(accepted.date)));
   const ids = [idOf('reversal', accepted.id), idOf('correction', accepted.id)];
   return (
-    !!findReversal(books.months, {...accepted, status: 'accepted'}) ||
+    !!findReversal(books.months, accepted) ||
     Object.values(books.months).some(slips =>
       ids.some(id => byId(slips).has(id)),
     )

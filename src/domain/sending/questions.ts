@@ -44,6 +44,9 @@ export function questionOf(books: Books, conflict: Conflict): Question {
   return {...conflict, current, held: heldSide(books, conflict, current)};
 }
 
+export const questionsIn = (books: Books): Question[] =>
+  books.conflicts.map(conflict => questionOf(books, conflict));
+
 /** Whether what the user or the firm has done since leaves anything to ask. */
 function isOpenQuestion(books: Books, question: Question): boolean {
   const {slip, kind, other, current, held} = question;

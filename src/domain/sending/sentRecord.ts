@@ -36,13 +36,14 @@ export function passedOverBy(record: SentRecord, batchId: string): string[] {
   if (!later) {
     return [];
   }
+  const before = new Set(record.slice(0, record.indexOf(later)));
   const resends = memo((earlier: SentBatch) =>
     earlier.slips.some(({id}) => byId(later.slips).has(id)),
   );
   return neverResent(record)
     .filter(
       ({mark, batch}) =>
-        record.indexOf(batch) < record.indexOf(later) &&
+        before.has(batch) &&
         (resends(batch) ||
           (within(mark.date, periodOf(later)) &&
             (batch.decidedAt ?? '') <= later.submittedAt)),

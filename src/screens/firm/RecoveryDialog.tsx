@@ -6,10 +6,13 @@ import {Column} from '@/components/layout';
 import {Heading, Text} from '@/components/Text';
 import {useReported} from '@/components/useAttempt';
 import {grouped} from '@/domain/money';
+import {questionsIn} from '@/domain/sending/questions';
 import type {Recovery} from '@/domain/sending/recovery';
 import {useWords} from '@/i18n/useWords';
-import {useAppDispatch, useBooksPart} from '@/store/hooks';
+import {useAppDispatch, useAppSelector} from '@/store/hooks';
 import {dismissRecovery} from '@/store/sending/queue';
+import {useReadable} from '@/store/sending/useReadable';
+import {selectBooks} from '@/store/state';
 import {recoverySections, type Section} from './recoverySections';
 
 const renderLine = ({item}: {item: string}) => (
@@ -37,10 +40,13 @@ export function RecoveryDialog({
   const {t} = words;
   const dispatch = useAppDispatch();
   const reported = useReported();
-  const conflicts = useBooksPart('conflicts');
+  const {result: questions} = useReadable(
+    useAppSelector(selectBooks),
+    questionsIn,
+  );
   const sections = useMemo(
-    () => recoverySections(words, recovery, conflicts),
-    [words, recovery, conflicts],
+    () => recoverySections(words, recovery, questions ?? []),
+    [words, recovery, questions],
   );
   const dismiss = () => {
     onClose();

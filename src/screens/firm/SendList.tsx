@@ -8,7 +8,7 @@ import {refOf, type Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
 import {Thumbnail} from '../receipts/Thumbnail';
-import {ReturnNotes} from '../slips/list/ReturnNotes';
+import {ReturnNotes} from './ReturnNotes';
 import {SlipRow} from '../slips/list/SlipRow';
 
 const UnsentSlip = memo(function Unsent({slip}: {slip: Slip}) {

@@ -11,11 +11,15 @@ import {useShownBooks} from '../slips/list/useShownBooks';
 export function SendRow(): ReactElement {
   const {t} = useWords();
   const navigation = useNavigation();
-  const n = sendableCount(useShownBooks());
+  const books = useShownBooks();
+  const n = sendableCount(books);
+  const none = books.history.batches.some(batch => batch.paused)
+    ? 'firm.onlyPaused'
+    : 'firm.allSent';
   return (
     <Row>
       <Text grow tone={n ? 'text' : 'muted'}>
-        {n ? t('firm.unsent', {n: grouped(n)}) : t('firm.allSent')}
+        {n ? t('firm.unsent', {n: grouped(n)}) : t(none)}
       </Text>
       <Button
         kind={n ? 'solid' : 'outline'}

@@ -1,7 +1,7 @@
 import type {SlipMark} from '@/domain/api/batch';
 import {formatDay, monthName} from '@/domain/calendar';
 import {grouped, yen} from '@/domain/money';
-import type {Conflict} from '@/domain/sending/conflict';
+import type {Question} from '@/domain/sending/questions';
 import {
   listed,
   type ListedSlip,
@@ -20,7 +20,7 @@ export interface Section {
 export function recoverySections(
   words: Words,
   recovery: Recovery,
-  conflicts: readonly Conflict[],
+  questions: readonly Question[],
 ): Section[] {
   const {t, language} = words;
   const dated = (mark: SlipMark) =>
@@ -36,8 +36,10 @@ export function recoverySections(
     fiscalStart: fiscalStartMonth
       ? [monthName(fiscalStartMonth, language)]
       : [],
-    lookAlikes: conflicts.flatMap(({kind, other}) =>
-      kind === 'lookAlike' && other ? [described(listed(other))] : [],
+    lookAlikes: questions.flatMap(({kind, current, other}) =>
+      kind === 'lookAlike' && current && other
+        ? [`${described(listed(current))}\n= ${described(listed(other))}`]
+        : [],
     ),
     changed: changes.flatMap(({before, after}) =>
       before && after ? [`${described(before)}\n→ ${described(after)}`] : [],
