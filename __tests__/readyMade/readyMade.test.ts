@@ -205,6 +205,7 @@ test.each([
   ['fee', {payee: 'A', billTotal: '110000', taxApart: '100000'}, 'taxTooLarge'],
   ['loan', {paid: '100', interest: '101'}, 'overPaid'],
   ['cashCount', {yen10000: '10'}, 'cashAgrees'],
+  ['cashCount', {}, 'missing'],
   ['cashCount', {yen10000: '1.5'}, 'notACount'],
 ])('%s %j is refused, and nothing is stored', async (kind, values, code) => {
   const app = await start();

@@ -1,8 +1,10 @@
 import {balanceAfter} from '../balances';
 import {slipsOf, storedMonthsIn, type Books} from '../books';
 import {addMonths, monthOf, within, type Day, type Period} from '../calendar';
+import {findAccount, type Account, type Chart} from '../chart/account';
+import {defaultAccountId, everyDefaultAccount} from '../chart/defaultChart';
 import {fiscalPeriod, fiscalYearOf} from '../fiscalYear';
-import {memo} from '../memo';
+import {byId, memo} from '../memo';
 import {sum} from '../money';
 import {problem} from '../problem';
 import type {SlipLine} from '../slips/slip';
@@ -94,16 +96,41 @@ function spendingIn(books: Books, accountId: string, period: Period) {
 /** A year's slips are summed once, not again for each digit of the ratio. */
 const spendingKnown = memo((_months: object) => new Map<string, Spending[]>());
 
+/** Rent, power, the phone and the car first. Stock, wages and the like are never shared with a household. */
+const OFTEN_SHARED = [
+  '737',
+  '732',
+  '727',
+  '736',
+  '739',
+  '741',
+  '743',
+  '821',
+  '728',
+  '731',
+  '738',
+  '733',
+  '726',
+  '735',
+  '749',
+].map(defaultAccountId);
+
+const DEFAULTS = byId(everyDefaultAccount());
+
+function shareable(chart: Chart): Account[] {
+  const added = chart.accounts.filter(
+    account => account.category === 'expense' && !DEFAULTS.has(account.id),
+  );
+  return [...OFTEN_SHARED.map(id => findAccount(chart, id)), ...added].filter(
+    (account): account is Account => account?.hidden === false,
+  );
+}
+
 export const household: Kind = {
   only: 'sole',
   overPeriod: true,
   fields: [
-    {
-      id: 'sharedAccount',
-      type: 'account',
-      among: ({accounts}) =>
-        accounts.filter(each => each.category === 'expense' && !each.hidden),
-    },
+    {id: 'sharedAccount', type: 'account', among: shareable},
     {id: 'privatePercent', type: 'percent'},
   ],
   plan({number, text, books, period}) {

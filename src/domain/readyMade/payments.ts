@@ -18,7 +18,7 @@ export const payroll: Kind = {
     {id: 'commute', type: 'amount', optional: true},
     {id: 'refund', type: 'amount', optional: true, once: true},
     {id: 'payFor', type: 'option', options: ['sameMonth', 'monthBefore']},
-    accountField('payAccount', ['712', '711', '713', '715', '714']),
+    accountField('payAccount', ['712', '711', '713', '715']),
     PAID_FROM,
   ],
   plan({number, text, period}) {

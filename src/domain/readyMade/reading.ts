@@ -56,7 +56,11 @@ export function readGiven({kind, values}: Given, occasion: Occasion): Reading {
   const number: Record<string, number> = {};
   const text: Record<string, string> = {};
   let readable = true;
-  for (const field of KINDS[kind].fields) {
+  const {fields} = KINDS[kind];
+  // A count of nothing would book all the cash as lost.
+  const counts = fields.filter(field => field.type === 'count');
+  const nothingCounted = counts.every(({id}) => !tidy(values[id] ?? ''));
+  for (const field of fields) {
     const typed = tidy(values[field.id] ?? '');
     let found: Problem | undefined;
     if (field.type === 'account' || field.type === 'option') {
@@ -64,7 +68,8 @@ export function readGiven({kind, values}: Given, occasion: Occasion): Reading {
       found = text[field.id] ? undefined : problem('readyMade.noAccount');
     } else if (!typed) {
       number[field.id] = 0;
-      found = field.optional ? undefined : problem('readyMade.missing');
+      const needed = !field.optional || (nothingCounted && field === counts[0]);
+      found = needed ? problem('readyMade.missing') : undefined;
     } else if (field.type === 'name') {
       text[field.id] = typed;
       found = nameProblem(typed);

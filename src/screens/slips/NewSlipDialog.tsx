@@ -146,7 +146,7 @@ export function NewSlipDialog({
 const useStyles = themedStyles(({colors}) => ({
   slip: {
     flexGrow: 1,
-    flexBasis: 140,
+    flexBasis: 110,
     borderWidth: 1,
     borderRadius: 4,
     overflow: 'hidden',

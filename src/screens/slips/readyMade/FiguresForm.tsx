@@ -14,13 +14,6 @@ import {useWords} from '@/i18n/useWords';
 import {useChart} from '@/store/hooks';
 import {NameOffers} from './NameOffers';
 
-const INPUT_MODES = {
-  name: 'text',
-  amount: 'numeric',
-  count: 'numeric',
-  percent: 'decimal',
-} as const;
-
 type Picked = Extract<Field, {type: 'account' | 'option'}>;
 const isPicked = (field: Field): field is Picked =>
   field.type === 'account' || field.type === 'option';
@@ -100,7 +93,7 @@ export function FiguresForm({
               label={label}
               defaultValue={values[id]}
               error={error}
-              inputMode={INPUT_MODES[field.type]}
+              numeric={!isName}
               autoFocus={autoFocus && !namesPicked && field === typed[0]}
               selectTextOnFocus={!isName}
               returnKeyType="next"
@@ -129,7 +122,7 @@ export function FiguresForm({
 
 const styles = StyleSheet.create({
   name: {width: '100%'},
-  amount: {flexGrow: 1, flexBasis: 220, maxWidth: 346},
+  amount: {flexGrow: 1, flexBasis: 220, maxWidth: 340},
   percent: {flexBasis: 220},
   count: {flexGrow: 1, flexBasis: 120},
   number: {textAlign: 'right'},
