@@ -20,8 +20,22 @@ export interface Matcher {
   needles: readonly string[];
   /** Every word of the query is somewhere in the key. */
   matches(key: string): boolean;
-  /** Null for a key that does not match. */
-  closeness(key: string): Closeness | null;
+  /** Null for a key that does not match. Its outline, if there is one, spares most of the work. */
+  closeness(key: string, outline?: string): Closeness | null;
+}
+
+function testAt(pattern: RegExp, text: string, from: number): boolean {
+  pattern.lastIndex = from;
+  return pattern.test(text);
+}
+
+function firstPlace(outline: string, needles: readonly string[]): number {
+  let first = Infinity;
+  for (let at = 0; at < needles.length; at++) {
+    const place = outline.indexOf(needles[at]);
+    first = place >= 0 && place < first ? place : first;
+  }
+  return first;
 }
 
 /**
@@ -38,44 +52,51 @@ export function matcher(query: string): Matcher | null {
   const patterns = words.map(wordPattern);
   const last = words[words.length - 1];
   const ending = formsOf(last.slice(-1));
-  const each = [
+  const anywhere = [
     ...patterns.slice(0, -1),
     ending
       ? wordPattern(last.slice(0, -1)) + anyOf(ending)
       : patterns[words.length - 1],
-  ].map(pattern => new RegExp(pattern));
+  ].map(pattern => new RegExp(pattern, 'g'));
+  const needles = [
+    ...words.slice(0, -1).map(word => wordNeedles(word)),
+    ending ? wordNeedles(last.slice(0, -1), ending) : wordNeedles(last),
+  ];
   // Tried only where a field or a word starts: Hermes would try every offset.
   const start = new RegExp(patterns[0], 'y');
   const whole = new RegExp(`${patterns.join(' ')}\\n`, 'y');
-  const matches = (key: string) => each.every(word => word.test(key));
-  function closeness(key: string): Closeness | null {
+
+  function closenessAtStarts(key: string, from: number): Closeness {
     let best: Closeness = 2;
-    for (const separator of '\n ') {
-      for (
-        let at = key.indexOf(separator) + 1;
-        at > 0 && at < key.length;
-        at = key.indexOf(separator, at) + 1
-      ) {
-        start.lastIndex = at;
-        whole.lastIndex = at;
-        if (start.test(key)) {
-          if (separator === '\n' && whole.test(key)) {
+    for (const separator of ['\n', ' ']) {
+      let at = key.indexOf(separator, from - 1) + 1;
+      for (; at > 0 && at < key.length; at = key.indexOf(separator, at) + 1) {
+        if (testAt(start, key, at)) {
+          if (separator === '\n' && testAt(whole, key, at)) {
             return 0;
           }
           best = 1;
         }
       }
     }
-    return (best === 1 && words.length === 1) || matches(key) ? best : null;
+    return best;
   }
-  const needles = [
-    ...words.slice(0, -1).map(word => wordNeedles(word)),
-    ending ? wordNeedles(last.slice(0, -1), ending) : wordNeedles(last),
-  ];
+
+  function closeness(key: string, outline?: string): Closeness | null {
+    // An outline is its key with characters left out, so no match starts before its needle's place.
+    const froms = needles.map(some =>
+      outline ? firstPlace(outline, some) : 0,
+    );
+    const matches =
+      !froms.includes(Infinity) &&
+      anywhere.every((word, at) => testAt(word, key, froms[at]));
+    return matches ? closenessAtStarts(key, froms[0]) : null;
+  }
+
   return {
     // The first word stays the same while later ones are typed, so its matches can be narrowed.
     needles: needles.find(some => !some.includes('')) ?? [''],
-    matches,
+    matches: key => anywhere.every(word => testAt(word, key, 0)),
     closeness,
   };
 }
@@ -90,8 +111,11 @@ export function search<Item extends {key: string}>(
     return items;
   }
   const ranks: Item[][] = [[], [], []];
-  for (const item of items.filter(({key}) => found.matches(key))) {
-    ranks[found.closeness(item.key) ?? 2].push(item);
+  for (const item of items) {
+    const closeness = found.closeness(item.key);
+    if (closeness !== null) {
+      ranks[closeness].push(item);
+    }
   }
   return ranks.flat();
 }

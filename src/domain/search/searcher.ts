@@ -47,8 +47,8 @@ export class Searcher<Item> {
       if (at === this.candidates.length && !this.readCandidate()) {
         break;
       }
-      const {item, key} = this.candidates[at];
-      const closeness = found.closeness(key);
+      const {item, key, outline} = this.candidates[at];
+      const closeness = found.closeness(key, outline);
       if (closeness !== null) {
         matches.push({item, closeness});
       }

@@ -6,7 +6,7 @@ import {Text} from '@/components/Text';
 import {useToast} from '@/components/Toast';
 import {BAND} from '@/domain/entry/cells';
 import {lineAbove} from '@/domain/entry/edits';
-import {taxCategoryOf} from '@/domain/slips/draftCheck';
+import {taxCategoryOf} from '@/domain/slips/lineTax';
 import {
   TAX_RATES,
   categoriesOn,
