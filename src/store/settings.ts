@@ -4,7 +4,6 @@ import type {Phrase} from '@/domain/phrases';
 import {changeBusiness, type BusinessDetails} from '@/domain/settings/business';
 import {withOpeningBalance} from '@/domain/settings/openingBalances';
 import {putPhrase, reinstatePhrase} from '@/domain/settings/phraseEditing';
-import {addPhraseList} from './chart';
 import {edit} from './edit';
 import type {Thunk} from './state';
 
@@ -40,6 +39,3 @@ export const deletePhrase =
         })),
       );
   };
-
-export const savePhraseList = (accountId: string | null, text: string) =>
-  addPhraseList(accountId, [{text}]);
