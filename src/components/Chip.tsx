@@ -154,6 +154,7 @@ const useStyles = themedStyles(({colors}) => ({
     minHeight: TOUCH,
     minWidth: TOUCH,
     maxWidth: 340,
+    flexShrink: 1,
     justifyContent: 'center',
   },
   pill: {
