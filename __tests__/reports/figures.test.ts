@@ -77,7 +77,7 @@ const net = (lines, ...codes) =>
 
 test('the journal holds each line of the period once, in order', () =>
   forAnyBooks(async ({read, inside, chosen}) => {
-    const entries = await read(books => journal(books, chosen));
+    const {entries} = await read(books => journal(books, chosen));
     expect(entries.map(entry => entry.line.id)).toEqual(inside.map(l => l.id));
   }));
 

@@ -5,6 +5,8 @@ export interface Area {
   kind: 'area';
   /** x, y, x, y and so on, closed. */
   points: number[];
+  /** The same area, where it is an upright rectangle. */
+  frame?: Frame;
   fill: string;
   outline?: string;
 }
@@ -61,6 +63,7 @@ export const box = (
 ): Area => ({
   kind: 'area',
   points: [x, y, x + width, y, x + width, y + height, x, y + height],
+  frame: {x, y, width, height},
   fill,
   outline,
 });

@@ -1,9 +1,9 @@
 import {balanceAfter} from '../balances';
-import {slipsIn, type Books} from '../books';
+import type {Books} from '../books';
 import {addDays, type Period} from '../calendar';
 import type {Account, Chart} from '../chart/account';
 import {subAccountBalance, type LedgerSubject} from './balanceList';
-import type {JournalEntry} from './journal';
+import {forEachLine, type JournalEntry} from './journal';
 
 const LEDGER_ROLES = ['cash', 'pettyCash', 'bank'] as const;
 export type LedgerRole = (typeof LEDGER_ROLES)[number];
@@ -32,7 +32,6 @@ export function ledger(
   {accountId, subAccountId}: LedgerSubject,
   period: Period,
 ): Ledger {
-  const slips = slipsIn(books, period);
   const whole = subAccountId === undefined;
   const eve = addDays(period.from, -1);
   const broughtForward = whole
@@ -41,24 +40,22 @@ export function ledger(
   const entries: LedgerEntry[] = [];
   let debits = 0;
   let credits = 0;
-  for (const slip of slips) {
-    for (const line of slip.lines) {
-      const debited =
-        line.debitAccountId === accountId &&
-        (whole || line.debitSubId === subAccountId);
-      const credited =
-        line.creditAccountId === accountId &&
-        (whole || line.creditSubId === subAccountId);
-      if (debited || credited) {
-        const debit = debited ? line.amount : 0;
-        const credit = credited ? line.amount : 0;
-        debits += debit;
-        credits += credit;
-        const balance = broughtForward + debits - credits;
-        entries.push({slip, line, debit, credit, balance});
-      }
+  forEachLine(books, period, (slip, line) => {
+    const debited =
+      line.debitAccountId === accountId &&
+      (whole || line.debitSubId === subAccountId);
+    const credited =
+      line.creditAccountId === accountId &&
+      (whole || line.creditSubId === subAccountId);
+    if (debited || credited) {
+      const debit = debited ? line.amount : 0;
+      const credit = credited ? line.amount : 0;
+      debits += debit;
+      credits += credit;
+      const balance = broughtForward + debits - credits;
+      entries.push({slip, line, debit, credit, balance});
     }
-  }
+  });
   const closing = broughtForward + debits - credits;
   return {broughtForward, entries, debits, credits, closing};
 }

@@ -60,15 +60,3 @@ export function withOpeningBalance(
     ? [...others, {...place, amount: usualSign(account) * value}]
     : others;
 }
-
-export function putOpeningBalance(
-  balances: readonly OpeningBalance[],
-  place: Place,
-  typed: string,
-): OpeningBalance[] {
-  const {value: amount, problem} = parseBalance(typed);
-  refuse(problem);
-  const {accountId, subAccountId} = place;
-  const others = balances.filter(each => idOf(each) !== idOf(place));
-  return amount ? [...others, {accountId, subAccountId, amount}] : others;
-}

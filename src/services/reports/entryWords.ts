@@ -22,7 +22,8 @@ export const noInvoiceMark = (share: number): string => `☆${share}%`;
 function legends(entries: readonly JournalEntry[], {t}: Translator): string[] {
   let reduced = false;
   const shares = new Set<number>();
-  for (const {slip, line} of entries) {
+  for (let at = 0; at < entries.length; at++) {
+    const {slip, line} = entries[at];
     reduced ||= REDUCED.has(line.taxCategory);
     if (line.noInvoice) {
       shares.add(deductibleShare(slip.date));

@@ -1,6 +1,6 @@
 import type {Books} from '@/domain/books';
 import type {Period} from '@/domain/calendar';
-import {grouped, sum, yen} from '@/domain/money';
+import {grouped, yen} from '@/domain/money';
 import {journal, type JournalEntry} from '@/domain/reports/journal';
 import type {Column, Content} from '@/domain/reports/report';
 import {TAX_CATEGORIES, taxByLine} from '@/domain/tax';
@@ -19,10 +19,8 @@ export function journalContent(
   translator: Translator,
 ): Content {
   const {t} = translator;
-  const entries = journal(books, period);
+  const {entries, slips, total} = journal(books, period);
   const words = entryWords(books, translator);
-  const total = sum(entries.map(entry => entry.line.amount));
-  const slips = entries.filter(({slip, line}) => line === slip.lines[0]).length;
   const taxes = new Map(
     TAX_CATEGORIES.map(category => [category, t(`slip.tax.${category}`)]),
   );

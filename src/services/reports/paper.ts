@@ -24,6 +24,8 @@ export interface Paper {
   discard(): Promise<void>;
 }
 
+const nextTurn = () => new Promise<void>(resolve => setTimeout(resolve, 0));
+
 /** Rejects once the signal is aborted, which ends the work. */
 function pauser({signal, onProgress}: Watcher): Pause {
   let resumed = Date.now();
@@ -35,7 +37,7 @@ function pauser({signal, onProgress}: Watcher): Pause {
         told = done;
         onProgress?.(done);
       }
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await nextTurn();
       resumed = Date.now();
     }
     if (signal?.aborted) {
@@ -52,16 +54,19 @@ export async function makePaper(
   report: Report,
   watcher: Watcher = {},
 ): Promise<Paper> {
+  const pause = pauser(watcher);
+  // Building the report may have used up this turn.
+  await nextTurn();
   font ??= await fonts.read('regular');
   // The PDF libraries are large, and most days need none.
   const {writePdf} = await import('./pdf/writePdf');
-  const pause = pauser(watcher);
   await pause(0);
   const {bytes, pages} = await writePdf(report, font, pause);
   const title = `${report.title} ${report.period}`;
   const path = `${TEMP_FOLDER}/${newId()}.pdf`;
   for (let at = 0; at < bytes.length; at += WRITE_BYTES) {
     await files.append(path, bytes.subarray(at, at + WRITE_BYTES));
+    await nextTurn();
   }
   return {
     file: {path, name: `${title}.pdf`, mime: 'application/pdf'},

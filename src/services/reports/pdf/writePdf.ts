@@ -33,7 +33,7 @@ export async function writePdf(
     const operators = operatorsOf(shapes, typeface);
     await pause(done);
     node.setFontDictionary(PDFName.of(FONT_KEY), typeface.font.ref);
-    // The usual level takes twice as long as all the rest, for a slightly smaller file.
+    // The usual level takes far longer, for a slightly smaller file.
     const packed = zlibSync(strToU8(operators), {level: 1});
     const stream = pdf.context.stream(packed, {Filter: 'FlateDecode'});
     node.addContentStream(pdf.context.register(stream));
