@@ -90,6 +90,7 @@ test('a direction that the user chose stays, as for a refund', async () => {
 test('revenue comes in, and a second line may go the other way', async () => {
   const {form, save} = await open('121');
   keyInAt(form, 'debitAccountId', '受取利息');
+  expect(activeCellOf(form)).toBe('1 description');
   keyIn(form, '利息', '12');
   pickPastLine(form, '電気代', 1);
   keyIn(form, '300');

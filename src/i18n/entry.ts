@@ -101,6 +101,7 @@ export const en = {
   changeType: 'Change the type or how it was paid',
   changeTypeHint:
     'The lines and receipts stay. A slip of another type takes a new number.',
+  typeChanged: 'Now {{title}} No. {{number}}',
   slipType: 'Type of slip',
   paidBy: 'Paid by',
   receivedIn: 'Received in',
@@ -226,6 +227,7 @@ export const ja: typeof en = {
   changeType: '伝票の種類・支払方法を変更',
   changeTypeHint:
     '行と証憑はそのまま残ります。種類が変わると、番号も新しくなります。',
+  typeChanged: '{{title}} No. {{number}} に変更しました',
   slipType: '伝票の種類',
   paidBy: '支払方法',
   receivedIn: '受取方法',

@@ -17,7 +17,7 @@ import {
 } from '../slips/slip';
 import {broughtBy, textOf, type Wording} from '../suggestions/descriptions';
 import {withAmountItem} from './amounts';
-import {BAND} from './cells';
+import {BAND, type Cell} from './cells';
 import type {PickItem} from './choices';
 import {changeLine, changeSides, lineAbove} from './edits';
 import {cellsOfSide, choose, guess} from './filling';
@@ -129,6 +129,20 @@ export function withPicked(
     default:
       return draft;
   }
+}
+
+/** Where an item that was picked in this cell has gone. A passbook's account may have turned to the other side. */
+export function cellFilledBy(draft: Draft, cell: Cell, item: PickItem): Cell {
+  if (item.kind === 'wording' || item.kind === 'asDescription') {
+    return {line: cell.line, field: 'description'};
+  }
+  if (item.kind !== 'account') {
+    return cell;
+  }
+  const sides = draft.lines[cell.line] ?? draft.preset;
+  const turned = sides[ACCOUNT_FIELD[item.side]] !== item.account.id;
+  const side = turned ? opposite(item.side) : item.side;
+  return {line: cell.line, field: ACCOUNT_FIELD[side]};
 }
 
 /** A new line of a sale or a purchase is paid as the line above it was. */

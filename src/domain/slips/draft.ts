@@ -249,13 +249,15 @@ export function withInferredTaxOrigin(
 }
 
 /** For a draft stored before origins were recorded. Only a copied or reopened line had a tax that the user did not choose. */
-export const withInferredOrigins = (chart: Chart, draft: Draft): Draft =>
-  draft.copiedFrom || draft.savedDate
-    ? {
-        ...draft,
-        lines: draft.lines.map(line => withInferredTaxOrigin(chart, line)),
-      }
-    : draft;
+export function withInferredOrigins(chart: Chart, draft: Draft): Draft {
+  const usual = presetFor(chart, draft.type);
+  const preset = sameSides(draft.preset, usual) ? usual : draft.preset;
+  const lines =
+    draft.copiedFrom || draft.savedDate
+      ? draft.lines.map(line => withInferredTaxOrigin(chart, line))
+      : draft.lines;
+  return {...draft, preset, lines};
+}
 
 const draftLinesOf = (chart: Chart, slip: SlipContent): DraftLine[] =>
   slip.lines.map(line => withInferredTaxOrigin(chart, toDraftLine(line)));

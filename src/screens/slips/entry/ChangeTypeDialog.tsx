@@ -3,9 +3,11 @@ import {Chip, Chips, ChoiceChips} from '@/components/Chip';
 import {Dialog} from '@/components/Dialog';
 import {Column} from '@/components/layout';
 import {Text} from '@/components/Text';
+import {useToast} from '@/components/Toast';
 import {findSubAccount, postingName} from '@/domain/chart/account';
 import {paidSideOf, paymentOf, paymentsFor} from '@/domain/entry/changingType';
-import {SLIP_TYPES} from '@/domain/slips/slip';
+import {numberFor} from '@/domain/slips/numbering';
+import {SLIP_TYPES, type Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useChart} from '@/store/hooks';
 import type {SlipForm} from './form/SlipForm';
@@ -13,17 +15,29 @@ import {changePayment, changeType} from './form/slipActions';
 
 interface Props {
   form: SlipForm;
+  saved: Slip | undefined;
   onClose(): void;
 }
 
-export function ChangeTypeDialog({form, onClose}: Props): ReactElement {
+export function ChangeTypeDialog({form, saved, onClose}: Props): ReactElement {
   const {t, language} = useWords();
   const chart = useChart();
+  const toast = useToast();
   const {draft} = form.state;
   const now = paymentOf(chart, draft);
   const paid = t(
     paidSideOf(chart, draft) === 'debit' ? 'entry.receivedIn' : 'entry.paidBy',
   );
+  const change = (action: () => void) => {
+    onClose();
+    action();
+    const {type, date} = form.state.draft;
+    if (type !== draft.type) {
+      const number = numberFor(form.books(), type, date, saved);
+      const title = t(`slip.title.${type}`);
+      toast({text: t('entry.typeChanged', {title, number})});
+    }
+  };
   return (
     <Dialog title={t('entry.changeType')} onClose={onClose}>
       <Text size="small" tone="muted">
@@ -46,10 +60,9 @@ export function ChangeTypeDialog({form, onClose}: Props): ReactElement {
               selected={
                 accountId === now.accountId && (!subId || subId === now.subId)
               }
-              onPress={() => {
-                onClose();
-                changePayment(form, accountId, subId);
-              }}
+              onPress={() =>
+                change(() => changePayment(form, accountId, subId))
+              }
             />
           ))}
         </Chips>
@@ -61,10 +74,7 @@ export function ChangeTypeDialog({form, onClose}: Props): ReactElement {
           label: t(`slip.title.${value}`),
         }))}
         value={draft.type}
-        onChange={type => {
-          onClose();
-          changeType(form, type);
-        }}
+        onChange={type => change(() => changeType(form, type))}
       />
     </Dialog>
   );

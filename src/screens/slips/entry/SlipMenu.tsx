@@ -54,7 +54,13 @@ export function SlipMenu({
     });
 
   if (changing) {
-    return <ChangeTypeDialog form={form} onClose={() => setChanging(false)} />;
+    return (
+      <ChangeTypeDialog
+        form={form}
+        saved={saved}
+        onClose={() => setChanging(false)}
+      />
+    );
   }
   if (pastLines) {
     return (

@@ -23,7 +23,11 @@ import {
   withGuessesRenewed,
 } from '@/domain/entry/following';
 import {bankIdOf} from '@/domain/entry/passbook';
-import {withPaymentFromAbove, withPicked} from '@/domain/entry/picking';
+import {
+  cellFilledBy,
+  withPaymentFromAbove,
+  withPicked,
+} from '@/domain/entry/picking';
 import {draftToKeep, openingCell} from '@/domain/entry/resuming';
 import {TypedReadings} from '@/domain/search/typedReadings';
 import {
@@ -32,7 +36,6 @@ import {
   type Draft,
   type DraftLine,
 } from '@/domain/slips/draft';
-import {ACCOUNT_FIELD} from '@/domain/slips/slip';
 import type {Situation} from '@/domain/suggestions/accounts';
 import {cellList, type CellList} from './cellList';
 import {draftValues, type DraftValues} from './draftValues';
@@ -151,13 +154,8 @@ export class SlipForm {
     } else if (cell && item.kind === 'amount' && !item.movesOn) {
       this.enter(this.withItem(item, cell), cell);
     } else if (cell) {
-      let {field} = cell;
-      if (item.kind === 'wording' || item.kind === 'asDescription') {
-        field = 'description';
-      } else if (item.kind === 'account') {
-        field = ACCOUNT_FIELD[item.side];
-      }
-      this.enterNext(this.withItem(item, cell), {line: cell.line, field});
+      const draft = this.withItem(item, cell);
+      this.enterNext(draft, cellFilledBy(draft, cell, item));
     }
   };
 
@@ -270,8 +268,8 @@ export class SlipForm {
   }
 
   private takeText(text: string, revision: number): void {
-    const {draft, cell} = this.state;
-    if (cell) {
+    const {draft, cell, guiding} = this.state;
+    if (cell && !guiding) {
       const typed =
         cell.field === 'date'
           ? withTypedDate(draft, text, this.entered.date)

@@ -6,7 +6,7 @@ import {
   withLinesRestored,
   type ClearedLine,
 } from '@/domain/entry/edits';
-import {draftFingerprint, holdsWork} from '@/domain/entry/resuming';
+import {holdsWork} from '@/domain/entry/resuming';
 import {byId} from '@/domain/memo';
 import type {Draft} from '@/domain/slips/draft';
 import type {Slip} from '@/domain/slips/slip';
@@ -27,13 +27,12 @@ export interface ClearedLines {
 
 interface Run {
   cleared: ClearedLine[];
-  /** The draft straight after the last of them. */
-  after: Draft;
+  type: Draft['type'];
   dismiss(): void;
 }
 
-const canRestore = (draft: Draft, {cleared, after}: Run): boolean =>
-  draft.type === after.type && freeLineCount(draft) >= cleared.length;
+const canRestore = (draft: Draft, {cleared, type}: Run): boolean =>
+  draft.type === type && freeLineCount(draft) >= cleared.length;
 
 /** Clears a line, and offers one Undo for all that were cleared in a row, also after the form is left. */
 export function useClearedLines(
@@ -52,7 +51,6 @@ export function useClearedLines(
     const stop = form.subscribe(() => {
       if (run.current && !canRestore(form.state.draft, run.current)) {
         run.current.dismiss();
-        run.current = undefined;
       }
     });
     return () => {
@@ -76,11 +74,7 @@ export function useClearedLines(
       await dispatch(differs ? keepDraft(draft) : discardDraft(id));
     };
     const clear = (line: number) => {
-      const last = run.current;
-      const inARow =
-        last &&
-        draftFingerprint(last.after) === draftFingerprint(form.state.draft);
-      const cleared = [...(inARow ? last.cleared : []), clearLine(form, line)];
+      const cleared = [...(run.current?.cleared ?? []), clearLine(form, line)];
       const n = cleared.length;
       const dismiss = toast({
         text: t(n > 1 ? 'entry.linesCleared' : 'entry.lineCleared', {n}),
@@ -88,8 +82,13 @@ export function useClearedLines(
           label: t('common.undo'),
           onPress: () => reported(() => undo(cleared)),
         },
+        onGone() {
+          if (run.current?.cleared === cleared) {
+            run.current = undefined;
+          }
+        },
       });
-      run.current = {cleared, after: form.state.draft, dismiss};
+      run.current = {cleared, type: form.state.draft.type, dismiss};
     };
     return {clear, withdrawUndo: () => run.current?.dismiss()};
   }, [dispatch, form, id, reported, saved, t, toast]);

@@ -1,4 +1,4 @@
-import {memo, useEffect, useRef, type ReactElement} from 'react';
+import {memo, useEffect, useRef, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {IconButton} from '@/components/Button';
@@ -19,6 +19,8 @@ import {useWords} from '@/i18n/useWords';
 import {useChart, useGetBooks} from '@/store/hooks';
 import {themedStyles, useTheme} from '@/theme/styles';
 import {TOUCH} from '@/theme/theme';
+import {ChangeTypeDialog} from '../ChangeTypeDialog';
+import {finishTyping} from '../form/lineActions';
 import {useFormPart, useSlipForm} from '../form/context';
 import {stepDate} from '../form/slipActions';
 import {textWidth} from './columns';
@@ -77,6 +79,32 @@ function BandCell({
         </Touchable>
       )}
     </View>
+  );
+}
+
+function ChangeTypeButton({saved}: {saved: Slip | undefined}): ReactElement {
+  const {t} = useWords();
+  const form = useSlipForm();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="swap-horizontal"
+        tone="onPrimary"
+        label={t('entry.changeType')}
+        onPress={() => {
+          finishTyping(form);
+          setOpen(true);
+        }}
+      />
+      {open && (
+        <ChangeTypeDialog
+          form={form}
+          saved={saved}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
   );
 }
 
@@ -149,6 +177,7 @@ export const Band = memo(function Head({saved}: {saved: Slip | undefined}) {
               number: numberFor(getBooks(), type, date, saved),
             })}
           </Text>
+          {!stacked && !form.readOnly && <ChangeTypeButton saved={saved} />}
         </View>
         {!stacked && day}
         {side && (
@@ -184,7 +213,7 @@ const useStyles = themedStyles(({colors}) => ({
   titles: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     flexGrow: 1,
     columnGap: 14,
     paddingLeft: 6,

@@ -36,13 +36,17 @@ export function InputSlot({
   placeholder = '',
   wraps,
 }: Props): ReactElement {
-  const {input} = useSheet();
+  const {input, slot} = useSheet();
   const view = useRef<View>(null);
   const [width, setWidth] = useState(Infinity);
   const revision = useFormPart(state => state.revision);
   useLayoutEffect(() => {
-    input.current?.moveTo({view: view.current, label, placeholder});
-  }, [input, label, placeholder, revision]);
+    slot.current = {view: view.current, label, placeholder};
+    input.current?.follow();
+    return () => {
+      slot.current = null;
+    };
+  }, [input, slot, label, placeholder, revision]);
   return (
     <>
       <View

@@ -2,6 +2,8 @@ import {memo, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import styled from 'styled-components/native';
 import {fieldsOf, linesInUse, sidesInLines} from '@/domain/entry/cells';
+import {memo as memoized} from '@/domain/memo';
+import type {Draft} from '@/domain/slips/draft';
 import type {Side, Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useChart} from '@/store/hooks';
@@ -16,7 +18,7 @@ import {Foot} from './Foot';
 import {Heads} from './Heads';
 import {Line} from './Line';
 import {SheetContext, type Sheet} from './sheet';
-import {SlipInput, type SlipInputHandle} from './SlipInput';
+import {SlipInput, type SlipInputHandle, type Slot} from './SlipInput';
 import {SpareLines} from './SpareLines';
 import {TotalRow} from './TotalRow';
 import {useReveal} from './useReveal';
@@ -52,12 +54,15 @@ export const Paper = memo(function Slipsheet({
   const stacked = useEntryLayout().layout === 'phone';
   // Joined, since a selected list would be a new one at every keystroke.
   const sides = useFormPart(state => sidesInLines(state.draft).join());
-  const widths = useFormPart(state =>
-    nameWidths(chart, state.draft, language).join(),
+  const widthsOf = useMemo(
+    () => memoized((draft: Draft) => nameWidths(chart, draft, language).join()),
+    [chart, language],
   );
+  const widths = useFormPart(state => widthsOf(state.draft));
   const count = useFormPart(({draft, cell}) =>
     Math.max(1, (cell?.line ?? 0) + 1, linesInUse(draft)),
   );
+  const slot = useRef<Slot>(null);
   const input = useRef<SlipInputHandle>(null);
   const {reveal, activeCell, content, scrollProps} = useReveal();
   const sheet = useMemo<Sheet>(() => {
@@ -73,6 +78,7 @@ export const Paper = memo(function Slipsheet({
       reveal,
       activeCell,
       input,
+      slot,
       clearLine: onClearLine,
     };
   }, [ink, activeCell, onClearLine, reveal, sides, stacked, widths]);
@@ -99,9 +105,6 @@ export const Paper = memo(function Slipsheet({
             ref={content}
             collapsable={false}
             onLayout={() => input.current?.follow()}>
-            {!form.readOnly && (
-              <SlipInput ref={input} content={content} onEnter={enter} />
-            )}
             <Band saved={saved} />
             <TotalRow />
             {!stacked && <Heads />}
@@ -109,6 +112,15 @@ export const Paper = memo(function Slipsheet({
               <Line key={index} index={index} />
             ))}
             <SpareLines from={count} />
+            {/* Last, so that Tab out of the slip goes on to the buttons. */}
+            {!form.readOnly && (
+              <SlipInput
+                ref={input}
+                content={content}
+                slot={slot}
+                onEnter={enter}
+              />
+            )}
           </View>
         </ScrollView>
         {footFits && <Foot saved={saved} />}

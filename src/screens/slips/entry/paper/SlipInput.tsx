@@ -32,8 +32,7 @@ export interface Slot {
 }
 
 export interface SlipInputHandle {
-  moveTo(slot: Slot): void;
-  /** Lies over its slot again after the paper has been laid out. */
+  /** Lies over its slot, after that has changed or the paper has been laid out. */
   follow(): void;
 }
 
@@ -41,6 +40,7 @@ interface Props {
   ref: Ref<SlipInputHandle>;
   /** The paper, in which it is placed. */
   content: RefObject<View | null>;
+  slot: RefObject<Slot | null>;
   onEnter(): void;
 }
 
@@ -64,12 +64,16 @@ function useFlatState<State extends object>(first: State) {
  * The one text input of a slip. It stays mounted and lies over the active cell,
  * so no key is lost between cells. It has one line, since iOS underlines Japanese composition only there.
  */
-export const SlipInput = memo(function Input({ref, content, onEnter}: Props) {
+export const SlipInput = memo(function Input({
+  ref,
+  content,
+  slot,
+  onEnter,
+}: Props) {
   const form = useSlipForm();
   const styles = useStyles();
   const {colors} = useTheme();
   const input = useRef<TextInput>(null);
-  const slotView = useRef<View>(null);
   const control = useMemo(
     () => createTextInputControl(() => input.current),
     [],
@@ -85,24 +89,19 @@ export const SlipInput = memo(function Input({ref, content, onEnter}: Props) {
   const keyboard = useFormPart(state => state.keyboard);
   const revision = useFormPart(state => state.revision);
 
-  useImperativeHandle(ref, () => {
-    const follow = () => {
+  const follow = useCallback(() => {
+    if (slot.current) {
+      const {view, label, placeholder} = slot.current;
+      setNames({label, placeholder});
       if (content.current) {
-        slotView.current?.measureLayout(
-          content.current,
-          (left, top, width, height) => setBox({left, top, width, height}),
+        view?.measureLayout(content.current, (left, top, width, height) =>
+          setBox({left, top, width, height}),
         );
       }
-    };
-    return {
-      follow,
-      moveTo({view, ...slotNames}) {
-        slotView.current = view;
-        setNames(slotNames);
-        follow();
-      },
-    };
-  }, [content, setBox, setNames]);
+    }
+  }, [content, slot, setBox, setNames]);
+  useImperativeHandle(ref, () => ({follow}), [follow]);
+  useLayoutEffect(follow, [follow]);
 
   // At once, and not when the paper is drawn: the next key may come before that.
   useLayoutEffect(() => {
@@ -160,7 +159,7 @@ export const SlipInput = memo(function Input({ref, content, onEnter}: Props) {
         blurOnSubmit={false}
         onChange={({nativeEvent}) => control.count(nativeEvent.eventCount)}
         onChangeText={text => form.type(control.read(text))}
-        onSubmitEditing={onEnter}
+        onSubmitEditing={() => shown && onEnter()}
         onTouchEnd={touch}
         style={[styles.input, amount && styles.amount]}
       />
@@ -169,8 +168,7 @@ export const SlipInput = memo(function Input({ref, content, onEnter}: Props) {
 });
 
 const useStyles = themedStyles(({colors}) => ({
-  // Mounted before the cells, which call it as they appear, and drawn over them.
-  place: {position: 'absolute', zIndex: 1},
+  place: {position: 'absolute'},
   unseen: {opacity: 0, pointerEvents: 'none'},
   input: {
     width: '100%',

@@ -9,7 +9,7 @@ import {
 } from '@/domain/entry/cells';
 import type {LineField} from '@/domain/slips/rules';
 import type {Columns} from './columns';
-import type {SlipInputHandle} from './SlipInput';
+import type {SlipInputHandle, Slot} from './SlipInput';
 
 /** What every cell of one slip shares. */
 export interface Sheet {
@@ -24,6 +24,7 @@ export interface Sheet {
   /** On a phone a line is a block of rows. */
   stacked: boolean;
   input: RefObject<SlipInputHandle | null>;
+  slot: RefObject<Slot | null>;
   clearLine(line: number): void;
   /** Scrolls the slip until this view can be seen. */
   reveal(view: View | null): void;
