@@ -152,7 +152,7 @@ test('@entry the keypad calculates and adds tax, and refuses what is not whole y
   await tapKeys(page, ['1', '000', '÷', '3']);
   await button(page, 'Save').click();
   await expect(
-    text(page, 'Amount must be a whole number of yen'),
+    text(page, /fraction of a yen\. Choose 333 or 334/),
   ).toBeVisible();
   await tapKeys(page, ['1', '2', '00', '×', '4', 'Backspace', '3']);
   await expect(text(page, '= 3,600')).toBeVisible();

@@ -14,7 +14,10 @@ const storedDrafts = page =>
     const database = await result(indexedDB.open('books'));
     const entries = database.transaction('entries').objectStore('entries');
     const keys = await result(entries.getAllKeys());
-    return result(entries.get(keys.find(key => key.endsWith(':drafts'))));
+    const pages = keys.filter(key => key.includes(':drafts'));
+    return (
+      await Promise.all(pages.map(key => result(entries.get(key))))
+    ).join();
   });
 
 test('@entry work in progress survives rotation, leaving and the app being killed', async ({

@@ -107,7 +107,9 @@ test('@entry a saved slip changes how it was paid and its date, and says what th
   await keyIn(page, '21');
   await expect(text(page, /21 Jan is in the future/)).toBeVisible();
   await button(page, 'Slip actions').click();
-  await button(page, /^Change the type/).click();
+  await button(page, /^Change the type/)
+    .last()
+    .click();
   await page.getByRole('radio', {name: 'Credit card'}).click();
   await expect(
     text(page, 'Saving changes Payment slip No. 8 to Transfer slip No. 1.'),

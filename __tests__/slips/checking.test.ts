@@ -1,6 +1,7 @@
 import {newAccount, newSubAccount} from '@/domain/chart/editing';
 import {copyOf, draftOf, draftTotal} from '@/domain/slips/draft';
-import {draftProblems, taxCategoryOf} from '@/domain/slips/draftCheck';
+import {draftProblems} from '@/domain/slips/draftCheck';
+import {taxCategoryOf} from '@/domain/slips/lineTax';
 import {waysToPay} from '@/domain/slips/paidFrom';
 import {account, line, seedWith, slip, TODAY} from '~/support/books/seeds';
 import {form, SUPPLIES} from './support';

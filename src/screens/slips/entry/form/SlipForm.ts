@@ -16,13 +16,12 @@ import {
   nextCell,
   type Cell,
 } from '@/domain/entry/cells';
-import {NO_ITEMS, type PickItem} from '@/domain/entry/choices';
+import type {PickItem} from '@/domain/entry/choices';
 import {withLines} from '@/domain/entry/edits';
 import {
   withAmountsFollowed,
   withGuessesRenewed,
 } from '@/domain/entry/following';
-import {bankIdOf} from '@/domain/entry/passbook';
 import {
   cellFilledBy,
   withPaymentFromAbove,
@@ -30,26 +29,20 @@ import {
 } from '@/domain/entry/picking';
 import {draftToKeep, openingCell} from '@/domain/entry/resuming';
 import {TypedReadings} from '@/domain/search/typedReadings';
-import {
-  emptyLine,
-  isEmptyLine,
-  type Draft,
-  type DraftLine,
-} from '@/domain/slips/draft';
+import {emptyLine, isEmptyLine, type Draft} from '@/domain/slips/draft';
 import type {Situation} from '@/domain/suggestions/accounts';
-import {cellList, type CellList} from './cellList';
+import {cellList, isAddition, isMatch, type CellList} from './cellList';
 import {draftValues, type DraftValues} from './draftValues';
-import type {Editing, FormSources, FormState} from './formState';
+import {
+  IDLE,
+  situationOf,
+  type Editing,
+  type FormSources,
+  type FormState,
+} from './formState';
 import {cellProblems, shownProblems, type CellProblem} from './shownProblems';
 
 export type {FormState} from './formState';
-
-const isAddition = (item: PickItem): item is NonNullable<Editing['adding']> =>
-  item.kind === 'newAccount' || item.kind === 'newSub';
-
-/** An account that only an everyday word points to may not be the name that is being typed. */
-const isMatch = (item: PickItem): boolean =>
-  !isAddition(item) && !(item.kind === 'account' && item.word);
 
 /**
  * The slip being written, and which cell is active. It draws nothing and stores nothing.
@@ -60,7 +53,7 @@ export class SlipForm {
   readonly readings = new TypedReadings();
   private readonly values: DraftValues;
   private readonly listeners = new Set<() => void>();
-  private list: CellList = () => ({choices: NO_ITEMS, highlighted: -1});
+  private list: CellList = () => IDLE;
   /** The draft as it was before the typing in the active cell. */
   private entered: Draft;
 
@@ -74,21 +67,7 @@ export class SlipForm {
     );
     const draft = this.values.draft();
     this.entered = draft;
-    this.state = {
-      draft,
-      problems: [],
-      text: '',
-      query: '',
-      cell: null,
-      revision: 0,
-      fresh: true,
-      keyboard: false,
-      panelHidden: false,
-      choices: NO_ITEMS,
-      highlighted: -1,
-      guiding: false,
-      adding: null,
-    };
+    this.state = {...IDLE, draft, problems: [], text: '', query: ''};
     if (!readOnly) {
       this.enter(draft, openingCell(draft, cursor), {
         guiding: !!cursor?.guiding,
@@ -109,7 +88,8 @@ export class SlipForm {
     draft = this.state.draft,
     line = this.state.cell?.line ?? BAND,
   ): Situation {
-    return this.situationOf(
+    return situationOf(
+      this.sources,
       draft,
       draft.lines[line] ?? emptyLine(draft.preset),
     );
@@ -226,18 +206,6 @@ export class SlipForm {
     return valid;
   }
 
-  private situationOf(draft: Draft, line: DraftLine): Situation {
-    return {
-      books: this.books(),
-      history: this.sources.history(),
-      firmPhrases: this.sources.firmPhrases(),
-      type: draft.type,
-      date: draft.date,
-      bankId: bankIdOf(draft),
-      line,
-    };
-  }
-
   private check(draft: Draft): CellProblem[] {
     const {books, saved, today} = this.sources;
     return cellProblems(books(), draft, saved(), today());
@@ -252,13 +220,7 @@ export class SlipForm {
         ...state,
         submitted: this.values.isSubmitted(),
       });
-      const errors = JSON.stringify(shown);
-      if (errors !== JSON.stringify(this.values.problems())) {
-        this.values.setProblems(shown);
-      }
-      if (errors !== JSON.stringify(state.problems)) {
-        state.problems = this.values.problems();
-      }
+      state.problems = this.values.showProblems(shown);
       state.text = state.cell ? textOfCell(state.draft, state.cell) : '';
       state.query =
         state.cell && isSideField(state.cell.field) ? state.text : '';
@@ -322,7 +284,7 @@ export class SlipForm {
     let draft = withGuessesRenewed(
       this.entered,
       withTaxShared(withLines(changed, changed.lines)),
-      line => this.situationOf(changed, line),
+      line => situationOf(this.sources, changed, line),
     );
     const placed = wanted && cellOf(draft, wanted);
     // The same object, so that entering a cell anew does not redraw its panel.
@@ -334,14 +296,10 @@ export class SlipForm {
     this.entered = draft;
     this.update(
       {
+        ...IDLE,
         ...this.list(cell ? textOfCell(draft, cell) : '', draft),
         cell,
         revision: this.state.revision + 1,
-        fresh: true,
-        keyboard: false,
-        panelHidden: false,
-        guiding: false,
-        adding: null,
         ...how,
       },
       draft,

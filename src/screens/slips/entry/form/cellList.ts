@@ -1,6 +1,6 @@
 import {amountItems} from '@/domain/entry/amounts';
 import {BAND, type Cell} from '@/domain/entry/cells';
-import {NO_ITEMS, type PickItems} from '@/domain/entry/choices';
+import {NO_ITEMS, type PickItem, type PickItems} from '@/domain/entry/choices';
 import {chooserFor} from '@/domain/entry/choosers';
 import type {Draft} from '@/domain/slips/draft';
 import type {Situation} from '@/domain/suggestions/accounts';
@@ -28,3 +28,12 @@ export function cellList(cell: Cell | null, situation: Situation): CellList {
   const search = chooserFor(situation, cell.field, cell.line === BAND);
   return text => listed(search(text));
 }
+
+export const isAddition = (
+  item: PickItem,
+): item is NonNullable<Editing['adding']> =>
+  item.kind === 'newAccount' || item.kind === 'newSub';
+
+/** Whether a search stands for this item without being asked. An account that only an everyday word points to may not be the name that is being typed. */
+export const isMatch = (item: PickItem): boolean =>
+  !isAddition(item) && !(item.kind === 'account' && item.word);

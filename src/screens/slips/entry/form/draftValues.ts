@@ -16,7 +16,8 @@ export interface DraftValues {
   setDraft(draft: Draft): void;
   /** From the top of the slip down. */
   problems(): CellProblem[];
-  setProblems(problems: readonly CellProblem[]): void;
+  /** Sets the errors. Returns them as the same list for as long as they stay the same. */
+  showProblems(problems: readonly CellProblem[]): readonly CellProblem[];
   /** Whether Save has been tried. */
   isSubmitted(): boolean;
   /** Resolves to the draft when it passes the domain's rules. */
@@ -44,6 +45,11 @@ const problemsIn = (errors: object): CellProblem[] =>
     ? [(errors as CellError).problem]
     : Object.values(errors).flatMap(problemsIn);
 
+const areSame = (
+  a: readonly CellProblem[],
+  b: readonly CellProblem[],
+): boolean => JSON.stringify(a) === JSON.stringify(b);
+
 export function draftValues(
   first: Draft,
   check: (draft: Draft) => CellProblem[],
@@ -57,12 +63,14 @@ export function draftValues(
     defaultValues: first,
     shouldFocusError: false,
     resolver: values => {
-      const problems = check(snapshot(values));
-      return problems.length
-        ? {values: {}, errors: errorsOf(problems)}
+      const found = check(snapshot(values));
+      return found.length
+        ? {values: {}, errors: errorsOf(found)}
         : {values, errors: {}};
     },
   });
+  const problems = () => problemsIn(form.getErrors());
+  let lastRead = problems();
   let submitted = false;
   form.subscribe({
     formState: {isSubmitted: true},
@@ -86,12 +94,16 @@ export function draftValues(
         }
       });
     },
-    problems: () => problemsIn(form.getErrors()),
-    setProblems(problems) {
-      form.clearErrors();
-      problems.forEach(problem =>
-        form.setError(pathOf(problem), errorOf(problem)),
-      );
+    problems,
+    showProblems(wanted) {
+      if (!areSame(wanted, problems())) {
+        form.clearErrors();
+        wanted.forEach(each => form.setError(pathOf(each), errorOf(each)));
+      }
+      if (!areSame(wanted, lastRead)) {
+        lastRead = problems();
+      }
+      return lastRead;
     },
     isSubmitted: () => submitted,
     async submit() {

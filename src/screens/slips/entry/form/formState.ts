@@ -1,8 +1,9 @@
 import type {Books} from '@/domain/books';
 import type {Day} from '@/domain/calendar';
 import type {Cell} from '@/domain/entry/cells';
-import type {PickItem, PickItems} from '@/domain/entry/choices';
-import type {Draft} from '@/domain/slips/draft';
+import {NO_ITEMS, type PickItem, type PickItems} from '@/domain/entry/choices';
+import {bankIdOf} from '@/domain/entry/passbook';
+import type {Draft, DraftLine} from '@/domain/slips/draft';
 import type {Slip} from '@/domain/slips/slip';
 import type {Situation} from '@/domain/suggestions/accounts';
 import type {History} from '@/domain/suggestions/history';
@@ -28,6 +29,19 @@ export interface Editing {
   adding: (PickItem & {kind: 'newAccount' | 'newSub'}) | null;
 }
 
+/** No cell is active, and nothing is open. */
+export const IDLE: Editing = {
+  cell: null,
+  revision: 0,
+  fresh: true,
+  keyboard: false,
+  panelHidden: false,
+  choices: NO_ITEMS,
+  highlighted: -1,
+  guiding: false,
+  adding: null,
+};
+
 /** What views draw. The draft and its problems are read from react-hook-form after each action. */
 export interface FormState extends Editing {
   draft: Draft;
@@ -45,3 +59,17 @@ export interface FormSources {
   firmPhrases(): Situation['firmPhrases'];
   saved(): Slip | undefined;
 }
+
+export const situationOf = (
+  sources: FormSources,
+  draft: Draft,
+  line: DraftLine,
+): Situation => ({
+  books: sources.books(),
+  history: sources.history(),
+  firmPhrases: sources.firmPhrases(),
+  type: draft.type,
+  date: draft.date,
+  bankId: bankIdOf(draft),
+  line,
+});

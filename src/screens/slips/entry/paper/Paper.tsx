@@ -1,15 +1,15 @@
-import {memo, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import styled from 'styled-components/native';
 import {fieldsOf, linesInUse, sidesInLines} from '@/domain/entry/cells';
 import {memo as memoized} from '@/domain/memo';
-import type {Draft} from '@/domain/slips/draft';
 import type {Side, Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useChart} from '@/store/hooks';
 import {useTheme} from '@/theme/styles';
 import {TOUCH} from '@/theme/theme';
 import {useFormPart, useSlipForm} from '../form/context';
+import type {FormState} from '../form/formState';
 import {useEnterKey} from '../form/useEnterKey';
 import {useEntryLayout} from '../useEntryLayout';
 import {Band} from './Band';
@@ -55,16 +55,27 @@ export const Paper = memo(function Slipsheet({
   // Joined, since a selected list would be a new one at every keystroke.
   const sides = useFormPart(state => sidesInLines(state.draft).join());
   const widthsOf = useMemo(
-    () => memoized((draft: Draft) => nameWidths(chart, draft, language).join()),
+    () =>
+      memoized((state: FormState) => nameWidths(chart, state, language).join()),
     [chart, language],
   );
-  const widths = useFormPart(state => widthsOf(state.draft));
+  const widths = useFormPart(widthsOf);
   const count = useFormPart(({draft, cell}) =>
     Math.max(1, (cell?.line ?? 0) + 1, linesInUse(draft)),
   );
   const slot = useRef<Slot>(null);
   const input = useRef<SlipInputHandle>(null);
-  const {reveal, activeCell, content, scrollProps} = useReveal();
+  const {reveal, revealAgain, activeCell, content, scrollProps} = useReveal();
+  useEffect(() => {
+    let wasFresh = true;
+    // The first key in a cell brings it back into view.
+    return form.subscribe(() => {
+      if (wasFresh && !form.state.fresh) {
+        revealAgain();
+      }
+      wasFresh = form.state.fresh;
+    });
+  }, [form, revealAgain]);
   const sheet = useMemo<Sheet>(() => {
     const shown = sides.split(',') as Side[];
     const twoSided = shown.length === 2;

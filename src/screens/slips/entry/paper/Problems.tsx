@@ -7,6 +7,7 @@ import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from '../form/context';
 import type {CellProblem} from '../form/shownProblems';
 import {addTypedName} from '../form/slipActions';
+import {AmountCorrections} from '../panel/AmountOffers';
 import {usePaperStyles} from './paperStyles';
 
 /** Directly under the cells that they are about, which are framed as well. */
@@ -18,6 +19,7 @@ export function Problems({
   const {t, explain} = useWords();
   const styles = usePaperStyles();
   const form = useSlipForm();
+  const amount = problems.find(({field}) => field === 'amount');
   return problems.length ? (
     <View style={styles.problems}>
       {problems.map(problem => (
@@ -35,6 +37,7 @@ export function Problems({
           )}
         </Row>
       ))}
+      {amount && <AmountCorrections line={amount.line} />}
     </View>
   ) : null;
 }

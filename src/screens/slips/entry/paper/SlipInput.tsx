@@ -47,6 +47,13 @@ interface Props {
 const isNumeric = ({cell}: FormState): boolean =>
   isAmountField(cell?.field) || cell?.field === 'date';
 
+/** The caret and a composition are left alone when only the focus is asked back. */
+const needsWriting = (before: FormState, after: FormState): boolean =>
+  after.revision !== before.revision &&
+  (after.cell !== before.cell ||
+    after.text !== before.text ||
+    (after.fresh && (!before.fresh || isNumeric(after))));
+
 /** State that is not set, and so draws nothing, when it is given the fields that it has. */
 function useFlatState<State extends object>(first: State) {
   const [state, setState] = useState(first);
@@ -105,16 +112,16 @@ export const SlipInput = memo(function Input({
 
   // At once, and not when the paper is drawn: the next key may come before that.
   useLayoutEffect(() => {
-    let written: number | undefined;
-    const write = () => {
-      const {state} = form;
-      if (state.revision !== written) {
-        written = state.revision;
-        control.write(state.text, state.fresh && isNumeric(state));
+    const write = (state: FormState) =>
+      control.write(state.text, state.fresh && isNumeric(state));
+    let seen = form.state;
+    write(seen);
+    return form.subscribe(() => {
+      if (needsWriting(seen, form.state)) {
+        write(form.state);
       }
-    };
-    write();
-    return form.subscribe(write);
+      seen = form.state;
+    });
   }, [form, control]);
 
   useEffect(() => {

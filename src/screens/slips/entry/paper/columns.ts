@@ -6,11 +6,12 @@ import {
   type Chart,
 } from '@/domain/chart/account';
 import {isAccountField, sideOfField, type Cell} from '@/domain/entry/cells';
-import {SIDE_FIELDS, type Draft} from '@/domain/slips/draft';
+import {SIDE_FIELDS} from '@/domain/slips/draft';
 import type {LineField, Sides} from '@/domain/slips/rules';
 import {SUB_FIELD} from '@/domain/slips/slip';
 import type {Language} from '@/domain/text';
 import {TOUCH} from '@/theme/theme';
+import type {FormState} from '../form/formState';
 
 /** Amounts grow with the device's text size, up to the limit that `Text` sets. */
 export const TEXT_SCALE = Math.min(PixelRatio.getFontScale(), 1.6);
@@ -60,7 +61,7 @@ function widthNeeded(name: string): number {
 /** What the longest name in each of `SIDE_FIELDS` needs. */
 export function nameWidths(
   chart: Chart,
-  {lines}: Draft,
+  {draft: {lines}, cell}: Pick<FormState, 'draft' | 'cell'>,
   language: Language,
 ): number[] {
   return SIDE_FIELDS.map(field => {
@@ -69,7 +70,9 @@ export function nameWidths(
       const name = line[field] ? nameIn(chart, line, field, language) : '';
       widest = Math.max(widest, widthNeeded(name));
     }
-    const least = isAccountField(field) ? 112 : 48;
+    const typedIn =
+      cell?.field === field || lines.some(line => line.typed?.[field]);
+    const least = isAccountField(field) || typedIn ? 112 : 48;
     const steps = Math.ceil((widest + CELL_PADDING) / WIDTH_STEP);
     return Math.min(Math.max(steps * WIDTH_STEP, least), WIDEST_NAME);
   });

@@ -6,6 +6,8 @@ const BELOW_CELL = 28;
 
 interface Revealing {
   reveal(view: View | null): void;
+  /** The same view, after the user has scrolled away from it. */
+  revealAgain(): void;
   /** The active cell, which comes first when its line is taller than the window. */
   activeCell: RefObject<View | null>;
   content: RefObject<View | null>;
@@ -42,6 +44,7 @@ export function useReveal(): Revealing {
     };
     return {
       reveal,
+      revealAgain: () => reveal(target),
       activeCell,
       content,
       scrollProps: {
