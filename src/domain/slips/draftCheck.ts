@@ -17,8 +17,6 @@ import {
 } from './rules';
 import {ACCOUNT_FIELD, SIDES, SUB_FIELD, type Slip} from './slip';
 
-export {taxCategoryOf} from './lineTax';
-
 /** Hidden accounts may stay on the saved slip that had them and go on its reversal, but on no other. */
 export function hiddenProblems(
   chart: Chart,

@@ -47,6 +47,7 @@ export const Panel = memo(function CellPanel({short}: {short: boolean}) {
       style={[
         styles.panel,
         layout === 'phone' && !keypad && !short && styles.phone,
+        guiding && layout === 'phone' && styles.guiding,
         keypad && !sideways && styles.keypad,
         cell?.field === 'date' && styles.tall,
         !cell && styles.idle,
@@ -85,6 +86,7 @@ const useStyles = themedStyles(({colors}) => ({
   phone: {flexBasis: 286},
   keypad: {minHeight: KEYPAD_HEIGHT},
   idle: {flexBasis: 'auto', justifyContent: 'center', padding: 12},
+  guiding: {flexBasis: 310},
   tall: {flexBasis: 420},
   beside: {flexBasis: 0},
 }));
