@@ -90,7 +90,7 @@ test('@guided staff write a template for an account that a client added', async 
   await button(page, 'Close').click();
 
   await button(page, 'Back').click();
-  await expect(text(page, 'Discard your edits?')).toBeVisible();
+  await expect(text(page, 'Discard what you typed?')).toBeVisible();
   await button(page, 'Cancel').click();
   await button(page, 'Publish').click();
   await expect(button(page, /^試食 Version 1/)).toBeVisible();

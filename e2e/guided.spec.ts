@@ -37,7 +37,7 @@ async function linkToStarters(page: Page, firm: Firm) {
 async function startGuided(page: Page, account: string, amount: string) {
   await startSlip(page, 'payment');
   await fillLine(page, {account, amount});
-  await button(page, /^Guided/).click();
+  await button(page, 'Guided').click();
 }
 
 async function typeAnswers(page: Page, answers: string[]) {
@@ -120,14 +120,14 @@ test('@guided an answer sets the tax, asks where the user chose it, and outlives
   await page.reload();
 
   await openRow(page, '香典');
-  await button(page, /^Guided/).click();
+  await button(page, 'Guided').click();
   await expect(field(page, 'Who was it for?')).toHaveValue('田中');
   await button(page, 'Previous step').click();
   await expectLine(page, {Tax: 'Taxable 10%'});
 
   await cell(page, 'Tax').click();
   await page.getByTestId('panel').getByText('Reduced 8%').click();
-  await button(page, /^Guided/).click();
+  await button(page, 'Guided').click();
   await choice(page, '商品券').click();
   await expect(text(page, 'Change the tax category to Exempt?')).toBeVisible();
   await expectLine(page, {Tax: 'Reduced 8%'});

@@ -52,7 +52,7 @@ test('@guided staff write rules in plain words, are stopped at a loop, and try t
     await second.getByRole('checkbox', {name}).click();
   }
   await field(page, 'Pattern').fill('{1} 計{2}名 ');
-  await button(page, '{÷2} Amount ÷ 何人？').click();
+  await button(page, '{÷2} Amount ÷ “何人？”').click();
   await page.keyboard.insertText('円');
 
   await button(page, 'Add a check on the amount').click();

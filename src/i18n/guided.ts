@@ -8,7 +8,7 @@ export const en = {
   finish: 'Finish',
   preview: 'Description so far',
   typeAnswer: 'Type the answer',
-  typeOrPick: 'Type, or tap an earlier answer',
+  typeOrPick: 'Type, or tap one below',
   number: 'Number',
   earlier: 'Earlier answers',
   keys: 'Press a number or an arrow key, then Enter',
@@ -49,7 +49,6 @@ export const en = {
   noDescription: 'No description yet',
   button: {
     open: 'Guided',
-    required: 'Required',
     read: 'Answers',
     forget: 'Take it back',
   },
@@ -70,6 +69,8 @@ export const en = {
     accountUnusable:
       'For “{{answer}}” the firm uses {{value}}, which this slip cannot take. The firm will see your answer.',
     withinLimit: '{{figure}} is within the firm’s limit.',
+    required:
+      'Your firm requires Guided answers for this line. You can still save.',
     retyped: 'The description has changed. Remove the Guided answers?',
     askedAgain: 'Some answers change each time, and are asked again on a copy.',
     unfinished: 'Guided is not finished. Your answers so far are kept.',
@@ -156,13 +157,12 @@ export const ja: typeof en = {
   goOn: '答える',
   changeTo: '{{value}}に変更',
   keep: '{{present}}のまま',
-  exceededEach: '{{message}}（今回は{{figure}}ずつ）',
+  exceededEach: '単価{{figure}}。{{message}}',
   line: '記帳される内容',
   includedTax: '内消費税 {{tax}}',
   noDescription: '摘要はまだありません',
   button: {
     open: 'ガイド',
-    required: '要回答',
     read: '回答',
     forget: '取り消す',
   },
@@ -183,6 +183,7 @@ export const ja: typeof en = {
     accountUnusable:
       '事務所の指定では「{{answer}}」は{{value}}ですが、この伝票では使えません。回答は事務所に届きます。',
     withinLimit: '{{figure}}は事務所の基準内です。',
+    required: 'この行はガイドの回答が必須です。未回答でも保存はできます。',
     retyped: '摘要が書き換えられました。ガイドの回答を削除しますか？',
     askedAgain: '毎回変わる項目は、コピーした伝票でも答え直します。',
     unfinished: 'ガイドが途中です。ここまでの回答は残っています。',

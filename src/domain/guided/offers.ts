@@ -3,7 +3,8 @@ import {search, searchKey} from '../search/match';
 import {parseAnswer} from './answers';
 import type {Question} from './template';
 
-const OFFERS_SHOWN = 12;
+/** A number is as quick to key in as to find among many. */
+const OFFERS_SHOWN = {text: 12, number: 4, choice: 0};
 
 const keyed = memo((answers: readonly string[]) =>
   answers.map(text => ({text, key: searchKey(text)})),
@@ -18,8 +19,9 @@ export function offersFor(
   const matching = typed
     ? search(keyed(earlier), typed).map(({text}) => text)
     : earlier;
+  const most = OFFERS_SHOWN[question.kind];
   const offers: string[] = [];
-  for (let at = 0; at < matching.length && offers.length < OFFERS_SHOWN; at++) {
+  for (let at = 0; at < matching.length && offers.length < most; at++) {
     // The same wording may have taken another kind of answer before.
     if (parseAnswer(question, matching[at]).value === matching[at]) {
       offers.push(matching[at]);

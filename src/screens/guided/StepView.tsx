@@ -118,8 +118,8 @@ export function StepView({
               {errorText || (
                 <ScrollView horizontal keyboardShouldPersistTaps="always">
                   <Row>
-                    {actionButtons}
                     {optionButtons}
+                    {actionButtons}
                   </Row>
                 </ScrollView>
               )}
@@ -150,7 +150,7 @@ export function StepView({
         {keypad}
       </View>
       {!actionsInHeader && !oneLine && actions.length > 0 && (
-        <Row wrap gap={4} justify="flex-end" style={styles.footer}>
+        <Row wrap gap={0} justify="flex-end" style={styles.footer}>
           {actionButtons}
         </Row>
       )}
@@ -166,5 +166,5 @@ const styles = StyleSheet.create({
   line: {height: TOUCH + 4, justifyContent: 'center'},
   scrolled: {gap: 4, paddingVertical: 4},
   options: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
-  footer: {paddingHorizontal: 10, paddingVertical: 4},
+  footer: {padding: 4},
 });

@@ -5,11 +5,11 @@ import {Confirm} from '@/components/Dialog';
 import {Field} from '@/components/Field';
 import {Card, Row} from '@/components/layout';
 import {Heading} from '@/components/Text';
+import {promptOf} from '@/domain/guided/template';
 import type {CheckDraft} from '@/domain/guided/templateDraft';
 import {changeCheck, removeCheck} from '@/domain/guided/templateEdits';
 import {checkProblems} from '@/domain/guided/templateProblems';
 import {useWords} from '@/i18n/useWords';
-import {numberedPrompt} from '../templates/labels';
 import {AccountField} from './AccountField';
 import {ConditionField} from './ConditionField';
 import type {Editing} from './editing';
@@ -25,8 +25,7 @@ export function CheckCard({
   edit,
   index,
 }: Editing & {index: number}): ReactElement {
-  const words = useWords();
-  const {t} = words;
+  const {t, language} = useWords();
   const [removing, setRemoving] = useState(false);
   const check = draft.checks[index];
   const number = index + 1;
@@ -35,7 +34,7 @@ export function CheckCard({
     edit(old => changeCheck(old, check.key, fields));
   const remove = () => edit(old => removeCheck(old, check.key));
   const divisors = draft.questions.flatMap(({key, kind}, at) => {
-    const question = numberedPrompt(words, content, at);
+    const question = promptOf(content.questions[at], language);
     return kind === 'number'
       ? {value: key, label: t('template.dividedBy', {question})}
       : [];

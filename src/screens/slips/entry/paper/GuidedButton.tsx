@@ -61,9 +61,8 @@ function InterviewButton({line: at}: {line: number}): ReactElement {
   );
   return (
     <Chip
-      icon={ICONS[state]}
+      icon={required ? 'alert-circle-outline' : ICONS[state]}
       label={t('guided.button.open')}
-      detail={required ? t('guided.button.required') : undefined}
       urgent={required}
       onPress={() => form.startGuiding(at)}
     />

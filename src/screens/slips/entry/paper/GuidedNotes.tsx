@@ -1,7 +1,10 @@
 import {memo} from 'react';
+import {needsAnswers} from '@/domain/guided/lineInterview';
 import {noneOfTheseOn} from '@/domain/guided/noneOfThese';
 import {useWords} from '@/i18n/useWords';
 import {AnswerNotes, Note} from '@/screens/guided/AnswerNotes';
+import {useAppSelector} from '@/store/hooks';
+import {selectTemplates} from '@/store/templates';
 import {useFormPart, useSlipForm} from '../form/context';
 import {setGuidedLine, slipContextOf} from '../form/guiding';
 
@@ -20,6 +23,20 @@ export const GuidedNotes = memo(function Notes({line: at}: {line: number}) {
   const interviewing = useFormPart(
     state => state.guiding && state.cell?.line === at,
   );
+  const templates = useAppSelector(selectTemplates);
+  // Once the rest is written, since until then Guided is the next thing to do anyway.
+  const passedOver = useFormPart(({draft: {lines}}) => {
+    const {guided, description, amount} = lines[at];
+    return (
+      !guided &&
+      !!description &&
+      !!amount &&
+      needsAnswers(form.books(), lines[at], templates)
+    );
+  });
+  if (passedOver && !interviewing && !form.readOnly) {
+    return <Note text={t('guided.note.required')} />;
+  }
   if (none) {
     const takeBack = {
       label: t('guided.button.forget'),
