@@ -106,7 +106,8 @@ test('@guided an answer sets the tax, asks where the user chose it, and outlives
   const page = await openApp({seed: seedWith()});
   await linkToStarters(page, firm);
   await startGuided(page, '724', '10000');
-  await button(page, /^Gifts/).click();
+  await expect(button(page, /^Gifts/)).toBeVisible();
+  await typeAnswers(page, ['2']);
   await choice(page, '香典').click();
   await expectLine(page, {Tax: 'Out of scope'});
   await expect(
@@ -157,7 +158,8 @@ test('@guided a repeat takes two taps, and a copy asks again or lets its answers
   await copy();
   await button(page, /^青葉商事 田中様\s+Last time/).click();
   await choice(page, 'Last time').click();
-  await typeAnswers(page, ['5', '']);
+  await typeAnswers(page, ['5']);
+  await button(page, 'Skip').click();
   await expectLine(page, {
     Description: '喫茶みどり 青葉商事 田中様(得意先) 計5名',
   });

@@ -82,7 +82,7 @@ export function StepHeader({
 const useStyles = themedStyles(({colors}) => ({
   mark: {flex: 1, height: 3, backgroundColor: colors.border},
   reached: {backgroundColor: colors.accent},
-  header: {flexShrink: 1, minHeight: TOUCH + 8, overflow: 'hidden'},
+  header: {flexShrink: 1, minHeight: TOUCH + 6, overflow: 'hidden'},
   asking: {flex: 1, maxHeight: '100%'},
   words: {paddingTop: 5, paddingBottom: 2},
   question: {rowGap: 0, columnGap: 12},

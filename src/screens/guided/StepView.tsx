@@ -46,12 +46,13 @@ export function StepView({
   const {key, field, options, actions, error, warning, tileWidth} = step;
   const input = useRef<AnswerInputHandle>(null);
   const all = [...options, ...actions];
-  const [moved, setMoved] = useState({key, marked: step.marked});
-  if (moved.key !== key) {
-    setMoved({key, marked: step.marked});
+  const opening = {key, marked: step.marked, hadOptions: all.length > 0};
+  const [state, setState] = useState(opening);
+  if (state.key !== key) {
+    setState(opening);
   }
-  const {marked} = moved;
-  const mark = (index: number) => setMoved({key, marked: index});
+  const {marked, hadOptions} = state;
+  const mark = (index: number) => setState({...state, marked: index});
   // In a field, Up from the first option returns to the text.
   const move = (by: -1 | 1) =>
     mark(
@@ -114,7 +115,7 @@ export function StepView({
             onEnter={() => (all[marked]?.onPick ?? step.onEnter)?.()}
           />
           {oneLine ? (
-            <View style={styles.line}>
+            <View style={hadOptions ? styles.line : styles.errorLine}>
               {errorText || (
                 <ScrollView horizontal keyboardShouldPersistTaps="always">
                   <Row>
@@ -163,7 +164,8 @@ const styles = StyleSheet.create({
   beside: {flex: 1, flexDirection: 'row', minHeight: 2 * TOUCH + 8},
   fixed: {paddingBottom: 4},
   main: {flex: 1},
-  line: {height: TOUCH + 4, justifyContent: 'center'},
+  line: {height: TOUCH + 2, justifyContent: 'center'},
+  errorLine: {minHeight: 22, justifyContent: 'center'},
   scrolled: {gap: 4, paddingVertical: 4},
   options: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
   footer: {padding: 4},
