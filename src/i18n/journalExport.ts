@@ -36,7 +36,7 @@ export const en = {
   mark: 'Mark as exported',
   saved: 'Exported. Slips: {{slips}}',
   exportedOn: 'Exported {{day}}',
-  partlyExportedOn: '{{done}} of {{slips}} exported {{day}}',
+  partlyExportedOn: 'Part exported {{day}}',
   saveCsv: 'Save CSV',
   csvSaved: 'The journal was saved',
   problem: {
@@ -106,7 +106,7 @@ export const ja: typeof en = {
   mark: '書き出し済みにする',
   saved: '伝票{{slips}}枚を書き出しました',
   exportedOn: '{{day}} 書き出し済み',
-  partlyExportedOn: '{{day}} {{slips}}枚中{{done}}枚書き出し済み',
+  partlyExportedOn: '{{day}} 一部書き出し済み',
   saveCsv: 'CSVを保存',
   csvSaved: '仕訳帳を保存しました',
   problem: {

@@ -3,7 +3,6 @@ import {Badge} from '@/components/Badge';
 import {Button} from '@/components/Button';
 import type {BatchSummary} from '@/domain/api/batch';
 import {formatShortDay, localDay} from '@/domain/calendar';
-import {grouped} from '@/domain/money';
 import {useWords} from '@/i18n/useWords';
 import {ExportDialog} from './ExportDialog';
 
@@ -14,20 +13,17 @@ export function ExportedBadge({
   batch: BatchSummary;
 }): ReactElement | null {
   const {t, language} = useWords();
-  const {exportedAt, exportedSlipCount = 0, slipCount} = batch;
+  const {exportedAt, exportedSlipCount, slipCount} = batch;
   if (!exportedAt) {
     return null;
   }
   const day = formatShortDay(localDay(new Date(exportedAt)), language);
-  const label =
-    exportedSlipCount < slipCount
-      ? t('journalExport.partlyExportedOn', {
-          day,
-          done: grouped(exportedSlipCount),
-          slips: grouped(slipCount),
-        })
-      : t('journalExport.exportedOn', {day});
-  return <Badge tone="muted" label={label} />;
+  const whole = exportedSlipCount === slipCount;
+  const label = t(
+    whole ? 'journalExport.exportedOn' : 'journalExport.partlyExportedOn',
+    {day},
+  );
+  return <Badge tone={whole ? 'muted' : 'warning'} label={label} />;
 }
 
 /** Shown for an accepted batch only. */
