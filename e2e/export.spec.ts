@@ -90,6 +90,7 @@ test('staff export a client under their own account names, and not twice', async
   await inDialog(page, 'Export').click();
   await expect(text(page, /has been exported before$/)).toBeVisible();
   await page.getByRole('radio', {name: 'Export again'}).click();
+  await expect(text(page, /has been exported before$/)).toBeHidden();
   await page.getByRole('radio', {name: 'CSV'}).click();
   await look(page, 'export-again');
   await inDialog(page, 'Export').click();

@@ -7,7 +7,7 @@ import {PeriodPicker} from '@/components/PeriodPicker';
 import {Text} from '@/components/Text';
 import type {ExportPlan} from '@/domain/journalExport/plan';
 import {formatPeriod} from '@/domain/calendar';
-import {FORMATS, batchesFor} from '@/domain/journalExport/exportJournal';
+import {FORMATS} from '@/domain/journalExport/exportJournal';
 import {grouped} from '@/domain/money';
 import {useWords} from '@/i18n/useWords';
 import {useToday} from '@/store/hooks';
@@ -30,9 +30,6 @@ export function ExportForm({
   const today = useToday();
   const {format, period, batchId, again} = request;
   const named = Object.keys(plan.names).length;
-  const exportedBefore = batchesFor(plan, request).some(
-    batch => batch.exportedPeriods.length > 0,
-  );
   return (
     <>
       <Text tone="muted">{t('journalExport.whatComes')}</Text>
@@ -66,17 +63,15 @@ export function ExportForm({
           {t(`journalExport.formatHints.${format}`)}
         </Text>
       </Column>
-      {(exportedBefore || again) && (
-        <ChoiceChips
-          label={t('journalExport.exportedBefore')}
-          options={[
-            {value: false, label: t('journalExport.leaveOut')},
-            {value: true, label: t('journalExport.include')},
-          ]}
-          value={again}
-          onChange={chosen => onChange({...request, again: chosen})}
-        />
-      )}
+      <ChoiceChips
+        label={t('journalExport.exportedBefore')}
+        options={[
+          {value: false, label: t('journalExport.leaveOut')},
+          {value: true, label: t('journalExport.include')},
+        ]}
+        value={again}
+        onChange={chosen => onChange({...request, again: chosen})}
+      />
       {again && <Banner tone="warning" text={t('journalExport.doubles')} />}
       <ListCard>
         <ListRow

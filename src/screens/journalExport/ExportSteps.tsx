@@ -96,7 +96,10 @@ export function ExportSteps(props: Props): ReactElement {
         <ExportForm
           plan={plan}
           request={request}
-          onChange={setRequest}
+          onChange={changed => {
+            discard();
+            setRequest(changed);
+          }}
           onNames={() => setNaming(true)}
         />
       )}

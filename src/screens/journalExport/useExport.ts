@@ -25,6 +25,7 @@ interface Exporting {
   error: string | undefined;
   make(request: Request): void;
   cancel(): void;
+  /** Drops the files, or the failure, of the last attempt. */
   discard(): void;
   save(made: Made): void;
 }
