@@ -82,31 +82,21 @@ export function slipsOfEntry(
   return slips;
 }
 
-/** Replaces these old months, and keeps their counts in step. */
-export function replaceOldMonths(
-  {oldBooks}: Pick<Books, 'oldBooks'>,
-  oldMonths: Record<Month, readonly Slip[]>,
-): Change {
-  const months = {...oldBooks.months};
-  for (const [month, slips] of Object.entries(oldMonths)) {
-    if (slips.length) {
-      months[month] = slips.length;
-    } else {
-      delete months[month];
-    }
-  }
-  return {oldMonths, oldBooks: {...oldBooks, months}};
-}
-
 /** The month must be in memory if it has any. */
-export const addOldSlips = (
-  books: Books,
+export function addOldSlips(
+  {oldBooks, oldMonths}: Books,
   month: Month,
-  slips: readonly Slip[],
-): Change =>
-  replaceOldMonths(books, {
-    [month]: merged(books.oldMonths?.[month] ?? NO_SLIPS, slips, compareSlips),
-  });
+  added: readonly Slip[],
+): Change {
+  const slips = merged(oldMonths?.[month] ?? NO_SLIPS, added, compareSlips);
+  return {
+    oldMonths: {[month]: slips},
+    oldBooks: {
+      ...oldBooks,
+      months: {...oldBooks.months, [month]: slips.length},
+    },
+  };
+}
 
 /** The accounts that were added for them stay. */
 export const removeOldSlips = (books: Pick<Books, 'oldBooks'>): Change => ({

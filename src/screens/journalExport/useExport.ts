@@ -47,7 +47,11 @@ export function useExport(
   const [saved, setSaved] = useState(false);
   // A file that stays is cleared with the other scratch files at the next start.
   useEffect(
-    () => made && (() => void files.remove(made.file.path).catch(() => {})),
+    () => () => {
+      if (made) {
+        files.remove(made.file.path).catch(() => {});
+      }
+    },
     [files, made],
   );
 

@@ -53,6 +53,13 @@ export function UnreadableEntries({
   problems: readonly RowProblem[];
 }): ReactElement | null {
   const {t, explain} = useWords();
+  const row = (found: RowProblem) => (
+    <ListRow
+      key={found.row}
+      title={t('oldBooks.row', {row: found.row})}
+      detail={explain(found)}
+    />
+  );
   if (!problems.length) {
     return null;
   }
@@ -61,16 +68,7 @@ export function UnreadableEntries({
       <Column pad={12}>
         <Text tone="muted">{t('oldBooks.unreadableHint')}</Text>
       </Column>
-      <PagedRows
-        items={problems}
-        row={found => (
-          <ListRow
-            key={found.row}
-            title={t('oldBooks.row', {row: found.row})}
-            detail={explain(found)}
-          />
-        )}
-      />
+      <PagedRows items={problems} row={row} />
     </RowsCard>
   );
 }
