@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {linkedApp, paid} from '~/__tests__/sending/support';
+import {linkedApp, paid} from '~/support/standIns/linkedApp';
 import {seedWith} from '~/support/books/seeds';
 import {backUpServer} from '~/support/standIns/serverBackup';
 import {button, expect, expectAccessible, tab, text} from './support/app';

@@ -57,3 +57,25 @@ test('staff sign in before Setup', async ({openApp, firm}) => {
   await signInAsStaff(page, firm);
   await expect(button(page, /firm staff/i)).toBeHidden();
 });
+
+test('staff reset the password of a client whom they unlinked, and cannot cancel it unseen', async ({
+  openApp,
+  server,
+  firm,
+}) => {
+  const {business} = await server.createClient(firm);
+  await firm.staff.api.unlinkClient(business.id);
+  const page = await openApp();
+  await signInAsStaff(page, firm);
+  await tab(page, 'Clients').click();
+  await button(page, /^喫茶みどり.*Unlinked/).click();
+  let answer;
+  const held = new Promise(resolve => (answer = resolve));
+  await page.route('**/password', route => held.then(() => route.continue()));
+  await button(page, 'Reset password').click();
+  await button(page, 'Reset password').click();
+  await expect(button(page, 'Cancel')).toBeDisabled();
+  await page.keyboard.press('Escape');
+  answer();
+  await expect(text(page, /shown only this once/)).toBeVisible();
+});
