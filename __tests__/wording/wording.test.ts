@@ -85,7 +85,7 @@ test.each([
   ['slip.problem.amountTooSmall', 'Amount must be at least 1'],
   ['api.problem.codeUnknown', 'Code not recognised'],
   ['firm.waiting', 'Waiting for connection'],
-  ['entry.guided', 'Guided'],
+  ['guided.button.open', 'Guided'],
   ['receipts.link', 'Link receipt'],
   ['receipts.capture', 'Capture'],
   ['receipts.import', 'Import scan'],

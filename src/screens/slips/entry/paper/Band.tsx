@@ -26,7 +26,8 @@ import {stepDate} from '../form/slipActions';
 import {textWidth} from './columns';
 import {InputSlot} from './InputSlot';
 import {Problems} from './Problems';
-import {cellName, useSheet} from './sheet';
+import {cellName} from './cellNames';
+import {useSlipGrid} from './slipGrid';
 
 const Colour = styled.View<{$colour: string}>`
   flex-flow: row wrap;
@@ -49,7 +50,7 @@ function BandCell({
   const {t} = useWords();
   const styles = useStyles();
   const form = useSlipForm();
-  const {stacked} = useSheet();
+  const {stacked} = useSlipGrid();
   const name = cellName(t, {line: BAND, field: active ?? field}, true);
   const written = (
     <Text align="center" numberOfLines={2}>
@@ -108,12 +109,12 @@ function ChangeTypeButton({saved}: {saved: Slip | undefined}): ReactElement {
   );
 }
 
-export const Band = memo(function Head({saved}: {saved: Slip | undefined}) {
+export const Band = memo(function SlipBand({saved}: {saved: Slip | undefined}) {
   const {t, language} = useWords();
   const {bands} = useTheme();
   const styles = useStyles();
   const form = useSlipForm();
-  const {twoSided, stacked, reveal} = useSheet();
+  const {twoSided, stacked, reveal} = useSlipGrid();
   const chart = useChart();
   const getBooks = useGetBooks();
   const view = useRef<View>(null);

@@ -15,7 +15,7 @@ import {useWords} from '@/i18n/useWords';
 import {useFigures, useSlipForm} from '../form/context';
 import {AmountDigits} from './AmountDigits';
 import {AMOUNT_WIDTH} from './columns';
-import {useSheet} from './sheet';
+import {useSlipGrid} from './slipGrid';
 
 const Strip = styled.View<{$ink: string}>`
   flex-direction: row;
@@ -48,7 +48,7 @@ const EnterTotal = memo(function ReceiptTotalButton() {
   const form = useSlipForm();
   const label = t('entry.enterReceiptTotal');
   const enter = () => form.moveTo(TOTAL_CELL);
-  return useSheet().stacked ? (
+  return useSlipGrid().stacked ? (
     <IconButton
       icon="receipt-text-check-outline"
       label={label}
@@ -66,7 +66,7 @@ const EnterTotal = memo(function ReceiptTotalButton() {
 
 export const Foot = memo(function Totals({saved}: {saved: Slip | undefined}) {
   const {t, language} = useWords();
-  const {ink, stacked} = useSheet();
+  const {ink, stacked} = useSlipGrid();
   const form = useSlipForm();
   const books = form.books();
   const draft = useFigures();

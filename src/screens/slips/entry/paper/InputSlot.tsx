@@ -4,7 +4,7 @@ import {Text} from '@/components/Text';
 import {TOUCH} from '@/theme/theme';
 import {useFormPart} from '../form/context';
 import {textWidth} from './columns';
-import {useSheet} from './sheet';
+import {useSlipGrid} from './slipGrid';
 
 interface Props {
   label: string;
@@ -36,7 +36,7 @@ export function InputSlot({
   placeholder = '',
   wraps,
 }: Props): ReactElement {
-  const {input, slot} = useSheet();
+  const {input, slot} = useSlipGrid();
   const view = useRef<View>(null);
   const [width, setWidth] = useState(Infinity);
   const revision = useFormPart(state => state.revision);

@@ -27,9 +27,9 @@ import {LineMenu} from './LineMenu';
 import {NoInvoiceNote} from './NoInvoiceNote';
 import {usePaperStyles} from './paperStyles';
 import {Problems} from './Problems';
-import {useSheet} from './sheet';
+import {useSlipGrid} from './slipGrid';
 
-const LineNumber = memo(function Handle({
+const LineNumber = memo(function LineButton({
   index,
   filled,
 }: {
@@ -37,7 +37,7 @@ const LineNumber = memo(function Handle({
   filled: boolean;
 }) {
   const {t} = useWords();
-  const {ink} = useSheet();
+  const {ink} = useSlipGrid();
   const styles = usePaperStyles();
   const [menu, setMenu] = useState(false);
   const number = (
@@ -69,7 +69,7 @@ export const Line = memo(function SlipLine({
 }): ReactElement {
   const {t, language} = useWords();
   const styles = usePaperStyles();
-  const sheet = useSheet();
+  const grid = useSlipGrid();
   const form = useSlipForm();
   const chart = useChart();
   const templatesFor = useTemplatesFor();
@@ -84,7 +84,7 @@ export const Line = memo(function SlipLine({
   );
   const filled = !isEmptyLine(line, form.state.draft.preset);
   const shown = filled || isActiveLine;
-  const {reveal} = sheet;
+  const {reveal} = grid;
   useEffect(
     () => (isActiveLine ? reveal(view.current) : undefined),
     [isActiveLine, active, problems.length, reveal],
@@ -115,14 +115,11 @@ export const Line = memo(function SlipLine({
     <View
       ref={view}
       testID={`line-${index + 1}`}
-      style={[
-        styles.line,
-        sheet.stacked ? {borderColor: sheet.ink} : sheet.rule,
-      ]}>
+      style={[styles.line, grid.stacked ? {borderColor: grid.ink} : grid.rule]}>
       <View style={styles.row}>
         <LineNumber index={index} filled={filled} />
-        <View style={[styles.cells, sheet.stacked && styles.wrap]}>
-          {sheet.fields.map(field => (
+        <View style={[styles.cells, grid.stacked && styles.wrap]}>
+          {grid.fields.map(field => (
             <Fragment key={field}>
               <LineCell
                 line={index}
@@ -133,7 +130,7 @@ export const Line = memo(function SlipLine({
                 wrong={problems.some(problem => problem.field === field)}>
                 {field === 'description' && guidedButton}
               </LineCell>
-              {sheet.stacked && (
+              {grid.stacked && (
                 <Problems
                   problems={problems.filter(
                     problem => endOfRow(problem.field) === field,
@@ -144,7 +141,7 @@ export const Line = memo(function SlipLine({
           ))}
         </View>
       </View>
-      {!sheet.stacked && <Problems problems={problems} />}
+      {!grid.stacked && <Problems problems={problems} />}
       {filled && hasNoInvoice(chart, line) && <NoInvoiceNote />}
       {filled && <GuidedNotes line={index} />}
     </View>

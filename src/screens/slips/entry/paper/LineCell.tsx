@@ -10,7 +10,8 @@ import {AmountDigits, PlaceRules} from './AmountDigits';
 import {isLongName} from './columns';
 import {InputSlot} from './InputSlot';
 import {usePaperStyles} from './paperStyles';
-import {cellName, fieldName, useSheet} from './sheet';
+import {cellName, fieldName} from './cellNames';
+import {useSlipGrid} from './slipGrid';
 
 interface Props {
   line: number;
@@ -27,7 +28,7 @@ interface Props {
 /** Past this a description is set smaller, so that 60 characters take three rows at most. */
 const LONG_TEXT = 18;
 
-export const LineCell = memo(function Box({
+export const LineCell = memo(function Cell({
   line,
   field,
   text,
@@ -38,13 +39,13 @@ export const LineCell = memo(function Box({
 }: Props) {
   const {t} = useWords();
   const form = useSlipForm();
-  const sheet = useSheet();
+  const grid = useSlipGrid();
   const styles = usePaperStyles();
-  const name = cellName(t, {line, field}, sheet.twoSided);
+  const name = cellName(t, {line, field}, grid.twoSided);
   // A stacked line has no column heads to tell its two accounts apart.
   const side =
-    sheet.stacked &&
-    sheet.twoSided &&
+    grid.stacked &&
+    grid.twoSided &&
     isAccountField(field) &&
     sideOfField(field);
   const small =
@@ -57,23 +58,23 @@ export const LineCell = memo(function Box({
       <Text
         size={small || !text ? 'small' : 'body'}
         tone={text ? 'text' : 'muted'}>
-        {text || (sheet.stacked ? fieldName(t, field, sheet.twoSided) : '')}
+        {text || (grid.stacked ? fieldName(t, field, grid.twoSided) : '')}
       </Text>
     );
   return (
     <View
-      ref={active ? sheet.activeCell : undefined}
+      ref={active ? grid.activeCell : undefined}
       style={[
         styles.cell,
-        sheet.columns[field],
-        sheet.rule,
-        sheet.stacked && styles.stackedCell,
+        grid.columns[field],
+        grid.rule,
+        grid.stacked && styles.stackedCell,
         (active || marked) && styles.active,
       ]}>
-      {field === 'amount' && <PlaceRules ink={sheet.ink} />}
+      {field === 'amount' && <PlaceRules ink={grid.ink} />}
       {side && text ? (
         <View aria-hidden style={styles.side}>
-          <Text size="small" bold color={sheet.ink}>
+          <Text size="small" bold color={grid.ink}>
             {t(`slip.side.${side}`)}
           </Text>
         </View>

@@ -5,7 +5,7 @@ import {freeLineCount} from '@/domain/entry/edits';
 import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from '../form/context';
 import {duplicateLine, insertLineAbove, moveLine} from '../form/lineActions';
-import {useSheet} from './sheet';
+import {useSlipGrid} from './slipGrid';
 
 export function LineMenu({
   line,
@@ -15,7 +15,7 @@ export function LineMenu({
   onClose(): void;
 }): ReactElement {
   const {t} = useWords();
-  const {clearLine} = useSheet();
+  const {clearLine} = useSlipGrid();
   const form = useSlipForm();
   const {draft} = form.state;
   const room = freeLineCount(draft) > 0;

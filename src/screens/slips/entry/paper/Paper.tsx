@@ -17,7 +17,7 @@ import {columnsFor, nameWidths} from './columns';
 import {Foot} from './Foot';
 import {Heads} from './Heads';
 import {Line} from './Line';
-import {SheetContext, type Sheet} from './sheet';
+import {SlipGridContext, type SlipGrid} from './slipGrid';
 import {SlipInput, type SlipInputHandle, type Slot} from './SlipInput';
 import {SpareLines} from './SpareLines';
 import {TotalRow} from './TotalRow';
@@ -42,7 +42,7 @@ interface Props {
   onClearLine(line: number): void;
 }
 
-export const Paper = memo(function Slipsheet({
+export const Paper = memo(function SlipPaper({
   saved,
   save,
   onClearLine,
@@ -76,7 +76,7 @@ export const Paper = memo(function Slipsheet({
       wasFresh = form.state.fresh;
     });
   }, [form, revealAgain]);
-  const sheet = useMemo<Sheet>(() => {
+  const grid = useMemo<SlipGrid>(() => {
     const shown = sides.split(',') as Side[];
     const twoSided = shown.length === 2;
     return {
@@ -97,9 +97,9 @@ export const Paper = memo(function Slipsheet({
 
   // The line being written comes before the foot when there is not room for both.
   const [footFits, setFootFits] = useState(true);
-  const rows = stacked ? 3 + Number(sheet.twoSided) : 1;
+  const rows = stacked ? 3 + Number(grid.twoSided) : 1;
   return (
-    <SheetContext value={sheet}>
+    <SlipGridContext value={grid}>
       <Frame
         $ink={ink}
         onLayout={({nativeEvent}) =>
@@ -136,6 +136,6 @@ export const Paper = memo(function Slipsheet({
         </ScrollView>
         {footFits && <Foot saved={saved} />}
       </Frame>
-    </SheetContext>
+    </SlipGridContext>
   );
 });

@@ -8,28 +8,29 @@ import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from '../form/context';
 import {PlaceRules} from './AmountDigits';
 import {usePaperStyles} from './paperStyles';
-import {cellName, useSheet} from './sheet';
+import {cellName} from './cellNames';
+import {useSlipGrid} from './slipGrid';
 
 /** The unused lines, ruled as one piece: a tap anywhere in a column starts the next line there. */
-export const SpareLines = memo(function Spare({from}: {from: number}) {
+export const SpareLines = memo(function UnusedLines({from}: {from: number}) {
   const {t} = useWords();
   const form = useSlipForm();
-  const sheet = useSheet();
+  const grid = useSlipGrid();
   const styles = usePaperStyles();
   const count = Math.min(
     MAX_LINES - from,
-    sheet.stacked ? Number(!form.readOnly) : MAX_LINES,
+    grid.stacked ? Number(!form.readOnly) : MAX_LINES,
   );
   if (count === 0) {
     return null;
   }
-  const columns = sheet.stacked ? sheet.fields.slice(0, 1) : sheet.fields;
+  const columns = grid.stacked ? grid.fields.slice(0, 1) : grid.fields;
   return (
     <View>
       {Array.from({length: count}, (_, at) => (
-        <View key={at} style={[styles.line, sheet.rule]}>
+        <View key={at} style={[styles.line, grid.rule]}>
           <View style={styles.number}>
-            <Text size="small" color={sheet.ink}>
+            <Text size="small" color={grid.ink}>
               {from + at + 1}
             </Text>
           </View>
@@ -41,10 +42,10 @@ export const SpareLines = memo(function Spare({from}: {from: number}) {
           const cell = {line: from, field};
           const style = [
             styles.spare,
-            sheet.stacked ? styles.content : sheet.columns[field],
-            sheet.rule,
+            grid.stacked ? styles.content : grid.columns[field],
+            grid.rule,
           ];
-          const rules = field === 'amount' && <PlaceRules ink={sheet.ink} />;
+          const rules = field === 'amount' && <PlaceRules ink={grid.ink} />;
           return form.readOnly ? (
             <View key={field} style={style}>
               {rules}
@@ -53,7 +54,7 @@ export const SpareLines = memo(function Spare({from}: {from: number}) {
             <Touchable
               key={field}
               aria-label={
-                at ? cellName(t, cell, sheet.twoSided) : t('entry.addLine')
+                at ? cellName(t, cell, grid.twoSided) : t('entry.addLine')
               }
               tabIndex={at ? -1 : 0}
               onPress={() =>

@@ -9,13 +9,13 @@ import {AmountDigits} from './AmountDigits';
 import {InputSlot} from './InputSlot';
 import {usePaperStyles} from './paperStyles';
 import {Problems} from './Problems';
-import {useSheet} from './sheet';
+import {useSlipGrid} from './slipGrid';
 
 function Row({active}: {active: boolean}): ReactElement {
   const {t} = useWords();
   const form = useSlipForm();
   const paper = usePaperStyles();
-  const {ink, rule, columns, reveal} = useSheet();
+  const {ink, rule, columns, reveal} = useSlipGrid();
   const view = useRef<View>(null);
   const total = useFormPart(state => (active ? '' : state.draft.receiptTotal));
   const problems = useFormPart(state => state.problems).filter(problem =>
