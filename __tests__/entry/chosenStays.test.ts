@@ -79,8 +79,8 @@ class Session {
     if (search) {
       form.type(search);
     }
-    const {cell, choices} = form.state;
-    const items = [...choices.chips, ...choices.list].filter(
+    const {cell, pickItems} = form.state;
+    const items = [...pickItems.chips, ...pickItems.list].filter(
       item => item.kind === kind,
     );
     const item = items[nth % items.length];
@@ -134,7 +134,7 @@ const step = fc.oneof(
     arbitrary: fc.tuple(row, nth).map(
       ([at, n]) =>
         s =>
-          s.pick(at, 'description', 'wording', n, '前'),
+          s.pick(at, 'description', 'suggestion', n, '前'),
     ),
   },
   fc.tuple(row, nth).map(

@@ -182,7 +182,7 @@ test('an account without a reading is found by that of the default account in it
   const form = openForm(await startApp({seed}), 'payment');
   form.type('kaikake');
   expect(
-    form.state.choices.list.flatMap(each => each.account?.name ?? []),
+    form.state.pickItems.list.flatMap(each => each.account?.name ?? []),
   ).toEqual(['買掛金', '海外買掛金']);
 });
 
@@ -244,7 +244,7 @@ test('after any run of edits, Save stores what the form shows or points at a pro
           ),
       ),
     fc.nat(20).map(n => form => {
-      const {chips, list} = form.state.choices;
+      const {chips, list} = form.state.pickItems;
       const choice = [...chips, ...list].filter(each => each.group !== 'add')[
         n
       ];

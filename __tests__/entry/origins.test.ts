@@ -141,7 +141,7 @@ test('a second past entry replaces all that the first brought', async () => {
 test('“None” is a choice of sub-account too', async () => {
   const form = openForm(await start(), 'sales');
   keyInAt(form, 'debitAccountId', '151');
-  form.choose(form.state.choices.chips.find(({sub}) => sub === null));
+  form.choose(form.state.pickItems.chips.find(({sub}) => sub === null));
   pickPastLine(form, '青木');
   expect(lineOf(form).debitSubId).toBeNull();
 });

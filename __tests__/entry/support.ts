@@ -1,6 +1,6 @@
 import {draftOf, draftSchema, newDraft} from '@/domain/slips/draft';
 import {SlipForm} from '@/screens/slips/entry/form/SlipForm';
-import {currentHistory} from '@/store/history';
+import {currentHabits} from '@/store/habits';
 import {saveSlip} from '@/store/slips';
 import {selectFirmPhrases} from '@/store/templates';
 import {TODAY} from '~/support/books/seeds';
@@ -10,7 +10,7 @@ export const formOf = (app, draft, saved?) =>
     draft,
     {
       books: app.books,
-      history: () => app.dispatch(currentHistory()),
+      habitIndex: () => app.dispatch(currentHabits()),
       today: () => TODAY,
       firmPhrases: () => selectFirmPhrases(app.getState()),
       saved: () => saved,
@@ -56,7 +56,9 @@ export function keyInAt(form, field, text, line = 0) {
 export function pickPastLine(form, text, line = 0) {
   form.moveTo({line, field: 'description'});
   form.type(text);
-  form.choose(form.state.choices.list.find(({wording}) => wording?.line));
+  form.choose(
+    form.state.pickItems.list.find(({suggestion}) => suggestion?.line),
+  );
 }
 
 export const lineOf = (form, at = 0) => form.state.draft.lines[at];

@@ -61,7 +61,7 @@ test('a change of account takes over from an old habit', () => {
   expect(guessed([...old, lately], '駐車料金')).toEqual([726, 749, 736]);
 });
 
-test('with no history, a phrase within the text gives its account', () => {
+test('with no earlier slips, a phrase within the text gives its account', () => {
   const phrases = [{id: newId(), accountId: account(727), text: '私書箱'}];
   expect(guessed([], '駅前 私書箱', 'payment', {phrases})).toEqual([727]);
 });

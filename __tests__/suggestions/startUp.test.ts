@@ -4,7 +4,7 @@ import {finish} from '@/domain/copying/steps';
 import {duesOf, findSchedule} from '@/domain/recurring/schedule';
 import {workOutSchedule} from '@/store/recurring';
 import {SLIP_TYPES} from '@/domain/slips/slip';
-import {currentHistory, learnHistory} from '@/store/history';
+import {currentHabits, learnHabits} from '@/store/habits';
 import {keyOf, payment, save, storeWith} from '../storage/support';
 import {memoryStore} from '~/support/standIns/memoryStore';
 import {startApp} from '~/support/standIns/testApp';
@@ -17,9 +17,9 @@ beforeAll(async () => {
 
 const busyApp = () =>
   startApp({keyValues: memoryStore(new Map(stored)), today: BENCH_TODAY});
-const learned = app => new Promise(done => app.dispatch(learnHistory(done)));
+const learned = app => new Promise(done => app.dispatch(learnHabits(done)));
 const usesIn = app =>
-  SLIP_TYPES.flatMap(type => app.dispatch(currentHistory()).likeliest(type))
+  SLIP_TYPES.flatMap(type => app.dispatch(currentHabits()).likeliest(type))
     .flatMap(block => block.items)
     .reduce((n, {uses}) => n + uses.length, 0);
 const linesIn = months =>

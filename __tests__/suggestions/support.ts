@@ -1,6 +1,6 @@
 import {findAccount} from '@/domain/chart/account';
 import {emptyLine, newDraft} from '@/domain/slips/draft';
-import {History} from '@/domain/suggestions/history';
+import {HabitIndex} from '@/domain/suggestions/habitIndex';
 import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
 
 export const paid = (date, code, text, amount = 1000, more = {}) =>
@@ -9,12 +9,12 @@ export const paid = (date, code, text, amount = 1000, more = {}) =>
 /** A line of a new slip, in a business that has entered these slips. */
 export function situationAfter(slips, type, fields = {}, documents = {}) {
   const seed = seedWith(slips, {}, {phrases: [], ...documents});
-  const history = new History();
-  history.follow(seed);
+  const habitIndex = new HabitIndex();
+  habitIndex.follow(seed);
   const {preset} = newDraft(seed.documents, type, TODAY);
   return {
     books: seed.documents,
-    history,
+    habitIndex,
     type,
     line: {...emptyLine(preset), ...fields},
   };

@@ -3,7 +3,7 @@ import {loadedMonths, type Months} from '@/domain/books';
 import {emptyLine, newDraft} from '@/domain/slips/draft';
 import {ACCOUNT_FIELD, freeSides} from '@/domain/slips/slip';
 import {likelyAccounts} from '@/domain/suggestions/accounts';
-import {History} from '@/domain/suggestions/history';
+import {HabitIndex} from '@/domain/suggestions/habitIndex';
 import {seedOf} from '~/support/cases/caseBooks';
 import {readCaseFile} from '~/support/cases/caseFile';
 import type {Kind} from './kind';
@@ -25,7 +25,7 @@ export const guess: Kind<GuessCase> = (
     readCaseFile(path.resolve(path.dirname(file), booksCase)).books,
   );
   const books = seed.documents;
-  const history = new History();
+  const habitIndex = new HabitIndex();
   let known: Months = {};
   let [asked, right] = [0, 0];
   for (const month of loadedMonths(seed)) {
@@ -34,12 +34,12 @@ export const guess: Kind<GuessCase> = (
         if ((type === 'payment' || type === 'receipt') && date >= from) {
           const [side] = freeSides(type);
           const blank = emptyLine(newDraft(books, type, date).preset);
-          history.follow({months: known});
+          habitIndex.follow({months: known});
           for (const real of slipLines) {
             const [first] = likelyAccounts(
               {
                 books,
-                history,
+                habitIndex,
                 type,
                 line: {...blank, description: real.description},
               },

@@ -1,5 +1,5 @@
 import {followFirm} from './firmSync';
-import {learnHistory} from './history';
+import {learnHabits} from './habits';
 import {refreshToday} from './opening';
 import type {Thunk} from './state';
 
@@ -12,7 +12,7 @@ const followClock = (): Thunk<Stop> => dispatch => {
 };
 
 /** Each starts once storage is open, with or without books, and again after a restore. */
-const JOBS: (() => Thunk<Stop>)[] = [followClock, learnHistory, followFirm];
+const JOBS: (() => Thunk<Stop>)[] = [followClock, learnHabits, followFirm];
 
 export const startBackgroundWork = (): Thunk<Stop> => dispatch => {
   const stops = JOBS.map(job => dispatch(job()));

@@ -18,7 +18,7 @@ import type {Slip} from '@/domain/slips/slip';
 import type {PickedFile} from '@/services/device/types';
 import {readPickedJournal} from '@/services/journalFile';
 import {commit, loadOldMonths} from './commit';
-import {learnHistory} from './history';
+import {learnHabits} from './habits';
 import {runInSlices} from './inSlices';
 import {selectBooks, type Thunk} from './state';
 
@@ -156,7 +156,7 @@ export const bringInOldSlips =
         }
         job.onProgress((1 + (index + 1) / months.size) / 2);
       }
-      dispatch(learnHistory());
+      dispatch(learnHabits());
       return counts;
     } catch (error) {
       await dispatch(commit(books => undone(books, before, madeIds)));
@@ -166,5 +166,5 @@ export const bringInOldSlips =
 
 export const removeOldBooks = (): Thunk => async dispatch => {
   await dispatch(commit(removeOldSlips));
-  dispatch(learnHistory());
+  dispatch(learnHabits());
 };

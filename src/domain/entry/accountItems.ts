@@ -15,11 +15,11 @@ import {tidy} from '../text';
 import {
   CHIPS,
   LISTED,
-  type Chooser,
+  type ItemSource,
   type PickItem,
   type PickItems,
-} from './choices';
-import {WordingLists} from './wordingChoices';
+} from './pickItems';
+import {SuggestionItems} from './suggestionItems';
 
 /** Opening and closing inventory have the lowest codes among the expenses, and are used once a year. */
 const YEAR_END = ['611', '613'].map(defaultAccountId);
@@ -71,11 +71,11 @@ export const guessedItem = (side: Side, guess: Guess): PickItem => ({
 });
 
 /** On a line with no description yet, the same box finds whole entries too. */
-export function accountChooser(
+export function accountItemSource(
   situation: Situation,
   side: Side,
   inBand: boolean,
-): Chooser {
+): ItemSource {
   const {books, line, type, bankId} = situation;
   const empty = !line[ACCOUNT_FIELD[side]];
   const blank =
@@ -83,7 +83,7 @@ export function accountChooser(
     empty &&
     !line.description &&
     (!!bankId || side === freeSides(type)[0]);
-  const wordings = blank ? new WordingLists(situation) : undefined;
+  const suggestions = blank ? new SuggestionItems(situation) : undefined;
   const guesses = guessAccounts(situation, side);
   const likely = likelyAccounts(situation, side, guesses);
   const finder = new AccountFinder(books.accounts, likely, account =>
@@ -103,7 +103,7 @@ export function accountChooser(
           : {kind: 'account', side, account, group: 'likely'},
       );
     return {
-      chips: [...(wordings?.usual() ?? []), ...accounts],
+      chips: [...(suggestions?.usual() ?? []), ...accounts],
       list: wholeList(situation, side),
       preferred: guessed ? 0 : -1,
     };
@@ -121,11 +121,11 @@ export function accountChooser(
       side,
       account,
       word,
-      description: wordings && by === 'within' ? text : undefined,
+      description: suggestions && by === 'within' ? text : undefined,
       group: 'accounts',
     });
     const entries =
-      wordings?.find(text, found, [
+      suggestions?.find(text, found, [
         'past',
         'shared',
         'firmPhrases',
@@ -143,7 +143,7 @@ export function accountChooser(
       ...matches.filter(leads).map(itemOf),
       ...entries.filter(({group}) => group !== 'shortCode'),
       ...matches.filter(match => !leads(match)).map(itemOf),
-      ...(wordings
+      ...(suggestions
         ? [{kind: 'asDescription', text, group: 'add'} as const]
         : []),
       {kind: 'newAccount', side, text, group: 'add'},

@@ -6,7 +6,7 @@ import {lastAmount} from '../suggestions/descriptions';
 import type {TaxCategory} from '../tax';
 import {evaluateAmount, parseAmount, parseBalance} from '../typing/amount';
 import {withTaxAdded} from './addedTax';
-import type {PickItem, PickItems} from './choices';
+import type {PickItem, PickItems} from './pickItems';
 
 type Action =
   | {action: 'rest' | 'roundDown' | 'roundUp' | 'last'; amount: number}

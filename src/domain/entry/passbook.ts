@@ -11,7 +11,7 @@ import {
   opposite,
   type Side,
 } from '../slips/slip';
-import type {Wording} from '../suggestions/descriptions';
+import type {Suggestion} from '../suggestions/descriptions';
 import {changeLine, changeSides} from './edits';
 import {guess, sideCells, withSidesSwapped} from './filling';
 
@@ -80,10 +80,10 @@ export const turnedForAccount = (
 ): Draft => turnedTo(draft, at, bankSideFacing(account));
 
 /** The account that faces the bank, and the side that the bank then takes. */
-function readWording(chart: Chart, bankId: string, wording: Wording) {
-  const past = wording.line;
+function readSuggestion(chart: Chart, bankId: string, suggestion: Suggestion) {
+  const past = suggestion.line;
   if (!past) {
-    const account = findAccount(chart, wording.phrase.accountId);
+    const account = findAccount(chart, suggestion.phrase.accountId);
     return account && !account.hidden
       ? {accountId: account.id, bankSide: bankSideFacing(account)}
       : undefined;
@@ -100,14 +100,14 @@ function readWording(chart: Chart, bankId: string, wording: Wording) {
 }
 
 /** A known description brings its account and its direction. The bank stays. */
-export function withPassbookWording(
+export function withPassbookSuggestion(
   chart: Chart,
   before: Draft,
   at: number,
-  wording: Wording,
+  suggestion: Suggestion,
 ): Draft {
   const bankId = bankIdOf(before);
-  const known = bankId && readWording(chart, bankId, wording);
+  const known = bankId && readSuggestion(chart, bankId, suggestion);
   const bankSide = sideWith(before.lines[at], bankId);
   if (!known || !bankSide || known.accountId === bankId) {
     return before;

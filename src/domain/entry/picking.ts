@@ -15,24 +15,24 @@ import {
   freeSides,
   opposite,
 } from '../slips/slip';
-import {broughtBy, textOf, type Wording} from '../suggestions/descriptions';
+import {broughtBy, textOf, type Suggestion} from '../suggestions/descriptions';
 import {withAmountItem} from './amounts';
 import {BAND, type Cell} from './cells';
-import type {PickItem} from './choices';
+import type {PickItem} from './pickItems';
 import {changeLine, changeSides, lineAbove} from './edits';
 import {cellsOfSide, choose, guess} from './filling';
-import {turnedForAccount, withPassbookWording} from './passbook';
+import {turnedForAccount, withPassbookSuggestion} from './passbook';
 
 /** A past line speaks for every free side, so what it does not bring goes back to how lines start. */
 function withBroughtAccounts(
   chart: Chart,
   draft: Draft,
   at: number,
-  wording: Wording,
+  suggestion: Suggestion,
 ): Draft {
-  const brought = broughtBy(chart, draft.type, wording);
+  const brought = broughtBy(chart, draft.type, suggestion);
   const cells: Partial<Sides> = {};
-  if (wording.line && Object.keys(brought).length > 0) {
+  if (suggestion.line && Object.keys(brought).length > 0) {
     for (const side of freeSides(draft.type)) {
       Object.assign(cells, cellsOfSide(draft.preset, side));
     }
@@ -47,17 +47,17 @@ function withFixedSide(
   chart: Chart,
   draft: Draft,
   at: number,
-  wording: Wording,
+  suggestion: Suggestion,
 ): Draft {
   const side = FIXED_SIDE[draft.type]?.side;
-  if (!side || !wording.line || wording.type !== draft.type) {
+  if (!side || !suggestion.line || suggestion.type !== draft.type) {
     return draft;
   }
-  const hidden = hiddenProblems(chart, wording.line);
+  const hidden = hiddenProblems(chart, suggestion.line);
   if (hidden[ACCOUNT_FIELD[side]] || hidden[SUB_FIELD[side]]) {
     return draft;
   }
-  const cells = cellsOfSide(wording.line, side);
+  const cells = cellsOfSide(suggestion.line, side);
   const where = filledLines(draft).length > 1 ? at : BAND;
   return changeSides(draft, where, line => guess(chart, line, cells));
 }
@@ -66,12 +66,12 @@ function withFixedSide(
 function withPastTax(
   chart: Chart,
   line: DraftLine,
-  wording: Wording,
+  suggestion: Suggestion,
 ): DraftLine {
   const past =
-    wording.line &&
-    taxAccountOf(chart, wording.line) === taxAccountOf(chart, line)
-      ? wording.line
+    suggestion.line &&
+    taxAccountOf(chart, suggestion.line) === taxAccountOf(chart, line)
+      ? suggestion.line
       : undefined;
   return guess(chart, line, {
     taxCategory: past?.taxCategory ?? null,
@@ -80,18 +80,18 @@ function withPastTax(
 }
 
 /** Writes a phrase or a past description, and guesses from it every cell that the user has not chosen. */
-function withWording(
+function withSuggestion(
   chart: Chart,
   before: Draft,
   at: number,
-  wording: Wording,
+  suggestion: Suggestion,
 ): Draft {
-  let draft = changeLine(before, at, {description: textOf(wording)});
+  let draft = changeLine(before, at, {description: textOf(suggestion)});
   draft = draft.passbook
-    ? withPassbookWording(chart, draft, at, wording)
-    : withBroughtAccounts(chart, draft, at, wording);
-  draft = withFixedSide(chart, draft, at, wording);
-  return changeLine(draft, at, withPastTax(chart, draft.lines[at], wording));
+    ? withPassbookSuggestion(chart, draft, at, suggestion)
+    : withBroughtAccounts(chart, draft, at, suggestion);
+  draft = withFixedSide(chart, draft, at, suggestion);
+  return changeLine(draft, at, withPastTax(chart, draft.lines[at], suggestion));
 }
 
 /** The slip after an item is picked on one of its lines, or in its band. */
@@ -118,8 +118,8 @@ export function withPicked(
     }
     case 'amount':
       return withAmountItem(draft, at, item);
-    case 'wording':
-      return withWording(chart, draft, at, item.wording);
+    case 'suggestion':
+      return withSuggestion(chart, draft, at, item.suggestion);
     case 'asDescription':
       return changeLine(draft, at, {description: item.text});
     case 'tax':
@@ -133,7 +133,7 @@ export function withPicked(
 
 /** Where an item that was picked in this cell has gone. A passbook's account may have turned to the other side. */
 export function cellFilledBy(draft: Draft, cell: Cell, item: PickItem): Cell {
-  if (item.kind === 'wording' || item.kind === 'asDescription') {
+  if (item.kind === 'suggestion' || item.kind === 'asDescription') {
     return {line: cell.line, field: 'description'};
   }
   if (item.kind !== 'account') {

@@ -9,7 +9,7 @@ import {matcher} from '../search/match';
 import {withShortCode} from '../search/shortCodes';
 import {SLIP_TYPES} from '../slips/slip';
 import {MOST_PAST, sortedPhrases} from '../suggestions/descriptionLists';
-import type {History} from '../suggestions/history';
+import type {HabitIndex} from '../suggestions/habitIndex';
 import {phraseFinder} from '../suggestions/phraseIndex';
 import {subAccountBlocks, subAccountsByAccount} from './subAccountItems';
 
@@ -44,8 +44,11 @@ export function* prepareLists({accounts, subAccounts, phrases}: Books): Steps {
 }
 
 /** The same for earlier lines, once they have been learned. */
-export function* preparePastLines(history: History, {accounts}: Books): Steps {
+export function* preparePastLines(
+  habitIndex: HabitIndex,
+  {accounts}: Books,
+): Steps {
   for (const name of [...SLIP_TYPES, ...accounts.map(({id}) => id)]) {
-    yield* prepareBlocks(history.likeliest(name, MOST_PAST));
+    yield* prepareBlocks(habitIndex.likeliest(name, MOST_PAST));
   }
 }

@@ -10,7 +10,7 @@ import {withShortCode} from '../search/shortCodes';
 import {ACCOUNT_FIELD, type Side} from '../slips/slip';
 import {likelySubAccounts, type Situation} from '../suggestions/accounts';
 import {tidy} from '../text';
-import {CHIPS, LISTED, type Chooser, type PickItem} from './choices';
+import {CHIPS, LISTED, type ItemSource, type PickItem} from './pickItems';
 
 /** Nobody scrolls further; typing finds the rest. */
 const LISTED_UNSEARCHED = 500;
@@ -31,7 +31,10 @@ export const subAccountBlocks = memo((subs: readonly SubAccount[]) =>
 );
 
 /** The most used come first, and the others in the order in which they were added. */
-export function subChooser(situation: Situation, side: Side): Chooser {
+export function subAccountItemSource(
+  situation: Situation,
+  side: Side,
+): ItemSource {
   const {books, line} = situation;
   const subs =
     subAccountsByAccount(books.subAccounts).get(

@@ -20,13 +20,13 @@ import {
   type Side,
   type SlipType,
 } from '../slips/slip';
-import type {History} from './history';
+import type {HabitIndex} from './habitIndex';
 import {phrasesInText} from './phraseIndex';
 
 /** What suggestions for one line are made from. */
 export interface Situation {
   books: Chart & Pick<Books, 'phrases'>;
-  history: History;
+  habitIndex: HabitIndex;
   type: SlipType;
   line: DraftLine;
   /** The slip's, which decides the tax categories on offer. */
@@ -120,15 +120,15 @@ function suitsWord(
  * business's own habits come before the everyday words, wherever it has any.
  */
 export function guessAccounts(situation: Situation, side: Side): Guess[] {
-  const {books, history, type, line, firmPhrases} = situation;
+  const {books, habitIndex, type, line, firmPhrases} = situation;
   const text = line.description;
   if (!text.trim()) {
     return [];
   }
-  const own = history.guess(text, side, other => other === type);
+  const own = habitIndex.guess(text, side, other => other === type);
   const shared =
     own.share < SIMILAR && side === 'debit'
-      ? history.guess(text, side, (other, id) =>
+      ? habitIndex.guess(text, side, (other, id) =>
           isSharedExpense(books, type, other, id),
         )
       : own;
@@ -142,7 +142,7 @@ export function guessAccounts(situation: Situation, side: Side): Guess[] {
     ? past.accountIds
     : [...past.accountIds, ...shared.accountIds]
         .slice(0, MOST_GUESSES)
-        .filter(id => best && history.hasSeen(best.word, id));
+        .filter(id => best && habitIndex.hasSeen(best.word, id));
   const byPhrase = [books.phrases, firmPhrases ?? []]
     .flatMap(phrases => (phrases.length ? phrasesInText(phrases, text) : []))
     // 振込手数料 家賃 is a fee, though 家賃 is a phrase.
@@ -174,17 +174,17 @@ export function likelyAccounts(
   side: Side,
   guesses = guessAccounts(situation, side),
 ): Account[] {
-  const {history, type, line} = situation;
+  const {habitIndex, type, line} = situation;
   const facingId = line[ACCOUNT_FIELD[opposite(side)]];
   const paired =
     type === 'transfer' && facingId
-      ? history.likelyAccountIds(side, facingId)
+      ? habitIndex.likelyAccountIds(side, facingId)
       : [];
   return accountsOf(situation, side, [
     ...guesses.slice(0, 3).map(({account}) => account.id),
     ...[
       ...paired,
-      ...history.likelyAccountIds(side, type),
+      ...habitIndex.likelyAccountIds(side, type),
       ...STARTERS[`${type} ${side}`].split(' ').map(defaultAccountId),
     ].filter(id => id !== facingId),
   ]);
@@ -192,10 +192,10 @@ export function likelyAccounts(
 
 /** The most used of the visible sub-accounts of the account on this side. */
 export const likelySubAccounts = (
-  {books, history, line}: Situation,
+  {books, habitIndex, line}: Situation,
   side: Side,
 ): SubAccount[] =>
-  history
+  habitIndex
     .likelySubAccountIds(side, line[ACCOUNT_FIELD[side]] ?? '')
     .flatMap(id => findSubAccount(books, id) ?? [])
     .filter(sub => !sub.hidden);

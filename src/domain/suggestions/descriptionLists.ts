@@ -67,10 +67,10 @@ function settledAccountId({
 }
 
 function pastLists(
-  {books, history, type, line, bankId}: Situation,
+  {books, habitIndex, type, line, bankId}: Situation,
   main: string | null,
 ) {
-  const ofType = history.likeliest(type, MOST_PAST);
+  const ofType = habitIndex.likeliest(type, MOST_PAST);
   const anchor =
     main ?? bankId ?? (type === 'transfer' ? line.creditAccountId : null);
   const has = ({route}: Habit, id: string | null | undefined) =>
@@ -84,12 +84,12 @@ function pastLists(
       (!!main || !anchor || habit.route.creditAccountId === anchor)
     );
   };
-  const agreeing = anchor ? history.likeliest(anchor, MOST_PAST) : ofType;
+  const agreeing = anchor ? habitIndex.likeliest(anchor, MOST_PAST) : ofType;
   const isExpense = (habit: Habit) =>
     isSharedExpense(books, type, habit.type, habit.route.debitAccountId);
   const otherWays = (['payment', 'transfer'] as const)
     .filter(other => other !== type || anchor)
-    .flatMap(other => history.likeliest(other, MOST_PAST));
+    .flatMap(other => habitIndex.likeliest(other, MOST_PAST));
   const spends = type === 'payment' || type === 'transfer';
   return {
     past: new Searcher(agreeing, isOwn),

@@ -13,12 +13,12 @@ import {isSharedExpense, type Situation} from './accounts';
 import {latestOf} from './habits';
 
 /** A phrase, or a line entered before. Either may bring accounts with it. */
-export type Wording =
+export type Suggestion =
   | {phrase: Phrase; line?: undefined}
   | {phrase?: undefined; line: SlipLine; type: SlipType};
 
-export const textOf = (wording: Wording): string =>
-  wording.line ? wording.line.description : wording.phrase.text;
+export const textOf = (suggestion: Suggestion): string =>
+  suggestion.line ? suggestion.line.description : suggestion.phrase.text;
 
 /** The account that a line is about, as against how it was paid. */
 export function mainAccountId(
@@ -36,10 +36,13 @@ export function mainAccountId(
   return credit?.category === 'revenue' ? credit.id : line.debitAccountId;
 }
 
-export const accountIdOf = (chart: Chart, wording: Wording): string | null =>
-  wording.line
-    ? mainAccountId(chart, wording.type, wording.line)
-    : wording.phrase.accountId;
+export const accountIdOf = (
+  chart: Chart,
+  suggestion: Suggestion,
+): string | null =>
+  suggestion.line
+    ? mainAccountId(chart, suggestion.type, suggestion.line)
+    : suggestion.phrase.accountId;
 
 function isUsable(chart: Chart, type: SlipType, line: SlipLine): boolean {
   return freeSides(type).every(
@@ -50,25 +53,25 @@ function isUsable(chart: Chart, type: SlipType, line: SlipLine): boolean {
 }
 
 /** Whether it still brings accounts that can be used. */
-export const isCurrent = (chart: Chart, wording: Wording): boolean =>
-  !wording.line || isUsable(chart, wording.type, wording.line);
+export const isCurrent = (chart: Chart, suggestion: Suggestion): boolean =>
+  !suggestion.line || isUsable(chart, suggestion.type, suggestion.line);
 
-/** The accounts that a wording would give to a line of this type. */
+/** The accounts that a suggestion would give to a line of this type. */
 export function broughtBy(
   chart: Chart,
   type: SlipType,
-  wording: Wording,
+  suggestion: Suggestion,
 ): Partial<Sides> {
-  if (wording.line) {
-    const past = wording.line;
+  if (suggestion.line) {
+    const past = suggestion.line;
     const shared = isSharedExpense(
       chart,
       type,
-      wording.type,
+      suggestion.type,
       past.debitAccountId,
     );
     const sides =
-      wording.type === type
+      suggestion.type === type
         ? freeSides(type)
         : shared
           ? (['debit'] as const)
@@ -82,7 +85,7 @@ export function broughtBy(
       ),
     );
   }
-  const account = findAccount(chart, wording.phrase.accountId);
+  const account = findAccount(chart, suggestion.phrase.accountId);
   const fixed = FIXED_SIDE[type];
   if (
     !account ||
@@ -100,8 +103,8 @@ export function broughtBy(
 }
 
 /** What this description cost the last time. */
-export function lastAmount({history, line}: Situation): number | undefined {
-  const habits = history.withDescription(line.description.trim());
+export function lastAmount({habitIndex, line}: Situation): number | undefined {
+  const habits = habitIndex.withDescription(line.description.trim());
   const same = habits.filter(
     habit => habit.line.debitAccountId === line.debitAccountId,
   );

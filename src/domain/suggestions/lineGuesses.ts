@@ -12,7 +12,7 @@ const ACCOUNTS_PAYABLE = defaultAccountId('311');
 /** As this description was last entered on this account, or else as a word in it settles. */
 export function guessTax({
   books,
-  history,
+  habitIndex,
   type,
   line,
 }: Situation): TaxCategory | undefined {
@@ -20,7 +20,7 @@ export function guessTax({
   if (!accountId) {
     return undefined;
   }
-  const earlier = history
+  const earlier = habitIndex
     .withAlikeDescription(line.description)
     .filter(
       habit => mainAccountId(books, habit.type, habit.line) === accountId,
@@ -54,8 +54,8 @@ const isTaxed = ({line}: Habit): boolean => TAX_RATES[line.taxCategory] > 0;
 
 /** Whether the last purchase with this sub-account or description had no qualified invoice. */
 export function guessNoInvoice(situation: Situation): boolean {
-  const {history, line} = situation;
-  const alike = history
+  const {habitIndex, line} = situation;
+  const alike = habitIndex
     .withAlikeDescription(line.description)
     .filter(
       habit =>
@@ -64,7 +64,7 @@ export function guessNoInvoice(situation: Situation): boolean {
           (line.debitAccountId ?? habit.line.debitAccountId),
     );
   const sellers = [line.debitSubId, line.creditSubId]
-    .flatMap(id => history.withSubAccount(id))
+    .flatMap(id => habitIndex.withSubAccount(id))
     .filter(habit => isTaxed(habit) && isSameSeller(situation, habit.line));
   const sellerId = (sides: Sides) =>
     sides.debitSubId ??

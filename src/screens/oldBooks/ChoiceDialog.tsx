@@ -6,7 +6,7 @@ import {Dialog} from '@/components/Dialog';
 import {CATEGORIES} from '@/domain/chart/account';
 import type {Choice, NewKind} from '@/domain/oldBooks/matching';
 import {useWords} from '@/i18n/useWords';
-import {AccountChoice} from '../settings/AccountChoice';
+import {AccountPicker} from '../settings/AccountPicker';
 
 const KINDS: readonly NewKind[] = ['bank', ...CATEGORIES];
 
@@ -30,7 +30,7 @@ export function ChoiceDialog({
   const {t} = useWords();
   return (
     <Dialog title={title} onClose={onClose}>
-      <AccountChoice
+      <AccountPicker
         value={choice.to === 'account' ? choice.accountId : null}
         onChange={accountId =>
           accountId && onChoose({to: 'account', accountId})

@@ -11,7 +11,7 @@ import {TypedReadings} from '@/domain/search/typedReadings';
 import {readPastedList} from '@/domain/settings/pastedList';
 import {DESCRIPTION_LIMIT} from '@/domain/text';
 import {useWords} from '@/i18n/useWords';
-import {AccountChoice} from './AccountChoice';
+import {AccountPicker} from './AccountPicker';
 
 interface Props {
   title: string;
@@ -75,7 +75,7 @@ export function AddNamesDialog({
             value={asList}
             onChange={setAsList}
           />
-          <AccountChoice
+          <AccountPicker
             optional={anyAccount}
             value={accountId}
             onChange={setAccountId}

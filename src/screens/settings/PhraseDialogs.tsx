@@ -11,7 +11,7 @@ import {useWords} from '@/i18n/useWords';
 import {addPhraseList} from '@/store/chart';
 import {useAppDispatch} from '@/store/hooks';
 import {savePhrase} from '@/store/settings';
-import {AccountChoice} from './AccountChoice';
+import {AccountPicker} from './AccountPicker';
 import {AddNamesDialog} from './AddNamesDialog';
 
 export function NewPhrasesDialog({onClose}: {onClose(): void}): ReactElement {
@@ -56,7 +56,7 @@ export function EditPhraseDialog({
       onClose={onClose}>
       {({save, error}) => (
         <>
-          <AccountChoice optional value={accountId} onChange={setAccountId} />
+          <AccountPicker optional value={accountId} onChange={setAccountId} />
           {error && <ErrorText>{error}</ErrorText>}
           <NameFields
             label={t('settings.phrase')}

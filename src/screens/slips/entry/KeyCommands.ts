@@ -12,13 +12,13 @@ const LAST_AMOUNT: Cell = {line: MAX_LINES - 1, field: 'amount'};
 
 /** Arrows move in the list. From an amount they move between lines, once past the offers for an empty or unusable one. */
 function arrow(form: SlipForm, by: number): void {
-  const {cell, choices, highlighted, text} = form.state;
+  const {cell, pickItems, highlighted, text} = form.state;
   const {line, field} = cell ?? END;
   const offered = highlighted >= 0 || !parseAmount(text).value;
   const wanted = highlighted + by;
   if (
     field !== 'amount' ||
-    (offered && wanted >= -1 && wanted < choices.chips.length)
+    (offered && wanted >= -1 && wanted < pickItems.chips.length)
   ) {
     form.moveHighlight(by);
   } else if (line + by >= 0 && line + by < MAX_LINES) {

@@ -4,7 +4,7 @@ import {Screen} from '@/components/Screen';
 import {lineAskedAgain} from '@/domain/guided/lineInterview';
 import type {Draft} from '@/domain/slips/draft';
 import {lockOf, type Slip, type SlipRef} from '@/domain/slips/slip';
-import {currentHistory} from '@/store/history';
+import {currentHabits} from '@/store/habits';
 import {useAppDispatch, useAppSelector, useGetBooks} from '@/store/hooks';
 import {refreshToday} from '@/store/opening';
 import {selectFirmPhrases, selectTemplates} from '@/store/templates';
@@ -58,7 +58,7 @@ export function SlipEditor({
       first,
       {
         books: getBooks,
-        history: () => dispatch(currentHistory()),
+        habitIndex: () => dispatch(currentHabits()),
         today: () => dispatch(refreshToday()),
         firmPhrases: () =>
           dispatch((_, getState) => selectFirmPhrases(getState())),

@@ -16,7 +16,7 @@ import {
   nextCell,
   type Cell,
 } from '@/domain/entry/cells';
-import type {PickItem} from '@/domain/entry/choices';
+import type {PickItem} from '@/domain/entry/pickItems';
 import {withLines} from '@/domain/entry/edits';
 import {
   withAmountsFollowed,
@@ -121,8 +121,8 @@ export class SlipForm {
   }
 
   moveHighlight(by: number): void {
-    const {choices, highlighted} = this.state;
-    const last = choices.chips.length + choices.list.length - 1;
+    const {pickItems, highlighted} = this.state;
+    const last = pickItems.chips.length + pickItems.list.length - 1;
     this.highlight(Math.max(-1, Math.min(last, highlighted + by)));
   }
 
@@ -244,10 +244,10 @@ export class SlipForm {
   }
 
   private highlightedItem(): PickItem | undefined {
-    const {choices, highlighted} = this.state;
+    const {pickItems, highlighted} = this.state;
     return (
-      choices.chips[highlighted] ??
-      choices.list[highlighted - choices.chips.length]
+      pickItems.chips[highlighted] ??
+      pickItems.list[highlighted - pickItems.chips.length]
     );
   }
 

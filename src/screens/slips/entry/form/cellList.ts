@@ -1,21 +1,25 @@
 import {amountItems} from '@/domain/entry/amounts';
 import {BAND, type Cell} from '@/domain/entry/cells';
-import {NO_ITEMS, type PickItem, type PickItems} from '@/domain/entry/choices';
-import {chooserFor} from '@/domain/entry/choosers';
+import {
+  NO_ITEMS,
+  type PickItem,
+  type PickItems,
+} from '@/domain/entry/pickItems';
+import {itemSourceFor} from '@/domain/entry/itemSources';
 import type {Draft} from '@/domain/slips/draft';
 import type {Situation} from '@/domain/suggestions/accounts';
 import type {Editing} from './formState';
 
-type Listed = Pick<Editing, 'choices' | 'highlighted'>;
+type Listed = Pick<Editing, 'pickItems' | 'highlighted'>;
 
 /** What a cell offers for its text. `draft` has that text in it already. */
 export type CellList = (text: string, draft: Draft) => Listed;
 
 /** A sub-account is added without a dialog, so Enter adds one only once the user has gone to that row. */
-function listed(choices: PickItems): Listed {
-  const {chips, list, preferred} = choices;
+function listed(pickItems: PickItems): Listed {
+  const {chips, list, preferred} = pickItems;
   const adds = list[preferred - chips.length]?.kind === 'newSub';
-  return {choices, highlighted: adds ? -1 : preferred};
+  return {pickItems, highlighted: adds ? -1 : preferred};
 }
 
 export function cellList(cell: Cell | null, situation: Situation): CellList {
@@ -25,7 +29,7 @@ export function cellList(cell: Cell | null, situation: Situation): CellList {
   if (cell.field === 'amount') {
     return (_text, draft) => listed(amountItems(situation, draft, cell.line));
   }
-  const search = chooserFor(situation, cell.field, cell.line === BAND);
+  const search = itemSourceFor(situation, cell.field, cell.line === BAND);
   return text => listed(search(text));
 }
 

@@ -1,12 +1,16 @@
 import type {Books} from '@/domain/books';
 import type {Day} from '@/domain/calendar';
 import type {Cell} from '@/domain/entry/cells';
-import {NO_ITEMS, type PickItem, type PickItems} from '@/domain/entry/choices';
+import {
+  NO_ITEMS,
+  type PickItem,
+  type PickItems,
+} from '@/domain/entry/pickItems';
 import {bankIdOf} from '@/domain/entry/passbook';
 import type {Draft, DraftLine} from '@/domain/slips/draft';
 import type {Slip} from '@/domain/slips/slip';
 import type {Situation} from '@/domain/suggestions/accounts';
-import type {History} from '@/domain/suggestions/history';
+import type {HabitIndex} from '@/domain/suggestions/habitIndex';
 import type {CellProblem} from './shownProblems';
 
 /** How the slip is being worked on, as against what is written on it. */
@@ -21,7 +25,7 @@ export interface Editing {
   keyboard: boolean;
   /** The panel has been put away, to read the whole slip. */
   panelHidden: boolean;
-  choices: PickItems;
+  pickItems: PickItems;
   highlighted: number;
   /** Guided has taken the panel, for the line of `cell`. */
   guiding: boolean;
@@ -36,7 +40,7 @@ export const IDLE: Editing = {
   fresh: true,
   keyboard: false,
   panelHidden: false,
-  choices: NO_ITEMS,
+  pickItems: NO_ITEMS,
   highlighted: -1,
   guiding: false,
   adding: null,
@@ -54,7 +58,7 @@ export interface FormState extends Editing {
 
 export interface FormSources {
   books(): Books;
-  history(): History;
+  habitIndex(): HabitIndex;
   today(): Day;
   firmPhrases(): Situation['firmPhrases'];
   saved(): Slip | undefined;
@@ -66,7 +70,7 @@ export const situationOf = (
   line: DraftLine,
 ): Situation => ({
   books: sources.books(),
-  history: sources.history(),
+  habitIndex: sources.habitIndex(),
   firmPhrases: sources.firmPhrases(),
   type: draft.type,
   date: draft.date,

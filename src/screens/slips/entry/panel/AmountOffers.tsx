@@ -2,7 +2,7 @@ import {useMemo, type ReactElement} from 'react';
 import {Chip, Chips} from '@/components/Chip';
 import {Text} from '@/components/Text';
 import {correctionItems} from '@/domain/entry/amounts';
-import type {PickItem} from '@/domain/entry/choices';
+import type {PickItem} from '@/domain/entry/pickItems';
 import {settledAmount} from '@/domain/entry/keypad';
 import {useWords} from '@/i18n/useWords';
 import {correctAmount} from '../form/amountActions';
@@ -20,8 +20,8 @@ export function AmountOffers(): ReactElement {
       ? undefined
       : settledAmount(text),
   );
-  const items = useFormPart(({choices}) =>
-    choices.chips.length ? choices.chips : NONE,
+  const items = useFormPart(({pickItems}) =>
+    pickItems.chips.length ? pickItems.chips : NONE,
   );
   const highlighted = useFormPart(state => state.highlighted);
   return (

@@ -10,7 +10,7 @@ import {
 import type {FlatList} from 'react-native';
 import DropDownPicker, {type ItemType} from 'react-native-dropdown-picker';
 import {isSideField} from '@/domain/entry/cells';
-import {itemId, type PickItem} from '@/domain/entry/choices';
+import {itemId, type PickItem} from '@/domain/entry/pickItems';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
 import {TOUCH} from '@/theme/theme';
@@ -66,11 +66,11 @@ const Picker = memo(function OpenPicker({list, value}: Props) {
   useEffect(() => {
     let shown: number | undefined;
     const showHighlighted = () => {
-      const {choices, highlighted} = form.state;
+      const {pickItems, highlighted} = form.state;
       if (highlighted !== shown) {
         shown = highlighted;
         rows.current?.scrollToOffset({
-          offset: Math.max(0, highlighted - choices.chips.length - 2) * TOUCH,
+          offset: Math.max(0, highlighted - pickItems.chips.length - 2) * TOUCH,
           animated: false,
         });
       }
@@ -117,7 +117,7 @@ const Picker = memo(function OpenPicker({list, value}: Props) {
 /** The picker's open list. Its button and search box are not shown: the slip's cell is both. */
 export function ItemList(): ReactElement {
   // The cell shows a keystroke first, and the list follows it.
-  const list = useDeferredValue(useFormPart(state => state.choices.list));
+  const list = useDeferredValue(useFormPart(state => state.pickItems.list));
   const value = useDeferredValue(useFormPart(valueInCell));
   return <Picker list={list} value={value} />;
 }

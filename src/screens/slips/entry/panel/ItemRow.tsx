@@ -6,7 +6,7 @@ import type {
 import {Icon, type IconName} from '@/components/Icon';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
-import type {PickItem} from '@/domain/entry/choices';
+import type {PickItem} from '@/domain/entry/pickItems';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
 import {TOUCH} from '@/theme/theme';
@@ -52,7 +52,7 @@ const Row = memo(function ListedItem({
 }: Props) {
   const styles = useStyles();
   const highlighted = useFormPart(
-    state => state.highlighted === state.choices.chips.length + index,
+    state => state.highlighted === state.pickItems.chips.length + index,
   );
   return (
     <Touchable

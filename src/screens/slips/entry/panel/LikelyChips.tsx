@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {Chip, Chips} from '@/components/Chip';
 import {Column} from '@/components/layout';
 import {Text} from '@/components/Text';
-import type {PickItem} from '@/domain/entry/choices';
+import type {PickItem} from '@/domain/entry/pickItems';
 import {useWords} from '@/i18n/useWords';
 import {useFormPart, useSlipForm} from '../form/context';
 import {groupName, itemLabel, matchedWord} from './itemWords';
@@ -45,7 +45,9 @@ export const LikelyChips = memo(function Likely({
                     detail={matchedWord(words, item)}
                     // Without headings, the icon tells an entry from an account.
                     icon={
-                      compact && item.kind === 'wording' ? 'history' : undefined
+                      compact && item.kind === 'suggestion'
+                        ? 'history'
+                        : undefined
                     }
                     highlighted={item === highlighted}
                     onPress={() => form.choose(item)}

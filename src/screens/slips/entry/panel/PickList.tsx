@@ -15,10 +15,10 @@ export function PickList(): ReactElement {
   const {t} = useWords();
   const styles = useStyles();
   const phone = useEntryLayout().layout === 'phone';
-  const chips = useFormPart(({choices}) =>
-    choices.chips.length ? choices.chips : NONE,
+  const chips = useFormPart(({pickItems}) =>
+    pickItems.chips.length ? pickItems.chips : NONE,
   );
-  const listed = useFormPart(state => state.choices.list.length > 0);
+  const listed = useFormPart(state => state.pickItems.list.length > 0);
   const hint = useFormPart(({cell}) =>
     cell?.field === 'description'
       ? 'freeText'

@@ -6,7 +6,7 @@ import {
   type Chart,
 } from '@/domain/chart/account';
 import type {AmountOffer} from '@/domain/entry/amounts';
-import type {PickItem, Group} from '@/domain/entry/choices';
+import type {PickItem, Group} from '@/domain/entry/pickItems';
 import {yen} from '@/domain/money';
 import {accountIdOf, textOf} from '@/domain/suggestions/descriptions';
 import {TAX_RATES} from '@/domain/tax';
@@ -34,8 +34,8 @@ export function itemLabel(words: Words, item: PickItem): string {
       return t(`slip.tax.${item.category}`);
     case 'amount':
       return amountLabel(words, item);
-    case 'wording':
-      return textOf(item.wording);
+    case 'suggestion':
+      return textOf(item.suggestion);
     case 'asDescription':
       return t('pickLists.asDescription', {text: item.text});
     default:
@@ -61,11 +61,13 @@ export function itemDetail(
       return item.account.shortCode ?? item.account.code;
     case 'sub':
       return item.sub?.shortCode ?? '';
-    case 'wording': {
-      const {wording} = item;
+    case 'suggestion': {
+      const {suggestion} = item;
       return [
-        postingName(chart, accountIdOf(chart, wording), null, language),
-        wording.line ? yen(wording.line.amount) : wording.phrase.shortCode,
+        postingName(chart, accountIdOf(chart, suggestion), null, language),
+        suggestion.line
+          ? yen(suggestion.line.amount)
+          : suggestion.phrase.shortCode,
       ]
         .filter(Boolean)
         .join('\n');

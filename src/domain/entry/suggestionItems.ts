@@ -10,10 +10,10 @@ import {
   accountIdOf,
   isCurrent,
   textOf,
-  type Wording,
+  type Suggestion,
 } from '../suggestions/descriptions';
 import type {Habit} from '../suggestions/habits';
-import {CHIPS, LISTED, type PickItem, type Group} from './choices';
+import {CHIPS, LISTED, type PickItem, type Group} from './pickItems';
 
 const FEW_CHIPS = 6;
 const LISTED_UNSEARCHED = 100;
@@ -32,7 +32,7 @@ const GROUPS: Record<ListName, Group> = {
 };
 
 /** The phrases and earlier lines on offer for one cell. */
-export class WordingLists {
+export class SuggestionItems {
   private readonly lists: DescriptionLists;
 
   constructor(private readonly situation: Situation) {
@@ -82,14 +82,14 @@ export class WordingLists {
     const items: PickItem[] = [];
     for (const [group, offers] of lists) {
       for (const offer of offers) {
-        const wording: Wording =
+        const suggestion: Suggestion =
           'line' in offer
             ? {line: offer.line, type: offer.type}
             : {phrase: offer};
-        const name = `${accountIdOf(books, wording)}${textOf(wording)}`;
-        if (!seen.has(name) && isCurrent(books, wording)) {
+        const name = `${accountIdOf(books, suggestion)}${textOf(suggestion)}`;
+        if (!seen.has(name) && isCurrent(books, suggestion)) {
           seen.add(name);
-          items.push({kind: 'wording', wording, group});
+          items.push({kind: 'suggestion', suggestion, group});
         }
       }
     }

@@ -43,7 +43,7 @@ interface LearnedMonth {
  * What this business has entered lately. It follows the books by their
  * differences, so a Save costs one slip's work and not two years'.
  */
-export class History {
+export class HabitIndex {
   private readonly routesByName = new Map<string, Route>();
   private readonly learned = new Map<Month, LearnedMonth>();
   private readonly byDescription = new Map<string, Habit[]>();

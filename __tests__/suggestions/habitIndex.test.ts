@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {withSlips} from '@/domain/books';
 import {merged} from '@/domain/sorted';
-import {History} from '@/domain/suggestions/history';
+import {HabitIndex} from '@/domain/suggestions/habitIndex';
 import {account, line, seedWith, slip} from '~/support/books/seeds';
 import {paid} from './support';
 
@@ -44,23 +44,23 @@ function changed(months, step, number) {
   return {...months, ...withSlips({summaries: {}, months}, change ?? {})};
 }
 
-const habitsIn = (history, name) =>
-  history.likeliest(name).flatMap(block => block.items);
+const habitsIn = (habitIndex, name) =>
+  habitIndex.likeliest(name).flatMap(block => block.items);
 
-const knowledgeOf = history => ({
+const knowledgeOf = habitIndex => ({
   habits: ['payment', 'transfer', account(726)].map(name =>
-    habitsIn(history, name).map(habit => [habit.line, habit.weight]),
+    habitsIn(habitIndex, name).map(habit => [habit.line, habit.weight]),
   ),
   accounts: ['payment', 'transfer'].map(type =>
-    history.likelyAccountIds('debit', type).sort(),
+    habitIndex.likelyAccountIds('debit', type).sort(),
   ),
-  guesses: TEXTS.map(text => history.guess(text, 'debit', () => true)),
+  guesses: TEXTS.map(text => habitIndex.guess(text, 'debit', () => true)),
 });
 
 test('following every change, at any pace, comes to the same as reading the books afresh', () => {
   fc.assert(
     fc.property(steps, all => {
-      const [followed, afresh] = [new History(), new History()];
+      const [followed, afresh] = [new HabitIndex(), new HabitIndex()];
       let months = {};
       all.forEach((step, at) => {
         months = changed(months, step, at + 1);
@@ -83,12 +83,12 @@ test('the latest slips are learned first, and it says when none is left', () => 
   const seed = seedWith(
     ['2026-11-01', '2026-12-01', '2026-12-02'].map(day => paid(day, 726, day)),
   );
-  const history = new History();
-  expect(history.follow(seed, 2)).toBe(false);
+  const habitIndex = new HabitIndex();
+  expect(habitIndex.follow(seed, 2)).toBe(false);
   expect(
-    habitsIn(history, 'payment').map(habit => habit.line.description),
+    habitsIn(habitIndex, 'payment').map(habit => habit.line.description),
   ).toEqual(['2026-12-02', '2026-12-01']);
-  expect(history.follow(seed, 1)).toBe(true);
+  expect(habitIndex.follow(seed, 1)).toBe(true);
 });
 
 test('merging is a stable sort of both lists', () => {

@@ -3,11 +3,11 @@ import {ACCOUNT_FIELD, freeSides} from '../slips/slip';
 import {guessAccounts, type Situation} from '../suggestions/accounts';
 import {TAX_CATEGORIES, categoriesOn} from '../tax';
 import {tidy} from '../text';
-import {accountChooser, guessedItem} from './accountItems';
+import {accountItemSource, guessedItem} from './accountItems';
 import {isAccountField, sideOfField, type Cell} from './cells';
-import {NO_ITEMS, type Chooser} from './choices';
-import {subChooser} from './subAccountItems';
-import {WordingLists, type ListName} from './wordingChoices';
+import {NO_ITEMS, type ItemSource} from './pickItems';
+import {subAccountItemSource} from './subAccountItems';
+import {SuggestionItems, type ListName} from './suggestionItems';
 
 const GUESSES_SHOWN = 3;
 const FITTING: ListName[] = [
@@ -25,9 +25,9 @@ const ALL: ListName[] = [
 ];
 
 /** Only a short code is preferred, so Enter keeps the typed text even when a phrase matches it. */
-function descriptionChooser(situation: Situation): Chooser {
+function descriptionItemSource(situation: Situation): ItemSource {
   const {line, type} = situation;
-  const wordings = new WordingLists(situation);
+  const suggestions = new SuggestionItems(situation);
   const open = freeSides(type).find(side => !line[ACCOUNT_FIELD[side]]);
   return typed => {
     const searching = !!tidy(typed) && typed !== line.description;
@@ -37,10 +37,10 @@ function descriptionChooser(situation: Situation): Chooser {
           .slice(0, GUESSES_SHOWN)
           .map(guess => guessedItem(open, guess))
       : [];
-    const chips = searching || guessed.length ? guessed : wordings.usual();
+    const chips = searching || guessed.length ? guessed : suggestions.usual();
     const list = searching
-      ? wordings.find(typed, matcher(typed), ALL)
-      : wordings.find('', null, FITTING);
+      ? suggestions.find(typed, matcher(typed), ALL)
+      : suggestions.find('', null, FITTING);
     return {
       chips,
       list,
@@ -49,16 +49,16 @@ function descriptionChooser(situation: Situation): Chooser {
   };
 }
 
-export function chooserFor(
+export function itemSourceFor(
   situation: Situation,
   field: Cell['field'],
   inBand: boolean,
-): Chooser {
+): ItemSource {
   const side = sideOfField(field);
   if (side) {
     return isAccountField(field)
-      ? accountChooser(situation, side, inBand)
-      : subChooser(situation, side);
+      ? accountItemSource(situation, side, inBand)
+      : subAccountItemSource(situation, side);
   }
   if (field === 'taxCategory') {
     return () => ({
@@ -74,6 +74,6 @@ export function chooserFor(
     });
   }
   return field === 'description'
-    ? descriptionChooser(situation)
+    ? descriptionItemSource(situation)
     : () => NO_ITEMS;
 }

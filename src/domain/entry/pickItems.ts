@@ -1,6 +1,6 @@
 import type {Account, Category, SubAccount} from '../chart/account';
 import type {Side} from '../slips/slip';
-import type {Wording} from '../suggestions/descriptions';
+import type {Suggestion} from '../suggestions/descriptions';
 import type {TaxCategory} from '../tax';
 import type {AmountOffer} from './amounts';
 
@@ -37,7 +37,7 @@ type Offer =
       description?: string;
     }
   | {kind: 'sub'; side: Side; sub: SubAccount | null}
-  | {kind: 'wording'; wording: Wording}
+  | {kind: 'suggestion'; suggestion: Suggestion}
   | {kind: 'tax'; category: TaxCategory}
   | {kind: 'asDescription'; text: string}
   | {kind: 'newAccount'; side: Side; text: string}
@@ -52,8 +52,8 @@ export function itemId(item: PickItem): string {
       return item.account.id;
     case 'sub':
       return item.sub?.id ?? 'none';
-    case 'wording':
-      return (item.wording.line ?? item.wording.phrase).id;
+    case 'suggestion':
+      return (item.suggestion.line ?? item.suggestion.phrase).id;
     default:
       return item.kind;
   }
@@ -68,5 +68,5 @@ export interface PickItems {
 
 export const NO_ITEMS: PickItems = {chips: [], list: [], preferred: -1};
 
-/** The choices for what has been typed. The slow part is done once, on entering the cell. */
-export type Chooser = (typed: string) => PickItems;
+/** The items for what has been typed. The slow part is done once, on entering the cell. */
+export type ItemSource = (typed: string) => PickItems;

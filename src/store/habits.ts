@@ -3,33 +3,33 @@ import type {Steps} from '@/domain/copying/steps';
 import {prepareLists, preparePastLines} from '@/domain/entry/preparing';
 import {memo} from '@/domain/memo';
 import {withOldSlips} from '@/domain/oldBooks/withOldSlips';
-import {History} from '@/domain/suggestions/history';
+import {HabitIndex} from '@/domain/suggestions/habitIndex';
 import {runInSlices} from './inSlices';
 import {loadPastMonths} from './oldBooks';
 import {selectBooks, type Context, type Thunk} from './state';
 
-/** About two milliseconds' work on Hermes. It is also what a cell waits for when the history is behind. */
+/** About two milliseconds' work on Hermes. It is also what a cell waits for when learning is behind. */
 const SLIPS_A_STEP = 15;
 
-const slotOf = memo((_context: Context) => ({history: new History()}));
+const slotOf = memo((_context: Context) => ({habitIndex: new HabitIndex()}));
 
-export const currentHistory =
-  (): Thunk<History> => (_dispatch, getState, context) => {
-    const {history} = slotOf(context);
-    history.follow(withOldSlips(selectBooks(getState())), SLIPS_A_STEP);
-    return history;
+export const currentHabits =
+  (): Thunk<HabitIndex> => (_dispatch, getState, context) => {
+    const {habitIndex} = slotOf(context);
+    habitIndex.follow(withOldSlips(selectBooks(getState())), SLIPS_A_STEP);
+    return habitIndex;
   };
 
 /**
  * Reads the recent months that start-up left on disk and learns them, newest
  * first, leaving the frames between to the user. Returns the way to stop it.
  */
-export const learnHistory =
+export const learnHabits =
   (done = () => {}): Thunk<() => void> =>
   (dispatch, getState, context) => {
     const books = () => withOldSlips(selectBooks(getState()));
     // After a restore, starting again is quicker than forgetting.
-    const history = (slotOf(context).history = new History());
+    const habitIndex = (slotOf(context).habitIndex = new HabitIndex());
     function* steps(): Steps {
       // The first screen is drawn first.
       yield Promise.resolve();
@@ -42,11 +42,11 @@ export const learnHistory =
         yield dispatch(loadPastMonths([month])).catch(() => {});
         // The first Save looks for its slip in every recent month.
         prepareLookup(selectBooks(getState()).months[month] ?? NO_SLIPS);
-        while (!history.follow(books(), SLIPS_A_STEP)) {
+        while (!habitIndex.follow(books(), SLIPS_A_STEP)) {
           yield;
         }
       }
-      yield* preparePastLines(history, books());
+      yield* preparePastLines(habitIndex, books());
     }
     return runInSlices(steps(), {done, failed: done});
   };

@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** A form's account, chosen from a searchable list. */
-export function AccountChoice({
+export function AccountPicker({
   value,
   onChange,
   optional,
