@@ -15,7 +15,7 @@ import {useAppDispatch, useGetBooks} from '@/store/hooks';
 import {useFormPart, useSlipForm} from '../form/context';
 import {useEntryLayout} from '../useEntryLayout';
 import {sameAsAbove} from '../form/lineActions';
-import {cellName} from '../paper/sheet';
+import {cellName} from '../paper/cellNames';
 import {NoInvoiceChip} from './NoInvoiceChip';
 
 function Count({line}: {line: number}): ReactElement {

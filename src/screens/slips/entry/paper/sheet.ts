@@ -1,1 +1,0 @@
-export {cellName} from './cellNames';
