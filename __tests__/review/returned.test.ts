@@ -5,6 +5,7 @@ import {
 } from '@/domain/review/batchReview';
 import {returnedSlips} from '@/domain/review/returnedSlips';
 import {lockOf} from '@/domain/slips/slip';
+import {deleteSlip} from '@/store/slips';
 import {asking, meeting} from '~/support/books/guidedSamples';
 import {line, seedWith, slip, TODAY} from '~/support/books/seeds';
 import {linkedApp, payment} from '../sending/support';
@@ -33,8 +34,11 @@ test('a return frees every slip, and leads to those with notes until they are sa
   await app.edit('c', 'c, at the station');
   expect(returnedSlips(app.books()).withNotes).toBe(0);
   expect(descriptionsOf(returnedSlips(app.books()).slips)).toEqual(['a', 'b']);
-  await app.send();
+  await app.dispatch(deleteSlip(app.find('b')));
+  await app.add('d');
+  const resend = await app.staff.resend((await app.send()).id);
   expect(returnedSlips(app.books()).slips).toEqual([]);
+  expect([descriptionsOf(resend.changed), resend.added, descriptionsOf(resend.deleted)]).toEqual([['c'], [app.find('d').id], ['b']]);
 });
 
 test('the filter leaves each kind of slip that needs a look, and the totals are the batch’s', async () => {

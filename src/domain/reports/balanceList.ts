@@ -22,30 +22,25 @@ export interface Balance extends LedgerSubject {
 export const usualSign = ({category}: Pick<Account, 'category'>): 1 | -1 =>
   category === 'asset' || category === 'expense' ? 1 : -1;
 
+type Totals = Record<string, number>;
+
 const BEFORE_ALL: Day = '0000-01-01';
 
 /** By the id of an account or a sub-account. An account that has never been used has no entry. */
-function amountsAfter(books: Books, day: Day): Map<string, number> {
-  const amounts = new Map<string, number>();
-  const add = (id: string, amount: number) =>
-    amounts.set(id, (amounts.get(id) ?? 0) + amount);
-  for (const {accountId, subAccountId, amount} of books.openingBalances) {
-    add(accountId, amount);
-    if (subAccountId) {
-      add(subAccountId, amount);
+function amountsAfter(books: Books, day: Day): Partial<Totals> {
+  const amounts: Totals = {};
+  function add(totals: Totals, sign = 1) {
+    for (const id in totals) {
+      amounts[id] = (amounts[id] ?? 0) + sign * totals[id];
     }
   }
+  for (const {accountId, subAccountId, amount} of books.openingBalances) {
+    add({[accountId]: amount, ...(subAccountId && {[subAccountId]: amount})});
+  }
   for (const summary of summariesIn(books, {from: BEFORE_ALL, to: day})) {
-    const {debits, credits, subAccounts} = summary;
-    for (const id in debits) {
-      add(id, debits[id]);
-    }
-    for (const id in credits) {
-      add(id, -credits[id]);
-    }
-    for (const id in subAccounts) {
-      add(id, subAccounts[id]);
-    }
+    add(summary.debits);
+    add(summary.credits, -1);
+    add(summary.subAccounts);
   }
   return amounts;
 }
@@ -68,7 +63,7 @@ export function balanceList(books: Books, day: Day): Balance[] {
   const amounts = amountsAfter(books, day);
   const subsOf = subAccountsByAccount(books.subAccounts);
   return books.accounts
-    .filter(({id}) => amounts.has(id))
+    .filter(({id}) => id in amounts)
     .sort((a, b) => compareText(a.code, b.code))
     .flatMap(account => {
       const row = (amount = 0, subAccountId?: string | null): Balance => ({
@@ -77,10 +72,10 @@ export function balanceList(books: Books, day: Day): Balance[] {
         subAccountId,
         amount,
       });
-      const whole = row(amounts.get(account.id));
+      const whole = row(amounts[account.id]);
       const parts = (subsOf.get(account.id) ?? [])
-        .filter(({id, hidden}) => !hidden || amounts.get(id))
-        .map(({id}) => row(amounts.get(id), id));
+        .filter(({id, hidden}) => !hidden || amounts[id])
+        .map(({id}) => row(amounts[id], id));
       const rest = whole.amount - sum(parts.map(part => part.amount));
       return parts.length > 0 && rest !== 0
         ? [whole, ...parts, row(rest, null)]
@@ -96,7 +91,7 @@ export function subAccountBalance(
   day: Day,
 ): number {
   const amounts = amountsAfter(books, day);
-  const amountOf = (id: string) => amounts.get(id) ?? 0;
+  const amountOf = (id: string) => amounts[id] ?? 0;
   const subs = subAccountsByAccount(books.subAccounts).get(accountId) ?? [];
   return subAccountId
     ? amountOf(subAccountId)

@@ -2,6 +2,7 @@ import type {Palette} from '@/domain/reports/drawing';
 import type {Column} from '@/domain/reports/report';
 
 export interface ScreenColors extends Palette {
+  accent: string;
   accentTint: string;
 }
 
@@ -40,7 +41,7 @@ thead tr,.strong{background:${colors.input};font-weight:bold}
 th{color:${colors.muted}}
 [data-row]{height:44px;cursor:pointer}
 [data-row]:active,.found{background:${colors.accentTint}}
-button{all:unset;white-space:${columns.length > 3 ? 'nowrap' : 'normal'}}
+button{all:unset;color:${colors.accent};white-space:${columns.length > 3 ? 'nowrap' : 'normal'}}
 button:focus-visible{outline:2px solid}
 p{padding:12px 8px;color:${colors.muted}}
 ${columns.map(columnCss).join('')}

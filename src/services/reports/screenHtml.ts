@@ -21,7 +21,7 @@ const escaped = (text: string): string =>
 function rowHtml(table: Table, index: number, {current}: Stretch): string {
   const {cells, strong} = table.row(index);
   const whole = cells.join('');
-  const texts = escaped(whole) === whole ? [...cells] : cells.map(escaped);
+  const texts = escaped(whole) === whole ? cells.slice() : cells.map(escaped);
   let attributes = '';
   if (table.sourceOf?.(index)) {
     attributes = ` data-row="${index}"`;
@@ -64,7 +64,7 @@ export function screenHtml(
       ? `<caption><b>${title}</b> <span>${report.period}</span></caption>`
       : '',
     `<thead><tr>${heads.join('')}</tr></thead><tbody>`,
-    ...rows,
+    rows.join(''),
     '</tbody></table>',
     ...notes.map(note => `<p>${escaped(note)}</p>`),
     '</body></html>',
