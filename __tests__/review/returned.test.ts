@@ -38,7 +38,11 @@ test('a return frees every slip, and leads to those with notes until they are sa
   await app.add('d');
   const resend = await app.staff.resend((await app.send()).id);
   expect(returnedSlips(app.books()).slips).toEqual([]);
-  expect([descriptionsOf(resend.changed), resend.added, descriptionsOf(resend.deleted)]).toEqual([['c'], [app.find('d').id], ['b']]);
+  expect([
+    descriptionsOf(resend.changed),
+    resend.added,
+    descriptionsOf(resend.deleted),
+  ]).toEqual([['c'], [app.find('d').id], ['b']]);
 });
 
 test('the filter leaves each kind of slip that needs a look, and the totals are the batch’s', async () => {

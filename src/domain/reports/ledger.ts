@@ -1,4 +1,4 @@
-import {balanceAfter} from '../balances';
+import {broughtForward} from '../balances';
 import type {Books} from '../books';
 import {addDays, type Period} from '../calendar';
 import type {Account, Chart} from '../chart/account';
@@ -33,10 +33,14 @@ export function ledger(
   period: Period,
 ): Ledger {
   const whole = subAccountId === undefined;
-  const eve = addDays(period.from, -1);
-  const broughtForward = whole
-    ? balanceAfter(books, accountId, eve)
-    : subAccountBalance(books, accountId, subAccountId, eve);
+  const opening = whole
+    ? broughtForward(books, accountId, period.from)
+    : subAccountBalance(
+        books,
+        accountId,
+        subAccountId,
+        addDays(period.from, -1),
+      );
   const entries: LedgerEntry[] = [];
   let debits = 0;
   let credits = 0;
@@ -52,12 +56,12 @@ export function ledger(
       const credit = credited ? line.amount : 0;
       debits += debit;
       credits += credit;
-      const balance = broughtForward + debits - credits;
+      const balance = opening + debits - credits;
       entries.push({slip, line, debit, credit, balance});
     }
   });
-  const closing = broughtForward + debits - credits;
-  return {broughtForward, entries, debits, credits, closing};
+  const closing = opening + debits - credits;
+  return {broughtForward: opening, entries, debits, credits, closing};
 }
 
 /** The accounts that this kind of book can show. A hidden one keeps its book, and comes last. */

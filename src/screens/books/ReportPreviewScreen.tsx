@@ -1,5 +1,5 @@
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
@@ -21,16 +21,15 @@ import {usePaper} from './usePaper';
 
 function Ready({
   paper,
-  request,
+  saveCsv,
 }: {
   paper: Paper;
-  request: ReportRequest;
+  saveCsv: ReactNode;
 }): ReactElement {
   const {t} = useWords();
   const toast = useToast();
   const {fileDialogs} = useServices().device;
   const phone = useLayout() === 'phone';
-  const isJournal = ['journalList', 'journalBook'].includes(request.kind);
   // Apart, since a print dialog that never answers must not hold the PDF back.
   const printing = useAttempt();
   const handing = useAttempt();
@@ -66,7 +65,7 @@ function Ready({
               onPress={() => handing.run(save)}
             />
           </Row>
-          {isJournal && <SaveCsvButton period={request.period} />}
+          {saveCsv}
         </View>
       }>
       {printing.error && <Banner tone="danger" text={printing.error} />}
@@ -84,17 +83,30 @@ function Ready({
 
 /** Share: the pages as they will come out, with Print and Save PDF. */
 export function ReportPreviewScreen({
-  route,
+  route: {
+    params: {request},
+  },
 }: StaticScreenProps<{request: ReportRequest}>): ReactElement {
   const {t} = useWords();
   const navigation = useNavigation();
-  const {paper, done, problem, retry} = usePaper(route.params.request);
+  const {paper, done, problem, retry} = usePaper(request);
+  // It needs no PDF, so it is offered while that is being made too.
+  const saveCsv = ['journalList', 'journalBook'].includes(request.kind) && (
+    <SaveCsvButton period={request.period} />
+  );
   useHeader(t('books.preview'));
   if (paper) {
-    return <Ready paper={paper} request={route.params.request} />;
+    return <Ready paper={paper} saveCsv={saveCsv} />;
   }
   return (
-    <Screen>
+    <Screen
+      footer={
+        saveCsv && (
+          <Row grow justify="flex-end">
+            {saveCsv}
+          </Row>
+        )
+      }>
       {problem ? (
         <Pending problem={problem} retry={retry} />
       ) : (
