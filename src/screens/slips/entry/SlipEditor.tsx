@@ -149,6 +149,6 @@ const useStyles = themedStyles(() => ({
   row: {flexDirection: 'row'},
   // It gives up its height before the panel does, down to the share that the active line needs.
   slip: {flexShrink: 1000, minHeight: '30%', gap: 4},
-  phoneSlip: {minHeight: '40%'},
+  phoneSlip: {minHeight: '35%'},
   half: {flex: 1, flexBasis: 0, minWidth: 0},
 }));

@@ -1,4 +1,4 @@
-import {memo, useEffect, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useMemo, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import styled from 'styled-components/native';
 import {fieldsOf, linesInUse, sidesInLines} from '@/domain/entry/cells';
@@ -22,9 +22,9 @@ import {SlipInput, type SlipInputHandle, type Slot} from './SlipInput';
 import {SpareLines} from './SpareLines';
 import {TotalRow} from './TotalRow';
 import {useReveal} from './useReveal';
+import {useRoomForFoot} from './useRoomForFoot';
 
 const BORDER = 2;
-const FOOT_HEIGHT = 48;
 
 /** Gives up its height before anything else does, down to one row. */
 const Frame = styled.View<{$ink: string}>`
@@ -95,19 +95,15 @@ export const Paper = memo(function SlipPaper({
   }, [ink, activeCell, onClearLine, reveal, sides, stacked, widths]);
   const enter = useEnterKey(form, save);
 
-  // The line being written comes before the foot when there is not room for both.
-  const [footFits, setFootFits] = useState(true);
-  const rows = stacked ? 3 + Number(grid.twoSided) : 1;
+  const faulted = useFormPart(({cell, problems}) =>
+    problems.some(({line}) => line === cell?.line),
+  );
+  const foot = useRoomForFoot(
+    (stacked ? 3 + Number(grid.twoSided) : 1) + Number(faulted),
+  );
   return (
     <SlipGridContext value={grid}>
-      <Frame
-        $ink={ink}
-        onLayout={({nativeEvent}) =>
-          setFootFits(
-            nativeEvent.layout.height >=
-              rows * TOUCH + FOOT_HEIGHT + 2 * BORDER,
-          )
-        }>
+      <Frame $ink={ink} onLayout={foot.onLayout}>
         <ScrollView
           {...scrollProps}
           tabIndex={form.readOnly ? 0 : undefined}
@@ -134,7 +130,7 @@ export const Paper = memo(function SlipPaper({
             )}
           </View>
         </ScrollView>
-        {footFits && <Foot saved={saved} />}
+        {foot.fits && <Foot saved={saved} />}
       </Frame>
     </SlipGridContext>
   );
