@@ -93,7 +93,7 @@ async function readTheBooks(page: Page) {
     await page.getByRole('tab', {name}).click();
     await look(page, `book-${name.source.slice(1)}`);
   }
-  await expect(figure(page, '最終残高')).toHaveText(`¥${CLOSING}`);
+  await expect(figure(page, '次月繰越')).toHaveText(`¥${CLOSING}`);
   await press(page, '共有');
   await expect(page.locator('[data-page="1"] canvas')).toBeVisible();
   await look(page, 'pdf');
@@ -158,7 +158,7 @@ test('a café’s first month, in Japanese, from Setup to a new tablet', async (
   await look(next, 'restore');
   await press(next, '復元する');
   await tab(next, '帳簿').click();
-  await expect(figure(next, '最終残高')).toHaveText(`¥${CLOSING}`);
+  await expect(figure(next, '次月繰越')).toHaveText(`¥${CLOSING}`);
   await tab(next, '会計事務所').click();
   await look(next, 'restored-firm');
 });
