@@ -132,7 +132,7 @@ test('@guided an answer sets the tax, asks where the user chose it, and outlives
   await choice(page, '商品券').click();
   await expect(text(page, 'Change the tax category to Exempt?')).toBeVisible();
   await expectLine(page, {Tax: 'Reduced 8%'});
-  await button(page, 'Change to Exempt').last().click();
+  await button(page, 'Change to Exempt').click();
   await button(page, 'Next').click();
   await choice(page, '得意先').click();
   await expectLine(page, {Tax: 'Exempt', Description: '商品券 田中(得意先)'});

@@ -210,6 +210,9 @@ export function rebook(
   before: GuidedAnswers | undefined,
   after: GuidedAnswers | undefined,
 ): DraftLine {
+  if (before === after) {
+    return line;
+  }
   const {chart} = slip;
   const [old, wanted] = [effectsOn(line, before), effectsOn(line, after)];
   const added = changesBetween(wanted, old).filter(e => canApply(slip, e));

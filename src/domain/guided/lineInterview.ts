@@ -15,7 +15,7 @@ import {fitsLine, templateLookup} from './lookup';
 import {noneOfTheseOn, type NoneMemory} from './noneOfThese';
 import {missingAnswers} from './report';
 import {describingAnswers} from './rewording';
-import type {Template} from './template';
+import type {GuidedAnswers, Template} from './template';
 
 /** The published version of the template that answered this line. */
 export const currentTemplateOf = (
@@ -74,6 +74,11 @@ export const asksAgain = (
   !!currentTemplateOf(line, templates) &&
   typeof openingInterview(line, templates)?.step === 'number';
 
+const sameAnswers = (a: GuidedAnswers, b: GuidedAnswers): boolean =>
+  a.template === b.template &&
+  a.amount === b.amount &&
+  a.answers.every((answer, index) => answer === b.answers[index]);
+
 const hasOwnDescription = (line: DraftLine): boolean =>
   !isComposed(line) && tidy(line.description) !== '';
 
@@ -87,7 +92,9 @@ export function withInterview(
   interview: Interview,
 ): DraftLine {
   const {typed, answers, step, reviewed, lastTime} = interview;
-  const guided = resultOf({...interview, amount: amountOf(line)});
+  const result = resultOf({...interview, amount: amountOf(line)});
+  // A keystroke changes no answer, and what was worked out for these still holds.
+  const guided = line.guided && sameAnswers(line.guided, result) ? line.guided : result;
   const done = step === 'done';
   const keepsOwn = !done && hasOwnDescription(line);
   const composed =

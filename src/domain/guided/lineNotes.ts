@@ -41,15 +41,16 @@ function hasChangedLine(
   );
 }
 
-const effectNotes = (slip: SlipContext, line: DraftLine): LineNote[] => [
-  ...disagreementsOn(slip.chart, line).map((effect): LineNote => ({
+const disagreementNotes = (slip: SlipContext, line: DraftLine): LineNote[] =>
+  disagreementsOn(slip.chart, line).map(effect => ({
     kind: canApply(slip, effect) ? 'disagrees' : 'accountUnusable',
     effect,
-  })),
-  ...effectsOn(line, line.guided)
+  }));
+
+const changeNotes = (slip: SlipContext, line: DraftLine): LineNote[] =>
+  effectsOn(line, line.guided)
     .filter(effect => hasChangedLine(slip, line, effect))
-    .map((effect): LineNote => ({kind: 'changed', effect})),
-];
+    .map(effect => ({kind: 'changed', effect}));
 
 /** An account is only ever offered: the one for above the limit, and the template's own once the line is within it again. */
 function checkNotes(slip: SlipContext, line: DraftLine): LineNote[] {
@@ -89,7 +90,7 @@ function progressNotes(line: DraftLine): LineNote[] {
     : [];
 }
 
-/** While the interview is open, it shows its own progress. */
+/** While the interview is open, it shows its own progress and asks about disagreements itself. */
 export function notesOn(
   slip: SlipContext,
   line: DraftLine,
@@ -102,8 +103,8 @@ export function notesOn(
     return [{kind: 'retyped'}];
   }
   return [
-    ...(interviewing ? [] : progressNotes(line)),
+    ...(interviewing ? [] : [...progressNotes(line), ...disagreementNotes(slip, line)]),
     ...checkNotes(slip, line),
-    ...effectNotes(slip, line),
+    ...changeNotes(slip, line),
   ];
 }

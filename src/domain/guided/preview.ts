@@ -2,9 +2,7 @@ import {lengthOf} from '../text';
 import {parseAnswerAt} from './answers';
 import {
   composed,
-  descriptionParts,
   filledParts,
-  joined,
   printed,
   type Composed,
 } from './compose';
@@ -34,6 +32,6 @@ export function previewOf(
       ? BLANK
       : printed(guided, placeholder);
   });
-  const length = lengthOf(joined(descriptionParts(guided)));
-  return {...composed(guided), parts, length};
+  const whole = composed(guided);
+  return {...whole, parts, length: lengthOf(whole.text + whole.lost)};
 }
