@@ -166,6 +166,10 @@ describe('required answers', () => {
     expect(missing(line(code, 111, amount))).toEqual(expected);
   });
 
+  test('a refund is not asked about', () => {
+    expect(missing(line(111, 725, 3300))).toEqual([]);
+  });
+
   test('a line that a check has moved is not asked the other account’s questions', () => {
     expect(missing({...lastMeeting, debitAccountId: account(724)})).toEqual([]);
   });

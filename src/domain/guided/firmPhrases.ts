@@ -3,9 +3,9 @@ import {idSchema, newId} from '../id';
 import {Refusal} from '../problem';
 import {DESCRIPTION_LIMIT, lengthOf, tidy} from '../text';
 
-export const MAX_FIRM_PHRASES = 2_000;
+const MAX_FIRM_PHRASES = 2_000;
 
-export const firmPhraseSchema = z.object({
+const firmPhraseSchema = z.object({
   id: idSchema,
   /** Null for a phrase that suits any account. */
   accountId: idSchema.nullable(),

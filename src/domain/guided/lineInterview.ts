@@ -94,7 +94,8 @@ export function withInterview(
   const {typed, answers, step, reviewed, lastTime} = interview;
   const result = resultOf({...interview, amount: amountOf(line)});
   // A keystroke changes no answer, and what was worked out for these still holds.
-  const guided = line.guided && sameAnswers(line.guided, result) ? line.guided : result;
+  const guided =
+    line.guided && sameAnswers(line.guided, result) ? line.guided : result;
   const done = step === 'done';
   const keepsOwn = !done && hasOwnDescription(line);
   const composed =

@@ -103,7 +103,9 @@ export function notesOn(
     return [{kind: 'retyped'}];
   }
   return [
-    ...(interviewing ? [] : [...progressNotes(line), ...disagreementNotes(slip, line)]),
+    ...(interviewing
+      ? []
+      : [...progressNotes(line), ...disagreementNotes(slip, line)]),
     ...checkNotes(slip, line),
     ...changeNotes(slip, line),
   ];

@@ -1,11 +1,6 @@
 import {lengthOf} from '../text';
 import {parseAnswerAt} from './answers';
-import {
-  composed,
-  filledParts,
-  printed,
-  type Composed,
-} from './compose';
+import {composed, filledParts, printed, type Composed} from './compose';
 import {openQuestions, resultOf, type Interview} from './interview';
 import type {Part} from './patternParts';
 

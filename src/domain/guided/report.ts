@@ -1,3 +1,4 @@
+import {everyDefaultAccount} from '../chart/defaultChart';
 import {byId} from '../memo';
 import type {Language} from '../text';
 import {checkResults, type CheckResult} from './checks';
@@ -79,6 +80,16 @@ const missingOf = (template: Template, answers: string[]): MissingAnswers => ({
   questions: unansweredOf(template, answers).map(at => template.questions[at]),
 });
 
+const DEFAULT_ACCOUNTS = byId(everyDefaultAccount());
+
+/** A refund, a reversal or a household share lowers an expense or a revenue, and is no occasion of its own. */
+function takesBack(line: LineAccounts, accountId: string): boolean {
+  const category = DEFAULT_ACCOUNTS.get(accountId)?.category;
+  return category === 'expense'
+    ? line.debitAccountId !== accountId
+    : category === 'revenue' && line.creditAccountId !== accountId;
+}
+
 /**
  * What the firm's published `templates` require of this line and it lacks. A
  * line without answers may list several templates, of which any one will do.
@@ -89,7 +100,9 @@ export function missingAnswers(
 ): MissingAnswers[] {
   const isRequired = (template?: Template) =>
     line.amount >= (template?.requiredFrom ?? Infinity);
-  const required = templateLookup(templates)(line).filter(isRequired);
+  const required = templateLookup(templates)(line).filter(
+    template => isRequired(template) && !takesBack(line, template.accountId),
+  );
   if (line.guided && fitsLine(line.guided.template, line)) {
     const {template, answers} = line.guided;
     const needed =
