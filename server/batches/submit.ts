@@ -118,6 +118,10 @@ export async function submitBatch(
       .insertInto('batchContents')
       .values({batchSeq, marks: JSON.stringify(slips.map(markOf)), content})
       .execute();
+    await tx
+      .insertInto('batchCharts')
+      .values({batchSeq, content: JSON.stringify({accounts, subAccounts})})
+      .execute();
     for (const chunk of inChunks(keys)) {
       await tx
         .insertInto('batchMedia')

@@ -66,6 +66,8 @@ const REVIEW_AND_EXPORT = `
       firm_id text not null references firms,
       business_id text not null references businesses (id), id text not null,
       name text not null, primary key (firm_id, business_id, id));
+    create table batch_charts (
+      batch_seq integer primary key references batches, content text not null);
     create table firm_phrases (
       firm_id text primary key references firms, version integer not null,
       content text not null);
@@ -75,16 +77,31 @@ const REVIEW_AND_EXPORT = `
       (select min(id) from firms having count(*) = 1))
       where firm_id is null`;
 
-const script = (statements: string): Migration => ({
-  async up(db: Kysely<unknown>) {
-    for (const statement of statements.split(';')) {
-      await sql.raw(statement).execute(db);
-    }
-  },
-});
+async function runScript(db: Kysely<unknown>, statements: string) {
+  for (const statement of statements.split(';')) {
+    await sql.raw(statement).execute(db);
+  }
+}
+
+/** One batch is in memory at a time. */
+async function copyBatchCharts(db: Kysely<unknown>) {
+  const batches = await sql<{seq: number}>`select seq from batches`.execute(db);
+  for (const {seq} of batches.rows) {
+    const {rows} = await sql<{content: string}>`
+      select content from batch_contents where batch_seq = ${seq}`.execute(db);
+    const {accounts, subAccounts} = JSON.parse(rows[0].content);
+    const chart = JSON.stringify({accounts, subAccounts});
+    await sql`insert into batch_charts values (${seq}, ${chart})`.execute(db);
+  }
+}
 
 /** Run in the order of their names. A released migration is never edited: add one. */
 export const migrations = (engine: Engine): Record<string, Migration> => ({
-  '001-first-tables': script(firstTables(engine)),
-  '002-review-and-export': script(REVIEW_AND_EXPORT),
+  '001-first-tables': {up: db => runScript(db, firstTables(engine))},
+  '002-review-and-export': {
+    async up(db) {
+      await runScript(db, REVIEW_AND_EXPORT);
+      await copyBatchCharts(db);
+    },
+  },
 });

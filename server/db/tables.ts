@@ -68,6 +68,8 @@ export interface Tables {
   exportNames: {firmId: string; businessId: string; id: string; name: string};
   firmPhrases: {firmId: string; version: number; content: string};
   batchContents: {batchSeq: number; marks: string; content: string};
+  /** A batch's accounts and sub-accounts again, to be read without its slips. */
+  batchCharts: {batchSeq: number; content: string};
   batchMedia: {key: string; batchSeq: number};
   /** The slips in a submitted or accepted batch. Its key is what makes a slip arrive once. */
   heldSlips: {businessSeq: number; slipId: string};

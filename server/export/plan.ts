@@ -5,7 +5,6 @@ import {
   type ExportPlan,
 } from '@/domain/journalExport/plan';
 import {Refusal, refuse} from '@/domain/problem';
-import {readBatchContent} from '../batches/read';
 import type {Context} from '../context';
 import type {Db} from '../db/tables';
 import {lockBusiness} from '../firms/businesses';
@@ -23,7 +22,9 @@ export async function readExportPlan(
 ): Promise<ExportPlan> {
   const rows = await db
     .selectFrom('batches')
-    .selectAll()
+    .innerJoin('batchCharts', 'batchSeq', 'seq')
+    .selectAll('batches')
+    .select('content as chart')
     .where(eb => eb.and(client))
     .where('status', '!=', 'returned')
     .orderBy('seq')
@@ -37,9 +38,7 @@ export async function readExportPlan(
     throw new Refusal('api.notFound');
   }
   const chart = new UsedChart();
-  for (const {seq} of rows) {
-    chart.add(await readBatchContent(db, seq));
-  }
+  rows.forEach(row => chart.add(JSON.parse(row.chart)));
   const names = await db
     .selectFrom('exportNames')
     .select(['id', 'name'])
