@@ -2,29 +2,37 @@ import {isProfitAndLoss, type Account} from '../chart/account';
 import type {Day} from '../calendar';
 import {deductibleShare} from '../invoice';
 import {SIDES, type Side, type SlipLine} from '../slips/slip';
-import {TAX_RATES, isReducedRate} from '../tax';
+import {TAX_RATES, isReducedRate, type TaxCategory} from '../tax';
 
 const NONE = '対象外';
 
+const isTaxed = (category: TaxCategory): boolean => TAX_RATES[category] > 0;
+
 /** How surely the tax of a line is this account's. */
-function claimOf({category, role, defaultTax}: Account): number {
-  const usuallyTaxed = defaultTax !== 'outOfScope';
+function claimOf(account: Account, lineTax: TaxCategory): number {
+  const {category, role, defaultTax} = account;
+  const usuallyBearsIt =
+    defaultTax !== 'outOfScope' && isTaxed(defaultTax) === isTaxed(lineTax);
   if (isProfitAndLoss(category)) {
-    return usuallyTaxed ? 4 : 3;
+    return usuallyBearsIt ? 4 : 3;
   }
-  if (usuallyTaxed) {
+  if (usuallyBearsIt) {
     return 2;
   }
   return role === 'other' ? 1 : 0;
 }
 
 /**
- * One side, as a rule. Between two revenue or expense accounts it is both: with
- * one alone, moving a cost to another account would claim its tax twice.
+ * One side, as a rule. Two revenue or expense accounts may both bear the tax: with
+ * one alone, moving a cost to another account would claim its tax twice, and a
+ * fee that is taken out of a sale would leave the sale untaxed.
  */
-function sidesBearingTax(accounts: Record<Side, Account>): readonly Side[] {
-  const debit = claimOf(accounts.debit);
-  const credit = claimOf(accounts.credit);
+function sidesBearingTax(
+  accounts: Record<Side, Account>,
+  lineTax: TaxCategory,
+): readonly Side[] {
+  const debit = claimOf(accounts.debit, lineTax);
+  const credit = claimOf(accounts.credit, lineTax);
   if (debit === credit && isProfitAndLoss(accounts.debit.category)) {
     return SIDES;
   }
@@ -45,7 +53,7 @@ function taxWord(line: SlipLine, date: Day, account: Account, side: Side) {
   const sales = isProfitAndLoss(account.category)
     ? account.category === 'revenue'
     : side === 'credit' && !line.noInvoice;
-  if (TAX_RATES[taxCategory] === 0) {
+  if (!isTaxed(taxCategory)) {
     return sales ? '非課売上' : '非課仕入';
   }
   const reduced = isReducedRate(taxCategory) ? '軽減' : '';
@@ -65,7 +73,7 @@ export function yayoiTax(
 ): Record<Side, string> {
   const words = {debit: NONE, credit: NONE};
   if (line.taxCategory !== 'outOfScope') {
-    for (const side of sidesBearingTax(accounts)) {
+    for (const side of sidesBearingTax(accounts, line.taxCategory)) {
       words[side] = taxWord(line, date, accounts[side], side);
     }
   }
