@@ -66,6 +66,9 @@ test.each([
   [213, 312, 'taxable10', {}, '課対仕入込10%適格', '対象外'],
   [111, 314, 'taxable10', {}, '対象外', '課税売上込10%'],
   [728, 749, 'taxable10', {}, '課対仕入込10%適格', '課対仕返込10%適格'],
+  [735, 511, 'taxable10', {}, '課対仕入込10%適格', '課税売上込10%'],
+  [735, 811, 'taxable10', {}, '課対仕入込10%適格', '対象外'],
+  [735, 811, 'exempt', {}, '対象外', '非課売上'],
   [712, 812, 'taxable10', {}, '対象外', '課税売上込10%'],
   [741, 111, 'outOfScope', {}, '対象外', '対象外'],
   [
@@ -102,6 +105,26 @@ test.each([
     };
     const {rows} = await exportOf([transfer([taxed], dated)]);
     expect([rows[0][7], rows[0][13]]).toEqual(words);
+  },
+);
+
+test.each(['yayoi', 'csv'])(
+  'each line of a %s file reads back as it was written',
+  async format => {
+    const written = [
+      ['', 'taxable10', 1000],
+      ['開始仕訳', 'taxable10', 2000],
+      ['', 'outOfScope', 100],
+    ];
+    const lines = written.map(([description, taxCategory, amount]) => ({
+      ...line(amount === 100 ? 749 : 728, 111, amount, description),
+      taxCategory,
+    }));
+    const {report, entries} = await exportOf([transfer(lines)], {format});
+    const [back] = entriesIn(entries[report.files[0]]);
+    expect(
+      back.lines.map(each => [each.description, each.taxCategory, each.amount]),
+    ).toEqual(written);
   },
 );
 

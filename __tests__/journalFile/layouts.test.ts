@@ -22,6 +22,8 @@ const SAVED_AS = {
       `\uFEFF${rewritten(text, rows => rows, {delimiter: '\t'})}`,
       'utf16le',
     ),
+  'UTF-8 with control characters': text =>
+    `${text.replace('家賃', '家賃\v')}\x1a`,
   'CR line ends': text => text.replaceAll('\r\n', '\r'),
   'mixed line ends': text => text.replace('\r\n', '\n'),
   semicolons: text => rewritten(text, rows => rows, {delimiter: ';'}),
@@ -149,6 +151,27 @@ test('JDL: flags group the rows, whose numbers may be blank', () => {
       '2026-10-02 現金 小口現金 200 outOfScope 引出',
     ],
   ]);
+});
+
+test('a journal that was printed without tax gets its tax column added', () => {
+  const file = `[表題行],日付,伝票No.,借方勘定科目,借方税区分,借方税計算区分,借方金額,借方消費税額,貸方勘定科目,貸方税区分,貸方金額,貸方消費税額
+[明細行],2026/10/27,,雑費,課対仕入10%,内税,1000,100,現金,対象外,1100,0
+[明細行],2026/10/27,,現金,対象外,,550,0,売上高,課税売上10%,500,50`;
+  expect(linesIn(file)).toEqual([
+    ['2026-10-27 雑費 現金 1100 taxable10'],
+    ['2026-10-27 現金 売上高 550 taxable10'],
+  ]);
+});
+
+test('rows that go through 諸口 are one entry, whatever their numbers', () => {
+  const file = `日付,伝票番号,借方勘定科目,借方金額,貸方勘定科目,貸方金額
+2026/10/01,1,諸口,300,現金,300
+2026/10/01,2,雑費,100,諸口,100
+2026/10/01,3,会議費,200,諸口,200
+2026/10/01,4,諸口,50,現金,50
+2026/10/01,5,雑費,70,現金,70`;
+  expect(linesIn(file).map(lines => lines.length)).toEqual([2, 1]);
+  expect(problemsIn(file)).toEqual(['5 unbalanced']);
 });
 
 test('without a column of numbers, rows join until they balance', () => {

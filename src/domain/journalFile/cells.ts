@@ -76,6 +76,10 @@ const STANDARD = usualTax('expense');
 
 /** The old 8% has the reduced rate's arithmetic; a rate that no category has reads as the standard one. */
 function categoryOf(text: string): TaxCategory {
+  // JDL may have a rate beside these.
+  if (/^非(?:売上|仕入)\|/.test(text)) {
+    return 'exempt';
+  }
   const rate = Number(/(\d+)%/.exec(text.replace(SHARES, ' '))?.[1] ?? 0);
   if (rate > 0) {
     return TAX_CATEGORIES.find(each => TAX_RATES[each] === rate) ?? STANDARD;
@@ -86,7 +90,7 @@ function categoryOf(text: string): TaxCategory {
   if (/非課|非売|非仕|有価/.test(text)) {
     return 'exempt';
   }
-  return /^(?:課|共|非対|簡易?売)/.test(text) ? STANDARD : 'outOfScope';
+  return /^(?:課|共|非対|簡易?売|仕入|売)/.test(text) ? STANDARD : 'outOfScope';
 }
 
 /** From all of a side's tax and invoice cells, joined by `|`. */

@@ -8,7 +8,8 @@ const ROW_FIELDS = {
   number: ['伝票番号', '伝票no', '取引no', '伝番', 'no'],
   date: ['日付', '取引日', '取引日付', '伝票日付', '年月日'],
   description: ['摘要'],
-  origin: ['mf仕訳タイプ', 'タグ', 'メモ'],
+  memo: ['仕訳メモ'],
+  origin: ['mf仕訳タイプ', '決算整理仕訳', 'タグ', 'メモ', '仕訳メモ'],
 };
 
 /** These follow 借方 or 貸方. */
@@ -45,7 +46,7 @@ export const YAYOI_HEADER = [
       name => side + name,
     ),
   ),
-  '摘要',
+  ...['摘要', '番号', '期日', 'タイプ', '生成元', '仕訳メモ'],
 ];
 
 /** For each field, the positions of its columns. */

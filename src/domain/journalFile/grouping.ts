@@ -1,12 +1,15 @@
 import {imbalanceOf, isPlaceholder} from './entry';
-import {withTaxAmounts} from './includingTax';
+import {balancedWithTax, withTaxAmounts} from './includingTax';
 import type {JournalRow} from './journalRow';
 
 /** What a row leaves for other rows to balance. */
 function openAmountOf({postings}: JournalRow): number {
   const real = postings.filter(posting => !isPlaceholder(posting));
-  return imbalanceOf(real) && imbalanceOf(withTaxAmounts(real));
+  return balancedWithTax(real) ? 0 : imbalanceOf(withTaxAmounts(real));
 }
+
+const hasPlaceholder = ({postings}: JournalRow): boolean =>
+  postings.some(isPlaceholder);
 
 /** Gathers adjacent rows into entries. */
 export class RowGrouper {
@@ -43,7 +46,10 @@ export class RowGrouper {
       return false;
     }
     if (row.number && row.number !== first.number) {
-      return false;
+      // Each row through 諸口 may have a number of its own.
+      return (
+        this.openAmount !== 0 && hasPlaceholder(first) && hasPlaceholder(row)
+      );
     }
     if (!row.place && (row.number || (!row.date && !row.problem))) {
       return true;

@@ -1,16 +1,30 @@
 import {sum} from '../money';
 import {withTax} from '../tax';
-import type {Posting} from './entry';
+import {imbalanceOf, type Posting} from './entry';
 
 const TAX_ACCOUNT = /^仮[払受]消費税等?$/;
 
+const withTaxAmount = (posting: Posting): Posting => ({
+  ...posting,
+  amount: posting.amount + posting.taxAmount,
+});
+
 /** Adds the tax column to the amounts that are marked as before tax. */
 export const withTaxAmounts = (postings: readonly Posting[]): Posting[] =>
-  postings.map(posting =>
-    posting.tax.net
-      ? {...posting, amount: posting.amount + posting.taxAmount}
-      : posting,
-  );
+  postings.map(posting => (posting.tax.net ? withTaxAmount(posting) : posting));
+
+/**
+ * The first reading of the amounts that balances. The marks are not always right:
+ * a file may mark an amount as before tax and write it with its tax, or the reverse.
+ */
+export function balancedWithTax(written: Posting[]): Posting[] | undefined {
+  const readings = [
+    () => withTaxAmounts(written),
+    () => written,
+    () => written.map(withTaxAmount),
+  ];
+  return readings.find(reading => imbalanceOf(reading()) === 0)?.();
+}
 
 const isTaxRow = ({names}: Posting): boolean => TAX_ACCOUNT.test(names.account);
 const taxOn = ({amount, tax}: Posting): number =>

@@ -1,4 +1,5 @@
 import type {Day} from '../calendar';
+import {TYPE_NAMES} from '../journalExport/notices';
 import {MAX_AMOUNT} from '../money';
 import {problem, type Problem} from '../problem';
 import {SIDES, opposite, type Side} from '../slips/slip';
@@ -12,6 +13,10 @@ import type {Row} from './rows';
 const OPENING = '開始仕訳';
 /** Not #REF! or ####, which a spreadsheet leaves in place of a value. */
 const COMMENT = /^#(?!#*$|[A-Z/0]+[!?]?$)/;
+/** How the memo starts in this app's Yayoi files: 出金 12. */
+const OWN_MEMO = new RegExp(
+  `^(${Object.values(TYPE_NAMES).join('|')}) \\d+( |$)`,
+);
 const QUOTED_LIMIT = 40;
 
 export interface JournalRow {
@@ -24,6 +29,8 @@ export interface JournalRow {
   date: Day;
   description: string;
   opening: boolean;
+  /** This app wrote it, so it is one whole line of a slip. */
+  own: boolean;
   postings: Posting[];
   problem?: Problem;
 }
@@ -78,15 +85,20 @@ export class RowReader {
     const {columns} = this.layout;
     const dateCell = cellAt(cells, columns.date);
     const description = this.text(cellAt(cells, columns.description));
+    const slipType = cellAt(cells, columns.slipType);
+    const own = !!slipType || OWN_MEMO.test(cellAt(cells, columns.memo));
     const row: JournalRow = {
       row: source.number,
       place: placeOf(cellAt(cells, columns.flag)),
-      slipType: cellAt(cells, columns.slipType),
+      slipType,
       number: cellAt(cells, columns.number),
       date: this.day(dateCell) ?? '',
       description,
       opening:
-        description === OPENING || cellAt(cells, columns.origin) === OPENING,
+        !own &&
+        (description === OPENING ||
+          columns.origin.some(at => cells[at]?.trim() === OPENING)),
+      own,
       postings: [],
       problem: this.shapeProblem(source),
     };

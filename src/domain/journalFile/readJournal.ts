@@ -9,7 +9,11 @@ import {
   type JournalEntry,
 } from './entry';
 import {RowGrouper} from './grouping';
-import {withTaxAmounts, withTaxRowsIncluded} from './includingTax';
+import {
+  balancedWithTax,
+  withTaxAmounts,
+  withTaxRowsIncluded,
+} from './includingTax';
 import {RowReader, type JournalRow} from './journalRow';
 import {findLayout, type Layout} from './layout';
 import {linesOf} from './pairing';
@@ -68,10 +72,11 @@ function entryOf(rows: readonly JournalRow[]): Parsed<JournalEntry> {
   if (!written.length) {
     return {problem: problem('oldBooks.noAmount')};
   }
-  // Some products mark an amount as before tax and still write it with its tax.
-  const postings = [withTaxAmounts(written), written].find(
-    each => imbalanceOf(each) === 0,
-  );
+  if (rows.every(row => row.own && imbalanceOf(row.postings) === 0)) {
+    const asWritten = rows.flatMap(row => linesOf(row.postings, ''));
+    return {value: {date, number, lines: asWritten}};
+  }
+  const postings = balancedWithTax(written);
   if (!postings) {
     const difference = grouped(Math.abs(imbalanceOf(withTaxAmounts(written))));
     return {problem: problem('oldBooks.unbalanced', {difference})};
