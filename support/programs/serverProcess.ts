@@ -23,6 +23,7 @@ export async function openCommand(databaseUrl = '') {
 
   return {
     dataDir,
+    program,
 
     run: (...args: string[]) =>
       promisify(execFile)(process.execPath, [program, ...args], {env}),
