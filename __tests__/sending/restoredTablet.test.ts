@@ -5,7 +5,8 @@ import {saveAccount, saveSubAccount} from '@/store/chart';
 import {linkToFirm} from '@/store/firmLink';
 import {cancelBatch, sendPaused} from '@/store/sending/queue';
 import {saveBusiness, saveOpeningBalance} from '@/store/settings';
-import {saveSlip, undoDelete} from '@/store/slips';
+import {undoDeletions} from '@/store/deletions';
+import {saveSlip} from '@/store/slips';
 import {seedWith, slip, line, TODAY, typedIn} from '~/support/books/seeds';
 import {backendOn, BACKENDS} from '../server/support/backends';
 import {linkedApp, paid, refusal} from './support';
@@ -92,7 +93,7 @@ test('a slip that was never sent stays deleted too, unless the deletion was undo
   await first.pay('undone', 2, '2026-12-01');
   const backup = await first.backUp();
   await first.remove('gone');
-  await first.dispatch(undoDelete(await first.remove('undone')));
+  await first.dispatch(undoDeletions([await first.remove('undone')]));
   await first.pay('sent', 3);
   await first.send({from: TODAY, to: TODAY});
   expect((await caughtUp(first, backup)).listed()).toEqual([

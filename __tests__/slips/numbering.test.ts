@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {draftOf} from '@/domain/slips/draft';
-import {deleteSlip, saveSlip, undoDelete} from '@/store/slips';
+import {undoDeletions} from '@/store/deletions';
+import {deleteSlip, saveSlip} from '@/store/slips';
 import {seedWith} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
 import {form, slipsOn} from './support';
@@ -72,7 +73,7 @@ test('through saves, moves, deletions and restarts, numbers run as on pads of pa
           onPaper.splice(at, 1);
         } else if (action === 'undo' && bin.length) {
           const [deleted, binned] = bin.pop();
-          await app.dispatch(undoDelete(deleted));
+          await app.dispatch(undoDeletions([deleted]));
           onPaper.push(binned);
         } else if (action === 'restart') {
           app = await app.restart();

@@ -70,6 +70,3 @@ export const deleteSlip =
     }
     return deleted;
   };
-
-export const undoDelete = (deleted: posting.Deleted) =>
-  commit(books => posting.undoRemoval(books, deleted));
