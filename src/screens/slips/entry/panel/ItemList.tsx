@@ -30,6 +30,23 @@ const Nothing = () => null;
 /** The list is open for as long as its cell is active, and the form holds the cell's value. */
 const heldByForm = () => {};
 
+const OBJECT_PROPS = `schema translation itemProps itemLabelProps textStyle tickIconStyle
+  tickIconContainerStyle iconContainerStyle listItemContainerStyle listItemLabelStyle
+  listChildContainerStyle listChildLabelStyle listParentContainerStyle listParentLabelStyle
+  selectedItemContainerStyle selectedItemLabelStyle disabledItemContainerStyle
+  disabledItemLabelStyle customItemContainerStyle customItemLabelStyle
+  listMessageContainerStyle listMessageTextStyle itemSeparatorStyle`;
+
+/**
+ * The picker renders again after each change of its items, and makes these
+ * defaults anew each time, which would redraw its whole list for nothing.
+ */
+const CONSTANT_DEFAULTS = {
+  ...Object.fromEntries(OBJECT_PROPS.split(/\s+/).map(name => [name, {}])),
+  setItems: heldByForm,
+  onClose: heldByForm,
+};
+
 /** The account or sub-account that the active cell has now. */
 function valueInCell({cell, draft}: FormState): string | null {
   return cell && isSideField(cell.field)
@@ -93,6 +110,7 @@ const Picker = memo(function OpenPicker({list, value}: Props) {
   );
   return (
     <DropDownPicker
+      {...CONSTANT_DEFAULTS}
       open
       disableLocalSearch
       closeAfterSelecting={false}
