@@ -20,6 +20,9 @@ export const CODES = {
   interest: '821',
 } as const;
 
+/** Wages, directors' pay, casual pay and a family employee's pay. */
+export const PAY_CODES = ['712', '711', '713', '715'];
+
 export const side = (
   code: keyof typeof CODES,
   sub?: PlannedSide['sub'],

@@ -1,7 +1,14 @@
 import {addMonths, dayIn, monthOf} from '../calendar';
 import {sum} from '../money';
 import {problem} from '../problem';
-import {CODES, WITHHOLDINGS, accountField, moneyField, side} from './accounts';
+import {
+  CODES,
+  PAY_CODES,
+  WITHHOLDINGS,
+  accountField,
+  moneyField,
+  side,
+} from './accounts';
 import type {Kind, PlannedLine} from './kind';
 
 const DEDUCTIONS = Object.keys(WITHHOLDINGS) as (keyof typeof WITHHOLDINGS)[];
@@ -18,7 +25,7 @@ export const payroll: Kind = {
     {id: 'commute', type: 'amount', optional: true},
     {id: 'refund', type: 'amount', optional: true, once: true},
     {id: 'payFor', type: 'option', options: ['sameMonth', 'monthBefore']},
-    accountField('payAccount', ['712', '711', '713', '715']),
+    accountField('payAccount', PAY_CODES),
     PAID_FROM,
   ],
   plan({number, text, period}) {

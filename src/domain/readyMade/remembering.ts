@@ -1,10 +1,11 @@
-import {findSlip, type Books} from '../books';
+import {NO_SLIPS, type Books} from '../books';
 import {monthOf, type Day} from '../calendar';
 import {nameKey} from '../chart/editing';
 import {newId} from '../id';
-import {byId} from '../memo';
+import {findReversal} from '../slips/reversal';
 import {KINDS} from './kinds';
 import {MAX_REMEMBERED, type Given, type KindName} from './memory';
+import {payeeKey, payeesOf, paySlipsIn} from './payees';
 import {chosenIn} from './reading';
 
 /** The name, or the account, that a set of figures is remembered by. */
@@ -45,11 +46,16 @@ export function remember(books: Books, given: Given): Given[] {
   return [...others.filter(other => other !== oldest), {...given, values}];
 }
 
-/** Whether its last slip, saved or still a draft, is in that day's month. Needs the month in memory. */
-export function isEntered(books: Books, {last}: Given, day: Day): boolean {
-  const slip =
-    last &&
-    (byId(books.drafts).get(last.id) ??
-      findSlip(books, {id: last.id, date: day}));
-  return !!slip && monthOf(slip.date) === monthOf(day);
+/** Whether this employee has pay in that day's month, saved or a draft, however it was entered. Needs the month in memory. */
+export function isEntered(books: Books, given: Given, day: Day): boolean {
+  const month = monthOf(day);
+  const payee = payeeKey(subjectOf(books, given));
+  const standing = paySlipsIn(books.months[month] ?? NO_SLIPS).filter(
+    slip => !findReversal(books.months, slip),
+  );
+  return [...standing, ...books.drafts].some(
+    slip =>
+      monthOf(slip.date) === month &&
+      (slip.id === given.last?.id || payeesOf(slip).includes(payee)),
+  );
 }

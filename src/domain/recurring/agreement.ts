@@ -1,4 +1,5 @@
 import {addMonths, dayIn, monthOf} from '../calendar';
+import {haveSamePayees, shareAPayee} from '../readyMade/payees';
 import {totalOf, type Slip, type SlipContent} from '../slips/slip';
 import {countOn} from './counters';
 import {accountsOf, wordsOf} from './pastSlips';
@@ -69,7 +70,7 @@ function isDatedFor(period: Period, slip: Slip, afterOpenPeriod: boolean) {
   );
 }
 
-/** Whether a slip with this recurring slip's words leaves no doubt that it is this period's. */
+/** Whether a slip with this recurring slip's words, or the same people's pay in other words, leaves no doubt that it is this period's. */
 export function agrees(
   period: Period,
   slip: Slip,
@@ -77,7 +78,18 @@ export function agrees(
 ): boolean {
   const usual = period.example.slip;
   const ratio = totalOf(slip) / totalOf(usual);
+  const usualSize = ratio >= 0.5 && ratio <= 2;
   const hasWords = wordsOf(slip) !== '';
+  const sameWords = [usual, period.recurring.source].some(
+    each => wordsOf(each) === wordsOf(slip),
+  );
+  if (!sameWords) {
+    // Its day counts first, since the other wording may name the month worked and not the month paid.
+    const itsTime =
+      isNearItsDay(period, slip) ||
+      (namesPeriod(period, slip) ?? isDatedFor(period, slip, afterOpenPeriod));
+    return haveSamePayees(usual, slip) && usualSize && itsTime && !hasTwin;
+  }
   const sameAccounts = [usual, period.recurring.source].some(
     each => accountsOf(each) === accountsOf(slip),
   );
@@ -89,7 +101,7 @@ export function agrees(
     return false;
   }
   const likelyAmount =
-    (ratio >= 0.5 && ratio <= 2) ||
+    usualSize ||
     (amountVaries && daysApart(slip.date, usualDate(period)) <= DRIFT);
   return (
     namesPeriod(period, slip) ??
@@ -118,6 +130,9 @@ export function mayBeItsSlip(period: Period, slip: Slip): boolean {
     monthOf(slip.date) === period.month || isNearItsDay(period, slip);
   if (words === usualWords && sameAccounts) {
     return slip.date > usualDate(period, -1) || !!namesPeriod(period, slip);
+  }
+  if (shareAPayee(usual, slip) && inItsTime) {
+    return true;
   }
   const alikeInWords =
     words !== '' &&

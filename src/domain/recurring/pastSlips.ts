@@ -16,6 +16,7 @@ import {
 import {accountsKey, wordingKey} from '../copying/repeatKey';
 import {SLIPS_A_STEP, addTo, type Steps} from '../copying/steps';
 import {memo} from '../memo';
+import {paySlipsIn, shareAPayee} from '../readyMade/payees';
 import {findReversal} from '../slips/reversal';
 import type {Slip, SlipContent} from '../slips/slip';
 
@@ -101,6 +102,12 @@ export class PastSlips {
     return months
       .flatMap(month => this.byWords.get(month)?.get(words) ?? NO_SLIPS)
       .filter(this.stands);
+  }
+
+  payingAnyoneOf(example: SlipContent, months: readonly Month[]): Slip[] {
+    return months
+      .flatMap(month => paySlipsIn(this.in(month)))
+      .filter(slip => shareAPayee(example, slip) && this.stands(slip));
   }
 
   madeFromCards(): Slip[] {

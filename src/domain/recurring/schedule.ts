@@ -6,6 +6,7 @@ import {withoutReferences} from '../copying/references';
 import type {Skip} from '../copying/shortcuts';
 import type {Steps} from '../copying/steps';
 import {memo} from '../memo';
+import {shareAPayee} from '../readyMade/payees';
 import type {Draft} from '../slips/draft';
 import {compareText} from '../text';
 import {moveWording} from './counters';
@@ -180,13 +181,18 @@ export function proposalOf(chart: Chart, due: Due): Draft {
   };
 }
 
-/** The unfinished work that was begun from its card. */
+/** The unfinished work that was begun from its card, as a copy, or as ready-made payroll. */
 export const draftFor = (
   drafts: readonly Draft[],
   {recurring, month, example}: Period,
 ): Draft | undefined =>
-  drafts.find(({settles, copiedFrom, date}) =>
-    settles
-      ? settles.recurringId === recurring.id && settles.month === month
-      : copiedFrom?.id === example.slip.id && monthOf(date) === month,
-  );
+  drafts.find(draft => {
+    const {settles, copiedFrom, date, savedDate} = draft;
+    if (settles) {
+      return settles.recurringId === recurring.id && settles.month === month;
+    }
+    const isLikeIt =
+      copiedFrom?.id === example.slip.id ||
+      (!savedDate && shareAPayee(example.slip, draft));
+    return isLikeIt && monthOf(date) === month;
+  });

@@ -1,6 +1,7 @@
 import {addMonths, monthOf, type Month} from '../calendar';
 import {repeatKey} from '../copying/repeatKey';
 import {addTo, type Steps} from '../copying/steps';
+import {payeesOf, withoutRefund} from '../readyMade/payees';
 import {totalOf, type Slip} from '../slips/slip';
 import {agrees, isNearItsDay, mayBeItsSlip, unlikeness} from './agreement';
 import {periodsLeft} from './counters';
@@ -156,11 +157,16 @@ export class Settlement {
   private readonly isFreeFor = (period: Period) => (slip: Slip) =>
     !this.taken.has(slip.id) && !isRejected(period, slip);
 
+  /** With its words or, for pay, with its employee's name. */
   private withItsWords(period: Period, months: readonly Month[]): Slip[] {
     const {example, recurring} = period;
-    return [...new Set([wordsOf(example.slip), wordsOf(recurring.source)])]
-      .flatMap(words => this.past.withWords(words, months))
-      .filter(this.isFreeFor(period));
+    const worded = [
+      ...new Set([wordsOf(example.slip), wordsOf(recurring.source)]),
+    ].flatMap(words => this.past.withWords(words, months));
+    const paid = payeesOf(example.slip).length
+      ? this.past.payingAnyoneOf(example.slip, months)
+      : [];
+    return [...new Set([...worded, ...paid])].filter(this.isFreeFor(period));
   }
 
   private *settleMonth(all: readonly Progress[], month: Month): Steps {
@@ -209,7 +215,7 @@ export class Settlement {
       progress.missed = loose ? 1 : 0;
       progress.inUse ||= !!slip.settles;
       if (month >= recurring.sourceMonth) {
-        progress.example = {slip, month};
+        progress.example = {slip: withoutRefund(slip), month};
       }
     } else if (
       period.state === 'due' &&
