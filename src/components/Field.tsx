@@ -36,11 +36,30 @@ export interface InputProps extends Omit<
 const numberKeyboard = (): TextInputProps['keyboardType'] =>
   Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
+const IN_BROWSER = Platform.OS === 'web';
+
+/**
+ * react-native-web selects a moment after the focus, so the key after a quick
+ * first one would replace it. A click may still move the caret, hence twice.
+ */
+function selectInBrowser(input: TextInput | null): void {
+  const field = input as unknown as {value: string; select(): void};
+  const {value} = field;
+  field.select();
+  setTimeout(() => {
+    if (field.value === value && input?.isFocused()) {
+      field.select();
+    }
+  });
+}
+
 export function Input({
   style,
   defaultValue,
   currentText,
   numeric,
+  selectTextOnFocus,
+  onFocus,
   onChangeText,
   ref,
   ...rest
@@ -71,6 +90,13 @@ export function Input({
       placeholderTextColor={colors.muted}
       keyboardType={numeric ? numberKeyboard() : undefined}
       defaultValue={shown.text}
+      selectTextOnFocus={selectTextOnFocus && !IN_BROWSER}
+      onFocus={event => {
+        if (selectTextOnFocus && IN_BROWSER) {
+          selectInBrowser(input.current);
+        }
+        onFocus?.(event);
+      }}
       onChangeText={text => {
         typed.current = text;
         onChangeText?.(text);
