@@ -35,6 +35,7 @@ export const en = {
   },
   help: {
     source: 'Copy of {{slip}}',
+    oldSource: 'Copied from your old software',
     reversal: 'Reverses {{slip}}',
     gone: 'The source has been deleted',
     openSource: 'Open this slip',
@@ -94,6 +95,7 @@ export const ja: typeof en = {
   },
   help: {
     source: 'コピー元 {{slip}}',
+    oldSource: '旧ソフトの伝票からコピー',
     reversal: '取消対象 {{slip}}',
     gone: 'コピー元は削除されています',
     openSource: 'この伝票を開く',

@@ -18,11 +18,11 @@ export const en = {
 export const ja: typeof en = {
   title: '新しい伝票',
   use: {
-    receipt: '現金を受け取った',
-    payment: '現金で支払った',
+    receipt: '現金が入った',
+    payment: '現金で払った',
     sales: '売上があった',
     purchase: '商品を仕入れた',
-    transfer: '借方・貸方を自由に',
+    transfer: 'そのほかの取引',
   },
   paidFrom: '通帳・カードなど、現金以外のとき',
   card: 'クレジットカード',

@@ -82,7 +82,7 @@ export const ja: typeof en = {
   skipped: 'スキップ（{{n}}件）',
   nothingDue: 'この月の未入力の予定はありません。',
   none: '繰り返し入力した伝票は、自動でここに載ります。すぐに追加するには、伝票のメニューから「定期の伝票にする」を選んでください。',
-  late: '期日超過',
+  late: '入力遅れ',
   lastTime: '前回 {{amount}}',
   actionsFor: '「{{wording}}」の予定の操作',
   skip: '今回はスキップ',

@@ -152,6 +152,6 @@ const useStyles = themedStyles(({colors}) => ({
     overflow: 'hidden',
     backgroundColor: colors.paper,
   },
-  band: {paddingHorizontal: 12, paddingVertical: 6},
-  use: {paddingHorizontal: 12, paddingVertical: 10},
+  band: {paddingHorizontal: 8, paddingVertical: 6},
+  use: {paddingHorizontal: 8, paddingVertical: 10},
 }));

@@ -20,9 +20,11 @@ export function SourceChip({source, reversal}: Props): ReactElement {
   const {t, language} = words;
   const navigation = useNavigation();
   const [shown, setShown] = useState(false);
-  const label = t(reversal ? 'copy.help.reversal' : 'copy.help.source', {
-    slip: numberOf(words, source),
-  });
+  const label = source.old
+    ? t('copy.help.oldSource')
+    : t(reversal ? 'copy.help.reversal' : 'copy.help.source', {
+        slip: numberOf(words, source),
+      });
   const open = () => {
     setShown(false);
     navigation.dispatch(StackActions.push('Entry', {open: refOf(source)}));

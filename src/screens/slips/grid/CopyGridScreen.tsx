@@ -4,7 +4,7 @@ import {Button} from '@/components/Button';
 import {EmptyState, Pending} from '@/components/EmptyState';
 import {Screen, useHeader} from '@/components/Screen';
 import type {Books} from '@/domain/books';
-import {monthOf, type Day} from '@/domain/calendar';
+import {monthOf, type Day, type Month} from '@/domain/calendar';
 import {
   gridOfCopies,
   gridOfDues,
@@ -15,7 +15,7 @@ import type {CopyGrid} from '@/domain/copyGrid/grid';
 import {entryWindow} from '@/domain/fiscalYear';
 import {withOldSlips} from '@/domain/oldBooks/withOldSlips';
 import type {Series} from '@/domain/recurring/period';
-import {duesOf} from '@/domain/recurring/schedule';
+import {duesOf, periodsIn} from '@/domain/recurring/schedule';
 import type {Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useAppSelector, useToday} from '@/store/hooks';
@@ -23,10 +23,13 @@ import {selectBooks} from '@/store/state';
 import {useSchedule} from '../recurring/useSchedule';
 import {GridEditor} from './GridEditor';
 
-type Start = 'due' | {sources: readonly Slip[]};
+/** The whole due list, what is due of one earlier month, or slips to copy. */
+type Start = 'due' | {dueIn: Month} | {sources: readonly Slip[]};
 
 /** Without `start`, the grid that is stored. */
 type Params = {start: Start} | undefined;
+
+const isCopying = (start: Start) => start !== 'due' && 'sources' in start;
 
 function newGrid(
   books: Books,
@@ -34,17 +37,18 @@ function newGrid(
   start: Start,
   today: Day,
 ): CopyGrid {
-  return start === 'due'
-    ? gridOfDues(
-        books,
-        duesOf(schedule, today).filter(({state}) => state === 'due'),
-      )
-    : gridOfCopies(
-        withOldSlips(books),
-        schedule,
-        start.sources,
-        likelyMonthFor(start.sources, today),
-      );
+  if (isCopying(start)) {
+    const month = likelyMonthFor(start.sources, today);
+    return gridOfCopies(withOldSlips(books), schedule, start.sources, month);
+  }
+  const periods =
+    start === 'due'
+      ? duesOf(schedule, today)
+      : periodsIn(schedule, start.dueIn);
+  return gridOfDues(
+    books,
+    periods.filter(({state}) => state === 'due'),
+  );
 }
 
 function BeforeGrid({
@@ -55,7 +59,7 @@ function BeforeGrid({
   children: ReactNode;
 }): ReactElement {
   const {t} = useWords();
-  useHeader(t(start === 'due' ? 'grid.dueTitle' : 'grid.copyTitle'));
+  useHeader(t(start && !isCopying(start) ? 'grid.dueTitle' : 'grid.copyTitle'));
   return <Screen>{children}</Screen>;
 }
 

@@ -1,23 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {SectionList, StyleSheet, View} from 'react-native';
 import {Button} from '@/components/Button';
 import {ListCard} from '@/components/layout';
 import {ListRow} from '@/components/ListRow';
 import {MonthStepper} from '@/components/MonthStepper';
 import {Heading, Text} from '@/components/Text';
-import {formatShortDay, monthOf} from '@/domain/calendar';
+import {formatShortDay} from '@/domain/calendar';
 import {yen} from '@/domain/money';
 import type {Due} from '@/domain/recurring/period';
-import {draftFor, periodsIn, proposalOf} from '@/domain/recurring/schedule';
+import {draftFor, proposalOf} from '@/domain/recurring/schedule';
 import type {Draft} from '@/domain/slips/draft';
 import {refOf, totalOf, type Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
-import {useChart, useToday} from '@/store/hooks';
+import {useChart} from '@/store/hooks';
 import {headlineOf, nameOf} from '../list/listed';
 import {DueCard} from './DueCard';
 import {useDueActions} from './useDueActions';
-import type {Dues} from './useDues';
+import type {ShownMonth} from './useShownMonth';
 
 function EnteredRow({due, slip}: {due: Due; slip: Slip}): ReactElement {
   const words = useWords();
@@ -61,21 +61,14 @@ function SkippedRow({due}: {due: Due}): ReactElement {
 }
 
 interface Props {
-  dues: Dues;
+  shown: ShownMonth;
   drafts: readonly Draft[];
 }
 
 /** What is due, what has been entered and what was skipped, each in date order. */
-export function MonthOfPeriods({dues, drafts}: Props): ReactElement {
+export function MonthOfPeriods({shown, drafts}: Props): ReactElement {
   const {t} = useWords();
-  const current = monthOf(useToday());
-  const [month, setMonth] = useState(current);
-  const periods =
-    month === current ? dues.periods : periodsIn(dues.series ?? [], month);
-  const open =
-    month === current
-      ? dues.open
-      : periods.filter(({state}) => state === 'due');
+  const {month, periods, open} = shown;
   const section = (
     key: 'toEnter' | 'entered' | 'skipped',
     data: readonly Due[],
@@ -101,12 +94,7 @@ export function MonthOfPeriods({dues, drafts}: Props): ReactElement {
       contentContainerStyle={styles.page}
       stickySectionHeadersEnabled={false}
       initialNumToRender={16}
-      ListHeaderComponent={
-        <MonthStepper
-          month={month}
-          onChange={to => setMonth(to < current ? to : current)}
-        />
-      }
+      ListHeaderComponent={<MonthStepper month={month} onChange={shown.goTo} />}
       renderSectionHeader={({section: {title, data}}) => (
         <View style={styles.heading}>
           <Heading size="body">{title}</Heading>

@@ -14,6 +14,7 @@ import {MonthOfPeriods} from './MonthOfPeriods';
 import {PlanDialog} from './PlanDialog';
 import {SeriesList} from './SeriesList';
 import {useDues} from './useDues';
+import {useShownMonth} from './useShownMonth';
 
 type Params =
   | {
@@ -31,7 +32,9 @@ export function RecurringScreen({
   const navigation = useNavigation();
   const books = useShownBooks();
   const dues = useDues(books);
-  const {series, upToDate, open} = dues;
+  const {series, upToDate} = dues;
+  const shown = useShownMonth(dues);
+  const start = shown.isCurrent ? 'due' : {dueIn: shown.month};
   const repeat = params?.repeat;
   const [tab, setTab] = useState(params?.all || repeat ? 'all' : 'month');
   const [opened, setOpened] = useState<Series>();
@@ -43,13 +46,13 @@ export function RecurringScreen({
     <Screen
       footer={
         tab === 'month' &&
-        open.length > 0 && (
+        shown.open.length > 0 && (
           <>
             <Fill />
             <Button
               wide
               title={t('recurring.enterAll')}
-              onPress={() => navigation.navigate('CopyGrid', {start: 'due'})}
+              onPress={() => navigation.navigate('CopyGrid', {start})}
             />
           </>
         )
@@ -69,7 +72,7 @@ export function RecurringScreen({
             onChange={setTab}
           />
           {tab === 'month' ? (
-            <MonthOfPeriods dues={dues} drafts={books.drafts} />
+            <MonthOfPeriods shown={shown} drafts={books.drafts} />
           ) : (
             <SeriesList all={series} onOpen={setOpened} />
           )}
