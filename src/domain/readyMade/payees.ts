@@ -38,7 +38,7 @@ export const payeeKey = (text: string): string =>
     .replace(PAY_WORDS, '')
     .replace(SEPARATORS, '');
 
-const isPay = (line: Sides) => PAY_ACCOUNTS.has(line.debitAccountId);
+const isPay = (line: Sides) => PAY_ACCOUNTS.has(line.debitAccountId ?? '');
 
 /** The keys of the people whom a slip or a draft pays, sorted. */
 export const payeesOf = memo(({lines}: Worded): string[] => {
