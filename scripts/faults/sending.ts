@@ -17,10 +17,10 @@ interface Tally {
 }
 
 /** The real queue, storage, backups, FirmApi and server, under seeded schedules of work and faults. */
-export async function simulateSending({
-  schedules,
-  firstSeed,
-}: Seeds): Promise<Tally> {
+export async function simulateSending(
+  {schedules, firstSeed}: Seeds,
+  onSchedule: (seed: number, failures: readonly string[]) => void = () => {},
+): Promise<Tally> {
   const counts: Tally['counts'] = {schedules};
   const failures: string[] = [];
   const firm = await openFirm();
@@ -35,6 +35,7 @@ export async function simulateSending({
       for (const [name] of story.map(event => event.split(' '))) {
         counts[name] = (counts[name] ?? 0) + 1;
       }
+      onSchedule(seed, failures);
     }
   } finally {
     await firm.close();
