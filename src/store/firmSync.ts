@@ -3,7 +3,7 @@ import {problemOf} from '@/domain/problem';
 import {firmChanged, type FirmState} from './firmSlice';
 import {checkLink} from './sending/checkLink';
 import {exchangeBatches} from './sending/exchangeBatches';
-import {noticeNewDevice} from './sending/newDevice';
+import {noticeNewDevice, noticeSystemRestore} from './sending/newDevice';
 import {isUnreachable, startRound, type Round} from './sending/round';
 import {dropStrayToken} from './session';
 import type {Context, State, Thunk} from './state';
@@ -95,6 +95,10 @@ export const followFirm =
     const runner = runnerOf(context);
     runner.following = true;
     void dispatch(dropStrayToken());
+    // Before any round. A disk that fails here is tried again at the next start.
+    runner.last = runner.last
+      .then(() => dispatch(noticeSystemRestore()))
+      .catch(() => {});
     void dispatch(syncWithFirm());
     const unsubscribe = context.device.network.subscribe(connected => {
       if (connected) {

@@ -7,6 +7,8 @@ export const storedSessionSchema = z.object({
   address: z.string(),
   email: z.string(),
   profile: profileSchema.nullable(),
+  /** `DEVICE_MARK` has been written. Unlike that file, this goes into the system's backup. */
+  deviceMarked: z.boolean().optional(),
 });
 export type StoredSession = z.infer<typeof storedSessionSchema>;
 
@@ -17,13 +19,16 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     signedIn: (
-      _session,
+      {deviceMarked},
       {payload}: PayloadAction<{address: string; profile: Profile}>,
-    ) => ({...payload, email: payload.profile.email}),
+    ) => ({...payload, email: payload.profile.email, deviceMarked}),
     profileRead(session, {payload}: PayloadAction<Profile>) {
       if (session.profile?.userId === payload.userId) {
         session.profile = payload;
       }
+    },
+    deviceWasMarked(session) {
+      session.deviceMarked = true;
     },
     signedOut(session) {
       session.profile = null;
@@ -37,5 +42,10 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const {signedIn, profileRead, signedOut, sessionExpired} =
-  sessionSlice.actions;
+export const {
+  signedIn,
+  profileRead,
+  deviceWasMarked,
+  signedOut,
+  sessionExpired,
+} = sessionSlice.actions;

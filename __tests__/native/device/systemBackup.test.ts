@@ -4,6 +4,7 @@ import {RECEIPTS_FOLDER} from '@/domain/backup/layout';
 import {absolute} from '@/services/device/disk';
 import {files} from '@/services/device/files';
 import {includeInSystemBackup} from '@/services/device/systemBackup';
+import {DEVICE_MARK} from '@/services/device/deviceMark';
 import {TEMP_FOLDER} from '@/services/device/types';
 import {THUMBNAIL_FOLDER} from '@/services/receipts/thumbnails';
 import {
@@ -30,9 +31,9 @@ onPlatforms(os => {
       getMany: () => mkdir(folder, {NSURLIsExcludedFromBackupKey: true}),
     };
     await includeInSystemBackup(store, 'books');
-    const paths = [RECEIPTS_FOLDER, THUMBNAIL_FOLDER, TEMP_FOLDER].map(
-      name => `${name}/a`,
-    );
+    const paths = [RECEIPTS_FOLDER, THUMBNAIL_FOLDER, TEMP_FOLDER]
+      .map(name => `${name}/a`)
+      .concat(DEVICE_MARK);
     for (const path of paths) {
       await files.write(path, Uint8Array.of(1));
     }
@@ -64,6 +65,7 @@ describe('Android’s rules', () => {
       books: `database/${DATABASE}/books.sqlite`,
       receipts: inFiles(`${RECEIPTS_FOLDER}/a.jpg`),
       scratch: inFiles(`${TEMP_FOLDER}/backup.tar`),
+      mark: inFiles(DEVICE_MARK),
       token: 'file/datastore/RN_KEYCHAIN.preferences_pb',
     })
       .filter(([, path]) => included.some(start => path.startsWith(start)))

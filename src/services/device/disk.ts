@@ -4,8 +4,8 @@ import {detailOf, Refusal} from '@/domain/problem';
 /** With less than this left after a failed write, the cause is the disk. */
 const LOW_SPACE_BYTES = 32 * 1024 * 1024;
 
-/** Scratch files and thumbnails stay out of iCloud's backups; receipts go in. */
-const REBUILT_FILES = /^(tmp|thumbnails)\//;
+/** Scratch files, thumbnails and the device's mark stay out of iCloud's backups; receipts go in. */
+const REBUILT_FILES = /^(tmp|thumbnails|device)\//;
 
 export const absolute = (path: string): string =>
   `${fs.DocumentDirectoryPath}/files/${path}`;
