@@ -44,6 +44,9 @@ test.each([false, true])(
       status: 'returned',
       note: '金額を確認',
     });
+    expect((await app.staff.batch(id)).returnedByClient).toBe(
+      afterReturn ? undefined : true,
+    );
     expect(await heldByFirm(app)).toEqual([]);
     await sendLost(app);
     expect(await heldByFirm(app)).toEqual(['1 lunch 3000']);

@@ -28,7 +28,8 @@ const decide = (
         note: notes?.note,
         slipNotes: notes?.slipNotes && JSON.stringify(notes.slipNotes),
         decidedAt: timestamp(context),
-        decidedBy: caller.userId,
+        // Left empty for a return that a tablet puts back, which is how staff are told so.
+        decidedBy: caller.role === 'firmStaff' ? caller.userId : null,
       })
       .where(eb => eb.and({seq, status: 'submitted'}))
       .returningAll()

@@ -1,4 +1,5 @@
 import type {ExpressionBuilder} from 'kysely';
+import type {ServerStatus} from '@/domain/api/batch';
 import type {SlipNotes} from '@/domain/review/slipNotes';
 import type {Tables} from '../db/tables';
 
@@ -14,6 +15,8 @@ interface Row {
   businessName: string;
   currentName?: string | null;
   slipNotes: string | null;
+  status: ServerStatus;
+  decidedBy: string | null;
 }
 
 /** A row of `batches` as the API gives it. */
@@ -21,4 +24,5 @@ export const summaryOf = <Batch extends Row>({slipNotes, ...row}: Batch) => ({
   ...row,
   businessName: row.currentName ?? row.businessName,
   slipNotes: slipNotes ? (JSON.parse(slipNotes) as SlipNotes) : undefined,
+  returnedByClient: (row.status === 'returned' && !row.decidedBy) || undefined,
 });

@@ -2,7 +2,7 @@ import {
   batchDetailSchema,
   batchSummarySchema,
   cancellationSchema,
-  returnSchema,
+  restoredReturnSchema,
   sentBatchSchema,
   submissionSchema,
 } from '@/domain/api/batch';
@@ -44,7 +44,7 @@ export const batchRoutes: Routes = (app, context) => {
     '/batches/:id/restore-return',
     route('bookkeeper', 'Put back a return that a restored server has lost', {
       params: idParams,
-      body: returnSchema,
+      body: restoredReturnSchema,
       response: summary,
     }),
     ({caller, params, body}) => returnBatch(context, caller, params.id, body),

@@ -76,7 +76,7 @@ export const en = {
     },
     lookAlikes: {
       title: 'Perhaps typed twice',
-      why: 'Each of these unsent slips has the date and total of one that came back. You are asked about each.',
+      why: 'Each of these unsent slips looks like one that came back. You are asked about each.',
     },
     changed: {
       title: 'Changed',
@@ -127,7 +127,7 @@ export const en = {
       leftOut:
         'The firm returned this slip, and it was not sent again with the others. Most likely you deleted it.',
       lookAlike:
-        'A slip that came back from the firm has the same date and total as an unsent one here.',
+        'A slip that came back from the firm and an unsent one here have the same date and total, are the same month’s recurring slip, or reverse the same slip.',
     },
     own: {title: 'This tablet’s', choose: 'Use this tablet’s'},
     firm: {title: 'The firm’s', choose: 'Use the firm’s'},
@@ -152,6 +152,8 @@ export const en = {
       'Stopped, because slips that this tablet lacked came in from the firm. Check the list, then send again',
     lost: 'The firm’s server has lost this batch. Check the list, then send again',
     monthDamaged: 'Some of its slips are in a damaged month and cannot be read',
+    returnedDamaged:
+      'Slips in a damaged month cannot be sent again ({{n}}). Tell your firm, or restore a backup from before the damage',
     catchingUp:
       'Slips are coming in from the firm. Send when that has finished',
     underReview:
@@ -242,7 +244,7 @@ export const ja: typeof en = {
     },
     lookAlikes: {
       title: '二重入力の可能性がある伝票',
-      why: '取り込んだ伝票と日付・金額が同じ、未送信の伝票です。1件ずつ確認してください。',
+      why: '取り込んだ伝票とよく似た、未送信の伝票です。1件ずつ確認してください。',
     },
     changed: {
       title: '内容が変わった伝票',
@@ -293,7 +295,7 @@ export const ja: typeof en = {
       leftOut:
         '差し戻されたあと、ほかの伝票と一緒に再送信されていません。削除した伝票と思われます。',
       lookAlike:
-        '会計事務所から取り込んだ伝票と、日付・金額が同じ未送信の伝票があります。',
+        '会計事務所から取り込んだ伝票と未送信の伝票が、重複している可能性があります（日付・金額が同じ、同じ月の定期の伝票、または同じ伝票の取消）。',
     },
     own: {title: 'この端末', choose: 'この端末の内容にする'},
     firm: {title: '会計事務所', choose: '会計事務所の内容にする'},
@@ -321,6 +323,8 @@ export const ja: typeof en = {
       'この端末になかった伝票を取り込んだため、送信を止めました。一覧を確認してから送信し直してください',
     lost: 'この送信分がサーバーから失われています。一覧を確認してから送信し直してください',
     monthDamaged: '破損した月の伝票が含まれていて、読み込めません',
+    returnedDamaged:
+      '破損した月の伝票{{n}}件は再送信できません。会計事務所に連絡するか、破損する前のバックアップを復元してください',
     catchingUp:
       '会計事務所から伝票を取り込んでいます。終わってから送信してください',
     underReview: '会計事務所が確認中です。差し戻しか受理のあとで選べます',

@@ -34,6 +34,10 @@ export const en = {
   },
   change: {changed: 'Changed', added: 'Added', deleted: 'Deleted'},
   returnedBefore: 'Returned on {{day}}: {{note}}',
+  byClient: {
+    badge: 'Taken back',
+    note: 'Taken back by the client’s app on {{day}}. It says that you wrote: {{note}}',
+  },
   sinceThen:
     'Since the return: {{changed}} changed, {{added}} added, {{deleted}} deleted',
   earlierNote: 'Earlier note: {{note}}',
@@ -122,6 +126,10 @@ export const ja: typeof en = {
   },
   change: {changed: '修正', added: '追加', deleted: '削除'},
   returnedBefore: '{{day}}の差戻し: {{note}}',
+  byClient: {
+    badge: '取り下げ',
+    note: '{{day}}に顧問先のアプリが取り下げました。顧問先の申告による差戻しの理由: {{note}}',
+  },
   sinceThen:
     '差戻し後の変更: 修正 {{changed}}枚、追加 {{added}}枚、削除 {{deleted}}枚',
   earlierNote: '以前のコメント: {{note}}',

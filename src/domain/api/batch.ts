@@ -6,7 +6,7 @@ import {idSchema} from '../id';
 import {receiptSchema} from '../receipts/receipt';
 import {slipNotesSchema} from '../review/slipNotes';
 import {sentDeletionSchema} from '../sending/descent';
-import {MAX_RECEIPTS, slipContentSchema} from '../slips/slip';
+import {MAX_RECEIPTS, slipContentSchema, slipSchema} from '../slips/slip';
 import {businessNameSchema} from './firm';
 import {MAX_ACCOUNTS, MAX_BATCH_SLIPS, MAX_SUB_ACCOUNTS} from './limits';
 import {mediaKeySchema} from './media';
@@ -35,6 +35,8 @@ export type SentReceipt = z.infer<typeof sentReceiptSchema>;
 /** Guided answers travel on the lines. */
 export const sentSlipSchema = slipContentSchema.extend({
   receipts: z.array(sentReceiptSchema).max(MAX_RECEIPTS),
+  /** Of no use to the firm. Books that catch up would otherwise offer that period again. */
+  settles: slipSchema.shape.settles,
 });
 export type SentSlip = z.infer<typeof sentSlipSchema>;
 
@@ -74,6 +76,8 @@ export const batchSummarySchema = batchHeadSchema.extend({
   /** Why it was returned. */
   note: z.string().nullable(),
   slipNotes: slipNotesSchema.optional(),
+  /** The return and its note are the client's word for what staff did: the server has no record of it. */
+  returnedByClient: z.literal(true).optional(),
   submittedAt: z.iso.datetime(),
   decidedAt: z.iso.datetime().nullable(),
   slipCount: z.int(),
@@ -116,6 +120,10 @@ export const returnSchema = z.object({
   note: z.string(),
   slipNotes: slipNotesSchema.optional(),
 });
+
+/** A tablet remembers only the note on the whole batch. */
+export const restoredReturnSchema = returnSchema.pick({note: true});
+export type RestoredReturn = z.infer<typeof restoredReturnSchema>;
 
 /** The batch, when it arrived before the cancellation did. */
 export const cancellationSchema = z.object({

@@ -50,6 +50,7 @@ export const slipContentOf = (slip: SlipContent): EveryField<SlipContent> => ({
 export const toSentSlip = (businessId: string, slip: Slip): SentSlip => ({
   ...slipContentOf(slip),
   receipts: (slip.receipts ?? []).map(each => toSentReceipt(businessId, each)),
+  settles: slip.settles,
 });
 
 /** With the accounts that the slips use, and all that the business added. */

@@ -31,7 +31,7 @@ const batchSchema = batchSummarySchema
     paused: z.enum(['restored', 'lost']).optional(),
     /** The firm that accepted it, once the business has left that firm. */
     formerFirm: z.string().optional(),
-    /** Why it failed. */
+    /** Why it failed, or why some of its returned slips cannot go again. */
     problem: errorSchema.omit({message: true}).optional(),
   });
 export type Batch = z.infer<typeof batchSchema>;

@@ -4,10 +4,11 @@ import {requireMonths, type Books, type Change} from '../books';
 import {monthOf} from '../calendar';
 import {byId} from '../memo';
 import type {Receipt} from '../receipts/receipt';
-import {lockOf, totalOf, type Slip} from '../slips/slip';
+import {lockOf, type Slip} from '../slips/slip';
 import {fromSummary} from './batch';
 import {findBatch, withBatch} from './batchLog';
 import {isAmong, revisionsOf, type SentDeletion} from './descent';
+import {lookAlikes} from './lookAlikes';
 import {asideOf, Merge} from './merge';
 import {outcomeOf, saySame, type Outcome} from './outcome';
 import {asAnswered} from './queue';
@@ -43,7 +44,7 @@ function takeFirms(
       ...slipContentOf(sent),
       status: 'sent',
       receipts: receipts.length ? receipts : undefined,
-      settles: own?.settles,
+      settles: sent.settles,
     },
     batch,
   );
@@ -68,6 +69,7 @@ function askAboutFirms(
   merge.ask(own ?? sent, 'firmAside', {
     ...slipContentOf(sent),
     receiptIds: receipts.map(({id}) => id),
+    settles: sent.settles,
     batchId: batch.id,
   });
 }
@@ -107,25 +109,6 @@ function leaveOut(merge: Merge, own: Slip | undefined): void {
   } else {
     merge.remove(own);
     merge.ask(own, 'leftOut', asideOf(own));
-  }
-}
-
-/** A slip that was typed in again has an id of its own, and is known only by its date and total. */
-function askAboutLookAlikes(
-  merge: Merge,
-  unsent: Slip[],
-  arrived: Slip[],
-): void {
-  const keyOf = (slip: Slip) => `${slip.date} ${totalOf(slip)}`;
-  const byKey = new Map<string, Slip[]>();
-  for (const slip of arrived) {
-    byKey.set(keyOf(slip), [...(byKey.get(keyOf(slip)) ?? []), slip]);
-  }
-  for (const own of unsent) {
-    const twin = !merge.isAsked(own.id) && byKey.get(keyOf(own))?.shift();
-    if (twin) {
-      merge.ask(own, 'lookAlike', asideOf(twin));
-    }
   }
 }
 
@@ -184,9 +167,12 @@ export function bringIn(
       status === 'saved' &&
       !batchId &&
       !deleted.has(id) &&
+      !merge.isAsked(id) &&
       monthsSentIn(record, id).length === 0,
   );
-  askAboutLookAlikes(merge, neverSent, arrived);
+  for (const [own, twin] of lookAlikes(books, neverSent, arrived)) {
+    merge.ask(own, 'lookAlike', asideOf(twin));
+  }
 
   return {
     receipts: merge.receipts.fetched,

@@ -2,11 +2,12 @@ import * as z from 'zod';
 import {daySchema} from '../calendar';
 import {idSchema} from '../id';
 import {memo} from '../memo';
-import {slipContentSchema} from '../slips/slip';
+import {slipContentSchema, slipSchema} from '../slips/slip';
 
 /** A copy of a slip that is kept beside the books. Its receipts are unlinked, or on the books' copy. */
 const asideSchema = slipContentSchema.extend({
   receiptIds: z.array(idSchema),
+  settles: slipSchema.shape.settles,
   /** For the firm's copy: the batch that it came in. */
   batchId: idSchema.optional(),
 });

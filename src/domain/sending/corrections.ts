@@ -35,6 +35,7 @@ export function corrections(
     type: 'transfer',
     copiedFromId: accepted.id,
     receiptIds: [],
+    settles: undefined,
     lines: accepted.lines.map(line => {
       const marked = `${mark} ${line.description}`.trim();
       return {

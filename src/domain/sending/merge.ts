@@ -21,6 +21,7 @@ import {draftDigest} from './restored';
 export const asideOf = (slip: Slip): Aside => ({
   ...slipContentOf(slip),
   receiptIds: receiptIdsOf(slip),
+  settles: slip.settles,
 });
 
 /** Gathers what one batch does to the books, and lists each step for the user. */

@@ -2,15 +2,16 @@ import type {BatchSummary, ServerStatus, Submission} from '../api/batch';
 import {countsOf, toSentSlip, toSubmission} from '../api/batchRules';
 import {mediaKey} from '../api/media';
 import {slipsIn, withSlips, type Books, type Change} from '../books';
-import type {Period} from '../calendar';
+import {monthOf, type Period} from '../calendar';
 import {newId} from '../id';
 import {without} from '../memo';
-import {Refusal, type Problem} from '../problem';
+import {problem, Refusal, type Problem} from '../problem';
 import {noteOn} from '../review/slipNotes';
 import type {Slip} from '../slips/slip';
 import {fromSummary, periodOf, type Batch} from './batch';
 import {findBatch, isOpen, withBatch} from './batchLog';
 import {untoldDeletions} from './deletions';
+import type {DamagedMonths} from './readable';
 import {sendableIn} from './unsent';
 
 /** Far below the server's limit: a POST has 15 s, and this much needs 2 Mbit/s. */
@@ -116,7 +117,11 @@ export const asAnswered = (slip: Slip, batch: FirmAnswer): Slip => ({
 });
 
 /** Each outcome applies once, and only to the slips that this batch still holds. */
-export function applyAnswer(books: Books, summary: BatchSummary): Change {
+export function applyAnswer(
+  books: Books,
+  summary: BatchSummary,
+  damaged: DamagedMonths = {},
+): Change {
   const batch = findBatch(books.history, summary.id);
   if (!batch || !isOpen(batch) || batch.status === summary.status) {
     return {};
@@ -126,8 +131,21 @@ export function applyAnswer(books: Books, summary: BatchSummary): Change {
     return {};
   }
   const put = heldBy(books, batch).map(slip => asAnswered(slip, summary));
+  const answered = fromSummary(summary);
+  const unread = batch.slipCount - put.length;
+  if (
+    summary.status === 'returned' &&
+    unread > 0 &&
+    Object.keys(damaged).some(
+      month =>
+        month >= monthOf(batch.periodFrom) && month <= monthOf(batch.periodTo),
+    )
+  ) {
+    // Nothing else would show that the firm is still waiting for them.
+    answered.problem = problem('firm.returnedDamaged', {n: unread});
+  }
   return {
-    history: withBatch(books.history, fromSummary(summary)),
+    history: withBatch(books.history, answered),
     months: withSlips(books, {put}),
   };
 }
@@ -139,7 +157,7 @@ const released = (books: Books, batch: Batch): Change => ({
 });
 
 /** For a batch that the firm does not have: its slips are unsent and editable again. */
-export function fail(books: Books, id: string, problem: Problem): Change {
+export function fail(books: Books, id: string, why: Problem): Change {
   const batch = queuedBatch(books, id);
   if (!batch) {
     return {};
@@ -148,7 +166,7 @@ export function fail(books: Books, id: string, problem: Problem): Change {
     ...batch,
     status: 'failed',
     paused: undefined,
-    problem,
+    problem: why,
   };
   return {
     history: withBatch(books.history, failed),

@@ -26,12 +26,11 @@ export function replacement(
     const moved = moveReceipts(free, [], aside.receiptIds);
     free = moved.unlinkedReceipts;
     deletions = without(deletions, aside.id);
-    const settles = aside.id === current?.id ? current.settles : undefined;
     return {
       ...slipContentOf(aside),
       status: 'saved',
       receipts: moved.receipts,
-      settles,
+      settles: aside.settles,
     };
   }
 

@@ -79,7 +79,12 @@ export function BatchCard({batch}: {batch: Batch}): ReactElement {
           text={t('firm.note', {note: batch.note})}
         />
       )}
-      {batch.problem && <Failure problem={batch.problem} />}
+      {batch.problem &&
+        (batch.status === 'failed' ? (
+          <Failure problem={batch.problem} />
+        ) : (
+          <Banner tone="danger" text={words.explain(batch.problem)} />
+        ))}
       {error && <Banner tone="danger" text={error} />}
       {queued && (
         <Row wrap justify="flex-end">

@@ -9,6 +9,7 @@ import type {
   BatchDetail,
   BatchSummary,
   InboxQuery,
+  RestoredReturn,
   SentBatch,
   Submission,
 } from '@/domain/api/batch';
@@ -29,7 +30,6 @@ import type {
   ExportPlan,
 } from '@/domain/journalExport/plan';
 import type {Template} from '@/domain/guided/template';
-import type {ReturnNotes} from '@/domain/review/returning';
 import type {Resend} from '@/domain/review/resend';
 import type {SlipNotes} from '@/domain/review/slipNotes';
 
@@ -105,8 +105,8 @@ export interface FirmApi {
    * now on its id is refused. Otherwise it did arrive, and it stays.
    */
   cancelBatch(id: string): Promise<BatchSummary | null>;
-  /** Repeats the firm's return to a server that has lost it. 409 `api.alreadyDecided`. */
-  restoreReturn(id: string, notes: ReturnNotes): Promise<BatchSummary>;
+  /** Repeats the firm's return to a server that has lost it. Staff see it as the client's. 409 `api.alreadyDecided`. */
+  restoreReturn(id: string, notes: RestoredReturn): Promise<BatchSummary>;
   /** Newest first. */
   batches(query?: PageQuery): Promise<Page<BatchSummary>>;
   /** Oldest first, with each slip's id, type, number and date: for after a restore. */

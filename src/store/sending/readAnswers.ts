@@ -109,7 +109,9 @@ export const readAnswers =
     const summaries = await recentBatches(round.api, before.history);
     for (const summary of summaries) {
       if (findBatch(before.history, summary.id)?.status !== summary.status) {
-        await round.commit(books => applyAnswer(books, summary));
+        await round.commit((books, damaged) =>
+          applyAnswer(books, summary, damaged),
+        );
       }
     }
     await noteLosses(round, before, summaries);

@@ -4,6 +4,7 @@ import {Badge} from '@/components/Badge';
 import {Banner} from '@/components/Banner';
 import {Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
+import type {BatchSummary} from '@/domain/api/batch';
 import {grouped} from '@/domain/money';
 import type {ReviewedSlip} from '@/domain/review/batchReview';
 import {useWords} from '@/i18n/useWords';
@@ -19,6 +20,14 @@ export function BatchHead({review}: {review: Review}): ReactElement {
   const {batch, returns, slips} = review;
   const count = (change: ReviewedSlip['change']) =>
     grouped(slips.filter(each => each.change === change).length);
+  const noteOf = (
+    returned: BatchSummary,
+    usual: 'inbox.returnedWith' | 'inbox.returnedBefore',
+  ) =>
+    t(returned.returnedByClient ? 'inbox.byClient.note' : usual, {
+      day: dayText(words, returned.decidedAt ?? returned.submittedAt),
+      note: returned.note,
+    });
   return (
     <Column>
       <Row>
@@ -38,17 +47,14 @@ export function BatchHead({review}: {review: Review}): ReactElement {
             <Banner
               tone="warning"
               icon="message-text-outline"
-              text={t('inbox.returnedWith', {note: batch.note})}
+              text={noteOf(batch, 'inbox.returnedWith')}
             />
           )}
-          {returns.map(({id, note, decidedAt, submittedAt}) => (
+          {returns.map(earlier => (
             <Banner
-              key={id}
+              key={earlier.id}
               icon="history"
-              text={t('inbox.returnedBefore', {
-                day: dayText(words, decidedAt ?? submittedAt),
-                note,
-              })}
+              text={noteOf(earlier, 'inbox.returnedBefore')}
             />
           ))}
         </ScrollView>

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {Badge} from '@/components/Badge';
 import {ListRow} from '@/components/ListRow';
 import type {BatchSummary} from '@/domain/api/batch';
 import {formatPeriod} from '@/domain/calendar';
@@ -21,7 +22,13 @@ export function InboxRow({batch}: {batch: BatchSummary}): ReactElement {
         t('inbox.received', {day: dayText(words, batch.submittedAt)}),
       ].join('\n')}
       chevron
-      after={batch.exportedAt && <ExportedBadge batch={batch} />}
+      after={
+        batch.returnedByClient ? (
+          <Badge label={t('inbox.byClient.badge')} tone="warning" />
+        ) : (
+          batch.exportedAt && <ExportedBadge batch={batch} />
+        )
+      }
       onPress={() => navigation.navigate('Batch', {id: batch.id})}
     />
   );
