@@ -153,9 +153,27 @@ test.each([
   ['受取配当金', 'revenue'],
   ['貸倒引当金繰入', 'expense'],
   ['事業主貸', 'equity'],
+  ['商品期末たな卸高', 'expense'],
+  ['商品売上値引及び戻り高', 'revenue'],
   ['みずほ（銀行）', 'bank'],
 ])('%s is proposed as %s', (name, kind) => {
   expect(likelyKind({account: name, side: 'credit'})).toBe(kind);
+  expect(likelyKind({account: name, side: 'debit'})).toBe(kind);
+});
+
+test('formal names are matched to the plain ones', async () => {
+  const app = await start();
+  const {accounts} = app.books();
+  await bringIn(
+    app,
+    yayoiRow(2000, '2026/10/01', '旅費及び交通費,,1', '現金,,1') +
+      yayoiRow(2000, '2026/10/02', '工具、器具及び備品,,1', '現金,,1'),
+  );
+  expect(await described(app)).toEqual([
+    'payment, 旅費交通費, 現金',
+    'payment, 工具器具備品, 現金',
+  ]);
+  expect(app.books().accounts).toEqual(accounts);
 });
 
 test('sub-accounts are added only when the user wants them', async () => {

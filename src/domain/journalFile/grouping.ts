@@ -5,7 +5,8 @@ import type {JournalRow} from './journalRow';
 /** What a row leaves for other rows to balance. */
 function openAmountOf({postings}: JournalRow): number {
   const real = postings.filter(posting => !isPlaceholder(posting));
-  return balancedWithTax(real) ? 0 : imbalanceOf(withTaxAmounts(real));
+  const balanced = imbalanceOf(real) === 0 || balancedWithTax(real);
+  return balanced ? 0 : imbalanceOf(withTaxAmounts(real));
 }
 
 const hasPlaceholder = ({postings}: JournalRow): boolean =>

@@ -17,6 +17,8 @@ const DEPOSIT = /^(普通|当座|通常)(預金|貯金)$/;
 const BANK_NAME = /銀行|信金|信用金庫|信用組合|ゆうちょ/;
 /** Marks a manufacturing cost. */
 const FACTORY = /^[[［(（]製[\]］)）]\s*/;
+/** As in the formal names 旅費及び交通費 and 工具、器具及び備品. */
+const AND = /及び|および|[、・]/g;
 
 /** A name of the old software that needs an account here. */
 export interface OldAccount {
@@ -103,7 +105,7 @@ function matchOf(
   }
   return (
     matchAccount(chart, account) ??
-    matchAccount(chart, account.replace(FACTORY, ''))
+    matchAccount(chart, account.replace(FACTORY, '').replace(AND, ''))
   );
 }
 
@@ -111,7 +113,8 @@ function matchOf(
 const KINDS: [RegExp, NewKind][] = [
   [/^(普通|当座|通常)(預金|貯金)/, 'bank'],
   [/事業主|資本|元入|剰余金|準備金|^損益$/, 'equity'],
-  [/繰入|償却費?$|[却価]損$|棚卸高$/, 'expense'],
+  [/売上(値引|戻|返品|割戻)/, 'revenue'],
+  [/繰入|償却費?$|[却価]損$|(棚|たな)卸高$/, 'expense'],
   [
     /^(未払|前受|仮受|預り|長期未払)|借入|買掛|支払手形|引当金$|債務|カード/,
     'liability',
