@@ -51,6 +51,16 @@ describe.each(CASES)('the data of %s on %s', (version, engine) => {
     expect(sha256Of((await staff.media(key)).bytes)).toBe(sha256);
   });
 
+  test('has the accounts that an export needs', async () => {
+    const [accepted] = expected.read.batches;
+    const plan = await staff.exportPlan(accepted.businessId);
+    expect(plan.batches.map(({id}) => id)).toContain(accepted.id);
+    expect(plan.accounts).toEqual(expect.arrayContaining(accepted.accounts));
+    expect(plan.subAccounts).toEqual(
+      expect.arrayContaining(accepted.subAccounts),
+    );
+  });
+
   test('still knows which slips and batches it has', async () => {
     const [accepted, returned, submitted] = expected.read.batches;
     const send = (batch, id = randomUUID()) =>
