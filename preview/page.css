@@ -36,3 +36,9 @@ body,
 #root [style*='z-index: -1'] {
   content-visibility: hidden;
 }
+
+/* Chromium would take a sideways drag for its own scrolling, hold back the last move, and deliver it in the next swipe. */
+[data-testid='slip-row'] {
+  touch-action: pan-y;
+  user-select: none;
+}

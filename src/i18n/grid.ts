@@ -5,7 +5,7 @@ export const en = {
   include: 'Save {{wording}}',
   cell: '{{column}}, slip {{row}}',
   laterCell: '{{column}}, slip {{row}}, line {{line}}',
-  accounts: 'Debit ｜ Credit',
+  accounts: 'Debit / Credit',
   leftOut: {
     entered: 'Already entered',
     maybeEntered: 'Perhaps entered',
@@ -46,7 +46,7 @@ export const ja: typeof en = {
   include: '「{{wording}}」を保存する',
   cell: '{{row}}件目の{{column}}',
   laterCell: '{{row}}件目、{{line}}行目の{{column}}',
-  accounts: '借方 ｜ 貸方',
+  accounts: '借方／貸方',
   leftOut: {
     entered: '入力済み',
     maybeEntered: '入力済みかも',

@@ -63,7 +63,11 @@ function candidatesIn(text: string): Candidate[] {
   for (const {pattern, certainty} of PERIOD_FORMS) {
     const unread = rest;
     // Not `matchAll`, whose matches have no named groups on Hermes.
-    for (let match = pattern.exec(unread); match; match = pattern.exec(unread)) {
+    for (
+      let match = pattern.exec(unread);
+      match;
+      match = pattern.exec(unread)
+    ) {
       const [{length}, at] = [match[0], match.index];
       found.push({at, text: match[0], parts: partsOf(match), certainty});
       // Blanked, so that no later form reads the same characters.

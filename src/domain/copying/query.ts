@@ -1,8 +1,10 @@
 import type {Chart} from '../chart/account';
-import {accountKey, searchableSub} from '../chart/accountSearch';
+import {accountSearchable, searchableSub} from '../chart/accountSearch';
 import {MAX_AMOUNT} from '../money';
 import {fold} from '../search/match';
+import {wordNeedles} from '../search/outline';
 import {wordPattern} from '../search/pattern';
+import type {Searchable} from '../search/searcher';
 import {SLIP_TYPES, type SlipType} from '../slips/slip';
 import {parseAmount} from '../typing/amount';
 import {parseDate} from '../typing/date';
@@ -98,14 +100,17 @@ function dateEndingOf(word: string): string | undefined {
 
 function termOf(chart: Chart, word: string, before?: string): Term {
   const source = wordPattern(word);
-  // A number is an account's code only in full.
-  const names = new RegExp(/^\d+$/.test(word) ? `\\n${word}\\n` : source);
   const inName = new RegExp(source);
+  // A number is an account's code only in full.
+  const names = /^\d+$/.test(word) ? new RegExp(`\\n${word}\\n`) : inName;
   const number = Number(SLIP_NUMBER.exec(word)?.[1]) || undefined;
   const typeOfNumber = number ? typeNamed(before) : undefined;
+  const needles = wordNeedles(word);
+  const has = ({key, outline}: Searchable, pattern: RegExp) =>
+    needles.some(needle => outline.includes(needle)) && pattern.test(key);
   const postings = [
-    ...chart.accounts.filter(account => names.test(accountKey(account))),
-    ...chart.subAccounts.filter(sub => inName.test(searchableSub(sub).key)),
+    ...chart.accounts.filter(account => has(accountSearchable(account), names)),
+    ...chart.subAccounts.filter(sub => has(searchableSub(sub), inName)),
   ].map(({id}) => id);
   const figures = {
     amount: amountsIn(word),

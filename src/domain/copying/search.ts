@@ -5,7 +5,7 @@ import type {Slip} from '../slips/slip';
 import {parseAmount} from '../typing/amount';
 import {termsOf, type Term} from './query';
 import {repeatKey} from './repeatKey';
-import {blocksOf, type Searchable} from './searchBlock';
+import {blocksOf, type SearchedSlip} from './searchBlock';
 import {SLIPS_A_STEP, type Steps} from './steps';
 
 export interface Sought {
@@ -72,7 +72,7 @@ export const isFoundBy = (chart: Chart, query: string, slip: Slip): boolean =>
   blocksOf([slip])[0].match(termsOf(chart, query)).length > 0;
 
 const searchableDrafts = memo((drafts: readonly Draft[]) =>
-  drafts.map((draft): Searchable & {draft: Draft} => ({
+  drafts.map((draft): SearchedSlip & {draft: Draft} => ({
     draft,
     type: draft.type,
     date: draft.date,

@@ -6,7 +6,7 @@ import type {SlipType} from '../slips/slip';
 import type {Term} from './query';
 
 /** What a search sees of a slip or a draft. */
-export interface Searchable {
+export interface SearchedSlip {
   type: SlipType;
   date: Day;
   number?: number;
@@ -14,9 +14,9 @@ export interface Searchable {
 }
 
 /** About a millisecond's work without a JIT, whatever the query. */
-const SLIPS_A_BLOCK = 200;
+const SLIPS_A_BLOCK = 100;
 
-function hasPosting({lines}: Searchable, ids: ReadonlySet<string | null>) {
+function hasPosting({lines}: SearchedSlip, ids: ReadonlySet<string | null>) {
   for (let at = 0; at < lines.length; at++) {
     const line = lines[at];
     if (
@@ -32,7 +32,7 @@ function hasPosting({lines}: Searchable, ids: ReadonlySet<string | null>) {
 }
 
 /** On any line, or in all. */
-function hasAmount({lines}: Searchable, least: number, most: number) {
+function hasAmount({lines}: SearchedSlip, least: number, most: number) {
   let total = 0;
   for (let at = 0; at < lines.length; at++) {
     const {amount} = lines[at];
@@ -45,7 +45,7 @@ function hasAmount({lines}: Searchable, least: number, most: number) {
 }
 
 /** Every way to match a term but by its text. */
-const hasFigure = (slip: Searchable, term: Term): boolean =>
+const hasFigure = (slip: SearchedSlip, term: Term): boolean =>
   slip.type === term.type ||
   (!!term.number &&
     slip.number === term.number &&
@@ -58,7 +58,7 @@ const hasFigure = (slip: Searchable, term: Term): boolean =>
  * Some slips with their descriptions as one folded text, a line for each slip.
  * One call folds them all and one pass searches them, which Hermes needs.
  */
-class SearchBlock<Item extends Searchable> {
+class SearchBlock<Item extends SearchedSlip> {
   private text: string | undefined;
   /** Where each slip's line ends. */
   private readonly ends: number[] = [];
@@ -113,7 +113,7 @@ class SearchBlock<Item extends Searchable> {
   }
 }
 
-function inBlocks<Item extends Searchable>(
+function inBlocks<Item extends SearchedSlip>(
   slips: readonly Item[],
 ): SearchBlock<Item>[] {
   const blocks = [];

@@ -11,6 +11,8 @@ export interface WrittenNumber {
   text: string;
   /** The signs around it, such as 第#回 or #/, which stay the same from period to period. */
   place: string;
+  /** The word that it stands in, such as 第2駐車場. */
+  word: string;
   /** One half of something like 12/24, which may be a date after all. */
   mayBeDate: boolean;
 }
@@ -42,8 +44,9 @@ export function readDescription(description: string, date: Day): Wording {
       each => index >= each.at && index < each.at + each.text.length,
     );
     const place = placeOf(text, index, digits.length);
+    const word = text.slice(text.lastIndexOf(' ', index) + 1).split(' ')[0];
     return !mention || FRACTION.test(mention.text)
-      ? [{at: index, text: digits, place, mayBeDate: !!mention}]
+      ? [{at: index, text: digits, place, word, mayBeDate: !!mention}]
       : [];
   });
   const named = mentions.find(({month, parts}) => month && !parts.day);

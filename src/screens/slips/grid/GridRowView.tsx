@@ -4,14 +4,16 @@ import {TypeBadge} from '@/components/Badge';
 import {ErrorText} from '@/components/Field';
 import {Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
+import {postingName} from '@/domain/chart/account';
 import type {GridRow} from '@/domain/copyGrid/grid';
 import {isIncluded, type LeftOut} from '@/domain/copyGrid/leftOut';
 import {draftProblems} from '@/domain/slips/draftCheck';
+import {ACCOUNT_FIELD, SIDES, SUB_FIELD} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useChart, useGetBooks, useToday} from '@/store/hooks';
 import {themedStyles, useLayout} from '@/theme/styles';
 import {CheckRow} from '../copy/CheckRow';
-import {accountsOf, headlineOf} from '../list/listed';
+import {headlineOf} from '../list/listed';
 import {GridCellView} from './GridCellView';
 import {GridMark} from './GridMark';
 import {COLUMNS} from './GridHeads';
@@ -62,13 +64,18 @@ export const GridRowView = memo(function Slip(props: Props) {
   const lines = row.draft.lines.map((line, at) => (
     <Row key={at} gap={0} style={(phone || at > 0) && styles.ruled}>
       {!phone && (
-        <Text
-          size="small"
-          tone="muted"
-          numberOfLines={2}
-          style={COLUMNS.accounts}>
-          {accountsOf(chart, line, language)}
-        </Text>
+        <View style={COLUMNS.accounts}>
+          {SIDES.map(side => (
+            <Text key={side} size="small" tone="muted" numberOfLines={1}>
+              {postingName(
+                chart,
+                line[ACCOUNT_FIELD[side]],
+                line[SUB_FIELD[side]],
+                language,
+              )}
+            </Text>
+          ))}
+        </View>
       )}
       <GridCellView {...shared} field="description" line={at} />
       <GridCellView {...shared} field="amount" line={at} />

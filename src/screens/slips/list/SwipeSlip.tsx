@@ -52,6 +52,8 @@ function Swipeable({
   const row = useRef<SwipeRow<Listed>>(null);
   // Drawn only during a swipe: hidden buttons would slow scrolling and reach screen readers.
   const [actions, setActions] = useState<MenuItem[] | null>(null);
+  // The library also reports a row as closed when a new swipe interrupts its closing.
+  const closing = useRef(false);
   const selecting = selected !== undefined;
   const width = (actions?.length ?? 0) * ACTION_WIDTH;
   const close = useCallback(() => row.current?.closeRow(), []);
@@ -68,12 +70,14 @@ function Swipeable({
       stopRightSwipe={-width}
       setScrollEnabled={handlers.setScrollEnabled}
       swipeGestureBegan={() => {
-        if (!actions && !selecting) {
+        closing.current = false;
+        if (!selecting) {
           handlers.swipeBegan(close);
           setActions(handlers.swipeActions(item));
         }
       }}
-      onRowDidClose={() => row.current?.isOpen || setActions(null)}>
+      onRowClose={() => (closing.current = true)}
+      onRowDidClose={() => closing.current && setActions(null)}>
       <Row gap={0} grow align="stretch" justify="flex-end">
         {actions?.map(action => (
           <Touchable

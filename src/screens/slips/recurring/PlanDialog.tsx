@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {ChoiceChips} from '@/components/Chip';
@@ -105,7 +106,7 @@ export function PlanDialog({series, onClose}: Props): ReactElement {
                 onChange={nextMonth => set({nextMonth})}
               />
             </Column>
-            <Column grow style={DAY_FIELD}>
+            <Column grow style={styles.day}>
               <Field
                 numeric
                 selectTextOnFocus
@@ -169,4 +170,4 @@ export function PlanDialog({series, onClose}: Props): ReactElement {
   );
 }
 
-const DAY_FIELD = {minWidth: 150};
+const styles = StyleSheet.create({day: {minWidth: 150}});

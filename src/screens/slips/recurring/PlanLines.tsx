@@ -64,10 +64,10 @@ export function PlanLines({series, plan, next, onChange}: Props): ReactElement {
           </Row>
         );
       })}
-      {countableNumbers(exampleOf(series).slip).map(({place, text}) => (
+      {countableNumbers(exampleOf(series).slip).map(({place, text, word}) => (
         <CheckRow
           key={place}
-          label={t('recurring.plan.counts', {number: place.replace('#', text)})}
+          label={t('recurring.plan.counts', {number: text, word})}
           checked={counters.includes(place)}
           onChange={counts =>
             onChange({
