@@ -1,3 +1,6 @@
+import {newId} from '@/domain/id';
+import {withBatch} from '@/domain/sending/batchLog';
+import {bills} from '~/support/books/copySamples';
 import {line, seedWith, slip, TODAY, typedIn} from '~/support/books/seeds';
 import {
   button,
@@ -27,6 +30,18 @@ test('the list shows a month newest first, with statuses, drafts and today’s t
     paid(TODAY, 3000, 'Paper'),
     slip('sales', TODAY, [line(111, 511, 50_000, 'Takings')], {status: 'sent'}),
   ]);
+  const batch = {
+    id: newId(),
+    periodFrom: '2027-01-01',
+    periodTo: '2027-01-03',
+    status: 'returned' as const,
+    note: 'Which shop?',
+    at: '2027-01-04T00:00:00.000Z',
+    slipCount: 1,
+    imageCount: 0,
+    total: 300,
+  };
+  seed.documents.history = withBatch(seed.documents.history, batch);
   seed.documents.drafts = [
     typedIn(seed.documents, paid('2026-10-09', 900, 'Half typed')),
     {...typedIn(seed.documents, edited), savedDate: edited.date},
@@ -77,4 +92,24 @@ test('unsent slips are deleted by swipes and all come back with one Undo; a sent
   await button(page, 'Actions for Payment slip No. 2').click();
   await expect(button(page, 'Copy')).toBeVisible();
   await expect(button(page, 'Delete')).toHaveCount(0);
+});
+
+test('on a small phone the overview leaves the first slip in view', async ({
+  openApp,
+}) => {
+  const today = paid(TODAY, 1_234_567, 'Paper');
+  const page = await openApp({
+    seed: seedWith(
+      [...bills(), today],
+      {},
+      {shortcuts: {favourites: [today], skips: []}},
+    ),
+    viewport: {width: 360, height: 640},
+  });
+  await expect(text(page, 'Due this month (20)')).toBeVisible();
+  await expect(rows(page, 'Paper')).toBeInViewport({ratio: 1});
+  await button(page, 'Unfold Due this month (20)').click();
+  await expect(page.getByTestId('due').first()).toBeVisible();
+  await button(page, 'Favourites').click();
+  await expect(page.getByTestId('favourite')).toContainText('Paper');
 });

@@ -2,7 +2,7 @@ import {monthOf} from '@/domain/calendar';
 import {duesOf, proposalOf} from '@/domain/recurring/schedule';
 import {workOutSchedule} from '@/store/recurring';
 import {saveSlip} from '@/store/slips';
-import {seedWith, TODAY} from '~/support/books/seeds';
+import {seedWith, TODAY, typedIn} from '~/support/books/seeds';
 import {startApp} from '~/support/standIns/testApp';
 import {keyOf} from '../storage/support';
 import {bank, rents} from './support';
@@ -27,6 +27,18 @@ test('what is learned keeps its identity, and a slip its period, through a resta
   );
   expect(await periodsIn(await app.restart())).toMatchObject([
     {id: due.id, state: 'entered'},
+  ]);
+});
+
+test('a slip that completes a run is learned from at once', async () => {
+  const [october, ...later] = ['10', '11', '12'].map((month, at) =>
+    bank(`2026-${month}-1${at}`, 732, 9000 + at, '電気代'),
+  );
+  const app = await startApp({seed: seedWith([october, later[1]])});
+  expect(await periodsIn(app)).toEqual([]);
+  await app.dispatch(saveSlip(typedIn(app.books(), later[0])));
+  expect(await periodsIn(app)).toMatchObject([
+    {month: '2027-01', state: 'due'},
   ]);
 });
 

@@ -1,4 +1,4 @@
-import {storedMonths, type Books} from '@/domain/books';
+import {storedMonths, type Books, type Months} from '@/domain/books';
 import {addMonths, monthOf, type Day, type Month} from '@/domain/calendar';
 import {refreshFavourites} from '@/domain/copying/shortcuts';
 import type {Steps} from '@/domain/copying/steps';
@@ -40,7 +40,13 @@ export const isUpToDate = (
   known.today === today &&
   known.through >= through;
 
-const slotOf = memo((_context: Context): {known?: KnownSchedule} => ({}));
+interface Slot {
+  known?: KnownSchedule;
+  /** The slips whose recurring slips have been stored. */
+  learned?: {today: Day; months: Months};
+}
+
+const slotOf = memo((_context: Context): Slot => ({}));
 
 /** The one that was worked out last, which may be out of date. */
 export const lastSchedule =
@@ -65,30 +71,34 @@ export const workOutSchedule =
   (through: Month, watcher: Watcher<KnownSchedule>): Thunk<() => void> =>
   (dispatch, getState, context) => {
     const {today} = getState().status;
+    const slot = slotOf(context);
     function* steps(): Steps<KnownSchedule> {
       yield dispatch(loadHistory(today));
-      const books = selectBooks(getState());
-      const schedule = yield* findSchedule(withOldSlips(books), today, through);
-      const {summaries, recurring, oldBooks} = books;
-      const known = {
-        series: schedule.series,
-        books: {summaries, recurring, oldBooks},
-        today,
-        through,
-      };
+      const {summaries, recurring, oldBooks} = selectBooks(getState());
+      const past = withOldSlips(selectBooks(getState()));
+      const learnedFrom =
+        slot.learned?.today === today ? slot.learned.months : undefined;
+      const schedule = yield* findSchedule(past, today, through, learnedFrom);
+      const books = {summaries, recurring, oldBooks};
+      const known = {series: schedule.series, books, today, through};
+      let learned = slot.learned;
       const keep = (latest: Books) => {
         if (!isUpToDate(known, {books: latest, today, through})) {
           return {};
         }
+        learned = {today, months: past.months};
         const kept = keepSchedule(latest, schedule, today);
         return {...kept, ...refreshFavourites({...latest, ...kept})};
       };
-      // On a full disk the list is still right, and the next Save says what is wrong.
       yield dispatch(commit(keep)).then(
-        () => {},
+        () => {
+          slot.learned = learned;
+        },
+        // On a full disk the list is still right, and the next Save says what is wrong.
         () => {},
       );
-      return (slotOf(context).known = known);
+      slot.known = known;
+      return known;
     }
     return runInSlices(steps(), watcher);
   };

@@ -1,10 +1,10 @@
 import type {Chart} from '../chart/account';
 import {accountSearchable, searchableSub} from '../chart/accountSearch';
 import {MAX_AMOUNT} from '../money';
+import type {Searchable} from '../search/blocks';
 import {fold} from '../search/match';
 import {wordNeedles} from '../search/outline';
 import {wordPattern} from '../search/pattern';
-import type {Searchable} from '../search/searcher';
 import {SLIP_TYPES, type SlipType} from '../slips/slip';
 import {parseAmount} from '../typing/amount';
 import {parseDate} from '../typing/date';

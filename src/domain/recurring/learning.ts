@@ -1,3 +1,4 @@
+import type {Months} from '../books';
 import {addMonths, monthOf, monthsBetween, type Month} from '../calendar';
 import {findAccount, type Chart} from '../chart/account';
 import type {Skip} from '../copying/shortcuts';
@@ -89,7 +90,26 @@ function* repeatedWordings(past: PastSlips): Steps<Set<string>> {
   return repeated;
 }
 
+/** The wordings of the slips that have come or changed since. */
+function* newWordings(past: PastSlips, before: Months): Steps<Set<string>> {
+  const found = new Set<string>();
+  for (const month of past.months) {
+    if (past.in(month) !== before[month]) {
+      const old = new Set(before[month]);
+      for (const slip of past.in(month)) {
+        if (!old.has(slip)) {
+          found.add(wordsOf(slip));
+        }
+      }
+      yield;
+    }
+  }
+  return found;
+}
+
 interface Known {
+  /** All that these could teach is among `recurring` already. */
+  learnedFrom?: Months;
   chart: Chart;
   recurring: readonly Recurring[];
   /** The ids of the slips that belong to those. */
@@ -100,11 +120,14 @@ interface Known {
 /** The recurring slips that are not known yet, and those of 0.1.0's skips that they took over. */
 export function* learnRecurring(
   past: PastSlips,
-  {chart, recurring, taken, skips}: Known,
+  {chart, recurring, taken, skips, learnedFrom}: Known,
 ): Steps<{learned: Recurring[]; usedSkips: Skip[]}> {
   const learned: Recurring[] = [];
   const usedSkips: Skip[] = [];
-  for (const words of yield* repeatedWordings(past)) {
+  const wordings = learnedFrom
+    ? yield* newWordings(past, learnedFrom)
+    : yield* repeatedWordings(past);
+  for (const words of wordings) {
     const byAccounts = new Map<string, Slip[]>();
     for (const slip of past.withWords(words, past.months)) {
       if (!taken.has(slip.id)) {

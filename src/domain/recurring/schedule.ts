@@ -50,17 +50,22 @@ function seriesOf(
   };
 }
 
-/** Every recurring slip, known or new, and what has become of its periods up to `through`. */
+/**
+ * Every recurring slip, known or new, and what has become of its periods up to
+ * `through`. `learnedFrom` saves going through slips that were gone through today.
+ */
 export function* findSchedule(
   books: ScheduleBooks,
   today: Day,
   through: Month = monthOf(today),
+  learnedFrom?: Months,
 ): Steps<Schedule> {
   const past = new PastSlips(books, today);
   yield* past.index();
   const settlement = new Settlement(past);
   const known = yield* settlement.settle(books.recurring, through);
   const {learned, usedSkips} = yield* learnRecurring(past, {
+    learnedFrom,
     chart: books,
     recurring: books.recurring,
     taken: settlement.taken,

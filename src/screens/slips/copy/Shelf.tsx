@@ -1,5 +1,5 @@
 import {Children, useState, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Action} from '@/components/Banner';
 import {Button, IconButton} from '@/components/Button';
 import {Icon} from '@/components/Icon';
@@ -9,28 +9,21 @@ import {Touchable} from '@/components/Touchable';
 import {useWords} from '@/i18n/useWords';
 import {useLayout} from '@/theme/styles';
 import {TOUCH} from '@/theme/theme';
+import {useOverviewRoom} from '../list/useOverviewRoom';
 
 interface Props {
   title: string;
   /** Makes the title lead to the whole list. */
   link?: Action;
   action?: Action;
-  /** On a screen that is lower than this, the cards wait for a tap, so that the slips stay in view. */
-  foldsBelow: number;
   children: ReactNode;
 }
 
 /** Cards in a column beside the list, or where it is narrow in one line above it. */
-export function Shelf({
-  title,
-  link,
-  action,
-  foldsBelow,
-  children,
-}: Props): ReactElement {
+export function Shelf({title, link, action, children}: Props): ReactElement {
   const {t} = useWords();
   const beside = useLayout() === 'landscape';
-  const folds = useWindowDimensions().height < foldsBelow && !beside;
+  const folds = useOverviewRoom() === 'little';
   const [unfolded, setUnfolded] = useState(false);
   const cards = Children.toArray(children) as ReactElement[];
   const heading = (

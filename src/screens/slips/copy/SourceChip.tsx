@@ -6,7 +6,6 @@ import {Dialog} from '@/components/Dialog';
 import {formatDay} from '@/domain/calendar';
 import {refOf, type Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
-import {numberOf} from '../list/listed';
 import {SlipPreview} from './SlipPreview';
 
 interface Props {
@@ -16,14 +15,13 @@ interface Props {
 
 /** The link from a copy to its source, which it shows without leaving the copy. */
 export function SourceChip({source, reversal}: Props): ReactElement {
-  const words = useWords();
-  const {t, language} = words;
+  const {t, language} = useWords();
   const navigation = useNavigation();
   const [shown, setShown] = useState(false);
   const label = source.old
     ? t('copy.help.oldSource')
     : t(reversal ? 'copy.help.reversal' : 'copy.help.source', {
-        slip: numberOf(words, source),
+        slip: t('slip.number', {number: source.number}),
       });
   const open = () => {
     setShown(false);

@@ -18,7 +18,7 @@ import type {Series} from '@/domain/recurring/period';
 import {duesOf, periodsIn} from '@/domain/recurring/schedule';
 import type {Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
-import {useAppSelector, useToday} from '@/store/hooks';
+import {useAppSelector, useGetBooks, useToday} from '@/store/hooks';
 import {selectBooks} from '@/store/state';
 import {useSchedule} from '../recurring/useSchedule';
 import {GridEditor} from './GridEditor';
@@ -68,6 +68,7 @@ export function CopyGridScreen({
 }: StaticScreenProps<Params>): ReactElement {
   const {t} = useWords();
   const today = useToday();
+  const getBooks = useGetBooks();
   // The grid's own writes change nothing here.
   const books = useAppSelector(
     selectBooks,
@@ -81,7 +82,7 @@ export function CopyGridScreen({
   const [grid, setGrid] = useState(start ? null : stored);
   const [asking, setAsking] = useState(!!start && !!stored && isEdited(stored));
   if (start && !grid && !asking && series && upToDate) {
-    setGrid(newGrid(books, series, start, today));
+    setGrid(newGrid(getBooks(), series, start, today));
   }
   // Until then, the periods of months ahead are not known.
   const [ready, setReady] = useState(false);

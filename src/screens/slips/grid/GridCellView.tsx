@@ -6,10 +6,10 @@ import type {GridRow} from '@/domain/copyGrid/grid';
 import {settledAmount} from '@/domain/entry/keypad';
 import type {SlipProblem} from '@/domain/slips/rules';
 import {useWords} from '@/i18n/useWords';
-import {useLayout} from '@/theme/styles';
 import {COLUMNS} from './GridHeads';
 import {GridInput} from './GridInput';
 import type {ActiveCell, GridActions} from './useGridEditing';
+import {useGridLayout} from './useGridLayout';
 
 interface Props extends Omit<GridCell, 'row'> {
   row: GridRow;
@@ -34,7 +34,7 @@ export function GridCellView({
   onEnter,
 }: Props): ReactElement {
   const {t} = useWords();
-  const phone = useLayout() === 'phone';
+  const {stacked} = useGridLayout();
   const cell = {row: index, field, line};
   const isAmount = field === 'amount';
   const own = active && cellName(active) === cellName(cell) ? active : null;
@@ -44,7 +44,7 @@ export function GridCellView({
   );
   const place = {column: t(`slip.${field}`), row: index + 1, line: line + 1};
   return (
-    <View style={phone && isAmount ? styles.narrow : COLUMNS[field]}>
+    <View style={stacked && isAmount ? styles.narrow : COLUMNS[field]}>
       {included ? (
         <GridInput
           cell={cell}

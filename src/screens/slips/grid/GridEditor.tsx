@@ -6,13 +6,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {
-  FlatList,
-  Keyboard,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
 import {Fill, Row} from '@/components/layout';
 import {MonthStepper} from '@/components/MonthStepper';
 import {Screen, useHeader} from '@/components/Screen';
@@ -24,7 +18,7 @@ import {withOldSlips} from '@/domain/oldBooks/withOldSlips';
 import type {Series} from '@/domain/recurring/period';
 import {useWords} from '@/i18n/useWords';
 import {useGetBooks} from '@/store/hooks';
-import {useLayout, useTheme} from '@/theme/styles';
+import {useTheme} from '@/theme/styles';
 import {useKeyCommand} from '@/screens/useKeyCommand';
 import {CheckRow} from '../copy/CheckRow';
 import {GridFooter} from './GridFooter';
@@ -32,6 +26,7 @@ import {GridHeads} from './GridHeads';
 import {GridPad} from './GridPad';
 import {GridRowView} from './GridRowView';
 import {useGridEditing} from './useGridEditing';
+import {useGridLayout} from './useGridLayout';
 
 interface Props {
   first: CopyGrid;
@@ -43,9 +38,7 @@ export function GridEditor({first, schedule, upToDate}: Props): ReactElement {
   const {t} = useWords();
   const {colors} = useTheme();
   const getBooks = useGetBooks();
-  const layout = useLayout();
-  const {width, height} = useWindowDimensions();
-  const padBeside = layout === 'landscape' && width > height;
+  const {padBeside, stacked, low} = useGridLayout();
   const [{grid, active}, actions] = useGridEditing(first);
   // What is already entered depends on the rows and their month, and not on what is typed.
   const [untyped, setUntyped] = useState(first);
@@ -116,7 +109,7 @@ export function GridEditor({first, schedule, upToDate}: Props): ReactElement {
       }>
       <View style={padBeside ? styles.beside : styles.above}>
         <Fill>
-          {month && (
+          {month && !(low && active) && (
             <Row
               wrap
               gap={0}
@@ -133,7 +126,7 @@ export function GridEditor({first, schedule, upToDate}: Props): ReactElement {
               />
             </Row>
           )}
-          {layout !== 'phone' && <GridHeads />}
+          {!stacked && <GridHeads />}
           <FlatList
             ref={list}
             data={grid.rows}

@@ -47,6 +47,10 @@ export function GridInput({
       numeric={numeric}
       showSoftInputOnFocus={!numeric}
       selectTextOnFocus={numeric && fresh}
+      // That selects a moment after the focus, which is too late for a quick typist's first digit.
+      selection={
+        numeric && fresh && active ? {start: 0, end: text.length} : undefined
+      }
       returnKeyType="next"
       submitBehavior="submit"
       blurOnSubmit={false}

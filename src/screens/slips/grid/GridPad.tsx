@@ -6,13 +6,13 @@ import type {GridCell} from '@/domain/copyGrid/cells';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
 import type {GridActions} from './useGridEditing';
+import {PAD_WIDTH} from './useGridLayout';
 
 const NEXT = 'next';
 const HIDE = 'hide';
 
 interface Props {
   field: GridCell['field'] | undefined;
-  /** It stands beside the grid and stays there. Below the grid it comes and goes. */
   beside: boolean;
   actions: GridActions;
   onEnter(): void;
@@ -66,7 +66,7 @@ export const GridPad = memo(function Pad({
 
 const useStyles = themedStyles(({colors}) => ({
   pad: {padding: 6, borderColor: colors.border, backgroundColor: colors.card},
-  beside: {width: 280, borderLeftWidth: 1, justifyContent: 'flex-end'},
+  beside: {width: PAD_WIDTH, borderLeftWidth: 1, justifyContent: 'flex-end'},
   below: {height: 204, borderTopWidth: 1},
   hint: {marginVertical: 'auto', paddingHorizontal: 16},
 }));

@@ -11,13 +11,14 @@ import {draftProblems} from '@/domain/slips/draftCheck';
 import {ACCOUNT_FIELD, SIDES, SUB_FIELD} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useChart, useGetBooks, useToday} from '@/store/hooks';
-import {themedStyles, useLayout} from '@/theme/styles';
+import {themedStyles} from '@/theme/styles';
 import {CheckRow} from '../copy/CheckRow';
 import {headlineOf} from '../list/listed';
 import {GridCellView} from './GridCellView';
 import {GridMark} from './GridMark';
 import {COLUMNS} from './GridHeads';
 import type {ActiveCell, GridActions} from './useGridEditing';
+import {useGridLayout} from './useGridLayout';
 
 interface Props {
   row: GridRow;
@@ -34,7 +35,7 @@ export const GridRowView = memo(function Slip(props: Props) {
   const words = useWords();
   const {t, language, explain} = words;
   const styles = useStyles();
-  const phone = useLayout() === 'phone';
+  const {stacked} = useGridLayout();
   const chart = useChart();
   const books = useGetBooks()();
   const today = useToday();
@@ -62,8 +63,8 @@ export const GridRowView = memo(function Slip(props: Props) {
     </>
   );
   const lines = row.draft.lines.map((line, at) => (
-    <Row key={at} gap={0} style={(phone || at > 0) && styles.ruled}>
-      {!phone && (
+    <Row key={at} gap={0} style={(stacked || at > 0) && styles.ruled}>
+      {!stacked && (
         <View style={COLUMNS.accounts}>
           {SIDES.map(side => (
             <Text key={side} size="small" tone="muted" numberOfLines={1}>
@@ -84,12 +85,12 @@ export const GridRowView = memo(function Slip(props: Props) {
   return (
     <View
       testID="grid-row"
-      style={[styles.row, phone && styles.block, !included && styles.out]}>
-      {phone ? (
+      style={[styles.row, stacked && styles.block, !included && styles.out]}>
+      {stacked ? (
         <>
           <Row gap={0}>
             {head}
-            <Row grow justify="space-between" style={styles.phoneMarks}>
+            <Row grow justify="space-between" style={styles.stackedMarks}>
               <TypeBadge type={row.draft.type} />
               <GridMark {...props} />
             </Row>
@@ -125,6 +126,6 @@ const useStyles = themedStyles(({colors}) => ({
   block: {borderColor: colors.outline},
   out: {backgroundColor: colors.background},
   ruled: {borderTopWidth: 1, borderColor: colors.border},
-  phoneMarks: {paddingLeft: 8, paddingRight: 4},
+  stackedMarks: {paddingLeft: 8, paddingRight: 4},
   problem: {paddingHorizontal: 12, paddingVertical: 4},
 }));

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Books} from '@/domain/books';
+import {monthsWithReturns} from '@/domain/review/returnedSlips';
 import type {Draft} from '@/domain/slips/draft';
 import {BackupReminder} from '@/screens/backup/BackupReminder';
 import {ReturnedSlips} from '@/screens/returned/ReturnedSlips';
@@ -7,6 +8,7 @@ import {Favourites} from '../copy/Favourites';
 import {WaitingGrid} from '../grid/WaitingGrid';
 import {DueShelf} from '../recurring/DueShelf';
 import {TodayCard} from './TodayCard';
+import {useOverviewRoom} from './useOverviewRoom';
 
 interface Props {
   books: Books;
@@ -14,13 +16,18 @@ interface Props {
 }
 
 /** Home's cards, the most pressing first. Each draws nothing when it has nothing to say. */
-export const Overview = ({books, onStart}: Props): ReactElement => (
-  <>
-    <ReturnedSlips books={books} />
-    {books.copyGrid && <WaitingGrid grid={books.copyGrid} />}
-    <TodayCard books={books} />
-    <BackupReminder />
-    <DueShelf books={books} />
-    <Favourites books={books} onStart={onStart} />
-  </>
-);
+export function Overview({books, onStart}: Props): ReactElement {
+  const room = useOverviewRoom();
+  const hasNotice = !!books.copyGrid || monthsWithReturns(books).length > 0;
+  return (
+    <>
+      <ReturnedSlips books={books} />
+      {books.copyGrid && <WaitingGrid grid={books.copyGrid} />}
+      <TodayCard books={books} />
+      {/* With little room it waits for the notices above to be dealt with. */}
+      {!(room === 'little' && hasNotice) && <BackupReminder />}
+      <DueShelf books={books} />
+      {room === 'ample' && <Favourites books={books} onStart={onStart} />}
+    </>
+  );
+}

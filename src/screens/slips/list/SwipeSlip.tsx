@@ -54,6 +54,8 @@ function Swipeable({
   const [actions, setActions] = useState<MenuItem[] | null>(null);
   // The library also reports a row as closed when a new swipe interrupts its closing.
   const closing = useRef(false);
+  // A mouse ends its drag with a click, which must not close the row again.
+  const swiped = useRef(false);
   const selecting = selected !== undefined;
   const width = (actions?.length ?? 0) * ACTION_WIDTH;
   const close = useCallback(() => row.current?.closeRow(), []);
@@ -71,6 +73,7 @@ function Swipeable({
       setScrollEnabled={handlers.setScrollEnabled}
       swipeGestureBegan={() => {
         closing.current = false;
+        swiped.current = true;
         if (!selecting) {
           handlers.swipeBegan(close);
           setActions(handlers.swipeActions(item));
@@ -101,7 +104,10 @@ function Swipeable({
         <Touchable
           role={selecting ? 'checkbox' : 'button'}
           aria-checked={selected}
-          onPress={() => (actions ? close() : handlers.press(item))}
+          onPressIn={() => (swiped.current = false)}
+          onPress={() =>
+            swiped.current || (actions ? close() : handlers.press(item))
+          }
           onLongPress={() => handlers.select(item)}
           style={[styles.main, selecting && styles.wholeRow]}>
           {selecting && (

@@ -5,7 +5,9 @@ import {Fill, Row} from '@/components/layout';
 import type {Draft} from '@/domain/slips/draft';
 import {useWords} from '@/i18n/useWords';
 import {CopyPastDialog} from '../copy/CopyPastDialog';
+import {FavouritesButton} from '../copy/Favourites';
 import {NewSlipDialog} from '../NewSlipDialog';
+import {useOverviewRoom} from './useOverviewRoom';
 
 interface Props {
   /** A new one empties the search box. */
@@ -24,6 +26,7 @@ export const Toolbar = memo(function Tools({
 }: Props): ReactElement {
   const {t} = useWords();
   const [dialog, setDialog] = useState<'new' | 'copy' | null>(null);
+  const room = useOverviewRoom();
   const close = () => setDialog(null);
   return (
     <Row pad={12}>
@@ -34,6 +37,7 @@ export const Toolbar = memo(function Tools({
           onChangeText={onQuery}
         />
       </Fill>
+      {room !== 'ample' && <FavouritesButton onStart={onStart} />}
       {onCancel ? (
         <Button kind="outline" title={t('common.cancel')} onPress={onCancel} />
       ) : (

@@ -18,19 +18,16 @@ export const isSlip = (item: Listed): item is Slip => 'status' in item;
 export const amountOf = (item: Listed): number =>
   isSlip(item) ? totalOf(item) : draftTotal(item);
 
-/** "No. 12", or the word that stands for a number on a draft or on a slip of the old books. */
-export function numberOf({t}: Words, item: Listed): string {
+/** "Payment slip No. 12" */
+export function nameOf({t}: Words, item: Listed): string {
+  const title = t(`slip.title.${item.type}`);
   if (!isSlip(item)) {
-    return t('slip.status.draft');
+    return `${title} ${t('slip.status.draft')}`;
   }
   return isOld(item)
-    ? t('oldBooks.badge')
-    : t('slip.number', {number: item.number});
+    ? t('list.ofOldBooks', {title})
+    : `${title} ${t('slip.number', {number: item.number})}`;
 }
-
-/** "Payment slip No. 12" */
-export const nameOf = (words: Words, item: Listed): string =>
-  `${words.t(`slip.title.${item.type}`)} ${numberOf(words, item)}`;
 
 /** A draft only names its receipts, which may since have been deleted or taken by another slip. */
 export function hasReceipts(books: Books, item: Listed): boolean {

@@ -24,7 +24,6 @@ export function DueShelf({books}: {books: Books}): ReactElement | null {
   return series?.length ? (
     <Shelf
       title={t('recurring.due', {n: open.length})}
-      foldsBelow={760}
       link={{
         label: t('recurring.showAll'),
         onPress: () => navigation.navigate('Recurring'),

@@ -23,7 +23,10 @@ export function useSchedule(
   const dispatch = useAppDispatch();
   const today = useToday();
   const through = lastMonth ?? monthOf(today);
-  const [known, setKnown] = useState(() => dispatch(lastSchedule()));
+  const [known, setKnown] = useState(() => {
+    const last = dispatch(lastSchedule());
+    return last?.books.recurring === recurring ? last : undefined;
+  });
   const [problem, setProblem] = useState<Problem | null>(null);
   const [attempt, setAttempt] = useState(0);
   useEffect(() => {
