@@ -42,12 +42,12 @@ const IN_BROWSER = Platform.OS === 'web';
  * react-native-web selects a moment after the focus, so the key after a quick
  * first one would replace it. A click may still move the caret, hence twice.
  */
-function selectInBrowser(input: TextInput | null): void {
-  const field = input as unknown as {value: string; select(): void};
+function selectInBrowser(target: unknown): void {
+  const field = target as TextInput & {value: string; select(): void};
   const {value} = field;
   field.select();
   setTimeout(() => {
-    if (field.value === value && input?.isFocused()) {
+    if (field.value === value && field.isFocused()) {
       field.select();
     }
   });
@@ -93,7 +93,7 @@ export function Input({
       selectTextOnFocus={selectTextOnFocus && !IN_BROWSER}
       onFocus={event => {
         if (selectTextOnFocus && IN_BROWSER) {
-          selectInBrowser(input.current);
+          selectInBrowser(event.target);
         }
         onFocus?.(event);
       }}
