@@ -197,3 +197,38 @@ test('@entry cleared lines come back after the form is left, and not after a dis
   await expect(rows(page)).toHaveText([/¥600Saved/]);
   await expect(button(page, 'Undo')).toHaveCount(0);
 });
+
+test('@entry keys typed while Save and new stores a slip go to the next one, in the same input', async ({
+  openApp,
+}) => {
+  const page = await openApp({seed: seedWith()});
+  await startSlip(page, 'payment');
+  const input = await field(page, 'Account, line 1').elementHandle();
+  await keyIn(page, '728', 'Tape');
+  await page.keyboard.type('500');
+  // An open write holds back the app's own, as a slow disk would.
+  const disk = await page.evaluateHandle(async () => {
+    const held = {busy: true};
+    for (const {name} of await indexedDB.databases()) {
+      const opening = indexedDB.open(name!);
+      await new Promise(done => (opening.onsuccess = done));
+      const [first] = opening.result.objectStoreNames;
+      const store = opening.result
+        .transaction(first, 'readwrite')
+        .objectStore(first);
+      const wait = () => held.busy && (store.count().onsuccess = wait);
+      wait();
+    }
+    return held;
+  });
+  await button(page, 'Save and new').click();
+  await keyIn(page, '726');
+  await page.keyboard.type('Bu');
+  await expect(text(page, 'No. 1')).toBeVisible();
+  await disk.evaluate(held => (held.busy = false));
+  await expect(text(page, 'No. 2')).toBeVisible();
+  await keyIn(page, 's', '230');
+  expect(await input!.evaluate(each => each.matches(':focus'))).toBe(true);
+  await save(page);
+  await expect(rows(page)).toHaveText([/Bus.*¥230/, /Tape.*¥500/]);
+});

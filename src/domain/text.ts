@@ -49,3 +49,13 @@ export function cut(text: string, limit: number): {kept: string; lost: string} {
 /** Code-unit order: the same on every device, unlike `localeCompare`. */
 export const compareText = (a: string, b: string): number =>
   a < b ? -1 : a > b ? 1 : 0;
+
+/** Whether one text is an edit of the other, as against something else altogether. */
+export function sharesWords(a: string, b: string): boolean {
+  for (let at = 0; at + 1 < a.length; at++) {
+    if (b.includes(a.slice(at, at + 2))) {
+      return true;
+    }
+  }
+  return false;
+}

@@ -81,6 +81,8 @@ export const en = {
   changeTypeHint:
     'The lines and receipts stay. A slip of another type takes a new number.',
   typeChanged: 'Now {{title}} No. {{number}}',
+  typeReplaced:
+    'Now {{title}} No. {{number}}. Check the accounts: this type has replaced {{names}}',
   slipType: 'Type of slip',
   paidBy: 'Paid by',
   receivedIn: 'Received in',
@@ -186,6 +188,8 @@ export const ja: typeof en = {
   changeTypeHint:
     '行と証憑はそのまま残ります。種類が変わると、番号も新しくなります。',
   typeChanged: '{{title}} No. {{number}} に変更しました',
+  typeReplaced:
+    '{{title}} No. {{number}} に変更しました。「{{names}}」が置き換わったので、科目を確認してください',
   slipType: '伝票の種類',
   paidBy: '支払方法',
   receivedIn: '受取方法',

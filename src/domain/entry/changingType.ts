@@ -34,12 +34,20 @@ const PAID_SIDE: Record<SlipType, Side | undefined> = {
   transfer: undefined,
 };
 
-const firstSides = (draft: Draft): Sides =>
-  filledLines(draft)[0] ?? draft.preset;
+/** The first line on which money moves, or else the first. */
+function payingSides(chart: Chart, draft: Draft): Sides {
+  const lines = filledLines(draft);
+  const paying = lines.find(line =>
+    SIDES.some(side =>
+      holdsMoney(findAccount(chart, line[ACCOUNT_FIELD[side]])),
+    ),
+  );
+  return paying ?? lines[0] ?? draft.preset;
+}
 
 /** The side that says how the slip was paid, as against what it was for. */
 export function paidSideOf(chart: Chart, draft: Draft): Side {
-  const first = firstSides(draft);
+  const first = payingSides(chart, draft);
   const debit = findAccount(chart, first.debitAccountId);
   const credit = findAccount(chart, first.creditAccountId);
   const cameIn =
@@ -59,9 +67,9 @@ export interface Payment {
   way?: 'card' | 'owner' | 'onAccount';
 }
 
-/** How the slip is paid now, by its first line. */
+/** How the slip is paid now. */
 export function paymentOf(chart: Chart, draft: Draft) {
-  const first = firstSides(draft);
+  const first = payingSides(chart, draft);
   const side = paidSideOf(chart, draft);
   return {accountId: first[ACCOUNT_FIELD[side]], subId: first[SUB_FIELD[side]]};
 }
@@ -129,17 +137,43 @@ function lineAs(
   return guess(chart, opened, usual);
 }
 
-/** The same lines and receipts on a slip of another type. */
+/** Tax withheld or a fee taken off, beside the line that was paid. No money moves on it. */
+function isUnpaid(chart: Chart, draft: Draft, line: Sides): boolean {
+  const accountId = line[ACCOUNT_FIELD[paidSideOf(chart, draft)]];
+  return (
+    !!accountId &&
+    ![paymentOf(chart, draft), ...paymentsFor(chart, draft)].some(
+      payment => payment.accountId === accountId,
+    )
+  );
+}
+
+/** The same lines and receipts on a slip of another type. A line that cash cannot stand for stays as it is, and blocks Save. */
 export function withType(chart: Chart, draft: Draft, type: SlipType): Draft {
   if (type === draft.type) {
     return draft;
   }
   const paidSide = paidSideOf(chart, draft);
+  const inCash = FIXED_SIDE[type]?.role === 'cash';
   const lines = filledLines(draft).map(line =>
-    lineAs(chart, type, paidSide, line),
+    inCash && isUnpaid(chart, draft, line)
+      ? line
+      : lineAs(chart, type, paidSide, line),
   );
-  const preset = presetFor(chart, type, lines[0]);
+  const fitting = lines.find(line => fitsType(chart, type, line));
+  const preset = presetFor(chart, type, fitting);
   return {...draft, type, preset, lines, passbook: undefined};
+}
+
+const accountIdsOn = (draft: Draft): string[] =>
+  filledLines(draft).flatMap(line =>
+    SIDES.flatMap(side => line[ACCOUNT_FIELD[side]] ?? []),
+  );
+
+/** The accounts that a change of type has taken off the slip. */
+export function accountsReplaced(before: Draft, after: Draft): string[] {
+  const kept = accountIdsOn(after);
+  return [...new Set(accountIdsOn(before))].filter(id => !kept.includes(id));
 }
 
 /**
@@ -157,7 +191,7 @@ export function withPayment(
   const cells = subId
     ? sideCells(side, accountId, subId)
     : {[ACCOUNT_FIELD[side]]: accountId};
-  const before = firstSides(draft)[ACCOUNT_FIELD[side]];
+  const before = payingSides(chart, draft)[ACCOUNT_FIELD[side]];
   // Other lines of a transfer, such as tax withheld, were not paid that way.
   const isPaid = (line: DraftLine) =>
     draft.type !== 'transfer' ||

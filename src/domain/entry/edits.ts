@@ -1,5 +1,7 @@
 import type {Chart} from '../chart/account';
-import {answersToDraft, withoutAnswers} from '../guided/lineAnswers';
+import {rebook} from '../guided/booking';
+import {answersToDraft} from '../guided/lineAnswers';
+import {describingAnswers} from '../guided/rewording';
 import {newId} from '../id';
 import {
   emptyLine,
@@ -121,9 +123,13 @@ export function withCellFromAbove(
     return draft;
   }
   if (field === 'description') {
+    const line = draft.lines[at];
+    const slip = {chart, type: draft.type};
+    const booked = rebook(slip, line, describingAnswers(line), above.guided);
     return changeLine(draft, at, {
-      ...withoutAnswers(draft.lines[at]),
+      ...booked,
       ...answersToDraft(above),
+      beforeAnswers: booked.beforeAnswers,
       description: above.description,
     });
   }

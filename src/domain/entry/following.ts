@@ -1,4 +1,5 @@
 import {followAmount} from '../guided/lineAnswers';
+import {withAnsweredTaxFollowed} from '../guided/staleEffects';
 import {
   isEmptyLine,
   sameSides,
@@ -8,6 +9,7 @@ import {
 import {isChosen, type GuessableCells} from '../slips/origins';
 import type {Situation} from '../suggestions/accounts';
 import {guessNoInvoice, guessTax} from '../suggestions/lineGuesses';
+import {sharesWords} from '../text';
 import {guess} from './filling';
 
 /** Works out again the Guided figures of each line that has changed. */
@@ -17,16 +19,6 @@ export const withAmountsFollowed = (before: Draft, after: Draft): Draft => ({
     line === before.lines[at] ? line : followAmount(line),
   ),
 });
-
-/** Whether one text is an edit of the other, as against something else altogether. */
-function sharesWords(a: string, b: string): boolean {
-  for (let at = 0; at + 1 < a.length; at++) {
-    if (b.includes(a.slice(at, at + 2))) {
-      return true;
-    }
-  }
-  return false;
-}
 
 /**
  * A guess is made again only when its reason has changed. An added word is no
@@ -64,7 +56,7 @@ function withLineGuessed(before: Situation, after: Situation): DraftLine {
   return Object.keys(cells).length ? guess(books, line, cells) : line;
 }
 
-/** Guesses the tax and the no-invoice mark of each line whose description or accounts have changed. Guided's answers know better. */
+/** Guesses the tax and the no-invoice mark of each line whose description or accounts have changed, or whose answers have gone. Guided's answers know better. */
 export function withGuessesRenewed(
   before: Draft,
   after: Draft,
@@ -72,9 +64,17 @@ export function withGuessesRenewed(
 ): Draft {
   const lines = after.lines.map(line => {
     const old = before.lines.find(({id}) => id === line.id);
+    if (!old) {
+      return line;
+    }
+    if (line.guided) {
+      return withAnsweredTaxFollowed(situationOf(line).books, old, line);
+    }
     const changed =
-      old && (old.description !== line.description || !sameSides(old, line));
-    return changed && !line.guided && !isEmptyLine(line, after.preset)
+      old.guided ||
+      old.description !== line.description ||
+      !sameSides(old, line);
+    return changed && !isEmptyLine(line, after.preset)
       ? withLineGuessed(situationOf(old), situationOf(line))
       : line;
   });

@@ -1,5 +1,6 @@
 import type {Day} from '../calendar';
 import {findAccount, type Account, type Chart} from '../chart/account';
+import {defaultAccountId} from '../chart/defaultChart';
 import {filledLines, newDraft, type Draft} from '../slips/draft';
 import {holdsMoney} from '../slips/lineTax';
 import {isChosen} from '../slips/origins';
@@ -31,7 +32,11 @@ export const bankIdOf = ({passbook, preset}: Draft): string | undefined =>
 const sideWith = (line: Sides, accountId: string | undefined) =>
   SIDES.find(side => line[ACCOUNT_FIELD[side]] === accountId);
 
-function withBankOn(draft: Draft, bankSide: Side, sideChosen: boolean): Draft {
+export function withBankOn(
+  draft: Draft,
+  bankSide: Side,
+  sideChosen: boolean,
+): Draft {
   const bankId = bankIdOf(draft);
   const turned = <Line extends Draft['preset']>(line: Line): Line =>
     sideWith(line, bankId) === opposite(bankSide)
@@ -65,14 +70,26 @@ function turnedTo(draft: Draft, at: number, bankSide: Side | undefined): Draft {
     : withBankOn(draft, bankSide, false);
 }
 
+const idsOf = (codes: string) =>
+  new Set(codes.split(' ').map(defaultAccountId));
+/** What customers owe or pay ahead, and the owners' money. */
+const COMES_IN = idsOf('151 152 314 316 391 411');
+/** Bills and taxes owed, what is paid ahead, equipment, drawings and refunds. A loan may go either way. */
+const GOES_OUT = idsOf('171 173 211 212 213 291 311 312 313 315 331 332 512');
+
 function bankSideFacing(account: Account | undefined): Side | undefined {
-  if (account?.category === 'revenue') {
-    return 'debit';
+  if (!account) {
+    return undefined;
   }
-  return account?.category === 'expense' ? 'credit' : undefined;
+  if (account.category === 'expense' || GOES_OUT.has(account.id)) {
+    return 'credit';
+  }
+  return account.category === 'revenue' || COMES_IN.has(account.id)
+    ? 'debit'
+    : undefined;
 }
 
-/** Revenue comes in and an expense goes out, unless the user has said otherwise. */
+/** The way that money usually moves for this account, unless the user has said otherwise. */
 export const turnedForAccount = (
   draft: Draft,
   at: number,
@@ -88,13 +105,18 @@ function readSuggestion(chart: Chart, bankId: string, suggestion: Suggestion) {
       ? {accountId: account.id, bankSide: bankSideFacing(account)}
       : undefined;
   }
-  const cameIn =
-    holdsMoney(findAccount(chart, past.debitAccountId)) &&
-    !holdsMoney(findAccount(chart, past.creditAccountId));
+  const debit = findAccount(chart, past.debitAccountId);
+  const credit = findAccount(chart, past.creditAccountId);
+  const earned = credit?.category === 'revenue';
+  const cameIn = earned || (holdsMoney(debit) && !holdsMoney(credit));
   const bankSide = sideWith(past, bankId) ?? (cameIn ? 'debit' : 'credit');
+  // A sale or a purchase on account is in the books already, so the bank settles what was owed.
+  const onAccount =
+    (earned || debit?.role === 'purchase') && ![debit, credit].some(holdsMoney);
+  const side = onAccount ? bankSide : opposite(bankSide);
   return {
-    accountId: past[ACCOUNT_FIELD[opposite(bankSide)]],
-    subId: past[SUB_FIELD[opposite(bankSide)]],
+    accountId: past[ACCOUNT_FIELD[side]],
+    subId: past[SUB_FIELD[side]],
     bankSide,
   };
 }

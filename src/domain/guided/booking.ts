@@ -189,6 +189,28 @@ const isSetBy = (chart: Chart, line: DraftLine, effect: Effect): boolean =>
   (line.beforeAnswers?.[effect.field]?.replacedBy.includes(effect.value) ??
     true);
 
+/** Hands the tax or the mark that this answer set back to whoever had it, and drops a guess that stood there. */
+export function releaseEffect(
+  chart: Chart,
+  line: DraftLine,
+  effect: Effect & {field: 'taxCategory' | 'noInvoice'},
+): DraftLine {
+  if (!isSetBy(chart, line, effect)) {
+    return line;
+  }
+  const {field} = effect;
+  const before = line.beforeAnswers?.[field];
+  const open = field === 'taxCategory' ? null : undefined;
+  return {
+    ...withCells(
+      line,
+      {[field]: before?.chosen ? before.value : open},
+      originOf(before?.chosen),
+    ),
+    beforeAnswers: {...line.beforeAnswers, [field]: undefined},
+  };
+}
+
 const needsConsent = (chart: Chart, line: DraftLine, effect: Effect): boolean =>
   isChosen(line, cellOf(effect)) &&
   valueOn(chart, line, effect) !== effect.value &&

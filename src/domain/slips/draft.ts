@@ -262,6 +262,26 @@ export function withInferredOrigins(chart: Chart, draft: Draft): Draft {
 const draftLinesOf = (chart: Chart, slip: SlipContent): DraftLine[] =>
   slip.lines.map(line => withInferredTaxOrigin(chart, toDraftLine(line)));
 
+/** What a saved slip keeps of a passbook's draft. */
+export function passbookToSave({passbook, preset}: Draft): Slip['passbook'] {
+  const accountId = passbook && preset[ACCOUNT_FIELD[passbook.bankSide]];
+  return accountId ? {accountId, sideChosen: passbook.sideChosen} : undefined;
+}
+
+function passbookOf({passbook, lines: [first]}: Slip): Partial<Draft> {
+  const bankSide = SIDES.find(
+    side => first[ACCOUNT_FIELD[side]] === passbook?.accountId,
+  );
+  if (!bankSide) {
+    return {};
+  }
+  const [account, sub] = [ACCOUNT_FIELD[bankSide], SUB_FIELD[bankSide]];
+  return {
+    preset: {...NO_SIDES, [account]: first[account], [sub]: first[sub]},
+    passbook: {bankSide, sideChosen: passbook?.sideChosen},
+  };
+}
+
 /** A saved slip, opened in the form. */
 export const draftOf = (chart: Chart, slip: Slip): Draft => ({
   id: slip.id,
@@ -271,6 +291,7 @@ export const draftOf = (chart: Chart, slip: Slip): Draft => ({
   lines: draftLinesOf(chart, slip),
   receiptIds: slip.receipts?.map(receipt => receipt.id) ?? [],
   savedDate: slip.date,
+  ...passbookOf(slip),
 });
 
 /** Lines only, with new ids: no receipts, lock or batch. */

@@ -7,7 +7,7 @@ import {Refusal, problem, refuse, type Problem} from '../problem';
 import {moveReceipts, receiptIdsOf} from '../receipts/linking';
 import {nextRevisions, withDeletion} from '../sending/descent';
 import {parseAmount} from '../typing/amount';
-import {filledLines, type Draft, type DraftLine} from './draft';
+import {filledLines, passbookToSave, type Draft, type DraftLine} from './draft';
 import {draftProblems} from './draftCheck';
 import {hasNoInvoice, taxCategoryOf} from './lineTax';
 import {countersAfter, numberFor} from './numbering';
@@ -138,6 +138,7 @@ export function postAll(
       returnNote: undefined,
       slipNote: undefined,
       settles: saved?.settles ?? draft.settles,
+      passbook: passbookToSave(draft),
       old: undefined,
     };
     counters = countersAfter(numbering, [slip]);

@@ -106,6 +106,10 @@ export const slipSchema = slipContentSchema.extend({
   slipNote: z.string().optional(),
   /** The period of a recurring slip for which it was entered. */
   settles: dueRefSchema.optional(),
+  /** It was entered as In or Out of this bank, and opens so again. */
+  passbook: z
+    .object({accountId: idSchema, sideChosen: z.boolean().optional()})
+    .optional(),
   /** From the user's old software: there to be copied, and no part of the books. */
   old: z.literal(true).optional(),
 });

@@ -7,12 +7,13 @@ import {Row} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {choose} from '@/domain/entry/filling';
 import {applyEffect, type SlipContext} from '@/domain/guided/booking';
-import {keepAnswers, withoutAnswers} from '@/domain/guided/lineAnswers';
+import {keepAnswers} from '@/domain/guided/lineAnswers';
 import {
   notesOn,
   type AccountOffer,
   type LineNote,
 } from '@/domain/guided/lineNotes';
+import {withRetypedAnswersRemoved} from '@/domain/guided/staleEffects';
 import {yen} from '@/domain/money';
 import type {DraftLine} from '@/domain/slips/draft';
 import {ACCOUNT_FIELD} from '@/domain/slips/slip';
@@ -54,7 +55,7 @@ function shownOf(words: Words, props: NotesProps, note: LineNote): Shown {
         actions: [
           {
             label: t('guided.remove'),
-            onPress: () => onChange(withoutAnswers(line)),
+            onPress: () => onChange(withRetypedAnswersRemoved(chart, line)),
           },
           {
             label: t('guided.keepAnswers'),

@@ -5,7 +5,12 @@ import {Column} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {useToast} from '@/components/Toast';
 import {findSubAccount, postingName} from '@/domain/chart/account';
-import {paidSideOf, paymentOf, paymentsFor} from '@/domain/entry/changingType';
+import {
+  accountsReplaced,
+  paidSideOf,
+  paymentOf,
+  paymentsFor,
+} from '@/domain/entry/changingType';
 import {numberFor} from '@/domain/slips/numbering';
 import {SLIP_TYPES, type Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
@@ -28,14 +33,19 @@ export function ChangeTypeDialog({form, saved, onClose}: Props): ReactElement {
   const paid = t(
     paidSideOf(chart, draft) === 'debit' ? 'entry.receivedIn' : 'entry.paidBy',
   );
-  const change = (action: () => void) => {
+  const change = (action: () => void, namesReplaced = false) => {
     onClose();
     action();
     const {type, date} = form.state.draft;
     if (type !== draft.type) {
       const number = numberFor(form.books(), type, date, saved);
       const title = t(`slip.title.${type}`);
-      toast({text: t('entry.typeChanged', {title, number})});
+      const names = accountsReplaced(draft, form.state.draft)
+        .map(id => postingName(chart, id, null, language))
+        .join(' / ');
+      const words =
+        namesReplaced && names ? 'entry.typeReplaced' : 'entry.typeChanged';
+      toast({text: t(words, {title, number, names})});
     }
   };
   return (
@@ -74,7 +84,7 @@ export function ChangeTypeDialog({form, saved, onClose}: Props): ReactElement {
           label: t(`slip.title.${value}`),
         }))}
         value={draft.type}
-        onChange={type => change(() => changeType(form, type))}
+        onChange={type => change(() => changeType(form, type), true)}
       />
     </Dialog>
   );

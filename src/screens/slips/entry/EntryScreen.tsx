@@ -11,7 +11,7 @@ import {useWords} from '@/i18n/useWords';
 import {useAppSelector, useGetBooks, useMonthsLoaded} from '@/store/hooks';
 import {selectBooks} from '@/store/state';
 import {EntryHeader} from './EntryHeader';
-import type {EntryParams} from './params';
+import type {EntryParams, Show} from './params';
 import {SlipEditor} from './SlipEditor';
 
 /** Where the saved slip is, if there is one: its unsaved changes may carry another date. */
@@ -62,14 +62,16 @@ export function EntryScreen({
         : undefined,
     };
   }, [getBooks, params, place, ready, lock]);
-  const show = useCallback(
-    (other: EntryParams) => navigation.navigate('Entry', other),
-    [navigation],
+  const editorKey = params.editorKey ?? place.id;
+  const show = useCallback<Show>(
+    (other, where) =>
+      navigation.navigate('Entry', where ? {...other, editorKey} : other),
+    [editorKey, navigation],
   );
 
   return opened.first ? (
     <SlipEditor
-      key={`${place.id}${lock}`}
+      key={`${editorKey}${lock}`}
       first={opened.first}
       saved={opened.saved}
       next={params.next}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Menu} from '@/components/Dialog';
-import {keepAnswers, withoutAnswers} from '@/domain/guided/lineAnswers';
+import {keepAnswers} from '@/domain/guided/lineAnswers';
+import {withRetypedAnswersRemoved} from '@/domain/guided/staleEffects';
 import type {DraftLine} from '@/domain/slips/draft';
 import {useWords} from '@/i18n/useWords';
 import {useSlipForm} from './form/context';
@@ -30,7 +31,9 @@ export function RetypedAnswers({
         {
           icon: 'comment-remove-outline',
           label: t('guided.retyped.remove'),
-          onPress: saveWith(withoutAnswers),
+          onPress: saveWith(line =>
+            withRetypedAnswersRemoved(form.books(), line),
+          ),
         },
         {
           icon: 'comment-check-outline',

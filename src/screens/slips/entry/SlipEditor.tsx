@@ -1,27 +1,22 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Screen} from '@/components/Screen';
-import {lineAskedAgain} from '@/domain/guided/lineInterview';
 import type {Draft} from '@/domain/slips/draft';
-import {lockOf, type Slip, type SlipRef} from '@/domain/slips/slip';
-import {currentHabits} from '@/store/habits';
-import {useAppDispatch, useAppSelector, useGetBooks} from '@/store/hooks';
-import {refreshToday} from '@/store/opening';
-import {selectFirmPhrases, selectTemplates} from '@/store/templates';
+import type {Slip, SlipRef} from '@/domain/slips/slip';
 import {themedStyles} from '@/theme/styles';
 import {AddToChart} from './AddToChart';
 import {EntryFooter} from './EntryFooter';
 import {SlipFormContext} from './form/context';
-import {SlipForm} from './form/SlipForm';
 import {useAutosave} from './form/useAutosave';
 import {useClearedLines} from './form/useClearedLines';
+import {useOpenedForm} from './form/useOpenedForm';
 import {useSaving} from './form/useSaving';
 import {KeyCommands} from './KeyCommands';
 import {NoticeRows} from './NoticeRows';
 import {NoticesAbove} from './Notices';
 import {Panel} from './panel/Panel';
 import {Paper} from './paper/Paper';
-import type {EntryParams} from './params';
+import type {Show} from './params';
 import {PassbookBar} from './PassbookBar';
 import {RetypedAnswers} from './RetypedAnswers';
 import {SlipHeader} from './SlipHeader';
@@ -37,8 +32,7 @@ interface Props {
   saved: Slip | undefined;
   next: SlipRef[] | undefined;
   guide: number | undefined;
-  /** Puts another slip in this one's place. */
-  show(params: EntryParams): void;
+  show: Show;
 }
 
 export function SlipEditor({
@@ -50,29 +44,7 @@ export function SlipEditor({
 }: Props): ReactElement {
   const styles = useStyles();
   const {layout, sideways} = useEntryLayout();
-  const dispatch = useAppDispatch();
-  const getBooks = useGetBooks();
-  const templates = useAppSelector(selectTemplates);
-  const [form] = useState(() => {
-    const made = new SlipForm(
-      first,
-      {
-        books: getBooks,
-        habitIndex: () => dispatch(currentHabits()),
-        today: () => dispatch(refreshToday()),
-        firmPhrases: () =>
-          dispatch((_, getState) => selectFirmPhrases(getState())),
-        saved: () => saved,
-      },
-      !!saved && !!lockOf(saved),
-    );
-    const asked =
-      guide ?? (first.cursor ? undefined : lineAskedAgain(first, templates));
-    if (asked !== undefined && !made.readOnly) {
-      made.startGuiding(asked);
-    }
-    return made;
-  });
+  const form = useOpenedForm(first, saved, guide);
   const autosave = useAutosave(form, saved);
   const saving = useSaving(form, autosave, next, show);
   const clearedLines = useClearedLines(form, saved);

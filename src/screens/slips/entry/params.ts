@@ -15,4 +15,9 @@ export type EntryParams = (
   next?: SlipRef[];
   /** The line on which Guided opens at once. */
   guide?: number;
+  /** The editor that is on screen and goes on to this slip, so that its text input stays mounted. */
+  editorKey?: string;
 };
+
+/** Puts another slip in this one's place. */
+export type Show = (params: EntryParams, where?: 'sameEditor') => void;

@@ -28,11 +28,13 @@ export function useReceiptPane(
     form.subscribe,
     () => form.state.draft.receiptIds,
   );
-  const [folded, setFolded] = useState(false);
+  // The next slip of a pile shows its receipt again.
+  const [foldedOn, foldOn] = useState<SlipForm | null>(null);
+  const folded = foldedOn === form;
   const [linking, setLinking] = useState(false);
   const change = useCallback(
     (ids: string[]) => {
-      setFolded(false);
+      foldOn(null);
       linkReceipts(form, ids);
     },
     [form],
@@ -45,7 +47,7 @@ export function useReceiptPane(
       icon={folded ? 'receipt-text-outline' : 'receipt-text'}
       tone="onPrimary"
       label={t(folded ? 'entry.showReceipt' : 'entry.hideReceipt')}
-      onPress={() => setFolded(!folded)}
+      onPress={() => foldOn(folded ? null : form)}
     />
   ) : (
     layout === 'phone' &&

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import type {Action} from '@/components/Banner';
 import type {IconName} from '@/components/Icon';
 import type {Books} from '@/domain/books';
@@ -95,8 +95,9 @@ export function useSlipNotices(
   const draft = useFigures();
   const full = useFormPart(state => freeLineCount(state.draft) === 0);
   const receiptIds = useFormPart(state => state.draft.receiptIds);
-  const [resumed] = useState(
+  const resumed = useMemo(
     () => !!saved && byId(form.books().drafts).has(saved.id),
+    [form, saved],
   );
   // The books are not watched, or this slip's own Save would seem to take its receipts and to double it.
   const taken = useMemo(

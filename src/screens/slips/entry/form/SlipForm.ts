@@ -50,6 +50,10 @@ export type {FormState} from './formState';
  */
 export class SlipForm {
   state: FormState;
+  /** The draft as the form opened, before any key. */
+  readonly opened: Draft;
+  /** Set while Save and new is storing this slip: the texts typed for the next one, each but the last ended by Enter. */
+  typedAhead: string[] | undefined;
   readonly readings = new TypedReadings();
   private readonly values: DraftValues;
   private readonly listeners = new Set<() => void>();
@@ -73,6 +77,7 @@ export class SlipForm {
         guiding: !!cursor?.guiding,
       });
     }
+    this.opened = this.state.draft;
   }
 
   subscribe = (listener: () => void): (() => void) => {
@@ -107,6 +112,11 @@ export class SlipForm {
 
   /** The whole text of the active cell, as the user types it. */
   type(text: string): void {
+    if (this.typedAhead) {
+      this.typedAhead.splice(-1, 1, text);
+      this.state = {...this.state, text};
+      return;
+    }
     this.readings.follow(this.state.text, text);
     this.takeText(text, this.state.revision);
   }
@@ -141,6 +151,11 @@ export class SlipForm {
 
   /** Enter: takes the highlighted item, or moves on. False on passing an empty line, which ends the slip. */
   goOn(): boolean {
+    if (this.typedAhead) {
+      this.typedAhead.push('');
+      this.emptyInput();
+      return true;
+    }
     const {cell, draft} = this.state;
     const item = this.highlightedItem();
     if (item) {
@@ -206,12 +221,32 @@ export class SlipForm {
     return valid;
   }
 
+  /** Keeps for the next slip whatever is typed while `job` stores this one. */
+  async holdKeysDuring<Result>(job: () => Promise<Result>): Promise<Result> {
+    this.typedAhead = [''];
+    this.emptyInput();
+    try {
+      return await job();
+    } catch (error) {
+      this.typedAhead = undefined;
+      this.edit(draft => draft);
+      throw error;
+    }
+  }
+
+  private emptyInput(): void {
+    this.update({text: '', revision: this.state.revision + 1});
+  }
+
   private check(draft: Draft): CellProblem[] {
     const {books, saved, today} = this.sources;
     return cellProblems(books(), draft, saved(), today());
   }
 
-  private update(changes: Partial<Editing>, changed?: Draft): void {
+  private update(changes: Partial<FormState>, changed?: Draft): void {
+    if (changed && this.typedAhead) {
+      return;
+    }
     const state = {...this.state, ...changes};
     if (changed) {
       this.values.setDraft(withAmountsFollowed(state.draft, changed));

@@ -70,3 +70,15 @@ export function addTypedName(form: SlipForm, {line, field}: Cell): void {
 export function dropReceiptTotal(form: SlipForm): void {
   form.edit(draft => ({...draft, receiptTotal: undefined}));
 }
+
+/** Types into a new slip what was typed while the one before it was being stored. */
+export function takeKeysFrom(form: SlipForm, {typedAhead}: SlipForm): void {
+  typedAhead?.forEach((text, at) => {
+    if (at > 0) {
+      form.goOn();
+    }
+    if (text) {
+      form.type(text);
+    }
+  });
+}

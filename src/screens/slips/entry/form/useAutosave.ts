@@ -22,9 +22,12 @@ export function useAutosave(form: SlipForm, saved: Slip | undefined): Autosave {
   const dispatch = useAppDispatch();
   const reported = useReported();
   const autosave = useMemo(() => {
-    const opened = form.state.draft;
+    const {opened} = form;
     let touched = byId(form.books().drafts).has(opened.id);
-    let written: string | undefined = JSON.stringify(form.draftToKeep());
+    let written =
+      opened === form.state.draft
+        ? JSON.stringify(form.draftToKeep())
+        : undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
     let stopped = form.readOnly;
 
@@ -75,6 +78,8 @@ export function useAutosave(form: SlipForm, saved: Slip | undefined): Autosave {
 
   useEffect(() => {
     const stop = form.subscribe(autosave.schedule);
+    // For the keys that were typed ahead.
+    autosave.schedule();
     const appState = AppState.addEventListener('change', autosave.flush);
     return () => {
       stop();

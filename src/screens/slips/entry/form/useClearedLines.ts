@@ -55,6 +55,7 @@ export function useClearedLines(
     });
     return () => {
       stop();
+      run.current = undefined;
       if (openForms.get(id) === form) {
         openForms.delete(id);
       }

@@ -10,7 +10,7 @@ import {useWords} from '@/i18n/useWords';
 import {useAppDispatch, useGetBooks} from '@/store/hooks';
 import {saveSlip} from '@/store/slips';
 import {useTemplatesFor} from '@/screens/guided/useTemplatesFor';
-import type {EntryParams} from '../params';
+import type {Show} from '../params';
 import {settleGuided} from './guiding';
 import type {SlipForm} from './SlipForm';
 import type {Autosave} from './useAutosave';
@@ -32,7 +32,7 @@ export function useSaving(
   form: SlipForm,
   autosave: Autosave,
   next: SlipRef[] | undefined,
-  show: (params: EntryParams) => void,
+  show: Show,
 ): Saving {
   const {t} = useWords();
   const navigation = useNavigation();
@@ -53,6 +53,9 @@ export function useSaving(
   const save = useCallback(
     (then: 'leave' | 'new') =>
       run(async () => {
+        if (form.typedAhead) {
+          return;
+        }
         const retyped = settleGuided(form);
         if (retyped >= 0) {
           hold({line: retyped, then});
@@ -66,7 +69,10 @@ export function useSaving(
           setDiffering(then);
           return;
         }
-        const slip = await autosave.finish(() => dispatch(saveSlip(draft)));
+        const store = () => autosave.finish(() => dispatch(saveSlip(draft)));
+        const slip = await (then === 'new'
+          ? form.holdKeysDuring(store)
+          : store());
         const saved = t('entry.saved', {
           title: t(`slip.title.${slip.type}`),
           number: slip.number,
@@ -91,7 +97,7 @@ export function useSaving(
             : {text: saved},
         );
         if (then === 'new') {
-          show({start: draftAfter(getBooks(), draft), next});
+          show({start: draftAfter(getBooks(), draft), next}, 'sameEditor');
         } else {
           leave();
         }
