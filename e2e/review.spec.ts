@@ -10,7 +10,7 @@ import {
   text,
 } from './support/app';
 import {write} from './support/entry';
-import {registerAndLink, signInAsStaff, test} from './support/firm';
+import {registerAndLink, signIn, signInAsStaff, test} from './support/firm';
 import {look} from './support/look';
 
 const chip = (page: Page, name: string) =>
@@ -82,6 +82,27 @@ test('staff query one slip of 80, the client is led to it, and the resent batch 
   await expect(rows).toContainText('Earlier note: The receipt says 5,000');
   await expect(rows).toContainText('Amount: ¥5,500 → ¥5,000');
   await look(staff, 'resent');
+});
+
+test('a 401 during Return brings the sign-in form over the dialog, and the note is still there', async ({
+  openApp,
+  server,
+  firm,
+}) => {
+  const {api, business} = await server.createClient(firm);
+  await api.submitBatch(sampleBatch(business, [sampleSlip()]));
+  const page = await openApp();
+  await signInAsStaff(page, firm);
+  await button(page, /^喫茶みどり/).click();
+  await button(page, 'Return').click();
+  await field(page, 'Note to the client').fill('Which shop?');
+  await server.signEveryoneOut();
+  await confirm(page, 'Return');
+  await signIn(page, firm, firm.staff);
+  await expect(field(page, 'Note to the client')).toHaveValue('Which shop?');
+  await expect(text(page, /sign in again/)).toBeHidden();
+  await confirm(page, 'Return');
+  await expect(text(page, /^No batches are waiting/)).toBeVisible();
 });
 
 test('the inbox keeps its place after Back, and a late page joins no other list', async ({

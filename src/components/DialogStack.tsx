@@ -5,6 +5,7 @@ import {
 import {
   createContext,
   useContext,
+  useEffect,
   useId,
   useLayoutEffect,
   useRef,
@@ -24,6 +25,8 @@ export type TakeInput = (close: () => void) => () => void;
 interface Layer {
   id: string;
   content: ReactNode;
+  /** Its screen is under another, such as the sign-in form. It stays mounted, with what was typed. */
+  hidden: boolean;
 }
 
 class Stack {
@@ -40,7 +43,8 @@ class Stack {
 
   all = (): readonly Layer[] => this.layers;
 
-  topId = (): string | undefined => this.layers.at(-1)?.id;
+  topId = (): string | undefined =>
+    this.layers.filter(({hidden}) => !hidden).at(-1)?.id;
 
   show(layer: Layer): void {
     const at = this.layers.findIndex(({id}) => id === layer.id);
@@ -86,17 +90,25 @@ export function OnDialogStack({
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const close = useRef(onClose);
-  useLayoutEffect(() => {
-    const giveBack = stack.takeInput(() => close.current());
-    return () => {
-      stack.remove(id);
-      giveBack();
-    };
-  }, [stack, id]);
+  const [hidden, setHidden] = useState(false);
+  useEffect(
+    () => navigation?.addListener('blur', () => setHidden(true)),
+    [navigation],
+  );
+  useEffect(
+    () => navigation?.addListener('focus', () => setHidden(false)),
+    [navigation],
+  );
+  useLayoutEffect(() => () => stack.remove(id), [stack, id]);
+  useLayoutEffect(
+    () => (hidden ? undefined : stack.takeInput(() => close.current())),
+    [stack, hidden],
+  );
   useLayoutEffect(() => {
     close.current = onClose;
     stack.show({
       id,
+      hidden,
       content: (
         <NavigationContext value={navigation}>
           <NavigationRouteContext value={route}>
@@ -110,13 +122,19 @@ export function OnDialogStack({
 }
 
 /** What lies under a dialog is out of reach of screen readers and of the Tab key. */
-function Coverable({children}: {children: ReactNode}): ReactElement {
+function Coverable({
+  hidden,
+  children,
+}: {
+  hidden?: boolean;
+  children: ReactNode;
+}): ReactElement {
   const covered = useIsUnderDialog();
   return (
     <View
       aria-hidden={covered}
       collapsable={false}
-      style={StyleSheet.absoluteFill}
+      style={hidden ? styles.hidden : StyleSheet.absoluteFill}
       {...{inert: covered}}>
       {children}
     </View>
@@ -126,9 +144,9 @@ function Coverable({children}: {children: ReactNode}): ReactElement {
 function Layers(): ReactNode {
   const stack = useContext(StackContext);
   return useSyncExternalStore(stack.subscribe, stack.all).map(
-    ({id, content}) => (
+    ({id, content, hidden}) => (
       <LayerContext key={id} value={id}>
-        <Coverable>{content}</Coverable>
+        <Coverable hidden={hidden}>{content}</Coverable>
       </LayerContext>
     ),
   );
@@ -153,3 +171,5 @@ export function DialogStack({
     </StackContext>
   );
 }
+
+const styles = StyleSheet.create({hidden: {display: 'none'}});
