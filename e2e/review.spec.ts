@@ -68,6 +68,8 @@ test('staff query one slip of 80, the client is led to it, and the resent batch 
   await expect(text(page, /The receipt says 5,000/)).toBeVisible();
   await write(page, 'Amount', '5000');
   await button(page, 'Save').click();
+  await expect(card).toContainText('All returned slips (79)');
+  await expect(card).not.toContainText('with notes');
   await button(page, 'Send again').click();
   await button(page, /^Send to/).click();
   await expect(card).toBeHidden();

@@ -11,6 +11,7 @@ import type {Books} from '@/domain/books';
 import {grouped} from '@/domain/money';
 import {returnedSlips} from '@/domain/review/returnedSlips';
 import {refOf, type Slip} from '@/domain/slips/slip';
+import {en, ja} from '@/i18n/inbox';
 import {useWords} from '@/i18n/useWords';
 import {useReading} from '../books/useReading';
 import {themedStyles, useLayout} from '@/theme/styles';
@@ -18,6 +19,9 @@ import {ReturnedRow} from './ReturnedRow';
 
 /** Slips with notes that the card itself lists; the dialog has them all. */
 const ON_CARD = 3;
+
+/** What stands in when staff wrote only on slips. The card says that itself, for as long as it is true. */
+const USUAL_NOTES = [en.seeSlipNotes, ja.seeSlipNotes];
 
 /** Home's word that a batch came back. It leads to the slips with notes, and then to Send. */
 export function ReturnedSlips({books}: {books: Books}): ReactElement | null {
@@ -35,7 +39,10 @@ export function ReturnedSlips({books}: {books: Books}): ReactElement | null {
     setListing(false);
     navigation.navigate('Entry', {open: refOf(slip)});
   };
-  const notes = batchNotes.map(note => t('firm.note', {note})).join('\n');
+  const notes = batchNotes
+    .filter(note => !USUAL_NOTES.includes(note))
+    .map(note => t('firm.note', {note}))
+    .join('\n');
   const send = withNotes === 0 && (
     <Button
       kind="clear"
@@ -85,7 +92,7 @@ export function ReturnedSlips({books}: {books: Books}): ReactElement | null {
             {t('inbox.cameBack.title')}
           </Text>
         </Row>
-        <Text numberOfLines={4}>{notes}</Text>
+        {notes !== '' && <Text numberOfLines={4}>{notes}</Text>}
         {withNotes > 0 && (
           <Text size="small" tone="warning">
             {t('inbox.cameBack.toCorrect', {n: grouped(withNotes)})}
