@@ -199,7 +199,7 @@ test('@guided staff find a client, reset their password, unlink them and change 
   await button(page, 'Unlink').click();
   await expect(text(page, 'Unlink 喫茶みどり?')).toBeVisible();
   await button(page, 'Unlink').click();
-  await expect(text(page, /^No client matches/)).toBeVisible();
+  await expect(button(page, /^喫茶みどり.*Unlinked/)).toBeVisible();
 
   await button(page, 'Change code').click();
   await dialog(page).getByRole('button', {name: 'Change code'}).click();

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {readFileSync} from 'node:fs';
 import {pdfPages, textsOf} from '~/support/programs/pdfPages';
-import {button, expect, tab} from './app';
+import {button, expect, tab, text} from './app';
 
 /** Opens the Books tab on a book, for the month of today until a period is chosen. */
 export async function openBook(page: Page, name = 'Cash book') {
@@ -46,6 +46,7 @@ export async function savedPdf(page: Page) {
   const saving = page.waitForEvent('download');
   await button(page, 'Save PDF').click();
   const file = await saving;
+  await expect(text(page, 'PDF saved')).toBeVisible();
   return {
     name: file.suggestedFilename(),
     texts: pdfPages(readFileSync(await file.path())).flatMap(textsOf),
