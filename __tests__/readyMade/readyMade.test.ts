@@ -263,3 +263,19 @@ test('withholding equals the exact formula, and a payslip always adds up to its 
     {seed: 14},
   );
 });
+
+test('a month’s household share after the year’s says that it would put money back', async () => {
+  const rents = ['11', '12'].map(month =>
+    slip('transfer', `2026-${month}-25`, [line(737, 121, 100_000)]),
+  );
+  const app = await start(rents, SOLE);
+  const values = {privatePercent: '30'};
+  await enter(app, 'household', values, YEAR);
+  const period = {from: '2026-12-01', to: '2026-12-31'};
+  const {plan} = readGiven(given('household', values), {
+    books: app.books(),
+    period,
+  });
+  expect(plan.results.at(-1)).toEqual(['privateShare', -30_000]);
+  expect(plan.doubt.code).toBe('readyMade.movedMore');
+});

@@ -96,6 +96,7 @@ export const en = {
   forget: 'Remove {{name}} from this list',
   forgetAction: 'Remove',
   forgetMessage: 'Its slips stay in the books.',
+  netTotal: 'Total net pay {{total}}',
   make: 'Make the slip',
   makeSeveral: 'Make {{n}} slips',
   discardMessage: 'No slip has been made from these figures.',
@@ -112,6 +113,8 @@ export const en = {
     overPaid: 'The interest is more than the payment.',
     cashAgrees: 'The cash agrees with the book. No slip is needed.',
     nothingToMove: 'Nothing is left to move for this period.',
+    movedMore:
+      'More than this share was moved in the period, perhaps for a longer one. This slip would put the difference back into the expenses.',
     nobody: 'Tick at least one employee.',
     sameName: '{{name}} is in the list twice.',
   },
@@ -214,6 +217,7 @@ export const ja: typeof en = {
   forget: '{{name}}をこの一覧から外す',
   forgetAction: '外す',
   forgetMessage: '作った伝票は帳簿に残ります。',
+  netTotal: '手取り合計 {{total}}',
   make: '伝票にする',
   makeSeveral: '{{n}}枚の伝票にする',
   discardMessage: 'この金額は、まだ伝票になっていません。',
@@ -230,6 +234,8 @@ export const ja: typeof en = {
     overPaid: '利息が返済額を超えています。',
     cashAgrees: '帳簿と合っています。伝票は要りません。',
     nothingToMove: 'この期間に振り替える金額はありません。',
+    movedMore:
+      'この期間には、この割合より多く振替済みです（1年分をまとめて振り替えた場合など）。差額を経費に戻す伝票になります。',
     nobody: '従業員を1人以上選んでください。',
     sameName: '{{name}}が一覧に2回あります。',
   },

@@ -164,6 +164,7 @@ export const household: Kind = {
         ['privateShare', left],
       ],
       problem: left ? undefined : problem('readyMade.nothingToMove'),
+      doubt: left < 0 ? problem('readyMade.movedMore') : undefined,
       lines,
     };
   },

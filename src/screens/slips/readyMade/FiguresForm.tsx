@@ -4,14 +4,16 @@ import {ChoiceChips} from '@/components/Chip';
 import {ErrorText, Field as TextField} from '@/components/Field';
 import {Row} from '@/components/layout';
 import {accountName} from '@/domain/chart/account';
-import {yen} from '@/domain/money';
+import {grouped, yen} from '@/domain/money';
 import type {Field} from '@/domain/readyMade/kind';
 import {KINDS} from '@/domain/readyMade/kinds';
 import type {Given} from '@/domain/readyMade/memory';
 import {chosenIn, type Reading} from '@/domain/readyMade/reading';
+import {parseAmount} from '@/domain/typing/amount';
 import type {en} from '@/i18n/readyMade';
 import {useWords} from '@/i18n/useWords';
 import {useChart} from '@/store/hooks';
+import {useLayout} from '@/theme/styles';
 import {NameOffers} from './NameOffers';
 
 type Picked = Extract<Field, {type: 'account' | 'option'}>;
@@ -42,7 +44,19 @@ export function FiguresForm({
   const {t, language, explain} = useWords();
   const chart = useChart();
   const inputs = useRef(new Map<string, TextInput | null>());
-  const [namesPicked, setNamesPicked] = useState(0);
+  const phone = useLayout() === 'phone';
+  const [rewrites, setRewrites] = useState<Record<string, number>>({});
+  const rewrite = (id: string, text: string) => {
+    onChange(id, text);
+    setRewrites(now => ({...now, [id]: (now[id] ?? 0) + 1}));
+  };
+  /** Shows 32万 as 320,000, to be checked against the paper. */
+  const groupAmount = ({id, type}: Field) => {
+    const amount = type === 'amount' && parseAmount(values[id] ?? '').value;
+    if (amount && grouped(amount) !== values[id]) {
+      rewrite(id, grouped(amount));
+    }
+  };
   const {fields} = KINDS[kind];
   const typed: Field[] = fields.filter(field => !isPicked(field));
   const goOn = (field: Field) => {
@@ -84,9 +98,15 @@ export function FiguresForm({
         }
         const isName = field.type === 'name';
         return (
-          <View key={id} style={styles[field.type]}>
+          <View
+            key={id}
+            style={
+              phone && field.type === 'amount'
+                ? styles.name
+                : styles[field.type]
+            }>
             <TextField
-              key={isName ? namesPicked : id}
+              key={rewrites[id]}
               ref={input => {
                 inputs.current.set(id, input);
               }}
@@ -94,12 +114,13 @@ export function FiguresForm({
               defaultValue={values[id]}
               error={error}
               numeric={!isName}
-              autoFocus={autoFocus && !namesPicked && field === typed[0]}
+              autoFocus={autoFocus && !rewrites[id] && field === typed[0]}
               selectTextOnFocus={!isName}
               returnKeyType="next"
               blurOnSubmit={false}
               style={!isName && styles.number}
               onChangeText={text => onChange(id, text)}
+              onBlur={() => groupAmount(field)}
               onSubmitEditing={() => goOn(field)}
             />
             {field.type === 'name' && field.offers ? (
@@ -107,8 +128,7 @@ export function FiguresForm({
                 code={field.offers}
                 typed={values[id] ?? ''}
                 onPick={name => {
-                  onChange(id, name);
-                  setNamesPicked(namesPicked + 1);
+                  rewrite(id, name);
                   goOn(field);
                 }}
               />
@@ -122,7 +142,7 @@ export function FiguresForm({
 
 const styles = StyleSheet.create({
   name: {width: '100%'},
-  amount: {flexGrow: 1, flexBasis: 220, maxWidth: 340},
+  amount: {flexGrow: 1, flexBasis: '30%', maxWidth: 224},
   percent: {flexBasis: 220},
   count: {flexGrow: 1, flexBasis: 120},
   number: {textAlign: 'right'},

@@ -9,7 +9,7 @@ import {Text} from '@/components/Text';
 import {useAttempt, useReported} from '@/components/useAttempt';
 import {useLeaveGuard} from '@/components/useLeaveGuard';
 import type {Day} from '@/domain/calendar';
-import {yen} from '@/domain/money';
+import {sum, yen} from '@/domain/money';
 import {Refusal, refuse, type Parsed} from '@/domain/problem';
 import {usualPeriod} from '@/domain/readyMade/adjustments';
 import {KINDS} from '@/domain/readyMade/kinds';
@@ -99,7 +99,13 @@ export function ReadyMadeScreen({route}: Props): ReactElement {
 
   const open = figures.sets.find(given => given.id === figures.openId);
   const reading = open && read(open);
-  const result = reading?.plan?.results.at(-1);
+  const mainResult = (given: Given) => read(given).plan?.results.at(-1);
+  const result = open && mainResult(open);
+  const summary = open
+    ? result && `${t(`readyMade.result.${result[0]}`)} ${yen(result[1])}`
+    : t('readyMade.netTotal', {
+        total: yen(sum(wanted.map(given => mainResult(given)?.[1] ?? 0))),
+      });
   const failure = error ?? (loading.problem && explain(loading.problem));
   const form = open && reading && (
     <>
@@ -123,8 +129,7 @@ export function ReadyMadeScreen({route}: Props): ReactElement {
           {failure ? <Banner tone="danger" text={failure} /> : null}
           <Row>
             <Text grow bold>
-              {result &&
-                `${t(`readyMade.result.${result[0]}`)} ${yen(result[1])}`}
+              {summary}
             </Text>
             <Button
               wide
