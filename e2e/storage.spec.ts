@@ -6,6 +6,7 @@ import {startApp} from '~/support/standIns/testApp';
 import {button, expect, expectAccessible, test, text} from './support/app';
 import {restoreFrom} from './support/backup';
 import {rowAction, rows} from './support/list';
+import {storeValues} from './support/storage';
 
 const seed = seedWith(
   ['コピー用紙', '切手'].map(words =>
@@ -34,17 +35,6 @@ const overwrite = (page: Page, name: string, value: string) =>
     },
     [name, value],
   );
-
-const storeValues = (page: Page, values: Record<string, string>) =>
-  page.evaluate(async all => {
-    const opening = indexedDB.open('books');
-    await new Promise(resolve => (opening.onsuccess = resolve));
-    const entries = opening.result
-      .transaction('entries', 'readwrite')
-      .objectStore('entries');
-    Object.entries(all).forEach(([key, value]) => entries.put(value, key));
-    await new Promise(resolve => (entries.transaction.oncomplete = resolve));
-  }, values);
 
 test('damaged books show the recovery screen, which retries or restores', async ({
   openApp,

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {readFileSync} from 'node:fs';
 import {FIXED_SIDE} from '@/domain/slips/slip';
 import {button, field} from './app';
 import type {Entry} from './cafe';
@@ -46,3 +47,9 @@ export const press = async (page: Page, ...names: (string | RegExp)[]) => {
     await button(page, name).click();
   }
 };
+
+export async function download(page: Page, name: string): Promise<Buffer> {
+  const saving = page.waitForEvent('download');
+  await press(page, name);
+  return readFileSync(await (await saving).path());
+}
