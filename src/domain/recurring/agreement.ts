@@ -1,7 +1,7 @@
 import {addMonths, dayIn, monthOf} from '../calendar';
 import {haveSamePayees, shareAPayee} from '../readyMade/payees';
 import {totalOf, type Slip, type SlipContent} from '../slips/slip';
-import {countOn} from './counters';
+import {countAfter, countOn} from './counters';
 import {accountsOf, wordsOf} from './pastSlips';
 import {distanceOf, type Period} from './period';
 import {DRIFT, daysApart} from './timing';
@@ -39,11 +39,12 @@ function namesPeriod(period: Period, slip: Slip): boolean | undefined {
   const {example, recurring} = period;
   const {months, periods} = distanceOf(period);
   const [place] = recurring.counters;
-  const counted = place
-    ? countOn(slip, place) - countOn(example.slip, place)
-    : NaN;
-  if (!Number.isNaN(counted)) {
-    return counted === periods;
+  const [count, before] = [slip, example.slip].map(each =>
+    place ? countOn(each, place) : NaN,
+  );
+  if (!Number.isNaN(count + before)) {
+    const distance = {months, periods};
+    return count === countAfter(before, place, example.slip.date, distance);
   }
   const usual = wordingOf(example.slip).month;
   const named = usual && wordingOf(slip).month;

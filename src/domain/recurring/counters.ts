@@ -1,4 +1,4 @@
-import {monthsBetween, type Day, type Month} from '../calendar';
+import {monthNumberOf, monthsBetween, type Day, type Month} from '../calendar';
 import {oneWidth} from '../copying/periodMentions';
 import {movePeriodWords, widened} from '../copying/periodWords';
 import {referencesOn} from '../copying/references';
@@ -28,6 +28,31 @@ export function countableNumbers(slip: SlipContent): WrittenNumber[] {
 export const countOn = (slip: SlipContent, place: string): number =>
   Number(wordingOf(slip).numbers.find(each => each.place === place)?.text);
 
+interface Distance {
+  months: number;
+  periods: number;
+}
+
+const wrapped = (month: number): number => ((((month - 1) % 12) + 12) % 12) + 1;
+
+/**
+ * What a counter on a slip of `date` says that far on. A monthly one that is
+ * bare and is the slip's month or the one before, as in 売上 12, starts again at 1.
+ */
+export function countAfter(
+  count: number,
+  place: string,
+  date: Day,
+  {months, periods}: Distance,
+): number {
+  const month = monthNumberOf(date);
+  const isMonth =
+    place === '#' &&
+    months === periods &&
+    [month, wrapped(month - 1)].includes(count);
+  return isMonth ? wrapped(count + months) : count + periods;
+}
+
 /** The places whose number went up by one each period, in a run that is given newest first. */
 export function learnCounters(
   run: readonly {slip: SlipContent; month: Month}[],
@@ -43,11 +68,14 @@ export function learnCounters(
       ({text, place}) =>
         (run.length > 2 || USUAL_COUNTER.test(place)) &&
         !isDateThroughout(place) &&
-        run.every(
-          ({slip, month}) =>
+        run.every(({slip, month}) => {
+          const months = monthsBetween(latest.month, month);
+          const distance = {months, periods: months / interval};
+          return (
             countOn(slip, place) ===
-            Number(text) + monthsBetween(latest.month, month) / interval,
-        ),
+            countAfter(Number(text), place, latest.slip.date, distance)
+          );
+        }),
     )
     .map(number => number.place);
 }
@@ -78,7 +106,7 @@ export function moveWording(
   description: string,
   date: Day,
   counters: readonly string[],
-  {months, periods}: {months: number; periods: number},
+  distance: Distance,
 ): string {
   const numbers = counters.length
     ? readDescription(description, date).numbers
@@ -88,13 +116,14 @@ export function moveWording(
   for (const {at, text, place} of numbers.reverse()) {
     if (counters.includes(place)) {
       const digits = text[0] === '0' ? text.length : 0;
-      const count = String(Number(text) + periods).padStart(digits, '0');
+      const next = countAfter(Number(text), place, date, distance);
+      const count = String(next).padStart(digits, '0');
       counts.push(description[at] === text[0] ? count : widened(count));
       marked =
         marked.slice(0, at) + COUNTER_MARK + marked.slice(at + text.length);
     }
   }
-  return movePeriodWords(marked, date, months).replaceAll(
+  return movePeriodWords(marked, date, distance.months).replaceAll(
     COUNTER_MARK,
     mark => counts.pop() ?? mark,
   );

@@ -8,7 +8,7 @@ import {TOUCH} from '@/theme/theme';
 
 export const COLUMNS = StyleSheet.create({
   date: {width: 106},
-  accounts: {width: 184, paddingHorizontal: 8},
+  accounts: {width: 164, paddingHorizontal: 8},
   description: {flex: 1},
   amount: {width: 124},
   mark: {width: 140},
