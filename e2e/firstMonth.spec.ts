@@ -43,7 +43,7 @@ async function handOver(page: Page, staff: Page) {
   await send();
   await press(staff, /珈琲館あおい/);
   await look(staff, 'batch');
-  await press(staff, '差し戻す');
+  await press(staff, '閉じる', '差し戻す');
   await field(staff, '顧問先へのコメント').fill(
     '1月18日の紙カップは、領収書では2,200円です。ご確認ください。',
   );
