@@ -307,3 +307,16 @@ test.each([
     expect(regularOffered / regular).toBeGreaterThanOrEqual(0.9);
   },
 );
+
+test('pay is learned although January’s was paid on 28 December', () => {
+  const pay = (date, month) =>
+    bank(date, 712, 200_000, `${month}月分 給与 山田`);
+  const books = booksWith([
+    ...AUTUMN.map((month, at) => pay(`${month}-25`, 10 + at)),
+    pay('2026-12-28', 1),
+  ]);
+  expect(books.cards()).toEqual([]);
+  expect(books.on('2027-02-01').cards()).toEqual([
+    '2027-02-25 2月分 給与 山田',
+  ]);
+});

@@ -39,6 +39,20 @@ export interface Calendar {
   isJudged(month: Month, day: number): boolean;
 }
 
+/** Two in one month that name different months, as when January's pay is paid on 28 December, stand for a month each. */
+function byNamedMonth(all: Occurrence[]): Occurrence[] | undefined {
+  const named = all.flatMap(({slip}) => wordingOf(slip).month ?? []);
+  const paidIn = new Set(all.map(({month}) => month));
+  if (new Set(named).size < all.length || paidIn.size === all.length) {
+    return undefined;
+  }
+  const lags = all.map(({month}, at) => monthsBetween(named[at], month));
+  const usualLag = [...lags].sort((a, b) => a - b)[Math.floor(lags.length / 2)];
+  return all
+    .map((each, at) => ({...each, month: addMonths(named[at], usualLag)}))
+    .sort((a, b) => monthsBetween(a.month, b.month));
+}
+
 /**
  * Newest first. A month-end debit that a holiday pushed to the 4th still
  * counts for its own month, as does a 1st that was paid early.
@@ -57,7 +71,7 @@ function occurrencesOf(slips: readonly Slip[]): Occurrence[] {
     .slice(1)
     .every(({slip}, at) => daysApart(slip.date, all[at].slip.date) >= 20);
   if (!spaced || early.length + late.length < all.length) {
-    return all;
+    return byNamedMonth(all) ?? all;
   }
   // A holiday moves few of them, and none onto the 1st or from the 26th.
   const [strays, by, day] =
