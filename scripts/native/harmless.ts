@@ -11,6 +11,8 @@ export const HARMLESS: Record<string, string[]> = {
   '@exodus/bytes': ['TransformStream', 'SharedArrayBuffer'],
   // Only its asynchronous calls start a worker.
   fflate: ['Worker', 'postMessage'],
+  // It is given text, never a browser's File.
+  papaparse: ['FileReaderSync'],
   // It falls back on English plurals, and no text uses its relative time or list formats.
   i18next: [
     'Intl.PluralRules',

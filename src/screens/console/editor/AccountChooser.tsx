@@ -28,12 +28,19 @@ export function AccountChooser({
     onChoose(account);
     onClose();
   };
+  // From the box's own text, since the list follows behind the typing.
+  const chooseFirst = (typed: string) => {
+    const [first] = search(accounts, typed);
+    if (typed && first) {
+      choose(first);
+    }
+  };
   return (
     <Dialog large title={t('template.chooseAccount')} onClose={onClose}>
       <SearchBox
         label={t('template.searchAccounts')}
         onChangeText={setQuery}
-        onSubmitEditing={() => query && found[0] && choose(found[0])}
+        onSubmitEditing={({nativeEvent}) => chooseFirst(nativeEvent.text)}
       />
       <FlatList
         data={found}
