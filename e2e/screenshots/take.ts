@@ -3,24 +3,25 @@ import {execFileSync} from 'node:child_process';
 import path from 'node:path';
 import {line, seedWith, slip} from '~/support/books/seeds';
 import {dayIn} from '@/domain/calendar';
-import {button, expect, field, tab, text} from '../support/app';
+import {expect, field, tab, text} from '../support/app';
 import {cafeMonth, tillReceipt} from '../support/cafe';
-import {save} from '../support/entry';
+import {keyIn, save} from '../support/entry';
 import {test} from '../support/firm';
 import {link} from '../support/firstSlips';
-import {enter, press} from '../support/japanese';
+import {enter, inDialog, press} from '../support/japanese';
 import {startSlip} from '../support/list';
 import {settled} from '../support/look';
 import {importScans} from '../support/receipts';
 
-const TODAY = '2027-03-19';
+/** In the past, or the firm's server would flag the slips' dates. */
+const TODAY = '2026-03-19';
 
 const books = () =>
   seedWith(
     [1, 2, 3]
       .flatMap(month =>
         cafeMonth(month).map(({type, day, debit, credit, ...entry}) =>
-          slip(type, dayIn(`2027-0${month}`, day), [
+          slip(type, dayIn(`2026-0${month}`, day), [
             line(debit, credit, entry.amount, entry.description, {
               taxCategory:
                 type === 'purchase'
@@ -59,7 +60,7 @@ test('the README’s pictures', async ({openApp, firm}) => {
   await startSlip(page, 'payment');
   await press(page, '証憑を添付');
   await importScans(page, [
-    await tillReceipt(page, '珈琲館あおい', '2027年3月19日', [
+    await tillReceipt(page, '珈琲館あおい', '2026年3月19日', [
       ['ブレンド 3点', 1980],
       ['フィルター 4箱', 1320],
     ]),
@@ -85,6 +86,23 @@ test('the README’s pictures', async ({openApp, firm}) => {
   await press(page, '明日にする');
   await take(page, 'home');
 
+  await press(page, 'まとめて入力');
+  await field(page, '1件目の金額').click();
+  await keyIn(page, '31900');
+  await take(page, 'grid');
+  await press(page, '破棄');
+  await inDialog(page, '破棄').click();
+
+  await press(page, '新規', '給与');
+  await field(page, '日付').fill('2026/03/25');
+  await field(page, '氏名').click();
+  await keyIn(page, '佐藤', '96000', '510');
+  await press(page, '従業員を追加');
+  await expect(field(page, '氏名')).toBeFocused();
+  await keyIn(page, '高橋', '320000', '6750', '44820', '15200', '1800');
+  await take(page, 'payroll');
+  await page.reload();
+
   await tab(page, '帳簿').click();
   await press(page, '前の月');
   await take(page, 'cash-book');
@@ -95,11 +113,6 @@ test('the README’s pictures', async ({openApp, firm}) => {
   await expect(page.getByTestId('batch')).toContainText('送信済');
   await tab(staff, '受信箱').click();
   await press(staff, '更新', /^喫茶ひなた/);
-  const guided = button(staff, /珈琲館あおい/);
-  await expect(async () => {
-    await staff.mouse.move(150, 500);
-    await staff.mouse.wheel(0, 2000);
-    await guided.click({timeout: 500});
-  }).toPass();
+  await expect(staff.getByTestId('sent-slip').first()).toBeVisible();
   await take(staff, 'inbox');
 });
