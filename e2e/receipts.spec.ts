@@ -30,7 +30,10 @@ const tiles = (page: Page, state = 'Unlinked') =>
   button(page, new RegExp(`^${state}, `));
 const picture = (page: Page) =>
   page.getByRole('img', {name: 'Receipt', exact: true});
-const widthOf = async (target: Locator) => (await target.boundingBox())!.width;
+/** A PDF's page is drawn anew when its size changes, and is gone for that moment. */
+async function widthOf(target: Locator): Promise<number> {
+  return (await target.boundingBox())?.width ?? widthOf(target);
+}
 
 /** A record whose file is not on the device. */
 const receipt = () => ({
