@@ -64,6 +64,7 @@ export const en = {
   },
   note: {
     changed: 'You answered “{{answer}}”, so the {{cell}} is now {{value}}.',
+    set: 'Set to “{{value}}”, as you answered.',
     disagrees:
       'For “{{answer}}” the firm’s {{cell}} is {{value}}, but the line has {{present}}.',
     accountUnusable:
@@ -178,6 +179,7 @@ export const ja: typeof en = {
   },
   note: {
     changed: '回答が「{{answer}}」のため、{{cell}}を{{value}}にしました。',
+    set: '回答に合わせて「{{value}}」にしました。',
     disagrees:
       '事務所の指定では「{{answer}}」の{{cell}}は{{value}}ですが、{{present}}になっています。',
     accountUnusable:

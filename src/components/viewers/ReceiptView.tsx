@@ -36,6 +36,8 @@ interface Props {
   onRotate?(rotation: Rotation): void;
   /** Icon buttons, after the zoom buttons. */
   actions?: ReactNode;
+  /** In a box too low for the buttons below: the actions stand beside the file, and a pinch zooms it. */
+  low?: boolean;
 }
 
 /** An image or a PDF that fills its parent, with zoom buttons below it. */
@@ -52,6 +54,7 @@ function Viewer({
   rotation: given,
   onRotate,
   actions,
+  low,
 }: Props) {
   const {t} = useWords();
   const styles = useStyles();
@@ -84,25 +87,36 @@ function Viewer({
     setPages(total);
   };
   const percent = Math.round(zoom * 100);
+  const file = (
+    <View
+      style={styles.backdrop}
+      onLayout={({nativeEvent}) =>
+        setNarrow(nativeEvent.layout.width < FULL_BAR_WIDTH)
+      }>
+      {failed ? (
+        <EmptyState icon="file-alert-outline" text={t('viewer.cannotShow')} />
+      ) : isPdf({mime}) ? (
+        <PdfView {...shared} onPage={onPage} />
+      ) : (
+        <ImageView
+          {...shared}
+          fitsWidth={fitsWidth}
+          onLeastZoom={onLeastZoom}
+        />
+      )}
+    </View>
+  );
+  if (low) {
+    return (
+      <Fill style={styles.low}>
+        {file}
+        <View>{actions}</View>
+      </Fill>
+    );
+  }
   return (
     <Fill>
-      <View
-        style={styles.backdrop}
-        onLayout={({nativeEvent}) =>
-          setNarrow(nativeEvent.layout.width < FULL_BAR_WIDTH)
-        }>
-        {failed ? (
-          <EmptyState icon="file-alert-outline" text={t('viewer.cannotShow')} />
-        ) : isPdf({mime}) ? (
-          <PdfView {...shared} onPage={onPage} />
-        ) : (
-          <ImageView
-            {...shared}
-            fitsWidth={fitsWidth}
-            onLeastZoom={onLeastZoom}
-          />
-        )}
-      </View>
+      {file}
       <Row gap={0} justify="center" style={styles.bar}>
         <IconButton
           repeatable
@@ -159,6 +173,7 @@ function Viewer({
 
 const useStyles = themedStyles(({colors}) => ({
   backdrop: {flex: 1, overflow: 'hidden', backgroundColor: colors.border},
+  low: {flexDirection: 'row'},
   bar: {backgroundColor: colors.card},
   percent: {minWidth: TOUCH, height: TOUCH, justifyContent: 'center'},
   page: {paddingHorizontal: 6},

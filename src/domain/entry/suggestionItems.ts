@@ -1,3 +1,5 @@
+import {monthOf, monthsBetween} from '../calendar';
+import {movePeriodWords} from '../copying/periodWords';
 import type {Phrase} from '../phrases';
 import type {Matcher} from '../search/match';
 import {withShortCode} from '../search/shortCodes';
@@ -44,10 +46,13 @@ export class SuggestionItems {
     const {past, shared, accountPhrases} = this.lists;
     const own = past.first(CHIPS * 3);
     const lines = own.concat(shared.first(CHIPS * 3 - own.length));
-    return this.itemsOf([
-      ['usual', lines],
-      ['usual', accountPhrases.first(FEW_CHIPS - lines.length)],
-    ]).slice(0, CHIPS);
+    return this.itemsOf(
+      [
+        ['usual', lines],
+        ['usual', accountPhrases.first(FEW_CHIPS - lines.length)],
+      ],
+      CHIPS,
+    );
   }
 
   /** What matches in each of these lists, after any phrase whose short code was typed. */
@@ -75,16 +80,33 @@ export class SuggestionItems {
     return this.itemsOf(lists);
   }
 
+  /** A usual entry is for the slip's own month: 11月分 家賃 is offered in December as 12月分 家賃. */
+  private lineOf({line, slip}: Habit, group: Group): Habit['line'] {
+    const {date} = this.situation;
+    if (group !== 'usual' || !date) {
+      return line;
+    }
+    const months = monthsBetween(monthOf(slip.date), monthOf(date));
+    const description = movePeriodWords(line.description, slip.date, months);
+    return description === line.description ? line : {...line, description};
+  }
+
   /** No text twice for one account: the first list that has it wins. */
-  private itemsOf(lists: [Group, readonly (Phrase | Habit)[]][]): PickItem[] {
+  private itemsOf(
+    lists: [Group, readonly (Phrase | Habit)[]][],
+    most = Infinity,
+  ): PickItem[] {
     const {books} = this.situation;
     const seen = new Set<string>();
     const items: PickItem[] = [];
     for (const [group, offers] of lists) {
       for (const offer of offers) {
+        if (items.length === most) {
+          return items;
+        }
         const suggestion: Suggestion =
           'line' in offer
-            ? {line: offer.line, type: offer.type}
+            ? {line: this.lineOf(offer, group), type: offer.type}
             : {phrase: offer};
         const name = `${accountIdOf(books, suggestion)}${textOf(suggestion)}`;
         if (!seen.has(name) && isCurrent(books, suggestion)) {

@@ -102,9 +102,12 @@ export function broughtBy(
   return {[ACCOUNT_FIELD[side]]: account.id};
 }
 
-/** What this description cost the last time. */
+/** What this description cost the last time, perhaps with another month in it. */
 export function lastAmount({habitIndex, line}: Situation): number | undefined {
-  const habits = habitIndex.withDescription(line.description.trim());
+  const exact = habitIndex.withDescription(line.description.trim());
+  const habits = exact.length
+    ? exact
+    : habitIndex.withAlikeDescription(line.description);
   const same = habits.filter(
     habit => habit.line.debitAccountId === line.debitAccountId,
   );

@@ -87,8 +87,9 @@ function shownOf(words: Words, props: NotesProps, note: LineNote): Shown {
         label: t('guided.changeTo', values),
         onPress: () => onChange(applyEffect(chart, line, note.effect)),
       };
+      const repeats = note.kind === 'changed' && values.answer === values.value;
       return {
-        text: t(`guided.note.${note.kind}`, values),
+        text: t(`guided.note.${repeats ? 'set' : note.kind}`, values),
         calm: note.kind === 'changed',
         actions: note.kind === 'disagrees' ? [apply] : undefined,
       };

@@ -34,9 +34,11 @@ interface Props {
   onChange(receiptIds: string[]): void;
 }
 
+const LOW_BELOW = 700;
+
 /** Above the slip, a phone can spare less than a tablet. */
 const heightAbove = ({height}: ScaledSize) =>
-  height < 700 ? '20%' : height < 950 ? '27%' : '34%';
+  height < LOW_BELOW ? '20%' : height < 950 ? '27%' : '34%';
 
 /** Without a receipt it leaves the room to the slip. */
 export function ReceiptPane({
@@ -104,7 +106,12 @@ export function ReceiptPane({
             !tall && {height: heightAbove(window)},
           ]}>
           <Fill style={!tall && styles.wide}>
-            <StoredReceipt receipt={current} fitsWidth actions={actions} />
+            <StoredReceipt
+              receipt={current}
+              fitsWidth
+              actions={actions}
+              low={!tall && window.height < LOW_BELOW}
+            />
             {(add || shown.length > 1) && (
               <ThumbnailStrip
                 receipts={shown}

@@ -14,6 +14,7 @@ interface Props {
   receipt: Receipt;
   fitsWidth?: boolean;
   actions?: ReactNode;
+  low?: boolean;
   /** In place of storing the turn, for a photo that is not in the books yet. */
   onRotate?(rotation: Rotation): void;
 }
@@ -23,6 +24,7 @@ export function StoredReceipt({
   receipt,
   fitsWidth,
   actions,
+  low,
   onRotate,
 }: Props): ReactElement {
   const {t} = useWords();
@@ -41,6 +43,7 @@ export function StoredReceipt({
       rotation={receipt.rotation}
       onRotate={onRotate ?? store}
       actions={actions}
+      low={low}
     />
   ) : (
     <Fill>
