@@ -2,6 +2,7 @@ import {configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore, type PersistConfig} from 'redux-persist';
 import {localDay} from '@/domain/calendar';
 import {problemOf} from '@/domain/problem';
+import {HabitIndex} from '@/domain/suggestions/habitIndex';
 import type {Services} from '@/services/services';
 import {BookStorage} from '@/services/storage/bookStorage';
 import {
@@ -50,6 +51,7 @@ export function createStore(services: Services) {
   const context: Context = {
     ...services,
     storage,
+    habitIndex: new HabitIndex(),
     inTurn: oneAtATime(),
     resumeSettings: settings =>
       (resumed ??= new Promise(resolve => {

@@ -1,21 +1,18 @@
 import {NO_SLIPS, prepareLookup, recent, storedMonths} from '@/domain/books';
 import type {Steps} from '@/domain/copying/steps';
 import {prepareLists, preparePastLines} from '@/domain/entry/preparing';
-import {memo} from '@/domain/memo';
 import {withOldSlips} from '@/domain/oldBooks/withOldSlips';
 import {HabitIndex} from '@/domain/suggestions/habitIndex';
 import {runInSlices} from './inSlices';
 import {loadPastMonths} from './oldBooks';
-import {selectBooks, type Context, type Thunk} from './state';
+import {selectBooks, type Thunk} from './state';
 
 /** About two milliseconds' work on Hermes. It is also what a cell waits for when learning is behind. */
 const SLIPS_A_STEP = 15;
 
-const slotOf = memo((_context: Context) => ({habitIndex: new HabitIndex()}));
-
 export const currentHabits =
-  (): Thunk<HabitIndex> => (_dispatch, getState, context) => {
-    const {habitIndex} = slotOf(context);
+  (): Thunk<HabitIndex> =>
+  (_dispatch, getState, {habitIndex}) => {
     habitIndex.follow(withOldSlips(selectBooks(getState())), SLIPS_A_STEP);
     return habitIndex;
   };
@@ -29,7 +26,7 @@ export const learnHabits =
   (dispatch, getState, context) => {
     const books = () => withOldSlips(selectBooks(getState()));
     // After a restore, starting again is quicker than forgetting.
-    const habitIndex = (slotOf(context).habitIndex = new HabitIndex());
+    const habitIndex = (context.habitIndex = new HabitIndex());
     function* steps(): Steps {
       // The first screen is drawn first.
       yield Promise.resolve();

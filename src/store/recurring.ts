@@ -90,6 +90,8 @@ export const workOutSchedule =
         const kept = keepSchedule(latest, schedule, today);
         return {...kept, ...refreshFavourites({...latest, ...kept})};
       };
+      // Storing takes a slice of its own.
+      yield Promise.resolve();
       yield dispatch(commit(keep)).then(
         () => {
           slot.learned = learned;

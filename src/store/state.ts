@@ -7,6 +7,7 @@ import {
 import * as z from 'zod';
 import type {Books} from '@/domain/books';
 import {Refusal} from '@/domain/problem';
+import type {HabitIndex} from '@/domain/suggestions/habitIndex';
 import type {Services} from '@/services/services';
 import type {BookStorage} from '@/services/storage/bookStorage';
 import {backupSlice, backupStateSchema} from './backupSlice';
@@ -43,6 +44,8 @@ export type State = ReturnType<typeof rootReducer>;
 /** What thunks are given. */
 export interface Context extends Services {
   storage: BookStorage;
+  /** Not in a `memo`: Hermes stops the app while it marks whatever only a WeakMap holds. */
+  habitIndex: HabitIndex;
   /** Runs jobs one after another, so that each sees the books that the last one left. */
   inTurn<T>(job: () => Promise<T>): Promise<T>;
   /** Hands redux-persist what was read, and lets it write from then on. */

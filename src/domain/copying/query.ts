@@ -1,7 +1,8 @@
-import type {Chart} from '../chart/account';
-import {accountSearchable, searchableSub} from '../chart/accountSearch';
+import type {Account, Chart, SubAccount} from '../chart/account';
+import {accountBlocks, searchableSub} from '../chart/accountSearch';
+import {memo} from '../memo';
 import {MAX_AMOUNT} from '../money';
-import type {Searchable} from '../search/blocks';
+import {blocksOf, type Block} from '../search/blocks';
 import {fold} from '../search/match';
 import {wordNeedles} from '../search/outline';
 import {wordPattern} from '../search/pattern';
@@ -98,6 +99,28 @@ function dateEndingOf(word: string): string | undefined {
   return WITH_YEAR.test(word) ? day : day?.slice(4);
 }
 
+/** Hidden ones too, since old slips have them. */
+const subBlocks = memo((subs: readonly SubAccount[]) =>
+  blocksOf(subs, searchableSub),
+);
+
+/** Of thousands of names, only those with one of the needles meet the pattern. */
+function idsMatching<Item extends Account | SubAccount>(
+  blocks: readonly Block<Item>[],
+  needles: readonly string[],
+  pattern: RegExp,
+): string[] {
+  const ids: string[] = [];
+  for (const block of blocks) {
+    for (const item of block.itemsWith(needles)) {
+      if (pattern.test(block.searchableOf(item).key)) {
+        ids.push(item.id);
+      }
+    }
+  }
+  return ids;
+}
+
 function termOf(chart: Chart, word: string, before?: string): Term {
   const source = wordPattern(word);
   const inName = new RegExp(source);
@@ -106,12 +129,10 @@ function termOf(chart: Chart, word: string, before?: string): Term {
   const number = Number(SLIP_NUMBER.exec(word)?.[1]) || undefined;
   const typeOfNumber = number ? typeNamed(before) : undefined;
   const needles = wordNeedles(word);
-  const has = ({key, outline}: Searchable, pattern: RegExp) =>
-    needles.some(needle => outline.includes(needle)) && pattern.test(key);
   const postings = [
-    ...chart.accounts.filter(account => has(accountSearchable(account), names)),
-    ...chart.subAccounts.filter(sub => has(searchableSub(sub), inName)),
-  ].map(({id}) => id);
+    ...idsMatching(accountBlocks(chart.accounts), needles, names),
+    ...idsMatching(subBlocks(chart.subAccounts), needles, inName),
+  ];
   const figures = {
     amount: amountsIn(word),
     dateEnding: dateEndingOf(word),

@@ -34,17 +34,17 @@ export class SlipSearch {
   /** How many more match the query, and not `only`. */
   hidden = 0;
   private readonly repeatsById = new Map<number, Slip[]>();
-  private readonly terms: Term[];
+  private terms?: Term[];
 
   constructor(
-    chart: Chart,
+    private readonly chart: Chart,
     private readonly sought: Sought,
-  ) {
-    this.terms = termsOf(chart, sought.query);
-  }
+  ) {}
 
   *through(month: readonly Slip[]): Steps {
-    const {only, groupsRepeats} = this.sought;
+    const {query, only, groupsRepeats} = this.sought;
+    // Here, so that its time counts towards the first slice.
+    this.terms ??= termsOf(this.chart, query);
     for (const block of blocksOf(month)) {
       const matched = block.match(this.terms).map(row => block.slips[row]);
       const found = (only ? matched.filter(only) : matched).reverse();

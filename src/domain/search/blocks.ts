@@ -46,6 +46,22 @@ export class Block<Item> {
     return this.joined;
   }
 
+  /** The items whose outline has one of the needles. */
+  itemsWith(needles: readonly string[]): Item[] {
+    const {text, ends} = this.prepare();
+    const found: boolean[] = [];
+    for (const needle of needles) {
+      let at = text.indexOf(needle);
+      for (let place = 0; at >= 0 && place < ends.length; place++) {
+        if (at < ends[place]) {
+          found[place] = true;
+          at = text.indexOf(needle, ends[place]);
+        }
+      }
+    }
+    return found.length ? this.items.filter((_, place) => found[place]) : [];
+  }
+
   /** The first place from `from` on whose outline has this needle, or the block's length. */
   placeWith(needle: string, from: number): number {
     const {text, ends} = this.prepare();

@@ -20,6 +20,7 @@ export async function writePdf(
   pdf.setLanguage(report.language);
   // pdf-lib would pack the font in one long step.
   pdf.context.flateStream = pdf.context.stream as never;
+  await pause(0);
   const typeface = await embedTypeface(pdf, fontBytes);
   await pause(0);
   const sheets = await layOut(report, typeface.measure, done =>
