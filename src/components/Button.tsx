@@ -1,12 +1,12 @@
 import {Button as ElementsButton} from '@rneui/themed';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from '@/theme/styles';
 import {TOUCH, type Tone} from '@/theme/theme';
 import {Icon, type IconName} from './Icon';
 import {useTapGuard} from './TapGuard';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
+import {Touchable, useStableAction} from './Touchable';
 
 interface Props {
   title: string;
@@ -22,7 +22,7 @@ interface Props {
   wide?: boolean;
 }
 
-export function Button({
+const DrawnButton = memo(function TextButton({
   title,
   onPress,
   kind = 'solid',
@@ -64,6 +64,10 @@ export function Button({
       </Text>
     </ElementsButton>
   );
+});
+
+export function Button(props: Props): ReactElement {
+  return <DrawnButton {...props} onPress={useStableAction(props.onPress)} />;
 }
 
 interface IconButtonProps {
@@ -77,7 +81,7 @@ interface IconButtonProps {
   repeatable?: boolean;
 }
 
-export const IconButton = ({
+const DrawnIconButton = memo(function ButtonWithIcon({
   icon,
   label,
   onPress,
@@ -85,16 +89,24 @@ export const IconButton = ({
   color,
   disabled,
   repeatable,
-}: IconButtonProps): ReactElement => (
-  <Touchable
-    aria-label={label}
-    onPress={() => onPress()}
-    disabled={disabled}
-    repeatable={repeatable}
-    style={styles.icon}>
-    <Icon name={icon} size={24} tone={tone} color={color} />
-  </Touchable>
-);
+}: IconButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      repeatable={repeatable}
+      style={styles.icon}>
+      <Icon name={icon} size={24} tone={tone} color={color} />
+    </Touchable>
+  );
+});
+
+export function IconButton(props: IconButtonProps): ReactElement {
+  return (
+    <DrawnIconButton {...props} onPress={useStableAction(props.onPress)} />
+  );
+}
 
 const styles = StyleSheet.create({
   button: {

@@ -5,7 +5,7 @@ import {TOUCH} from '@/theme/theme';
 import {Icon, type IconName} from './Icon';
 import {Column} from './layout';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
+import {Touchable, useStableAction} from './Touchable';
 
 interface Props {
   label: string;
@@ -25,7 +25,7 @@ interface Props {
 }
 
 /** Not React Native Elements' chip, which takes twice as long to draw: these are redrawn at each keystroke. */
-export const Chip = memo(function Pill({
+const DrawnChip = memo(function Pill({
   label,
   onPress,
   selected,
@@ -42,7 +42,7 @@ export const Chip = memo(function Pill({
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.target, even && styles.sixth]}>
       <View
         style={[
@@ -78,6 +78,10 @@ export const Chip = memo(function Pill({
     </Touchable>
   );
 });
+
+export function Chip(props: Props): ReactElement {
+  return <DrawnChip {...props} onPress={useStableAction(props.onPress)} />;
+}
 
 /** Chips that wrap, or with `scroll` stay on one line. */
 export function Chips({

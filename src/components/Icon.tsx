@@ -1,5 +1,5 @@
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/static';
-import type {ComponentProps, ReactElement} from 'react';
+import {memo, type ComponentProps, type ReactElement} from 'react';
 import {useTheme} from '@/theme/styles';
 import type {Tone} from '@/theme/theme';
 
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Decoration: the control that holds it carries the name. */
-export function Icon({
+export const Icon = memo(function ThemedIcon({
   name,
   size = 22,
   tone = 'accent',
@@ -28,4 +28,4 @@ export function Icon({
       color={color ?? colors[tone]}
     />
   );
-}
+});

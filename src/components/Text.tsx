@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
 import {themedStyles} from '@/theme/styles';
 import {FONTS, type Tone} from '@/theme/theme';
@@ -14,7 +14,7 @@ export interface Props extends TextProps {
   grow?: boolean;
 }
 
-export function Text({
+export const Text = memo(function ThemedText({
   size = 'body',
   tone = 'text',
   color,
@@ -39,7 +39,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 export const Heading = (props: Props): ReactElement => (
   <Text role="heading" size="large" bold {...props} />

@@ -1,4 +1,9 @@
-import type {ReactElement} from 'react';
+import {
+  useCallback,
+  useInsertionEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -12,6 +17,15 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** It stays in its place and quick taps are meant, as on a digit or a stepper's arrow. */
   repeatable?: boolean;
+}
+
+/** One function for good, which runs the latest `action`: a new handler then redraws nothing. */
+export function useStableAction(action: () => void): () => void {
+  const latest = useRef(action);
+  useInsertionEffect(() => {
+    latest.current = action;
+  });
+  return useCallback(() => latest.current(), []);
 }
 
 /** A button of any shape, which shows that it is pressed or disabled, and takes a double tap as one. */

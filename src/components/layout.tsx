@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {StyleSheet, View, type ViewProps, type ViewStyle} from 'react-native';
 import styled from 'styled-components/native';
 import {RADIUS} from '@/theme/theme';
 
@@ -9,6 +9,17 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
+const spacings = new Map<string, ViewStyle>();
+
+/** Kept, since a style that is the same object as before is neither compared nor converted again. */
+function spacing(gap: number, padding: number | undefined): ViewStyle {
+  const name = `${gap} ${padding}`;
+  if (!spacings.has(name)) {
+    spacings.set(name, StyleSheet.create({box: {gap, padding}}).box);
+  }
+  return spacings.get(name) as ViewStyle;
+}
+
 export const Column = ({
   gap = 8,
   pad,
@@ -16,26 +27,32 @@ export const Column = ({
   style,
   ...rest
 }: Props): ReactElement => (
-  <View style={[{gap, padding: pad}, grow && styles.grow, style]} {...rest} />
+  <View style={[spacing(gap, pad), grow && styles.grow, style]} {...rest} />
 );
 
 export function Row({
   wrap,
   align = 'center',
   justify,
+  gap = 8,
+  pad,
+  grow,
   style,
   ...rest
 }: Props & {
   wrap?: boolean;
-  align?: 'center' | 'flex-start' | 'flex-end' | 'stretch';
-  justify?: 'center' | 'flex-end' | 'space-between';
+  align?: keyof typeof alignments;
+  justify?: keyof typeof justifications;
 }): ReactElement {
   return (
-    <Column
+    <View
       style={[
         styles.row,
+        spacing(gap, pad),
+        grow && styles.grow,
         wrap && styles.wrap,
-        {alignItems: align, justifyContent: justify},
+        alignments[align],
+        justify && justifications[justify],
         style,
       ]}
       {...rest}
@@ -60,6 +77,19 @@ export const Card = styled(ListCard)`
   padding: 16px;
   gap: 12px;
 `;
+
+const alignments = StyleSheet.create({
+  center: {alignItems: 'center'},
+  'flex-start': {alignItems: 'flex-start'},
+  'flex-end': {alignItems: 'flex-end'},
+  stretch: {alignItems: 'stretch'},
+});
+
+const justifications = StyleSheet.create({
+  center: {justifyContent: 'center'},
+  'flex-end': {justifyContent: 'flex-end'},
+  'space-between': {justifyContent: 'space-between'},
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},

@@ -3,6 +3,7 @@ import {IconButton} from '@/components/Button';
 import {receiptsWaiting} from '@/domain/entry/nextSlip';
 import type {Slip} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
+import {useBooksPart} from '@/store/hooks';
 import {EntryHeader} from './EntryHeader';
 import {useFormPart, useSlipForm} from './form/context';
 import type {Autosave} from './form/useAutosave';
@@ -49,8 +50,13 @@ export function SlipHeader({
   const [menu, setMenu] = useState(false);
   const type = useFormPart(state => state.draft.type);
   const receiptIds = useFormPart(state => state.draft.receiptIds);
+  // An import may still be adding to the pile.
+  const unlinkedReceipts = useBooksPart('unlinkedReceipts');
+  const {drafts} = form.books();
   const receiptsLeft = form.state.draft.fromReceipt
-    ? receiptsWaiting(form.books()).filter(id => !receiptIds.includes(id))
+    ? receiptsWaiting({unlinkedReceipts, drafts}).filter(
+        id => !receiptIds.includes(id),
+      )
     : [];
   let detail: string | undefined;
   if (waiting) {

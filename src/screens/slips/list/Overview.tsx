@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, useDeferredValue, type ReactElement} from 'react';
 import type {Books} from '@/domain/books';
 import {monthsWithReturns} from '@/domain/review/returnedSlips';
 import type {Draft} from '@/domain/slips/draft';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** Home's cards, the most pressing first. Each draws nothing when it has nothing to say. */
-export function Overview({books, onStart}: Props): ReactElement {
+const Cards = memo(function HomeCards({books, onStart}: Props) {
   const room = useOverviewRoom();
   const hasNotice = !!books.copyGrid || monthsWithReturns(books).length > 0;
   return (
@@ -30,4 +30,9 @@ export function Overview({books, onStart}: Props): ReactElement {
       {room === 'ample' && <Favourites books={books} onStart={onStart} />}
     </>
   );
+});
+
+/** After a Save the list is drawn first, and the cards follow it. */
+export function Overview({books, onStart}: Props): ReactElement {
+  return <Cards books={useDeferredValue(books)} onStart={onStart} />;
 }

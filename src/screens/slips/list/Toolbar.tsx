@@ -8,6 +8,7 @@ import {CopyPastDialog} from '../copy/CopyPastDialog';
 import {FavouritesButton} from '../copy/Favourites';
 import {NewSlipDialog} from '../NewSlipDialog';
 import {useOverviewRoom} from './useOverviewRoom';
+import {useFormAhead} from './useFormAhead';
 
 interface Props {
   /** A new one empties the search box. */
@@ -28,6 +29,7 @@ export const Toolbar = memo(function Tools({
   const [dialog, setDialog] = useState<'new' | 'copy' | null>(null);
   const room = useOverviewRoom();
   const close = () => setDialog(null);
+  const startChosen = useFormAhead(dialog === 'new');
   return (
     <Row pad={12}>
       <Fill>
@@ -49,7 +51,7 @@ export const Toolbar = memo(function Tools({
       )}
       {dialog === 'new' && (
         <NewSlipDialog
-          onChoose={onStart}
+          onChoose={startChosen}
           onCopyPast={() => setDialog('copy')}
           onClose={close}
         />

@@ -1,11 +1,11 @@
-import {memo, useRef, type ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import type {
   ItemType,
   RenderListItemPropsInterface,
 } from 'react-native-dropdown-picker';
 import {Icon, type IconName} from '@/components/Icon';
 import {Text} from '@/components/Text';
-import {Touchable} from '@/components/Touchable';
+import {Touchable, useStableAction} from '@/components/Touchable';
 import type {PickItem} from '@/domain/entry/pickItems';
 import {useWords} from '@/i18n/useWords';
 import {themedStyles} from '@/theme/styles';
@@ -36,7 +36,7 @@ interface Props {
   /** Of a row that adds something, where the others find something. */
   icon?: IconName;
   selected: boolean;
-  press: {current(): void};
+  onPress(): void;
 }
 
 /** Takes only plain values, so that a row whose words stay the same is not redrawn. */
@@ -48,7 +48,7 @@ const Row = memo(function ListedItem({
   heading,
   icon,
   selected,
-  press,
+  onPress,
 }: Props) {
   const styles = useStyles();
   const highlighted = useFormPart(
@@ -57,7 +57,7 @@ const Row = memo(function ListedItem({
   return (
     <Touchable
       tabIndex={-1}
-      onPress={() => press.current()}
+      onPress={onPress}
       style={[
         styles.row,
         heading !== undefined && styles.start,
@@ -105,9 +105,10 @@ export function ItemRow({
   const words = useWords();
   const form = useSlipForm();
   const {pickItem, index, startsGroup} = item as PickerItem;
-  const press = useRef(() => {});
   // The library's types say a value, but its code takes the item.
-  press.current = () => (onPress as (pressed: unknown) => void)(item);
+  const press = useStableAction(() =>
+    (onPress as (pressed: unknown) => void)(item),
+  );
   return (
     <Row
       index={index}
@@ -117,7 +118,7 @@ export function ItemRow({
       heading={startsGroup ? groupName(words, pickItem.group) : undefined}
       icon={ICONS[pickItem.kind]}
       selected={isSelected}
-      press={press}
+      onPress={press}
     />
   );
 }
@@ -134,5 +135,5 @@ const useStyles = themedStyles(({colors}) => ({
   start: {borderTopWidth: 1, borderColor: colors.border},
   highlighted: {backgroundColor: colors.accentTint},
   group: {position: 'absolute', left: 12, width: 68},
-  detail: {maxWidth: '34%'},
+  detail: {maxWidth: '45%'},
 }));

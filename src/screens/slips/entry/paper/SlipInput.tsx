@@ -86,7 +86,8 @@ export const SlipInput = memo(function Input({
     [],
   );
   const [names, setNames] = useFlatState({label: '', placeholder: ''});
-  const [box, setBox] = useFlatState({left: 0, top: 0, width: 1, height: 1});
+  // Wider than its padding from the start, or Chromium leaves the caret before the first letter.
+  const [box, setBox] = useFlatState({left: 0, top: 0, width: 40, height: 40});
   const underDialog = useIsUnderDialog();
   const covered = !useIsFocused() || underDialog;
   const guiding = useFormPart(state => state.guiding);
@@ -110,12 +111,17 @@ export const SlipInput = memo(function Input({
   useImperativeHandle(ref, () => ({follow}), [follow]);
   useLayoutEffect(follow, [follow]);
 
+  const written = useRef(false);
   // At once, and not when the paper is drawn: the next key may come before that.
   useLayoutEffect(() => {
     const write = (state: FormState) =>
       control.write(state.text, state.fresh && isNumeric(state));
     let seen = form.state;
-    write(seen);
+    // What was typed ahead for this form is in the input already, and may be a composition.
+    if (seen.fresh || !written.current) {
+      write(seen);
+    }
+    written.current = true;
     return form.subscribe(() => {
       if (needsWriting(seen, form.state)) {
         write(form.state);
