@@ -33,14 +33,14 @@ async function bringIn(
   {chosen = {}, addsSubAccounts = true, job = quiet()} = {},
 ) {
   const {entries} = await readFile(app, file);
-  const choices = new Map(
+  const assignments = new Map(
     entries.accounts.map(each => [
       each.id,
       chosen[each.id] ?? proposalFor(app.books(), each),
     ]),
   );
   return app.dispatch(
-    bringInOldSlips(entries, {choices, addsSubAccounts}, job),
+    bringInOldSlips(entries, {assignments, addsSubAccounts}, job),
   );
 }
 

@@ -5,7 +5,7 @@ import type {Journal} from '@/domain/journalFile/entry';
 import {readJournal} from '@/domain/journalFile/readJournal';
 import {byId} from '@/domain/memo';
 import {NameResolver, settleAccounts} from '@/domain/oldBooks/chartForImport';
-import type {Choices} from '@/domain/oldBooks/matching';
+import type {Assignments} from '@/domain/oldBooks/matching';
 import {findNewEntries, type NewEntries} from '@/domain/oldBooks/newEntries';
 import {
   addOldSlips,
@@ -121,7 +121,10 @@ function undone(books: Books, before: Books, madeIds: Set<string>): Change {
 export const bringInOldSlips =
   (
     entries: NewEntries,
-    {choices, addsSubAccounts}: {choices: Choices; addsSubAccounts: boolean},
+    {
+      assignments,
+      addsSubAccounts,
+    }: {assignments: Assignments; addsSubAccounts: boolean},
     job: Job,
   ): Thunk<Promise<BroughtIn>> =>
   async (dispatch, getState, {now}) => {
@@ -130,7 +133,7 @@ export const bringInOldSlips =
     try {
       const settled = await dispatch(
         commit(books => {
-          const change = settleAccounts(books, entries.accounts, choices);
+          const change = settleAccounts(books, entries.accounts, assignments);
           change.accounts
             .filter(({id}) => !byId(books.accounts).has(id))
             .forEach(({id}) => madeIds.add(id));

@@ -9,7 +9,7 @@ import {
   keepSchedule,
   type RecurringChange,
 } from '@/domain/recurring/editing';
-import {monthsOfHistory} from '@/domain/recurring/pastSlips';
+import {monthsLearnedFrom} from '@/domain/recurring/pastSlips';
 import type {Series} from '@/domain/recurring/period';
 import type {Recurring} from '@/domain/recurring/recurring';
 import {findSchedule} from '@/domain/recurring/schedule';
@@ -54,13 +54,13 @@ export const lastSchedule =
     slotOf(context).known;
 
 /** Before last month, one that cannot be read only shortens the history. */
-const loadHistory =
+const loadLearnedMonths =
   (today: Day): Thunk =>
   async (dispatch, getState) => {
     const last = addMonths(monthOf(today), -1);
     const stored = storedMonths(withOldSlips(selectBooks(getState())));
     await dispatch(loadPastMonths(stored.filter(month => month >= last)));
-    await dispatch(loadPastMonths(monthsOfHistory(today))).catch(() => {});
+    await dispatch(loadPastMonths(monthsLearnedFrom(today))).catch(() => {});
   };
 
 /**
@@ -73,7 +73,7 @@ export const workOutSchedule =
     const {today} = getState().status;
     const slot = slotOf(context);
     function* steps(): Steps<KnownSchedule> {
-      yield dispatch(loadHistory(today));
+      yield dispatch(loadLearnedMonths(today));
       const {summaries, recurring, oldBooks} = selectBooks(getState());
       const past = withOldSlips(selectBooks(getState()));
       const learnedFrom =

@@ -21,7 +21,7 @@ import {NAME_LIMIT, cut} from '../text';
 import {
   roleOf,
   sourceKey,
-  type Choices,
+  type Assignments,
   type NewKind,
   type OldAccount,
 } from './matching';
@@ -49,24 +49,24 @@ function accountFor(chart: Chart, source: OldAccount, kind: NewKind): Account {
   );
 }
 
-/** Adds the accounts that the user chose to add, and remembers every choice. */
+/** Adds the accounts that the user chose to add, and remembers every assignment. */
 export function settleAccounts(
   books: Documents,
   sources: readonly OldAccount[],
-  choices: Choices,
+  assignments: Assignments,
 ): Required<Pick<Change, 'accounts' | 'oldBooks'>> {
   const {subAccounts, oldBooks} = books;
   const matches = new Map(Object.entries(oldBooks.matches));
   let {accounts} = books;
   for (const source of sources) {
-    const choice = choices.get(source.id);
-    if (choice?.to === 'new') {
+    const assignment = assignments.get(source.id);
+    if (assignment?.to === 'new') {
       const chart = {accounts, subAccounts};
-      const account = accountFor(chart, source, choice.kind);
+      const account = accountFor(chart, source, assignment.kind);
       accounts = putAccount(chart, account);
       matches.set(source.id, account.id);
-    } else if (choice?.to === 'account') {
-      matches.set(source.id, choice.accountId);
+    } else if (assignment?.to === 'account') {
+      matches.set(source.id, assignment.accountId);
     } else {
       matches.set(source.id, null);
     }

@@ -34,12 +34,12 @@ export interface OldAccount {
 }
 
 export type NewKind = Category | 'bank';
-export type Choice =
+export type Assignment =
   | {to: 'account'; accountId: string}
   | {to: 'new'; kind: NewKind}
   | {to: 'nowhere'};
 /** By `OldAccount.id`. */
-export type Choices = ReadonlyMap<string, Choice>;
+export type Assignments = ReadonlyMap<string, Assignment>;
 
 const bankOf = ({account, sub}: Names): string =>
   sub && DEPOSIT.test(account) ? sub : '';
@@ -142,7 +142,7 @@ export function likelyKind({account, side}: OldAccount): NewKind {
 export function proposalFor(
   books: Chart & {oldBooks: OldBooks},
   source: OldAccount,
-): Choice {
+): Assignment {
   const {matches} = books.oldBooks;
   if (matches[source.id] === null) {
     return {to: 'nowhere'};

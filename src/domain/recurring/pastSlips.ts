@@ -26,7 +26,7 @@ const MONTHS_OF_HISTORY = 24;
 const MONTH_WRITTEN_UP = 25;
 
 /** What recurring slips need in memory: today's month, then those before it. */
-export const monthsOfHistory = (today: Day): Month[] =>
+export const monthsLearnedFrom = (today: Day): Month[] =>
   Array.from({length: MONTHS_OF_HISTORY + 1}, (_, back) =>
     addMonths(monthOf(today), -back),
   );
@@ -71,7 +71,7 @@ export class PastSlips {
     books: SlipsByMonth,
     readonly today: Day,
   ) {
-    const history = monthsOfHistory(today);
+    const history = monthsLearnedFrom(today);
     const [unread] = unloaded(books, history);
     this.all = books.months;
     this.firstMonth = unread

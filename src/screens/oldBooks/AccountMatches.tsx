@@ -6,12 +6,12 @@ import {RowsCard} from '@/components/RowsCard';
 import {Text} from '@/components/Text';
 import {postingName} from '@/domain/chart/account';
 import {grouped} from '@/domain/money';
-import type {Choice, OldAccount} from '@/domain/oldBooks/matching';
+import type {Assignment, OldAccount} from '@/domain/oldBooks/matching';
 import {useWords} from '@/i18n/useWords';
 import {useChart} from '@/store/hooks';
-import {ChoiceDialog, kindName} from './ChoiceDialog';
+import {AssignmentDialog, kindName} from './AssignmentDialog';
 import {PagedRows} from './PagedRows';
-import type {Settling} from './useChoices';
+import type {Settling} from './useAssignments';
 
 const ICONS = {
   account: 'check-circle-outline',
@@ -23,7 +23,7 @@ const ICONS = {
 export function AccountMatches({
   unmatched,
   matched,
-  choices,
+  assignments,
   choose,
   addsSubAccounts,
   setAddsSubAccounts,
@@ -32,15 +32,15 @@ export function AccountMatches({
   const chart = useChart();
   const [showsMatched, setShowsMatched] = useState(false);
   const [opened, setOpened] = useState<OldAccount>();
-  const choiceOf = ({id}: OldAccount) => choices.get(id) as Choice;
+  const choiceOf = ({id}: OldAccount) => assignments.get(id) as Assignment;
 
-  function wordsFor(choice: Choice): string {
-    if (choice.to === 'account') {
-      const name = postingName(chart, choice.accountId, null, language);
+  function wordsFor(assignment: Assignment): string {
+    if (assignment.to === 'account') {
+      const name = postingName(chart, assignment.accountId, null, language);
       return t('oldBooks.toAccount', {name});
     }
-    return choice.to === 'new'
-      ? t('oldBooks.toNew', {kind: kindName(t, choice.kind)})
+    return assignment.to === 'new'
+      ? t('oldBooks.toNew', {kind: kindName(t, assignment.kind)})
       : t('oldBooks.toNowhere');
   }
   const row = (account: OldAccount) => (
@@ -87,12 +87,12 @@ export function AccountMatches({
         />
       </Card>
       {opened && (
-        <ChoiceDialog
+        <AssignmentDialog
           title={opened.id}
-          choice={choiceOf(opened)}
-          onChoose={choice => {
+          assignment={choiceOf(opened)}
+          onChoose={assignment => {
             setOpened(undefined);
-            choose(opened, choice);
+            choose(opened, assignment);
           }}
           onClose={() => setOpened(undefined)}
         />

@@ -19,7 +19,7 @@ import {useJob} from '../useJob';
 import {AccountMatches} from './AccountMatches';
 import {BroughtInBanners, BroughtInCard} from './BroughtIn';
 import {FileSummary, UnreadableEntries} from './FileSummary';
-import {useChoices} from './useChoices';
+import {useAssignments} from './useAssignments';
 
 export function OldBooksScreen(): ReactElement {
   const {t} = useWords();
@@ -30,7 +30,7 @@ export function OldBooksScreen(): ReactElement {
   const {running, start, cancel} = useJob();
   const [file, setFile] = useState<OldFile>();
   const [outcome, setOutcome] = useState<BroughtIn>();
-  const settling = useChoices(file?.entries.accounts);
+  const settling = useAssignments(file?.entries.accounts);
   useHeader(t('oldBooks.title'));
 
   const choose = () =>

@@ -7,7 +7,7 @@ import type {Slip, SlipLine, SlipType} from '@/domain/slips/slip';
 import {useWords} from '@/i18n/useWords';
 import {useChart} from '@/store/hooks';
 import {SlipFinder} from './SlipFinder';
-import {SlipPreview, type LineChoice} from './SlipPreview';
+import {SlipPreview, type LineSelection} from './SlipPreview';
 
 interface Props {
   type: SlipType;
@@ -38,7 +38,7 @@ export function PastLinesDialog({
       ? ticked.lines
       : slip.lines.filter(fits).slice(0, room);
 
-  function choiceFor(slip: Slip, line: SlipLine): LineChoice {
+  function choiceFor(slip: Slip, line: SlipLine): LineSelection {
     const chosen = chosenOf(slip);
     const checked = chosen.includes(line);
     return {

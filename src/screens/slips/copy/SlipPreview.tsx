@@ -15,7 +15,7 @@ import {themedStyles, useTheme} from '@/theme/styles';
 import {accountsOf, nameOf} from '../list/listed';
 
 /** Makes a line a checkbox. */
-export interface LineChoice {
+export interface LineSelection {
   checked: boolean;
   disabled: boolean;
   note?: string;
@@ -27,7 +27,7 @@ function Line({
   choice,
 }: {
   line: SlipLine;
-  choice?: LineChoice;
+  choice?: LineSelection;
 }): ReactElement {
   const {t, language} = useWords();
   const styles = useStyles();
@@ -74,7 +74,7 @@ function Line({
 
 interface Props {
   slip: Slip;
-  choiceFor?(line: SlipLine): LineChoice;
+  choiceFor?(line: SlipLine): LineSelection;
 }
 
 /** A slip in small, on its paper. */

@@ -1,8 +1,8 @@
 import {useMemo, useState} from 'react';
 import {
   proposalFor,
-  type Choice,
-  type Choices,
+  type Assignment,
+  type Assignments,
   type OldAccount,
 } from '@/domain/oldBooks/matching';
 import {useGetBooks} from '@/store/hooks';
@@ -11,19 +11,19 @@ export interface Settling {
   unmatched: OldAccount[];
   matched: OldAccount[];
   /** For every account of the file. */
-  choices: Choices;
-  choose(account: OldAccount, choice: Choice): void;
+  assignments: Assignments;
+  choose(account: OldAccount, assignment: Assignment): void;
   addsSubAccounts: boolean;
   setAddsSubAccounts(adds: boolean): void;
 }
 
 const NONE: readonly OldAccount[] = [];
 
-/** What is to become of a file's accounts: the user's choices over the app's proposals. */
-export function useChoices(accounts = NONE): Settling {
+/** What is to become of a file's accounts: the user's assignments over the app's proposals. */
+export function useAssignments(accounts = NONE): Settling {
   const getBooks = useGetBooks();
-  // By the file's own objects, so a choice does not carry over to another file.
-  const [chosen, setChosen] = useState(new Map<OldAccount, Choice>());
+  // By the file's own objects, so an assignment does not carry over to another file.
+  const [chosen, setChosen] = useState(new Map<OldAccount, Assignment>());
   const [addsSubAccounts, setAddsSubAccounts] = useState(true);
   const proposals = useMemo(
     () => new Map(accounts.map(each => [each, proposalFor(getBooks(), each)])),
@@ -33,14 +33,14 @@ export function useChoices(accounts = NONE): Settling {
   return {
     unmatched: accounts.filter(each => !isMatched(each)),
     matched: accounts.filter(isMatched),
-    choices: new Map(
+    assignments: new Map(
       [...proposals].map(([each, proposal]) => [
         each.id,
         chosen.get(each) ?? proposal,
       ]),
     ),
-    choose: (account, choice) =>
-      setChosen(new Map(chosen).set(account, choice)),
+    choose: (account, assignment) =>
+      setChosen(new Map(chosen).set(account, assignment)),
     addsSubAccounts,
     setAddsSubAccounts,
   };

@@ -4,7 +4,7 @@ import {Button} from '@/components/Button';
 import {ChoiceChips} from '@/components/Chip';
 import {Dialog} from '@/components/Dialog';
 import {CATEGORIES} from '@/domain/chart/account';
-import type {Choice, NewKind} from '@/domain/oldBooks/matching';
+import type {Assignment, NewKind} from '@/domain/oldBooks/matching';
 import {useWords} from '@/i18n/useWords';
 import {AccountPicker} from '../settings/AccountPicker';
 
@@ -15,15 +15,15 @@ export const kindName = (t: TFunction, kind: NewKind): string =>
 
 interface Props {
   title: string;
-  choice: Choice;
-  onChoose(choice: Choice): void;
+  assignment: Assignment;
+  onChoose(assignment: Assignment): void;
   onClose(): void;
 }
 
 /** One of the old software's accounts: use one of ours, add it, or leave it out. */
-export function ChoiceDialog({
+export function AssignmentDialog({
   title,
-  choice,
+  assignment,
   onChoose,
   onClose,
 }: Props): ReactElement {
@@ -31,7 +31,7 @@ export function ChoiceDialog({
   return (
     <Dialog title={title} onClose={onClose}>
       <AccountPicker
-        value={choice.to === 'account' ? choice.accountId : null}
+        value={assignment.to === 'account' ? assignment.accountId : null}
         onChange={accountId =>
           accountId && onChoose({to: 'account', accountId})
         }
@@ -39,7 +39,7 @@ export function ChoiceDialog({
       <ChoiceChips<NewKind | null>
         label={t('oldBooks.addAs')}
         options={KINDS.map(value => ({value, label: kindName(t, value)}))}
-        value={choice.to === 'new' ? choice.kind : null}
+        value={assignment.to === 'new' ? assignment.kind : null}
         onChange={kind => kind && onChoose({to: 'new', kind})}
       />
       <Button
