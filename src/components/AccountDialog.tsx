@@ -12,7 +12,7 @@ import type {TypedName} from '@/domain/search/searchAids';
 import {TAX_CATEGORIES, categoriesOn, type TaxCategory} from '@/domain/tax';
 import {useWords} from '@/i18n/useWords';
 import {CategoryQuestion} from './CategoryQuestion';
-import {ChoiceChips} from './Chip';
+import {OptionChips} from './Chip';
 import {ErrorText, Field} from './Field';
 import {FormDialog} from './FormDialog';
 import {NameFields, isSameName} from './NameFields';
@@ -109,7 +109,7 @@ export function AccountDialog({
             />
           )}
           {kind && roles.length > 1 && (
-            <ChoiceChips
+            <OptionChips
               label={t('chart.roleLabel')}
               options={roles.map(value => ({
                 value,
@@ -121,7 +121,7 @@ export function AccountDialog({
           )}
           {kind && (
             <>
-              <ChoiceChips
+              <OptionChips
                 label={t('chart.defaultTax')}
                 options={[...taxes].map(value => ({
                   value,

@@ -10,7 +10,7 @@ import {Touchable, useStableAction} from './Touchable';
 interface Props {
   label: string;
   onPress(): void;
-  /** Given only for one of a set of choices. */
+  /** Given only for one of a set of options. */
   selected?: boolean;
   /** What Enter would take. */
   highlighted?: boolean;
@@ -106,7 +106,7 @@ export function Chips({
   );
 }
 
-interface ChoiceProps<Value> {
+interface OptionProps<Value> {
   label: string;
   options: readonly {value: Value; label: string}[];
   value: Value;
@@ -119,8 +119,8 @@ interface ChoiceProps<Value> {
   disabled?: boolean;
 }
 
-/** One choice among a few. */
-export function ChoiceChips<Value>({
+/** One option among a few. */
+export function OptionChips<Value>({
   label,
   options,
   value,
@@ -129,7 +129,7 @@ export function ChoiceChips<Value>({
   scroll,
   even,
   disabled,
-}: ChoiceProps<Value>): ReactElement {
+}: OptionProps<Value>): ReactElement {
   return (
     <Column gap={2} role="radiogroup" aria-label={label}>
       {!hideLabel && (

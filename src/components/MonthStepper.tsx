@@ -11,7 +11,7 @@ import {
 import {useWords} from '@/i18n/useWords';
 import {TOUCH} from '@/theme/theme';
 import {IconButton} from './Button';
-import {ChoiceChips} from './Chip';
+import {OptionChips} from './Chip';
 import {Dialog} from './Dialog';
 import {Icon} from './Icon';
 import {Row} from './layout';
@@ -90,7 +90,7 @@ export function MonthStepper({
             unit="Year"
             onStep={by => setYear(year + by)}
           />
-          <ChoiceChips
+          <OptionChips
             hideLabel
             label={t('common.chooseMonth')}
             options={MONTH_NUMBERS.map(number => ({

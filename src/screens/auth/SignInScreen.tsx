@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {FormField} from '@/components/FormField';
 import {Card, Column} from '@/components/layout';
 import {Screen, useHeader} from '@/components/Screen';
@@ -81,7 +81,7 @@ export function SignInScreen({
       {params?.expired && <Banner tone="warning" text={t('auth.expired')} />}
       <Card>
         {canRegister && (
-          <ChoiceChips
+          <OptionChips
             hideLabel
             label={t('auth.title')}
             options={[

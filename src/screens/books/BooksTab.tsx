@@ -3,7 +3,7 @@ import {useLayoutEffect, useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '@/components/Button';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {EmptyState} from '@/components/EmptyState';
 import {Screen} from '@/components/Screen';
 import {TopTabs} from '@/components/TopTabs';
@@ -88,7 +88,7 @@ export function BooksTab(): ReactElement {
       </ReportBar>
       {accounts.length > 1 && !short && (
         <View style={styles.accounts}>
-          <ChoiceChips
+          <OptionChips
             scroll
             hideLabel
             label={t('slip.account')}

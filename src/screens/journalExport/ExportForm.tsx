@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Banner} from '@/components/Banner';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Column, ListCard, Row} from '@/components/layout';
 import {ListRow} from '@/components/ListRow';
 import {PeriodPicker} from '@/components/PeriodPicker';
@@ -50,7 +50,7 @@ export function ExportForm({
         </Row>
       )}
       <Column gap={0}>
-        <ChoiceChips
+        <OptionChips
           label={t('journalExport.format')}
           options={FORMATS.map(value => ({
             value,
@@ -63,7 +63,7 @@ export function ExportForm({
           {t(`journalExport.formatHints.${format}`)}
         </Text>
       </Column>
-      <ChoiceChips
+      <OptionChips
         label={t('journalExport.exportedBefore')}
         options={[
           {value: false, label: t('journalExport.leaveOut')},

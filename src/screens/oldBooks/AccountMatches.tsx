@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Card, Column, ListCard} from '@/components/layout';
 import {ListRow} from '@/components/ListRow';
 import {RowsCard} from '@/components/RowsCard';
@@ -76,7 +76,7 @@ export function AccountMatches({
         </ListCard>
       )}
       <Card>
-        <ChoiceChips
+        <OptionChips
           label={t('oldBooks.subAccounts')}
           options={[
             {value: true, label: t('oldBooks.addSubAccounts')},

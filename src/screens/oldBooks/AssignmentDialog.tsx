@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {Button} from '@/components/Button';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Dialog} from '@/components/Dialog';
 import {CATEGORIES} from '@/domain/chart/account';
 import type {Assignment, NewKind} from '@/domain/oldBooks/matching';
@@ -36,7 +36,7 @@ export function AssignmentDialog({
           accountId && onChoose({to: 'account', accountId})
         }
       />
-      <ChoiceChips<NewKind | null>
+      <OptionChips<NewKind | null>
         label={t('oldBooks.addAs')}
         options={KINDS.map(value => ({value, label: kindName(t, value)}))}
         value={assignment.to === 'new' ? assignment.kind : null}

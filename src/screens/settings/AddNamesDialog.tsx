@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {ErrorText, Field} from '@/components/Field';
 import {FormDialog} from '@/components/FormDialog';
 import {NameFields} from '@/components/NameFields';
@@ -65,7 +65,7 @@ export function AddNamesDialog({
       onClose={onClose}>
       {({save, error}) => (
         <>
-          <ChoiceChips
+          <OptionChips
             hideLabel
             label={title}
             options={[

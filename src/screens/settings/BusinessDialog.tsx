@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Field} from '@/components/Field';
 import {FormDialog} from '@/components/FormDialog';
 import {MONTH_NUMBERS} from '@/components/MonthStepper';
@@ -32,7 +32,7 @@ export function BusinessDialog({onClose}: {onClose(): void}): ReactElement {
             onChangeText={setName}
             onSubmitEditing={save}
           />
-          <ChoiceChips
+          <OptionChips
             even={!fixed}
             label={t('setup.fiscalStart')}
             options={(fixed ? [fiscalStartMonth] : MONTH_NUMBERS).map(

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Column} from '@/components/layout';
 import {RowsCard} from '@/components/RowsCard';
 import {LANGUAGE_NAMES} from '@/i18n';
@@ -17,7 +17,7 @@ export function DisplayCard(): ReactElement {
   return (
     <RowsCard title={t('settings.display')}>
       <Column pad={12} gap={12}>
-        <ChoiceChips
+        <OptionChips
           label={t('setup.language')}
           options={shape.language.options.map(value => ({
             value,
@@ -26,7 +26,7 @@ export function DisplayCard(): ReactElement {
           value={preferences.language}
           onChange={language => dispatch(preferencesChanged({language}))}
         />
-        <ChoiceChips
+        <OptionChips
           label={t('settings.appearance')}
           options={shape.appearance.options.map(value => ({
             value,

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {FormField} from '@/components/FormField';
 import {Card, Column, Row} from '@/components/layout';
 import {MONTH_NUMBERS} from '@/components/MonthStepper';
@@ -87,7 +87,7 @@ export function SetupScreen(): ReactElement {
         <Heading size="title" tone="accent">
           {t('common.appName')}
         </Heading>
-        <ChoiceChips
+        <OptionChips
           hideLabel
           label={t('setup.language')}
           options={(['ja', 'en'] as const).map(value => ({
@@ -107,7 +107,7 @@ export function SetupScreen(): ReactElement {
           label={t('setup.name')}
           check={nameProblem}
         />
-        <ChoiceChips
+        <OptionChips
           label={t('setup.entityType')}
           options={ENTITY_TYPES.map(value => ({
             value,
@@ -121,7 +121,7 @@ export function SetupScreen(): ReactElement {
             }
           }}
         />
-        <ChoiceChips
+        <OptionChips
           even
           label={t('setup.fiscalStart')}
           options={MONTH_NUMBERS.map(value => ({

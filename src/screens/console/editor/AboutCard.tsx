@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Button} from '@/components/Button';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Field} from '@/components/Field';
 import {Card, Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
@@ -59,7 +59,7 @@ export function AboutCard({
         }
       />
       <Column gap={4}>
-        <ChoiceChips
+        <OptionChips
           label={t('template.required.label')}
           options={REQUIREMENTS.map(value => ({
             value,

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {IconButton} from '@/components/Button';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Confirm} from '@/components/Dialog';
 import {Field} from '@/components/Field';
 import {Card, Row} from '@/components/layout';
@@ -50,7 +50,7 @@ export function CheckCard({
           onPress={check.message ? () => setRemoving(true) : remove}
         />
       </Row>
-      <ChoiceChips<string | undefined>
+      <OptionChips<string | undefined>
         label={t('template.check.of')}
         options={[
           {value: undefined, label: t('template.check.amount')},
@@ -67,7 +67,7 @@ export function CheckCard({
           defaultValue={check.limit}
           onChangeText={limit => change({limit})}
         />
-        <ChoiceChips
+        <OptionChips
           hideLabel
           label={t('template.check.comparison')}
           options={[

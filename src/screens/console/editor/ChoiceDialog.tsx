@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {Button} from '@/components/Button';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Dialog} from '@/components/Dialog';
 import {Field} from '@/components/Field';
 import type {ChoiceDraft, ChoiceSettings} from '@/domain/guided/choiceDrafts';
@@ -37,7 +37,7 @@ export function ChoiceDialog({
       title={t('template.choice.title', {label})}
       onClose={onClose}
       footer={<Button title={t('template.choice.done')} onPress={onClose} />}>
-      <ChoiceChips<ChoiceSettings['taxCategory']>
+      <OptionChips<ChoiceSettings['taxCategory']>
         label={t('template.choice.tax')}
         options={[
           unchanged,
@@ -57,7 +57,7 @@ export function ChoiceDialog({
         onChoose={accountId => onChange({accountId})}
         onClear={() => onChange({accountId: undefined})}
       />
-      <ChoiceChips<ChoiceSettings['noInvoice']>
+      <OptionChips<ChoiceSettings['noInvoice']>
         label={t('template.choice.invoice')}
         options={[
           unchanged,
@@ -67,7 +67,7 @@ export function ChoiceDialog({
         value={settings.noInvoice}
         onChange={noInvoice => onChange({noInvoice})}
       />
-      <ChoiceChips
+      <OptionChips
         label={t('template.choice.prints')}
         options={PRINTING.map(value => ({
           value,

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Column, Row} from '@/components/layout';
 import {Text} from '@/components/Text';
 import {listedChoices} from '@/domain/guided/choiceDrafts';
@@ -57,7 +57,7 @@ export function ConditionField({
       </Row>
       {when && (
         <Column gap={2} style={styles.inset}>
-          <ChoiceChips
+          <OptionChips
             label={t('template.conditionQuestion')}
             options={options}
             value={when.question}

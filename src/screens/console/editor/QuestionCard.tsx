@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton} from '@/components/Button';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Confirm} from '@/components/Dialog';
 import {Field} from '@/components/Field';
 import {Card, Row} from '@/components/layout';
@@ -61,7 +61,7 @@ export function QuestionCard({fresh, ...editing}: Props): ReactElement {
         }
       />
       <Row wrap gap={0} justify="space-between">
-        <ChoiceChips
+        <OptionChips
           hideLabel
           label={t('template.kindOf', {number})}
           options={QUESTION_KINDS.map(value => ({

@@ -1,6 +1,6 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {FlatList, ScrollView, View} from 'react-native';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {EmptyState} from '@/components/EmptyState';
 import {Column, Row} from '@/components/layout';
 import {grouped} from '@/domain/money';
@@ -58,7 +58,7 @@ export function BatchSlips({review, slipNotes, onNotes}: Props): ReactElement {
       <View style={styles.table}>
         <Column gap={4} style={styles.head}>
           <BatchHead review={review} />
-          <ChoiceChips
+          <OptionChips
             scroll
             hideLabel
             label={t('inbox.show')}

@@ -2,7 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton} from '@/components/Button';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {EmptyState, Pending} from '@/components/EmptyState';
 import {Fill, Row} from '@/components/layout';
 import {ShowMore} from '@/components/ShowMore';
@@ -30,7 +30,7 @@ export function Inbox({businessId}: {businessId?: string}): ReactElement {
         gap={0}
         justify="space-between"
         style={[listPage, styles.filters]}>
-        <ChoiceChips
+        <OptionChips
           hideLabel
           label={t('inbox.statusLabel')}
           options={SERVER_STATUSES.map(value => ({

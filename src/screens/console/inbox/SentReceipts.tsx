@@ -5,7 +5,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Pending} from '@/components/EmptyState';
 import {Column, Fill} from '@/components/layout';
 import {ReceiptView} from '@/components/viewers/ReceiptView';
@@ -67,7 +67,7 @@ export function SentReceipts({
     <Fill>
       {receipts.length > 1 && (
         <Column pad={4}>
-          <ChoiceChips
+          <OptionChips
             scroll
             hideLabel
             label={t('inbox.images')}

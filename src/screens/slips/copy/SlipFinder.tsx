@@ -1,7 +1,7 @@
 import {useCallback, useState, type ReactElement, type ReactNode} from 'react';
 import {FlatList, Keyboard, ScrollView, StyleSheet} from 'react-native';
 import {Button} from '@/components/Button';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Dialog} from '@/components/Dialog';
 import {SearchBox} from '@/components/Field';
 import {Column, Row} from '@/components/layout';
@@ -105,7 +105,7 @@ export function SlipFinder({
               />
             )}
             {repeats.length > 1 && (
-              <ChoiceChips
+              <OptionChips
                 scroll
                 label={t('copy.search.otherTimes')}
                 options={repeats.slice(0, MOST_REPEATS).map(each => ({

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Chip, Chips, ChoiceChips} from '@/components/Chip';
+import {Chip, Chips, OptionChips} from '@/components/Chip';
 import {Dialog} from '@/components/Dialog';
 import {Column} from '@/components/layout';
 import {Text} from '@/components/Text';
@@ -77,7 +77,7 @@ export function ChangeTypeDialog({form, saved, onClose}: Props): ReactElement {
           ))}
         </Chips>
       </Column>
-      <ChoiceChips
+      <OptionChips
         label={t('entry.slipType')}
         options={SLIP_TYPES.map(value => ({
           value,

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Chip, Chips, ChoiceChips} from '@/components/Chip';
+import {Chip, Chips, OptionChips} from '@/components/Chip';
 import {Fill, Row} from '@/components/layout';
 import {addDays, formatShortDay, type Day} from '@/domain/calendar';
 import type {Side} from '@/domain/slips/slip';
@@ -32,7 +32,7 @@ export const PassbookBar = memo(function Bar() {
   const days = daysAfter(date, today);
   return (
     <Row>
-      <ChoiceChips<Side>
+      <OptionChips<Side>
         hideLabel
         label={t('entry.direction')}
         options={[

@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {Row} from '@/components/layout';
 import {MonthStepper} from '@/components/MonthStepper';
 import type {Month} from '@/domain/calendar';
@@ -43,7 +43,7 @@ export const Filters = memo(function Bar({
         />
       )}
       <View style={[styles.types, even && styles.whole]}>
-        <ChoiceChips
+        <OptionChips
           scroll={!even}
           even={even}
           hideLabel

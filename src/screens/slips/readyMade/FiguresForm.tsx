@@ -1,6 +1,6 @@
 import {useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View, type TextInput} from 'react-native';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {ErrorText, Field as TextField} from '@/components/Field';
 import {Row} from '@/components/layout';
 import {accountName} from '@/domain/chart/account';
@@ -86,7 +86,7 @@ export function FiguresForm({
         if (isPicked(field)) {
           return (
             <View key={id} style={styles.name}>
-              <ChoiceChips
+              <OptionChips
                 label={label}
                 options={optionsOf(field)}
                 value={chosenIn(chart, field, values[id])}

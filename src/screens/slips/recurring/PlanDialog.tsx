@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
-import {ChoiceChips} from '@/components/Chip';
+import {OptionChips} from '@/components/Chip';
 import {ErrorText, Field} from '@/components/Field';
 import {FormDialog} from '@/components/FormDialog';
 import {Column, Row} from '@/components/layout';
@@ -79,7 +79,7 @@ export function PlanDialog({series, onClose}: Props): ReactElement {
             <Banner text={t(`recurring.${standing}Note`)} />
           )}
           <PlanLines series={series} plan={plan} next={next} onChange={set} />
-          <ChoiceChips
+          <OptionChips
             label={t('recurring.plan.interval')}
             options={INTERVALS.map(value => ({
               value,
@@ -126,7 +126,7 @@ export function PlanDialog({series, onClose}: Props): ReactElement {
               />
             </Column>
           </Row>
-          <ChoiceChips
+          <OptionChips
             label={t('recurring.plan.onHoliday')}
             options={HOLIDAY_RULES.map(value => ({
               value,
@@ -135,7 +135,7 @@ export function PlanDialog({series, onClose}: Props): ReactElement {
             value={plan.timing.onHoliday}
             onChange={onHoliday => set({timing: {...plan.timing, onHoliday}})}
           />
-          <ChoiceChips
+          <OptionChips
             label={t('recurring.plan.amountVaries')}
             options={[
               {value: false, label: t('recurring.plan.fixed')},

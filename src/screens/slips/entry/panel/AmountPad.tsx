@@ -1,6 +1,6 @@
 import {useCallback, useMemo, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
-import {Chip, Chips, ChoiceChips} from '@/components/Chip';
+import {Chip, Chips, OptionChips} from '@/components/Chip';
 import {BACKSPACE, Keypad, type Key} from '@/components/Keypad';
 import {Text} from '@/components/Text';
 import {useToast} from '@/components/Toast';
@@ -102,7 +102,7 @@ function TaxChips({
     taxCategoryOf(chart, state.draft.lines[line]),
   );
   return (
-    <ChoiceChips
+    <OptionChips
       label={t('slip.taxCategory')}
       hideLabel={hideLabel}
       options={[...new Set([...categoriesOn(date), category])].map(value => ({
