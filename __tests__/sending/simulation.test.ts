@@ -17,3 +17,12 @@ test('the books end as the user meant, and the real server has each slip once, w
     ]),
   );
 }, 300_000);
+
+test('a question about a deleted slip of a damaged month does not stay for ever', async () => {
+  const {counts, failures} = await simulateSending({
+    schedules: 1,
+    firstSeed: 4888,
+  });
+  expect(failures).toEqual([]);
+  expect(counts).toMatchObject({damage: 1, remove: 2});
+});

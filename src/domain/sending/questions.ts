@@ -6,6 +6,7 @@ import {findBatch, isWithFirm} from './batchLog';
 import type {Conflict} from './conflict';
 import {isAmong, revisionsOf} from './descent';
 import {unsentMonths} from './unsent';
+import type {DamagedMonths} from './readable';
 
 /** What stands in the books now, or the other side of the question. */
 export type Answer = 'books' | 'other';
@@ -62,9 +63,25 @@ function isOpenQuestion(books: Books, question: Question): boolean {
   return kind !== 'firmAside' || !!held || !isAmong(other, later ?? []);
 }
 
-export function withoutSettledConflicts(books: Books): Change {
-  const conflicts = books.conflicts.filter(conflict =>
-    isOpenQuestion(books, questionOf(books, conflict)),
-  );
+/**
+ * The firm's copy of a slip that is out of the books and dated in a damaged month.
+ * That month cannot be written, so no answer could be booked, and the firm keeps the copy.
+ */
+const isUnanswerable = (
+  {kind, current, other}: Question,
+  damaged: DamagedMonths,
+): boolean =>
+  kind === 'firmAside' && !current && !!other && !!damaged[monthOf(other.date)];
+
+export function withoutSettledConflicts(
+  books: Books,
+  damaged: DamagedMonths,
+): Change {
+  const conflicts = books.conflicts.filter(conflict => {
+    const question = questionOf(books, conflict);
+    return (
+      isOpenQuestion(books, question) && !isUnanswerable(question, damaged)
+    );
+  });
   return conflicts.length < books.conflicts.length ? {conflicts} : {};
 }
