@@ -92,5 +92,8 @@ test('books that 0.1.0 stored open, with their settings', async ({openApp}) => {
   const fixture = '__tests__/fixtures/format-1/device.json';
   await storeValues(page, JSON.parse(readFileSync(fixture, 'utf8')).values);
   await page.reload();
+  // The sample holds a login, whose token this browser lacks.
+  await expect(text(page, /^もう一度ログインしてください/)).toBeVisible();
+  await button(page, '戻る').click();
   await expect(text(page, '写し').first()).toBeVisible();
 });
