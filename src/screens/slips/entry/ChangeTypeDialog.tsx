@@ -58,7 +58,7 @@ export function ChangeTypeDialog({form, saved, onClose}: Props): ReactElement {
           {paid}
         </Text>
         <Chips>
-          {paymentsFor(chart, draft).map(({way, accountId, subId}) => (
+          {paymentsFor(form.books(), draft).map(({way, accountId, subId}) => (
             <Chip
               key={`${accountId}${subId}`}
               label={
