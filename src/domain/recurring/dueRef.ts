@@ -7,4 +7,3 @@ export const dueRefSchema = z.object({
   recurringId: idSchema,
   month: monthSchema,
 });
-export type DueRef = z.infer<typeof dueRefSchema>;

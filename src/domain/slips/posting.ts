@@ -160,9 +160,6 @@ export function postAll(
   };
 }
 
-export const post = (books: Books, draft: Draft, clock: Clock): Change =>
-  postAll(books, [draft], clock).change;
-
 /**
  * Puts back what a posting replaced, unless one of its slips has since been
  * changed or queued. Its numbers stay used, as a deleted slip's does.

@@ -1,8 +1,6 @@
 import {NativeEventEmitter, NativeModules} from 'react-native';
 import {keyCommandsFrom, type KeyCommand} from './keyCommands';
 
-export type {KeyCommand};
-
 /** Sent by KeyCommands.swift and KeyCommands.kt, which cannot wait to hear whether a key was taken. */
 export const onKeyCommand = keyCommandsFrom(offer => {
   const {KeyCommands} = NativeModules;
